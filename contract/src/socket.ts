@@ -1,0 +1,45 @@
+import * as z from "zod";
+import { message, messageText } from "./chat";
+import { errorCode } from "./errors";
+import { match } from "./matching";
+import { pushKind } from "./notifications";
+import { id, typedLine } from "./values";
+
+export const SOCKET_PATH = "/socket";
+
+/** A browser cannot send the bearer header, so it offers two subprotocols: this one, then its token. */
+export const BEARER_PROTOCOL = "bearer";
+
+export const appEvents = {
+  "message:send": z.object({
+    conversationId: id,
+    text: messageText,
+    clientId: typedLine("The client id", { min: 1, max: 64 }).optional(),
+  }),
+};
+
+export const serverEvents = {
+  "message:new": message,
+  "match:new": match,
+  "conversation:closed": z.object({ conversationId: id }),
+  "event:changed": z.object({ eventId: id }),
+  /** Something in `GET /me` changed without the member's doing. */
+  "account:changed": z.object({}),
+  push: z.object({
+    kind: pushKind,
+    title: z.string(),
+    body: z.string(),
+    conversationId: id.optional(),
+    eventId: id.optional(),
+  }),
+  error: z.object({ code: errorCode, message: z.string(), clientId: z.string().optional() }),
+};
+
+type Frames<Events extends Record<string, z.ZodType>> = {
+  [Type in keyof Events]: { type: Type; data: z.output<Events[Type]> };
+}[keyof Events];
+
+export type AppFrame = Frames<typeof appEvents>;
+export type ServerFrame = Frames<typeof serverEvents>;
+export type ServerEventType = keyof typeof serverEvents;
+export type ServerEventData<Type extends ServerEventType> = z.output<(typeof serverEvents)[Type]>;

@@ -1,0 +1,34 @@
+CREATE TABLE conversations (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  type text NOT NULL CHECK (type IN ('direct', 'group')),
+  match_id uuid UNIQUE REFERENCES matches,
+  event_id uuid NOT NULL REFERENCES events,
+  name text,
+  created_by uuid REFERENCES users ON DELETE SET NULL,
+  last_position integer NOT NULL DEFAULT 0,
+  last_activity_at timestamptz NOT NULL,
+  closed_at timestamptz,
+  created_at timestamptz NOT NULL
+);
+
+CREATE TABLE conversation_members (
+  conversation_id uuid NOT NULL REFERENCES conversations ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  read_position integer NOT NULL DEFAULT 0,
+  -- Someone who left keeps their row, so that they can still report and be reported.
+  left_at timestamptz,
+  PRIMARY KEY (conversation_id, user_id)
+);
+CREATE INDEX conversation_members_by_user ON conversation_members (user_id);
+
+CREATE TABLE messages (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  conversation_id uuid NOT NULL REFERENCES conversations ON DELETE CASCADE,
+  position integer NOT NULL,
+  sender_id uuid REFERENCES users ON DELETE SET NULL,
+  client_id text,
+  text text NOT NULL,
+  created_at timestamptz NOT NULL,
+  UNIQUE (conversation_id, position),
+  UNIQUE (sender_id, conversation_id, client_id)
+);

@@ -1,0 +1,57 @@
+import { mkdir } from "node:fs/promises";
+import type * as z from "zod";
+import type { Settings } from "../infrastructure/services";
+import { startServer, type RunningServer, type ServerParts } from "../server";
+import type { commonVariables } from "./environment";
+import { CommandFailure } from "./failure";
+
+type Launch = Pick<ServerParts, "db" | "sendMail" | "log" | "secretKey" | "features"> &
+  Pick<Settings, "publicUrl" | "contactEmail" | "demo">;
+
+/** Starts a server on the operator's settings. */
+export async function launch(
+  env: z.output<typeof commonVariables>,
+  { publicUrl, contactEmail, demo, ...parts }: Launch,
+): Promise<RunningServer> {
+  const settings: Settings = {
+    dataDir: env.DATA_DIR,
+    trustedProxies: env.TRUSTED_PROXIES,
+    sourcesFile: env.SOURCES_FILE,
+    ticketmasterApiKey: env.TICKETMASTER_API_KEY,
+    publicUrl,
+    contactEmail,
+    demo,
+  };
+  await prepareDataDir(env.DATA_DIR);
+  try {
+    return await startServer({
+      ...parts,
+      settings,
+      clock: () => new Date(),
+      host: env.HOST,
+      port: env.PORT,
+      scheduled: true,
+    });
+  } catch (error) {
+    const { syscall, code } = error as NodeJS.ErrnoException;
+    if (syscall !== "listen" && syscall !== "getaddrinfo") throw error;
+    throw new CommandFailure(
+      `Could not listen on ${env.HOST}:${env.PORT} (${code}). Stop what uses it, or set PORT or HOST.`,
+    );
+  }
+}
+
+export async function prepareDataDir(dataDir: string): Promise<void> {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 }).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new CommandFailure(`Could not create ${dataDir} (${code}). Set DATA_DIR to a folder that you can write to.`);
+  });
+}
+
+const SHUTDOWN_MS = 20_000;
+
+/** Resolves once a signal has arrived and `stop` is done. */
+export async function runUntilSignal(stop: () => Promise<void>): Promise<void> {
+  await new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+  setTimeout(() => process.exit(1), SHUTDOWN_MS).unref();
+  await stop();
+}

@@ -1,0 +1,30 @@
+import { ageOn, bounds } from "@meetup/contract";
+import { sql } from "../../infrastructure/database";
+import { refuseField } from "../../infrastructure/refusal";
+import type { Services } from "../../infrastructure/services";
+import { utcDate } from "../../infrastructure/time";
+import { refusalFor, refuseIdentity } from "../auth";
+
+/** Stores an adult's birth date for good. For a minor, nothing remains but the refusal of their identity. */
+export async function confirmAge({ db, clock }: Services, userId: string, birthDate: string): Promise<void> {
+  const now = clock();
+  const age = ageOn(birthDate, utcDate(now));
+  // A slip of the finger must not refuse an identity for good.
+  if (age < 0) throw refuseField("birthDate", "That date is in the future.");
+  if (age > bounds.oldestAge) throw refuseField("birthDate", "Check the year.");
+
+  const adult = age >= bounds.adultAge;
+  await db.transaction(async (tx) => {
+    const user = await tx.one<{ authId: string; stored: string | null }>(sql`
+      SELECT auth_id AS "authId", birth_date AS stored FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+    if (user.stored === birthDate) return;
+    if (user.stored) throw refuseField("birthDate", "Your date of birth cannot be changed.", "conflict");
+    if (adult) {
+      await tx.run(sql`UPDATE users SET birth_date = ${birthDate}, terms_accepted_at = ${now} WHERE id = ${userId}`);
+    } else {
+      await refuseIdentity(tx, user.authId, "underage", now);
+      await tx.run(sql`DELETE FROM users WHERE id = ${userId}`);
+    }
+  });
+  if (!adult) throw refusalFor("underage");
+}

@@ -1,0 +1,29 @@
+import { sql, type Queries } from "../../infrastructure/database";
+import { Refusal } from "../../infrastructure/refusal";
+import type { KeyedHash } from "../../infrastructure/secrets";
+
+export type RefusalReason = "underage" | "suspended";
+
+/** One identity for every `+tag` of an address, which cannot be turned back into the address. */
+export function identityOf(keyedHash: KeyedHash, email: string): string {
+  return keyedHash("identity", email.replace(/\+[^@]*@/, "@"));
+}
+
+export function refusalFor(reason: RefusalReason): Refusal {
+  return reason === "underage"
+    ? new Refusal("underage", "You must be 18 or older to use this app.")
+    : new Refusal("suspended", "This account is suspended.");
+}
+
+export async function refuseIdentity(db: Queries, authId: string, reason: RefusalReason, now: Date): Promise<void> {
+  await db.run(sql`
+    INSERT INTO refused_identities (auth_id, reason, created_at) VALUES (${authId}, ${reason}, ${now})
+    ON CONFLICT DO NOTHING`);
+}
+
+export async function requireWelcomeIdentity(db: Queries, authId: string): Promise<void> {
+  const refused = await db.maybe<{ reason: RefusalReason }>(
+    sql`SELECT reason FROM refused_identities WHERE auth_id = ${authId}`,
+  );
+  if (refused) throw refusalFor(refused.reason);
+}

@@ -1,0 +1,36 @@
+import { bounds, routes } from "@meetup/contract";
+import { sql } from "../../infrastructure/database";
+import type { Feature } from "../../infrastructure/feature";
+import { endpoint } from "../../infrastructure/http/endpoint";
+import type { Services } from "../../infrastructure/services";
+import { admit } from "./accounts";
+import { mailCode, redeemCode } from "./codes";
+import { closeSession, openSession, rotateSession } from "./sessions";
+
+export { admit, mailCode, openSession, redeemCode };
+export { authorize } from "./authorize";
+export { identityOf, refusalFor, refuseIdentity } from "./identities";
+
+async function forgetExpired({ db, clock }: Services): Promise<void> {
+  await db.run(sql`DELETE FROM sign_in_codes WHERE expires_at <= ${clock()}`);
+  await db.run(sql`DELETE FROM sessions WHERE refresh_expires_at <= ${clock()}`);
+}
+
+export const authFeature: Feature = {
+  endpoints: [
+    endpoint(routes.requestCode, async (services, { body, request }) => {
+      await mailCode(services, body.email, request.ip);
+      return { expiresInSeconds: bounds.signInCode.minutes * 60 };
+    }),
+    endpoint(routes.verifyCode, async (services, { body }) => {
+      await redeemCode(services, body.email, body.code);
+      const now = services.clock();
+      return services.db.transaction(async (tx) =>
+        openSession(tx, await admit(tx, services.keyedHash, body.email, now), now),
+      );
+    }),
+    endpoint(routes.refreshSession, (services, { body }) => rotateSession(services, body.refreshToken)),
+    endpoint(routes.signOut, (services, { body }) => closeSession(services, body.refreshToken)),
+  ],
+  jobs: [{ name: "forget-sign-ins", cron: "17 * * * *", run: forgetExpired }],
+};

@@ -1,0 +1,9 @@
+import type { Feature } from "../infrastructure/feature";
+import { accountFeature } from "./account";
+import { authFeature } from "./auth";
+import { profileFeature } from "./profile";
+import { socketsFeature } from "./sockets";
+import { systemFeature } from "./system";
+
+/** What `serve` runs. `demo` adds its samples to these. */
+export const productFeatures: Feature[] = [socketsFeature, systemFeature, authFeature, accountFeature, profileFeature];

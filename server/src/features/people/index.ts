@@ -1,0 +1,2 @@
+export { personJson } from "./person";
+export { maySee, mayViewProfile, notBlocked, type Who } from "./visibility";

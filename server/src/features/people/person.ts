@@ -1,0 +1,18 @@
+import { photoUrl } from "@meetup/contract";
+import { sql, type Sql } from "../../infrastructure/database";
+import { utcDate } from "../../infrastructure/time";
+import type { Who } from "./visibility";
+
+/** The contract's `Person` as one JSON value, or null for a deleted member. It does not check `maySee`. */
+export function personJson(viewer: Who, other: Who, now: Date): Sql {
+  return sql`(
+    SELECT json_build_object(
+      'id', shown.user_id, 'displayName', shown.display_name, 'bio', shown.bio, 'tags', shown.tags,
+      'age', date_part('year', age(${utcDate(now)}::timestamp, shown_user.birth_date::timestamp)),
+      'photos', ARRAY(SELECT ${photoUrl("")} || photo_id FROM unnest(shown.photo_ids) photo_id),
+      'sharedTags', ARRAY(
+        SELECT tag FROM unnest(shown.tags) tag
+        WHERE tag = ANY ((SELECT own.tags FROM profiles own WHERE own.user_id = ${viewer})::text[])))
+    FROM profiles shown JOIN users shown_user ON shown_user.id = shown.user_id
+    WHERE shown.user_id = ${other})`;
+}

@@ -1,0 +1,29 @@
+import fastifyMultipart from "@fastify/multipart";
+import { allTags, photoUrl, routes } from "@meetup/contract";
+import type { Feature } from "../../infrastructure/feature";
+import { endpoint } from "../../infrastructure/http/endpoint";
+import { loadPhoto, storePhoto, sweepPhotos } from "./photos";
+import { saveProfile } from "./profiles";
+import { readUploadedPhoto } from "./upload";
+
+export { saveProfile, storePhoto, sweepPhotos };
+export { readPhotoFile } from "./photoFiles";
+export { readOwnProfile, tagMask } from "./profiles";
+
+export const profileFeature: Feature = {
+  endpoints: [
+    endpoint(routes.listTags, () => ({ items: [...allTags], nextCursor: null })),
+    endpoint(routes.uploadPhoto, async (services, { viewer, request }) => {
+      const id = await storePhoto(services, viewer.id, await readUploadedPhoto(request));
+      return { id, url: photoUrl(id) };
+    }),
+    endpoint(routes.readPhoto, (services, { viewer, params, query }) =>
+      loadPhoto(services, viewer, params.id, query.size),
+    ),
+    endpoint(routes.saveProfile, (services, { viewer, body }) => saveProfile(services, viewer.id, body)),
+  ],
+  jobs: [{ name: "sweep-photos", cron: "*/5 * * * *", run: sweepPhotos }],
+  extend: async (app) => {
+    await app.register(fastifyMultipart);
+  },
+};

@@ -1,0 +1,32 @@
+import { fieldErrors, type ErrorCode, type FieldErrors } from "@meetup/contract";
+import type * as z from "zod";
+import { isOutage } from "./database";
+
+/** An answer of "no" that is safe to show to the caller. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly fields?: FieldErrors,
+  ) {
+    super(message);
+  }
+}
+
+export function refuseField(field: string, message: string, code: ErrorCode = "invalid_input"): Refusal {
+  return new Refusal(code, message, { [field]: message });
+}
+
+export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const fields = fieldErrors(result.error);
+  throw new Refusal("invalid_input", Object.values(fields).join(" "), fields);
+}
+
+/** What the caller is told about any failure. */
+export function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  if (isOutage(error)) return new Refusal("unavailable", "The service is briefly unavailable. Try again in a moment.");
+  return new Refusal("internal", "Something went wrong on our side. Try again.");
+}

@@ -1,0 +1,25 @@
+import PgBoss from "pg-boss";
+import type { Job } from "./feature";
+import type { Services } from "./services";
+
+export type Schedule = { stop: () => Promise<void> };
+
+// A server that dies mid-run holds up the job's next run for at most this long.
+const RUN_EXPIRES_MINUTES = 15;
+
+/** Runs each job now and then on its cron, once however many servers call this. */
+export async function startSchedule(services: Services, jobs: Job[]): Promise<Schedule> {
+  const { db, log } = services;
+  // Its own connection: pg-boss sends multi-statement transactions, which must not mix with ours.
+  const boss = new PgBoss({ connectionString: db.url, max: db.embedded ? 1 : 2 });
+  boss.on("error", (err) => log.warn({ err }, "the schedule could not reach the database"));
+  await boss.start();
+  for (const { name, cron, run } of jobs) {
+    // "stately" keeps at most one run waiting and one active.
+    await boss.createQueue(name, { name, policy: "stately", retryLimit: 0, expireInMinutes: RUN_EXPIRES_MINUTES });
+    await boss.schedule(name, cron);
+    await boss.send(name, {});
+    await boss.work(name, () => run(services).catch((err: unknown) => log.error({ err, job: name }, "job failed")));
+  }
+  return { stop: () => boss.stop({ graceful: true, wait: true, timeout: 5000 }) };
+}

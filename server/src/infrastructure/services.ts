@@ -1,0 +1,32 @@
+import type { Throttle } from "./allowances";
+import type { Database } from "./database";
+import type { Hub } from "./hub";
+import type { Log } from "./log";
+import type { SendMail } from "./mail";
+import type { KeyedHash } from "./secrets";
+import type { Clock } from "./time";
+
+export type Settings = {
+  /** Holds photos and cached event images. Servers share it. */
+  dataDir: string;
+  /** Without a trailing slash. */
+  publicUrl: string;
+  contactEmail: string;
+  /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
+  sourcesFile?: string;
+  ticketmasterApiKey?: string;
+  demo: boolean;
+};
+
+/** Everything outside the process, and the clock. Features get it as their first argument. */
+export type Services = {
+  db: Database;
+  clock: Clock;
+  hub: Hub;
+  sendMail: SendMail;
+  keyedHash: KeyedHash;
+  throttle: Throttle;
+  log: Log;
+  settings: Settings;
+};

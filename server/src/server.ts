@@ -1,0 +1,51 @@
+import type { AddressInfo } from "node:net";
+import { buildApp } from "./app";
+import { createThrottle } from "./infrastructure/allowances";
+import type { Feature } from "./infrastructure/feature";
+import { createHub } from "./infrastructure/hub";
+import { migrate } from "./infrastructure/migrations";
+import { startSchedule } from "./infrastructure/schedule";
+import { keyedHasher } from "./infrastructure/secrets";
+import type { Services } from "./infrastructure/services";
+
+export type ServerParts = Pick<Services, "db" | "clock" | "sendMail" | "log" | "settings"> & {
+  secretKey: string;
+  features: Feature[];
+  host: string;
+  port: number;
+  /** Off in most tests, which run jobs themselves. */
+  scheduled: boolean;
+};
+
+export type RunningServer = { services: Services; port: number; stop: () => Promise<void> };
+
+/** Migrates, listens and runs the schedule. `stop` lets requests finish, then closes the database. */
+export async function startServer({
+  secretKey,
+  features,
+  host,
+  port,
+  scheduled,
+  ...parts
+}: ServerParts): Promise<RunningServer> {
+  await migrate(parts.db);
+  const services: Services = {
+    ...parts,
+    hub: createHub(),
+    keyedHash: keyedHasher(secretKey),
+    throttle: createThrottle(),
+  };
+  const app = await buildApp(services, features);
+  await app.listen({ host, port });
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const schedule = scheduled ? await startSchedule(services, jobs) : undefined;
+  return {
+    services,
+    port: (app.server.address() as AddressInfo).port,
+    async stop() {
+      await Promise.all([app.close(), schedule?.stop()]);
+      await services.hub.close();
+      await services.db.close();
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { join, raw, sql } from "../src/infrastructure/database";
+import type { Services } from "../src/infrastructure/services";
+import { foldText } from "../src/infrastructure/text";
+import { DAY, shifted } from "../src/infrastructure/time";
+import { utcOffsetMinutes } from "../src/infrastructure/zones";
+
+/** Stores an event directly: by default tomorrow in the centre of Berlin. `columns` are those of the table. */
+export async function addEvent({ db, clock }: Services, columns: Record<string, unknown> = {}) {
+  const given = {
+    provider_id: crypto.randomUUID(),
+    source: "Test feed",
+    title: "Jazz Night",
+    description: "A late quartet set.",
+    category: "concert",
+    starts_at: shifted(clock(), DAY),
+    has_time: true,
+    time_zone: "Europe/Berlin",
+    venue_name: "Blue Hall",
+    address_text: "Example Street 12, Berlin",
+    lat: 52.52,
+    lng: 13.41,
+    approximate: false,
+    city_id: "berlin",
+    official_url: "https://example.org/jazz",
+    status: "scheduled",
+    last_synced_at: clock(),
+    ...columns,
+  };
+  const row = {
+    ...given,
+    utc_offset_minutes: utcOffsetMinutes(given.time_zone, new Date(given.starts_at).getTime()),
+    search_text: foldText(`${given.title} ${given.venue_name}`),
+  };
+  const { id } = await db.one<{ id: string }>(sql`
+    INSERT INTO events (${raw(Object.keys(row).join())}) VALUES (${join(Object.values(row))}) RETURNING id`);
+  return id;
+}

@@ -1,0 +1,48 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { createInterface } from "node:readline";
+import { packagePath } from "../src/infrastructure/paths";
+import { freePort } from "./ports";
+import { TEST_SECRET } from "./testServer";
+
+/** The program from source. With `built`, the bundle that `npm run build` made. */
+export function cliArguments(built = false) {
+  return built
+    ? [packagePath("server/dist/entries/cli.js")]
+    : ["--import", "tsx", packagePath("server/src/entries/cli.ts")];
+}
+
+/** `serve` as a process of its own. `env` needs DATABASE_URL, and DATA_DIR and SMTP_URL where they matter. */
+export async function startServerProcess(env: Record<string, string>, { built = false } = {}) {
+  const port = env.PORT ?? String(await freePort());
+  const url = `http://127.0.0.1:${port}`;
+  const defaults = {
+    PORT: port,
+    PUBLIC_URL: url,
+    SECRET_KEY: TEST_SECRET,
+    SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
+    MAIL_FROM: "hello@example.org",
+    CONTACT_EMAIL: "help@example.org",
+  };
+  const child = spawn(process.execPath, [...cliArguments(built), "serve"], {
+    env: { ...process.env, ...defaults, ...env },
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  const exited = once(child, "exit");
+  const lines = createInterface({ input: child.stdout });
+  await new Promise<void>((resolve, reject) => {
+    lines.on("line", (line) => line.includes("Server listening") && resolve());
+    void exited.then(() => reject(new Error("The server exited before it listened.")));
+  });
+  return {
+    url,
+    port,
+    pid: child.pid!,
+    lines,
+    /** Resolves to the exit code. */
+    async stop(signal: NodeJS.Signals = "SIGTERM") {
+      child.kill(signal);
+      return (await exited)[0] as number | null;
+    },
+  };
+}
