@@ -1,9 +1,17 @@
 import type { Feature } from "../infrastructure/feature";
 import { accountFeature } from "./account";
 import { authFeature } from "./auth";
+import { locationFeature } from "./location";
 import { profileFeature } from "./profile";
 import { socketsFeature } from "./sockets";
 import { systemFeature } from "./system";
 
 /** What `serve` runs. `demo` adds its samples to these. */
-export const productFeatures: Feature[] = [socketsFeature, systemFeature, authFeature, accountFeature, profileFeature];
+export const productFeatures: Feature[] = [
+  socketsFeature,
+  systemFeature,
+  authFeature,
+  accountFeature,
+  profileFeature,
+  locationFeature,
+];

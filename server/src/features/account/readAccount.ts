@@ -1,9 +1,10 @@
 import type { Account } from "@meetup/contract";
 import { sql, type Queries } from "../../infrastructure/database";
+import { readLocation } from "../location";
 import { readOwnProfile } from "../profile";
 
 export async function readAccount(db: Queries, userId: string): Promise<Account> {
-  const [user, profile] = await Promise.all([
+  const [user, profile, location] = await Promise.all([
     db.one<Omit<Account, "profile" | "location">>(sql`
       SELECT u.id, u.email, u.role, u.birth_date AS "birthDate", u.under_review AS "underReview",
              json_build_object('match', n.on_match, 'message', n.on_message, 'group', n.on_group,
@@ -11,6 +12,7 @@ export async function readAccount(db: Queries, userId: string): Promise<Account>
       FROM users u JOIN notification_prefs n ON n.user_id = u.id
       WHERE u.id = ${userId}`),
     readOwnProfile(db, userId),
+    readLocation(db, userId),
   ]);
-  return { ...user, profile, location: null };
+  return { ...user, profile, location };
 }

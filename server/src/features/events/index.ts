@@ -1,0 +1,1 @@
+export { eventBriefJson, isoInstant } from "./eventBrief";

@@ -1,0 +1,10 @@
+import { routes } from "@meetup/contract";
+import type { Feature } from "../../infrastructure/feature";
+import { endpoint } from "../../infrastructure/http/endpoint";
+import { readLocation, saveLocation } from "./locationSetting";
+
+export { readLocation, saveLocation };
+
+export const locationFeature: Feature = {
+  endpoints: [endpoint(routes.saveLocation, ({ db }, { viewer, body }) => saveLocation(db, viewer.id, body))],
+};
