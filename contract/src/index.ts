@@ -9,6 +9,7 @@ export * from "./limits";
 export * from "./location";
 export * from "./matching";
 export * from "./notifications";
+export * from "./pages";
 export * from "./profile";
 export * from "./route";
 export * from "./routes";

@@ -25,4 +25,5 @@ export const bounds = {
   messagesPerMinute: 300,
   marksPerDay: 200,
   reportsPerDay: 10,
+  reportDaysAfterDeletion: 90,
 } as const;

@@ -2,6 +2,7 @@ import type { Feature } from "../infrastructure/feature";
 import { accountFeature } from "./account";
 import { authFeature } from "./auth";
 import { locationFeature } from "./location";
+import { pagesFeature } from "./pages";
 import { profileFeature } from "./profile";
 import { socketsFeature } from "./sockets";
 import { systemFeature } from "./system";
@@ -14,4 +15,5 @@ export const productFeatures: Feature[] = [
   accountFeature,
   profileFeature,
   locationFeature,
+  pagesFeature,
 ];

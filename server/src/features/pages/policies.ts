@@ -1,0 +1,107 @@
+import { bounds, publicPages } from "@meetup/contract";
+import { html, type Html } from "./html";
+
+function mailLink(address: string): Html {
+  return html`<a href="mailto:${address}">${address}</a>`;
+}
+
+export function termsPage(contactEmail: string): Html {
+  return html`<p>By creating an account you agree to these terms.</p>
+    <h2>Who may join</h2>
+    <p>
+      You must be ${bounds.adultAge} or older, give your real date of birth, and use photos of yourself. If your account
+      is suspended, you may not make another.
+    </p>
+    <h2>What is not allowed</h2>
+    <ul>
+      <li>Harassment, threats, hate, or contacting someone who has blocked you.</li>
+      <li>Nudity, sexual content or violence in a profile, and anything sexual that involves a minor.</li>
+      <li>Pretending to be someone else, spam, selling, or asking for money.</li>
+      <li>Collecting or publishing other members' profiles or messages.</li>
+      <li>Reports that you know to be false.</li>
+    </ul>
+    <p>There is no tolerance for these. A moderator may warn you, remove content, hide your profile or suspend you.</p>
+    <h2>Your content</h2>
+    <p>It stays yours. You let us store it and show it to other members, only to run this service.</p>
+    <h2>Events and meeting people</h2>
+    <p>
+      Event details come from outside providers and may be wrong or out of date, so confirm them with the organiser. We
+      do not run the events or sell tickets, and we do not check who members are. Meet in public.
+    </p>
+    <h2>Leaving, and questions</h2>
+    <p>
+      You can <a href="${publicPages.deleteAccount.path}">delete your account</a> at any time. To question a moderator's
+      decision, write to ${mailLink(contactEmail)}.
+    </p>`;
+}
+
+export function privacyPage(contactEmail: string): Html {
+  return html`<p>We store what the service needs. There are no advertisements or trackers, and nothing is sold.</p>
+    <h2>Kept until you delete your account</h2>
+    <dl>
+      <dt>Your e-mail address and date of birth</dt>
+      <dd>For signing in, notifications and the age limit. Other members see only your age.</dd>
+      <dt>Your profile and photos</dt>
+      <dd>
+        Members at the same event or in your chats see your name, bio, interests and photos, and never your gender or
+        preferences. Photos are stored without their metadata.
+      </dd>
+      <dt>Your city, or your last position rounded to about 1 km</dt>
+      <dd>For finding events. No member sees it. The position is erased when you stop using device location.</dd>
+      <dt>Events that you marked, likes, passes, matches, chats and blocks</dt>
+      <dd>Moderators read no chat, apart from the messages that are copied into a report.</dd>
+      <dt>Notification settings, and any warnings from a moderator</dt>
+      <dd>Notification e-mails hold no names or message text.</dd>
+    </dl>
+    <h2>Kept after you delete it</h2>
+    <dl>
+      <dt>Messages that you sent, and the names of groups that you started</dt>
+      <dd>They stay in their chats, under “Deleted user”, until everyone in the chat has deleted their account.</dd>
+      <dt>Reports by or about you, with their notes and copied messages</dt>
+      <dd>Without your name or address, for ${bounds.reportDaysAfterDeletion} days.</dd>
+      <dt>A keyed hash of your address, from which the address cannot be read</dt>
+      <dd>
+        While someone blocks you, a report about you is open or you are suspended, and for good if you were refused as
+        under age. Limits on sign-in codes and reports hold one for about a day.
+      </dd>
+    </dl>
+    <h2>Logs, crash reports and backups</h2>
+    <p>
+      Server logs hold no address, position or message. When the phone app crashes, it may send the error, the phone's
+      model and an installation id to Firebase Crashlytics, a service of Google. Deleted data can remain in a backup
+      until that backup is replaced.
+    </p>
+    <h2>Your choices</h2>
+    <p>
+      In the app's Settings you can edit your profile, download your data and delete your account. You can also
+      <a href="${publicPages.deleteAccount.path}">delete it here</a>. For anything else, write to
+      ${mailLink(contactEmail)}.
+    </p>`;
+}
+
+export function childSafetyPage(contactEmail: string): Html {
+  return html`<p>
+      Event Meetup is for people aged ${bounds.adultAge} and older. Child sexual abuse and exploitation are forbidden in
+      every form, including grooming, sexualising a minor, and sharing or asking for abuse material.
+    </p>
+    <h2>What we do</h2>
+    <ul>
+      <li>Everyone gives a date of birth. An address that gives one under ${bounds.adultAge} is refused for good.</li>
+      <li>A profile that is reported as underage is hidden at once, and moderators see that report first.</li>
+      <li>We remove abuse material, suspend the account and report it to the authorities, as the law requires.</li>
+    </ul>
+    <h2>What you can do</h2>
+    <p>
+      Choose Report on the card, profile or chat, or write to our child safety contact, ${mailLink(contactEmail)}. If a
+      child is in danger, call your local emergency number first.
+    </p>`;
+}
+
+export function contactPage(contactEmail: string): Html {
+  return html`<p>
+      For help, privacy requests or to question a moderator's decision, write to ${mailLink(contactEmail)}.
+    </p>
+    <p>
+      To report a member, choose Report on their card, profile or chat. In danger, call your local emergency number.
+    </p>`;
+}
