@@ -10,6 +10,8 @@ CREATE TABLE conversations (
   closed_at timestamptz,
   created_at timestamptz NOT NULL
 );
+CREATE INDEX conversations_by_event ON conversations (event_id);
+CREATE INDEX conversations_by_creator ON conversations (created_by);
 
 CREATE TABLE conversation_members (
   conversation_id uuid NOT NULL REFERENCES conversations ON DELETE CASCADE,
@@ -32,3 +34,23 @@ CREATE TABLE messages (
   UNIQUE (conversation_id, position),
   UNIQUE (sender_id, conversation_id, client_id)
 );
+
+-- When each member last had a socket open.
+CREATE TABLE presence (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  seen_at timestamptz NOT NULL
+);
+
+-- News that becomes an e-mail if its member is away.
+CREATE TABLE away_mails (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- The conversation, or for 'eventReminder' the event.
+  subject_id uuid NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('match', 'message', 'group', 'eventReminder')),
+  created_at timestamptz NOT NULL,
+  -- Null once a chat's mail is sent. The row then holds back further mails until the chat is read.
+  due_at timestamptz,
+  tries smallint NOT NULL DEFAULT 0,
+  PRIMARY KEY (user_id, subject_id, kind)
+);
+CREATE INDEX away_mails_due ON away_mails (due_at) WHERE due_at IS NOT NULL;

@@ -31,10 +31,11 @@ export async function startServer({
   await migrate(parts.db);
   const services: Services = {
     ...parts,
-    hub: createHub(),
+    hub: createHub(parts.db, parts.log),
     keyedHash: keyedHasher(secretKey),
     throttle: createThrottle(),
   };
+  await services.hub.listen();
   const app = await buildApp(services, features);
   await app.listen({ host, port });
   const jobs = features.flatMap((feature) => feature.jobs ?? []);

@@ -1,0 +1,1 @@
+export { closeDirectConversation, openDirectConversation, refreshChatsWith, separateInGroups } from "./membership";

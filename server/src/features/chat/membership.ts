@@ -1,0 +1,101 @@
+import { sql, type Queries, type Sql } from "../../infrastructure/database";
+import type { Delivery } from "../../infrastructure/hub";
+import { queueAwayMail } from "../notifications";
+
+type Seat = { conversationId: string; userId: string };
+type Opening = { type: "direct" | "group"; eventId: string; createdBy: string; matchId?: string; name?: string };
+
+export function toSeats(type: "conversation:closed" | "conversation:changed", seats: Seat[]): Delivery[] {
+  return seats.map(({ conversationId, userId }) => ({ userIds: [userId], frame: { type, data: { conversationId } } }));
+}
+
+export function seatsIn(tx: Queries, conversationIds: string[]): Promise<Seat[]> {
+  return tx.many<Seat>(sql`
+    SELECT conversation_id AS "conversationId", user_id AS "userId" FROM conversation_members
+    WHERE conversation_id = ANY (${conversationIds}) AND left_at IS NULL`);
+}
+
+/** Messages and changes of membership take this lock, so none slips in after a member has gone. */
+export async function lockConversations(tx: Queries, condition: Sql): Promise<string[]> {
+  const rows = await tx.many<{ id: string }>(sql`
+    SELECT c.id FROM conversations c WHERE ${condition} ORDER BY c.id FOR NO KEY UPDATE OF c`);
+  return rows.map(({ id }) => id);
+}
+
+export function conversationsOf(userId: string): Sql {
+  return sql`(SELECT conversation_id FROM conversation_members WHERE user_id = ${userId} AND left_at IS NULL)`;
+}
+
+export async function openConversation(tx: Queries, opening: Opening, otherIds: string[], now: Date): Promise<string> {
+  const { type, eventId, createdBy, matchId = null, name = null } = opening;
+  const { id } = await tx.one<{ id: string }>(sql`
+    WITH opened AS (
+      INSERT INTO conversations (type, match_id, event_id, name, created_by, last_activity_at, created_at)
+      VALUES (${type}, ${matchId}, ${eventId}, ${name}, ${createdBy}, ${now}, ${now})
+      RETURNING id)
+    INSERT INTO conversation_members (conversation_id, user_id)
+    SELECT id, unnest(${[createdBy, ...otherIds]}::uuid[]) FROM opened
+    RETURNING conversation_id AS id`);
+  return id;
+}
+
+/** `createdBy` gave the second like. `otherId` gave the first, and is mailed if away. Resolves to the chat's id. */
+export async function openDirectConversation(
+  tx: Queries,
+  { otherId, ...match }: { matchId: string; eventId: string; createdBy: string; otherId: string },
+  now: Date,
+): Promise<string> {
+  const id = await openConversation(tx, { type: "direct", ...match }, [otherId], now);
+  await queueAwayMail(tx, [{ userId: otherId, subjectId: id, kind: "match" }], now);
+  return id;
+}
+
+/** Not for a deletion, after which the other member keeps the chat. Pass the result to `hub.deliver` after commit. */
+export async function closeDirectConversation(tx: Queries, matchId: string, now: Date): Promise<Delivery[]> {
+  const closed = await tx.maybe<{ id: string }>(sql`
+    UPDATE conversations SET closed_at = ${now} WHERE match_id = ${matchId} AND closed_at IS NULL RETURNING id`);
+  return closed ? toSeats("conversation:closed", await seatsIn(tx, [closed.id])) : [];
+}
+
+/** Takes the members who fit `condition` (on `c` and `seat`) out of groups that the caller has locked. */
+export async function vacateSeats(tx: Queries, groupIds: string[], condition: Sql, now: Date): Promise<Delivery[]> {
+  const vacated = await tx.many<Seat>(sql`
+    UPDATE conversation_members seat SET left_at = ${now} FROM conversations c
+    WHERE c.id = seat.conversation_id AND c.id = ANY (${groupIds}) AND seat.left_at IS NULL AND ${condition}
+    RETURNING c.id AS "conversationId", seat.user_id AS "userId"`);
+  const changedIds = vacated.map(({ conversationId }) => conversationId);
+  return [
+    ...toSeats("conversation:closed", vacated),
+    ...toSeats("conversation:changed", await seatsIn(tx, changedIds)),
+  ];
+}
+
+/**
+ * After a block, each leaves the groups that the other created. Both stay in a third person's group, where `maySee`
+ * keeps them apart. Pass the result to `hub.deliver` after commit.
+ */
+export async function separateInGroups(tx: Queries, blocker: string, blocked: string, now: Date): Promise<Delivery[]> {
+  const pair = [blocker, blocked];
+  const groupIds = await lockConversations(
+    tx,
+    sql`c.type = 'group' AND (
+      c.id IN ${conversationsOf(blocker)} AND (c.id IN ${conversationsOf(blocked)} OR c.created_by = ${blocked})
+      OR c.id IN ${conversationsOf(blocked)} AND c.created_by = ${blocker})`,
+  );
+  const isGuestOfTheOther = sql`seat.user_id = ANY (${pair}) AND c.created_by = ANY (${pair}) AND c.created_by <> seat.user_id`;
+  const departures = await vacateSeats(tx, groupIds, isGuestOfTheOther, now);
+  // To the blocked member this looks the same as the blocker leaving.
+  const stillSeated = (await seatsIn(tx, groupIds)).filter(({ userId }) => pair.includes(userId));
+  return [...departures, ...toSeats("conversation:changed", stillSeated)];
+}
+
+/**
+ * Has everyone who shares a chat with a member fetch it again: for a suspension, a review, a deletion (call it before
+ * the row goes) and their undoing. Pass the result to `hub.deliver` after commit.
+ */
+export async function refreshChatsWith(tx: Queries, userId: string): Promise<Delivery[]> {
+  const chats = await tx.many<{ id: string }>(sql`
+    SELECT id FROM conversations WHERE id IN ${conversationsOf(userId)} AND closed_at IS NULL`);
+  const chatIds = chats.map(({ id }) => id);
+  return toSeats("conversation:changed", await seatsIn(tx, chatIds));
+}

@@ -1,0 +1,60 @@
+import type { EventStatus, Match } from "@meetup/contract";
+import { sql } from "../../infrastructure/database";
+import type { Services } from "../../infrastructure/services";
+import { forgetAwayMail, queueAwayMail } from "./outbox";
+import { wantsPush } from "./prefs";
+
+type Announcer = Pick<Services, "db" | "hub" | "clock">;
+
+/**
+ * The push for the member who liked first, given the match as they see it; the other is looking at it already.
+ * Call it after commit. `match:new` is the caller's to send, and the away mail was queued with the chat.
+ */
+export async function notifyMatch({ db, hub }: Announcer, userId: string, match: Match): Promise<void> {
+  if (!(await db.maybe(sql`SELECT 1 WHERE ${wantsPush(userId, "match")}`))) return;
+  const body = `You and ${match.person.displayName} both want to meet at ${match.event.title}.`;
+  hub.send([userId], {
+    type: "push",
+    data: { kind: "match", title: "New match", body, conversationId: match.conversationId },
+  });
+}
+
+type ChangedEvent = {
+  eventId: string;
+  title: string;
+  status: EventStatus;
+  listed: boolean;
+  userIds: string[];
+  pushIds: string[];
+};
+
+function describeChange({ status, listed }: ChangedEvent): string {
+  if (status === "cancelled") return "This event has been cancelled.";
+  if (!listed) return "This event is no longer listed. Check with the organiser.";
+  return "The details of this event have changed. Check the time and place.";
+}
+
+/** Tells everyone who marked these events. Call it after the commit that moved, cancelled or unlisted them. */
+export async function announceEventChanges({ db, hub, clock }: Announcer, eventIds: readonly string[]): Promise<void> {
+  if (eventIds.length === 0) return;
+  const events = await db.many<ChangedEvent>(sql`
+    SELECT e.id AS "eventId", e.title, e.status, e.listed AND NOT e.taken_down AS listed,
+           json_agg(i.user_id) AS "userIds",
+           coalesce(json_agg(i.user_id) FILTER (WHERE ${wantsPush(sql`i.user_id`, "eventReminder")}), '[]') AS "pushIds"
+    FROM events e JOIN event_interests i ON i.event_id = e.id
+    WHERE e.id = ANY (${eventIds})
+    GROUP BY e.id`);
+  for (const event of events) {
+    const { eventId, title, userIds, pushIds } = event;
+    hub.send(userIds, { type: "event:changed", data: { eventId } });
+    if (event.status === "past") continue;
+    const body = describeChange(event);
+    hub.send(pushIds, { type: "push", data: { kind: "eventReminder", title, body, eventId } });
+    const news = userIds.map((userId) => ({ userId, subjectId: eventId, kind: "eventReminder" as const }));
+    await db.transaction(async (tx) => {
+      // An earlier change that they were online for must not hide this one.
+      await forgetAwayMail(tx, userIds, eventId);
+      await queueAwayMail(tx, news, clock());
+    });
+  }
+}
