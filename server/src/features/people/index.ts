@@ -1,2 +1,4 @@
+export { lockMembers } from "./locks";
+export { preferencesFit, showsTo } from "./marks";
 export { personJson } from "./person";
-export { maySee, mayViewProfile, notBlocked, type Who } from "./visibility";
+export { blockedWith, maySee, maySeeAtEvent, mayViewProfile, notBlocked, showsAtEvent, type Who } from "./visibility";

@@ -1,12 +1,18 @@
 import { sql, type Sql } from "../../infrastructure/database";
+import { showsTo } from "./marks";
 
 /** A member's id: a value, or a column such as sql`m.user_a`. */
 export type Who = string | Sql;
 
+/** Everyone whom a member blocks or is blocked by, as a query of ids. */
+export function blockedWith(member: Who): Sql {
+  return sql`
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${member}
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${member}`;
+}
+
 export function notBlocked(one: Who, other: Who): Sql {
-  return sql`(
-    NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${one} AND blocked_id = ${other})
-    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${other} AND blocked_id = ${one}))`;
+  return sql`NOT EXISTS (SELECT FROM (${blockedWith(one)}) barred (id) WHERE barred.id = ${other})`;
 }
 
 /** The rule behind every list, photo and socket event: no block either way, and the other is in good standing. */
@@ -18,8 +24,30 @@ export function maySee(viewer: Who, other: Who): Sql {
     AND ${notBlocked(viewer, other)})`;
 }
 
-/** `maySee`, and the two have somewhere to meet: an open chat, or an event where the other is not hiding. */
-export function mayViewProfile(viewer: Who, other: Who): Sql {
+function markedTogether(viewer: Who, other: Who, now: Date, where: Sql): Sql {
+  return sql`EXISTS (
+    SELECT FROM event_interests viewer_mark JOIN event_interests other_mark USING (event_id)
+    WHERE viewer_mark.user_id = ${viewer} AND other_mark.user_id = ${other} AND ${where}
+      AND ${showsTo(sql`viewer_mark`, sql`other_mark`, now)})`;
+}
+
+/**
+ * Both marked the event, or with `eventId` null any one event, and the other does not hide from the viewer there.
+ * It leaves out blocks, so that someone who blocked the viewer can still be reported.
+ */
+export function showsAtEvent(viewer: Who, other: Who, eventId: string | Sql | null, now: Date): Sql {
+  return markedTogether(viewer, other, now, eventId === null ? sql`true` : sql`viewer_mark.event_id = ${eventId}`);
+}
+
+/** `maySee` on one event, with both ways to hide. */
+export function maySeeAtEvent(viewer: Who, other: Who, eventId: string | Sql, now: Date): Sql {
+  return sql`(${showsAtEvent(viewer, other, eventId, now)} AND ${notBlocked(viewer, other)})`;
+}
+
+/** `maySee`, and the two have somewhere to meet: an open chat, or a coming event where the other is not hiding. */
+export function mayViewProfile(viewer: Who, other: Who, now: Date): Sql {
+  const stillOn = sql`EXISTS (
+    SELECT FROM events met_at WHERE met_at.id = viewer_mark.event_id AND met_at.status = 'scheduled')`;
   return sql`(${maySee(viewer, other)} AND (
     EXISTS (
       SELECT FROM conversation_members mine
@@ -27,7 +55,5 @@ export function mayViewProfile(viewer: Who, other: Who): Sql {
       JOIN conversations shared ON shared.id = mine.conversation_id
       WHERE mine.user_id = ${viewer} AND theirs.user_id = ${other}
         AND mine.left_at IS NULL AND theirs.left_at IS NULL AND shared.closed_at IS NULL)
-    OR EXISTS (
-      SELECT FROM event_interests mine JOIN event_interests theirs USING (event_id)
-      WHERE mine.user_id = ${viewer} AND theirs.user_id = ${other} AND NOT theirs.hidden)))`;
+    OR ${markedTogether(viewer, other, now, stillOn)}))`;
 }

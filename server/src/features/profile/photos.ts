@@ -21,14 +21,14 @@ export async function storePhoto({ db, clock, settings }: Services, userId: stri
 }
 
 export async function loadPhoto(
-  { db, settings }: Services,
+  { db, clock, settings }: Services,
   viewer: Viewer,
   photoId: string,
   size: PhotoSize,
 ): Promise<Buffer> {
   const allowed = await db.maybe(sql`
     SELECT FROM photos
-    WHERE id = ${photoId} AND (user_id = ${viewer.id} OR (in_profile AND ${mayViewProfile(viewer.id, sql`photos.user_id`)}))`);
+    WHERE id = ${photoId} AND (user_id = ${viewer.id} OR (in_profile AND ${mayViewProfile(viewer.id, sql`photos.user_id`, clock())}))`);
   if (!allowed) throw new Refusal("not_found", "There is no such photo.");
   return readPhotoFile(settings.dataDir, photoId, size);
 }

@@ -1,0 +1,9 @@
+import { sql, type Queries } from "../../infrastructure/database";
+
+/**
+ * Whatever changes how a member stands to others takes turns on their `users` row: marks, swipes, unmatches and
+ * blocks by this call; suspension and deletion by writing the row. Take it before any other lock.
+ */
+export async function lockMembers(tx: Queries, userIds: readonly string[]): Promise<void> {
+  await tx.run(sql`SELECT FROM users WHERE id = ANY (${userIds}) ORDER BY id FOR NO KEY UPDATE`);
+}

@@ -1,0 +1,21 @@
+import { sql, type Sql } from "../../infrastructure/database";
+import { utcDate } from "../../infrastructure/time";
+
+/** The alias of an `event_interests` row, which carries a copy of its member's standing, traits and preferences. */
+export type Mark = Sql;
+
+/** Whether one member's "show me" and age range take in another. */
+export function preferencesFit(seeker: Mark, sought: Mark, now: Date): Sql {
+  const today = Number(utcDate(now).replaceAll("-", ""));
+  return sql`(${seeker}.sought_bits & ${sought}.gender_bits <> 0
+    AND (${today}::integer - ${sought}.born) / 10000 BETWEEN ${seeker}.min_age AND ${seeker}.max_age)`;
+}
+
+/** The other is in good standing, and neither way to hide keeps them from the viewer. Both marks are on one event. */
+export function showsTo(viewer: Mark, other: Mark, now: Date): Sql {
+  return sql`(${other}.active AND ${other}.has_photo
+    AND (NOT ${other}.selective OR ${preferencesFit(other, viewer, now)})
+    AND (NOT ${other}.hidden OR ${other}.user_id IN (
+      SELECT from_user_id FROM swipes
+      WHERE to_user_id = ${viewer}.user_id AND decision = 'like' AND event_id = ${viewer}.event_id)))`;
+}
