@@ -12,6 +12,7 @@ export const bounds = {
   searchText: 100,
   eventsPerPage: 50,
   cardsPerPage: 20,
+  matchesPerPage: 50,
   messagesPerPage: 50,
   messageText: 2000,
   groupName: 60,

@@ -7,8 +7,15 @@ import { byId, cursor, id, instant, listOf } from "./values";
 export const card = person.extend({ kind: interestKind });
 export type Card = z.infer<typeof card>;
 
-export const decision = z.enum(["like", "pass"]);
+export const decision = z.enum(["like", "pass"], "The decision is like or pass.");
 export type Decision = z.infer<typeof decision>;
+
+/** Nobody else shows to the viewer yet; they have decided on all who do; or their own preferences leave everyone out. */
+export const emptyReason = z.enum(["nobody", "all_seen", "preferences"]);
+export type EmptyReason = z.infer<typeof emptyReason>;
+
+export const deckPage = listOf(card).extend({ emptyReason: emptyReason.nullable() });
+export type DeckPage = z.infer<typeof deckPage>;
 
 export const match = z.object({ id, conversationId: id, eventId: id, event: eventBrief, person, createdAt: instant });
 export type Match = z.infer<typeof match>;
@@ -20,7 +27,7 @@ export const matchingRoutes = {
     summary: "The deck of others who marked an event",
     params: byId,
     query: z.object({ cursor }),
-    reply: listOf(card),
+    reply: deckPage,
   },
   swipe: {
     method: "POST",
@@ -30,12 +37,26 @@ export const matchingRoutes = {
     body: z.object({ toUserId: id, decision }),
     reply: z.object({ match: match.nullable() }),
   },
+  undoPass: { method: "DELETE", path: "/passes/:id", summary: "Undo the last pass, which was on this member", params: byId },
+  readPerson: {
+    method: "GET",
+    path: "/people/:id",
+    summary: "The profile of someone met in a chat or at an event",
+    params: byId,
+    reply: person,
+  },
   listMatches: {
     method: "GET",
     path: "/matches",
-    summary: "Active matches, newest first",
-    query: z.object({ cursor }),
+    summary: "Active matches, newest first; with `unseen`, only those that no device has shown the member yet",
+    query: z.object({ cursor, unseen: z.union([z.boolean(), z.stringbool()]).optional() }),
     reply: listOf(match),
+  },
+  markMatchSeen: {
+    method: "PUT",
+    path: "/matches/:id/seen",
+    summary: "Record that the member has been shown a match; the other person is not told",
+    params: byId,
   },
   unmatch: { method: "DELETE", path: "/matches/:id", summary: "End a match and close its chat", params: byId },
 } as const satisfies RouteTable;

@@ -1,4 +1,4 @@
 export { lockMembers } from "./locks";
 export { preferencesFit, showsTo } from "./marks";
-export { personJson } from "./person";
+export { personJson, readPerson } from "./person";
 export { blockedWith, maySee, maySeeAtEvent, mayViewProfile, notBlocked, showsAtEvent, type Who } from "./visibility";

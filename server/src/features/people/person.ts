@@ -1,7 +1,9 @@
-import { photoUrl } from "@meetup/contract";
+import { photoUrl, type Person } from "@meetup/contract";
 import { sql, type Sql } from "../../infrastructure/database";
+import { Refusal } from "../../infrastructure/refusal";
+import type { Services } from "../../infrastructure/services";
 import { utcDate } from "../../infrastructure/time";
-import type { Who } from "./visibility";
+import { mayViewProfile, type Who } from "./visibility";
 
 /** The contract's `Person` as one JSON value, or null for a deleted member. It does not check `maySee`. */
 export function personJson(viewer: Who, other: Who, now: Date): Sql {
@@ -15,4 +17,12 @@ export function personJson(viewer: Who, other: Who, now: Date): Sql {
         WHERE tag = ANY ((SELECT own.tags FROM profiles own WHERE own.user_id = ${viewer})::text[])))
     FROM profiles shown JOIN users shown_user ON shown_user.id = shown.user_id
     WHERE shown.user_id = ${other})`;
+}
+
+export async function readPerson({ db, clock }: Services, viewerId: string, otherId: string): Promise<Person> {
+  const now = clock();
+  const row = await db.maybe<{ person: Person }>(sql`
+    SELECT ${personJson(viewerId, otherId, now)} AS person WHERE ${mayViewProfile(viewerId, otherId, now)}`);
+  if (!row) throw new Refusal("not_found", "This profile is not available.");
+  return row.person;
 }

@@ -1,0 +1,14 @@
+import { routes } from "@meetup/contract";
+import type { Feature } from "../../infrastructure/feature";
+import { endpoint } from "../../infrastructure/http/endpoint";
+import { markEvent, unmarkEvent } from "./marking";
+
+export { markEvent };
+export { closedReason, requireOpenEvent } from "./openEvent";
+
+export const interestsFeature: Feature = {
+  endpoints: [
+    endpoint(routes.markEvent, (services, { viewer, params, body }) => markEvent(services, viewer.id, params.id, body)),
+    endpoint(routes.unmarkEvent, (services, { viewer, params }) => unmarkEvent(services, viewer.id, params.id)),
+  ],
+};

@@ -1,0 +1,104 @@
+import { bounds, type Decision, type Match } from "@meetup/contract";
+import type { Allowance } from "../../infrastructure/allowances";
+import { sql, type Queries } from "../../infrastructure/database";
+import { refuseField, Refusal } from "../../infrastructure/refusal";
+import type { Services } from "../../infrastructure/services";
+import { MINUTE } from "../../infrastructure/time";
+import { openDirectConversation } from "../chat";
+import { notifyMatch } from "../notifications";
+import { inDeck, passesLapse, requireBrowsing } from "./eligibility";
+import { lockPair, matchWith } from "./matches";
+
+const SWIPES: Allowance = {
+  name: "swipes",
+  limit: bounds.swipesPerMinute,
+  windowMs: MINUTE,
+  message: `You can like or pass at most ${bounds.swipesPerMinute} people a minute.`,
+};
+
+type Swipe = { fromUserId: string; toUserId: string; eventId: string; decision: Decision };
+
+/** Stores the swipe only if its target is in the deck, and says whether they had liked the viewer. */
+function store(tx: Queries, swipe: Swipe, now: Date): Promise<{ likedBack: boolean } | undefined> {
+  const { fromUserId, toUserId, eventId, decision } = swipe;
+  return tx.maybe(sql`
+    INSERT INTO swipes (from_user_id, to_user_id, event_id, decision, created_at)
+    SELECT me.user_id, them.user_id, me.event_id, ${decision}, ${now}
+    FROM event_interests me JOIN event_interests them USING (event_id)
+    WHERE me.user_id = ${fromUserId} AND me.event_id = ${eventId} AND them.user_id = ${toUserId} AND ${inDeck(now)}
+    ON CONFLICT (from_user_id, to_user_id) DO UPDATE -- a pass that has lapsed
+      SET event_id = excluded.event_id, decision = excluded.decision, created_at = excluded.created_at
+    RETURNING EXISTS (
+      SELECT FROM swipes WHERE from_user_id = ${toUserId} AND to_user_id = ${fromUserId} AND decision = 'like'
+    ) AS "likedBack"`);
+}
+
+async function createMatch(tx: Queries, { fromUserId, toUserId, eventId }: Swipe, now: Date): Promise<void> {
+  const [first, second] = [fromUserId, toUserId].sort();
+  const { id } = await tx.one<{ id: string }>(sql`
+    INSERT INTO matches (user_a, user_b, event_id, unseen_by, created_at)
+    VALUES (${first}, ${second}, ${eventId}, ${toUserId}, ${now}) RETURNING id`);
+  await openDirectConversation(tx, { matchId: id, eventId, createdBy: fromUserId, otherId: toUserId }, now);
+}
+
+/** A like resolves to the pair's match even when it is a repeat, so that a client may resend after a lost reply. */
+export async function swipe(
+  services: Services,
+  fromUserId: string,
+  eventId: string,
+  { toUserId, decision }: { toUserId: string; decision: Decision },
+): Promise<{ match: Match | null }> {
+  const { db, clock, hub, throttle } = services;
+  const now = clock();
+  throttle(SWIPES, fromUserId, now);
+  if (toUserId === fromUserId) throw refuseField("toUserId", "You cannot like or pass yourself.");
+
+  const made: Swipe = { fromUserId, toUserId, eventId, decision };
+  const { match, theirMatch } = await db.transaction(async (tx): Promise<{ match?: Match; theirMatch?: Match }> => {
+    await lockPair(tx, fromUserId, toUserId);
+    await requireBrowsing(tx, fromUserId, eventId, now, { hold: true });
+    const stored = await store(tx, made, now);
+    if (decision === "pass") {
+      if (stored) await rememberPass(tx, made);
+      return {};
+    }
+    if (!stored) return { match: await matchWith(tx, fromUserId, toUserId, now) };
+    if (!stored.likedBack) return {};
+    await createMatch(tx, made, now);
+    return {
+      match: await matchWith(tx, fromUserId, toUserId, now),
+      theirMatch: await matchWith(tx, toUserId, fromUserId, now),
+    };
+  });
+
+  if (match && theirMatch) {
+    hub.send([fromUserId], { type: "match:new", data: match });
+    hub.send([toUserId], { type: "match:new", data: theirMatch });
+    await notifyMatch(services, toUserId, theirMatch);
+  }
+  return { match: match ?? null };
+}
+
+async function rememberPass(tx: Queries, { fromUserId, toUserId }: Swipe): Promise<void> {
+  await tx.run(sql`
+    INSERT INTO last_passes (from_user_id, to_user_id) VALUES (${fromUserId}, ${toUserId})
+    ON CONFLICT (from_user_id) DO UPDATE SET to_user_id = excluded.to_user_id`);
+}
+
+/** With no pass on that person there is nothing to do, so an undo can be resent too. */
+export async function undoPass({ db, clock, throttle }: Services, fromUserId: string, toUserId: string): Promise<void> {
+  throttle(SWIPES, fromUserId, clock());
+  await db.transaction(async (tx) => {
+    await lockPair(tx, fromUserId, toUserId);
+    const thePass = sql`from_user_id = ${fromUserId} AND to_user_id = ${toUserId} AND decision = 'pass'`;
+    await tx.run(sql`
+      DELETE FROM swipes WHERE ${thePass} AND (from_user_id, to_user_id) IN (SELECT * FROM last_passes)`);
+    if (await tx.maybe(sql`SELECT FROM swipes WHERE ${thePass} AND created_at > ${passesLapse(clock())}`)) {
+      throw new Refusal("conflict", "Only your last pass can be undone.");
+    }
+  });
+}
+
+export async function forgetLapsedPasses({ db, clock }: Services): Promise<void> {
+  await db.run(sql`DELETE FROM swipes WHERE decision = 'pass' AND created_at <= ${passesLapse(clock())}`);
+}
