@@ -37,7 +37,12 @@ export const matchingRoutes = {
     body: z.object({ toUserId: id, decision }),
     reply: z.object({ match: match.nullable() }),
   },
-  undoPass: { method: "DELETE", path: "/passes/:id", summary: "Undo the last pass, which was on this member", params: byId },
+  undoPass: {
+    method: "DELETE",
+    path: "/passes/:id",
+    summary: "Undo the last pass, which was on this member",
+    params: byId,
+  },
   readPerson: {
     method: "GET",
     path: "/people/:id",

@@ -1,7 +1,9 @@
 import type { Feature } from "../infrastructure/feature";
 import { accountFeature } from "./account";
 import { authFeature } from "./auth";
+import { interestsFeature } from "./interests";
 import { locationFeature } from "./location";
+import { matchingFeature } from "./matching";
 import { pagesFeature } from "./pages";
 import { profileFeature } from "./profile";
 import { socketsFeature } from "./sockets";
@@ -15,5 +17,7 @@ export const productFeatures: Feature[] = [
   accountFeature,
   profileFeature,
   locationFeature,
+  interestsFeature,
+  matchingFeature,
   pagesFeature,
 ];

@@ -10,7 +10,14 @@ import { dealPage, FAVOURED_PER_PAGE, START, turnOf, type Progress, type Waiting
 
 type Row = Waiting & { pile: "inTurn" | "admirers" | "stillEarly"; kind: InterestKind; person: Person };
 
-function readWaiting(db: Queries, viewerId: string, eventId: string, seed: Buffer, progress: Progress, now: Date): Promise<Row[]> {
+function readWaiting(
+  db: Queries,
+  viewerId: string,
+  eventId: string,
+  seed: Buffer,
+  progress: Progress,
+  now: Date,
+): Promise<Row[]> {
   const toCome = sql`
     SELECT them.user_id AS id, ${turnOf(seed, now)} AS turn FROM event_interests them
     WHERE them.event_id = me.event_id AND ${inDeck(now)}`;

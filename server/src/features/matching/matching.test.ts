@@ -23,7 +23,11 @@ test("a mutual like makes one match, which both hear of and both list", async ()
   expect(await decide(ben, "like", ada, eventId)).toBeNull();
   const match = (await decide(ada, "like", ben, eventId))!;
 
-  expect(match).toMatchObject({ eventId, event: { title: "Jazz Night" }, person: { id: ben.id, sharedTags: ["jazz"] } });
+  expect(match).toMatchObject({
+    eventId,
+    event: { title: "Jazz Night" },
+    person: { id: ben.id, sharedTags: ["jazz"] },
+  });
   expect(await adaSocket.next("match:new")).toEqual(match);
   const bensMatch = await benSocket.next("match:new");
   expect(bensMatch).toMatchObject({ id: match.id, conversationId: match.conversationId, person: { id: ada.id } });

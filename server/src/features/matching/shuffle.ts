@@ -37,7 +37,10 @@ export type Waiting = { id: string; turn: number };
 
 /** Numbers from 0 to 1 that only the seed's holder can foresee. */
 function drawsFor(seed: Buffer, occasion: string, count: number): (index: number) => number {
-  const bytes = createHash("shake256", { outputLength: count * 4 }).update(seed).update(occasion).digest();
+  const bytes = createHash("shake256", { outputLength: count * 4 })
+    .update(seed)
+    .update(occasion)
+    .digest();
   return (index) => bytes.readUInt32BE(index * 4) / 2 ** 32;
 }
 
