@@ -1,0 +1,3 @@
+export { testServer, type TestMember, type TestServer } from "../../server/testing";
+export * from "./onboarding";
+export * from "./phone";

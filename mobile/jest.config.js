@@ -1,0 +1,21 @@
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    resolver: "react-native-worklets/jest/resolver.js",
+    testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/testing/startServer.js"],
+    setupFilesAfterEnv: ["<rootDir>/testing/nativeParts.js"],
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace("(?!(", "(?!(@shopify|")),
+    // axios's Node build, so that screens reach the real server.
+    moduleNameMapper: { "^axios$": require.resolve("axios") },
+  };
+}
+
+module.exports = {
+  projects: [project("ios"), project("android")],
+  globalSetup: "<rootDir>/testing/globalSetup.js",
+  globalTeardown: "<rootDir>/testing/globalTeardown.js",
+  testTimeout: 180_000,
+};

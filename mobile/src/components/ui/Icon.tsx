@@ -1,0 +1,12 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ReactElement } from "react";
+import { palette, size as sizes, type Tone } from "../../constants/tokens";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: IconName; tone?: Tone; size?: number };
+
+/** Decoration only: whatever holds it carries the label. */
+export function Icon({ name, tone = "text", size = sizes.icon }: Props): ReactElement {
+  return <Ionicons name={name} size={size} color={palette[tone]} aria-hidden />;
+}

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { size, space } from "../../constants/tokens";
+import { Copy } from "./Copy";
+import { Icon, type IconName } from "./Icon";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+export type RowProps = TouchableProps & {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  danger?: boolean;
+  /** Stands in for the chevron. Pass null for nothing. */
+  trailing?: ReactNode;
+};
+
+/** One tappable line of a menu or a settings card. */
+export function Row({ label, detail, icon, danger, trailing, ...rest }: RowProps): ReactElement {
+  return (
+    <Touchable style={styles.row} {...rest}>
+      {icon && <Icon name={icon} tone={danger ? "danger" : "muted"} />}
+      <View style={styles.words}>
+        <Copy tone={danger ? "danger" : "text"}>{label}</Copy>
+        {detail ? (
+          <Copy variant="meta" tone="muted">
+            {detail}
+          </Copy>
+        ) : null}
+      </View>
+      {trailing === undefined ? <Icon name="chevron-forward" tone="muted" size={size.smallIcon} /> : trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.control,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.card,
+    paddingVertical: space.tight,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import type { TextStyle } from "react-native";
+
+export const palette = {
+  page: "#FFFFFF",
+  border: "#E5E7EB",
+  quiet: "#F3F4F6",
+  text: "#111827",
+  muted: "#6B7280",
+  onQuiet: "#4B5563",
+  primary: "#2563EB",
+  tint: "#DBEAFE",
+  onTint: "#1D4ED8",
+  onDark: "#FFFFFF",
+  danger: "#DC2626",
+  success: "#15803D",
+  scrim: "rgba(17, 24, 39, 0.5)",
+} as const;
+
+export type Tone = keyof typeof palette;
+
+export const space = { hair: 2, tight: 4, small: 8, gap: 10, card: 12, page: 16, section: 24 } as const;
+export const radius = { control: 8, card: 10, bubble: 12, round: 999 } as const;
+export const size = { touch: 44, control: 48, header: 56, chip: 36, icon: 22, smallIcon: 16, column: 520 } as const;
+export const opacity = { pressed: 0.6, disabled: 0.45 } as const;
+
+export const typeScale = {
+  title: { fontSize: 24, lineHeight: 30, fontWeight: "700" },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: "700" },
+  cardTitle: { fontSize: 17, lineHeight: 22, fontWeight: "700" },
+  body: { fontSize: 16, lineHeight: 22 },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
+  meta: { fontSize: 13, lineHeight: 18 },
+  label: { fontSize: 13, lineHeight: 18, fontWeight: "600" },
+} as const satisfies Record<string, TextStyle>;
+
+export const outline = { borderWidth: 1, borderColor: palette.border } as const;

@@ -1,0 +1,21 @@
+import type { Account } from "@meetup/contract";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useState } from "react";
+import { keptOffline } from "../../../services/queryCache";
+import { useSession } from "../../../services/session";
+import { accountKey, fetchAccount } from "../services/account.service";
+
+export function useAccountQuery(): UseQueryResult<Account> {
+  const signedIn = useSession(({ tokens }) => Boolean(tokens));
+  return useQuery({ queryKey: accountKey, queryFn: fetchAccount, enabled: signedIn, ...keptOffline });
+}
+
+/** For screens behind sign-in, which are shown only once the account is known. */
+export function useAccount(): Account {
+  const { data } = useAccountQuery();
+  // Signing out empties the cache a moment before the screen goes.
+  const [atMount] = useState(data);
+  const account = data ?? atMount;
+  if (!account) throw new Error("useAccount was called before sign-in.");
+  return account;
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from "react";
+import { Button } from "../../../components/ui/Button";
+import { Copy } from "../../../components/ui/Copy";
+import { Notice } from "../../../components/ui/Notice";
+import { Page } from "../../../components/ui/Page";
+import { TextField } from "../../../components/ui/TextField";
+import { useAction } from "../../../hooks/useAction";
+import type { ScreenProps } from "../../../navigation/types";
+import { useIsDemo } from "../hooks/useIsDemo";
+import { requestCode } from "../services/signIn.service";
+
+export function EmailScreen({ navigation, route }: ScreenProps<"Email">): ReactElement {
+  const [email, setEmail] = useState("");
+  const demo = useIsDemo();
+  const request = useAction(requestCode, {
+    shownFields: ["email"],
+    onSuccess: (_, sentTo) => navigation.navigate("Code", { email: sentTo.trim() }),
+  });
+  const submit = (): void => request.run(email);
+
+  return (
+    <Page
+      title={route.params.returning ? "Sign in" : "Sign up"}
+      footer={<Button label="Send code" busy={request.busy} disabled={request.disabled} onPress={submit} />}
+    >
+      <Copy>We will e-mail you a code. There is no password, and other members never see your address.</Copy>
+      <TextField
+        label="E-mail address"
+        value={email}
+        onChangeText={setEmail}
+        onSubmitEditing={submit}
+        error={request.fields.email}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        autoFocus
+      />
+      {demo && <Notice title="This is a demo" text="Any address works, such as you@example.org. No mail is sent." />}
+    </Page>
+  );
+}

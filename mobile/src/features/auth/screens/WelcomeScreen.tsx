@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../components/ui/Button";
+import { Copy } from "../../../components/ui/Copy";
+import { Icon, type IconName } from "../../../components/ui/Icon";
+import { Notice } from "../../../components/ui/Notice";
+import { Page } from "../../../components/ui/Page";
+import { Portrait } from "../../../components/ui/Portrait";
+import { palette, radius, space } from "../../../constants/tokens";
+import type { ScreenProps } from "../../../navigation/types";
+import { useSession, type SessionEnd } from "../../../services/session";
+import { PageLinks } from "../components/PageLinks";
+
+const STEPS: { icon: IconName; title: string; text: string }[] = [
+  { icon: "calendar", title: "Find an event", text: "Near you, or in a city you choose." },
+  { icon: "people", title: "See who else is going", text: "Your likes stay private." },
+  { icon: "chatbubbles", title: "Chat when it is mutual", text: "Then meet there, in public." },
+];
+
+const FAREWELLS: Partial<Record<SessionEnd, string>> = {
+  expired: "You were signed out. Sign in again to continue.",
+  deleted: "Your account has been deleted.",
+};
+
+export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElement {
+  const farewell = useSession(({ ended }) => ended && FAREWELLS[ended]);
+  const footer = (
+    <>
+      <Button label="Sign up" onPress={() => navigation.navigate("Email", { returning: false })} />
+      <Button kind="outline" label="Sign in" onPress={() => navigation.navigate("Email", { returning: true })} />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      {farewell && <Notice text={farewell} />}
+      <View style={styles.pitch}>
+        <View style={styles.brand}>
+          <View style={styles.mark}>
+            <Icon name="ticket" tone="onDark" size={28} />
+          </View>
+          <Copy variant="heading" tone="primary">
+            Event Meetup
+          </Copy>
+        </View>
+        <Copy role="heading" aria-level={1} variant="title">
+          Good nights out are better with company.
+        </Copy>
+        {STEPS.map(({ icon, title, text }) => (
+          <View key={title} style={styles.step}>
+            <Portrait icon={icon} />
+            <View style={styles.words}>
+              <Copy variant="strong">{title}</Copy>
+              <Copy tone="muted">{text}</Copy>
+            </View>
+          </View>
+        ))}
+      </View>
+      <View>
+        <Copy variant="meta" tone="muted" centered>
+          For adults aged 18 and over.
+        </Copy>
+        <PageLinks pages={["Terms", "Privacy"]} />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { flexGrow: 1, justifyContent: "center", gap: space.section },
+  brand: { flexDirection: "row", alignItems: "center", gap: space.card },
+  mark: { padding: space.small, borderRadius: radius.bubble, backgroundColor: palette.primary },
+  step: { flexDirection: "row", alignItems: "center", gap: space.card },
+  words: { flex: 1 },
+});

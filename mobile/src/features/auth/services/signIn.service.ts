@@ -1,0 +1,22 @@
+import { routes } from "@meetup/contract";
+import { api } from "../../../services/api/client";
+import { endSession, keepTokens, useSession } from "../../../services/session";
+
+export async function requestCode(email: string): Promise<void> {
+  await api(routes.requestCode, { body: { email } });
+}
+
+export async function verifyCode(body: { email: string; code: string }): Promise<void> {
+  await keepTokens(await api(routes.verifyCode, { body }));
+}
+
+/** Works offline too: the phone forgets the tokens whether or not the server hears of it. */
+export async function signOut(): Promise<void> {
+  const refreshToken = useSession.getState().tokens?.refreshToken;
+  await endSession("signedOut");
+  if (refreshToken) await api(routes.signOut, { body: { refreshToken } }).catch(() => undefined);
+}
+
+export async function isDemoServer(): Promise<boolean> {
+  return (await api(routes.health)).demo;
+}

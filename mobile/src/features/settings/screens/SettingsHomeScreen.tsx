@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "../../../components/ui/Card";
+import { Copy } from "../../../components/ui/Copy";
+import { Icon } from "../../../components/ui/Icon";
+import { Page } from "../../../components/ui/Page";
+import { Portrait } from "../../../components/ui/Portrait";
+import { Row } from "../../../components/ui/Row";
+import { Section } from "../../../components/ui/Section";
+import { size } from "../../../constants/tokens";
+import type { ScreenProps } from "../../../navigation/types";
+import { useAccount } from "../../account/hooks/useAccount";
+import { signOut } from "../../auth/services/signIn.service";
+
+export function SettingsHomeScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
+  const { email, profile } = useAccount();
+  return (
+    <Page root title="Settings">
+      <Card style={styles.profile} onPress={() => navigation.navigate("EditProfile")}>
+        <Portrait photo={profile?.photos[0]} size={size.header} />
+        <View style={styles.words}>
+          <Copy variant="cardTitle" numberOfLines={1}>
+            {profile?.displayName}
+          </Copy>
+          <Copy tone="primary">Edit profile</Copy>
+        </View>
+        <Icon name="chevron-forward" tone="muted" size={size.smallIcon} />
+      </Card>
+
+      <Section title="Account">
+        <Row icon="log-out-outline" label="Sign out" detail={email} trailing={null} onPress={signOut} />
+      </Section>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ profile: { flexDirection: "row", alignItems: "center" }, words: { flex: 1 } });

@@ -1,0 +1,40 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { palette } from "../constants/tokens";
+import { useStage } from "../features/account/hooks/useStage";
+import { StartingScreen } from "../features/account/screens/StartingScreen";
+import { linking, navigationRef } from "./linking";
+import { MemberFlow } from "./MemberFlow";
+import { OnboardingFlow } from "./OnboardingFlow";
+import { SignInFlow } from "./SignInFlow";
+
+const { page, primary, text, border } = palette;
+const colours = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: page, card: page, primary, text, border },
+};
+const documentTitle = { enabled: false };
+
+/** The only place that picks a flow. Links are read once the member is in, so a shared one survives sign-in. */
+export function AppNavigator(): ReactElement {
+  const stage = useStage();
+  if (stage === "starting") return <StartingScreen />;
+  if (stage === "ready") {
+    return (
+      <NavigationContainer
+        key={stage}
+        ref={navigationRef}
+        linking={linking}
+        theme={colours}
+        documentTitle={documentTitle}
+      >
+        <MemberFlow />
+      </NavigationContainer>
+    );
+  }
+  return (
+    <NavigationContainer key={stage} theme={colours} documentTitle={documentTitle}>
+      {stage === "signedOut" ? <SignInFlow /> : <OnboardingFlow step={stage} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,41 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "../components/ui/Icon";
+import { palette, size, typeScale } from "../constants/tokens";
+import { SettingsTab } from "./tabs/SettingsTab";
+import type { TabParams } from "./types";
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+function tab(title: string, icon: "calendar" | "chatbubbles" | "settings"): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? "primary" : "muted"} size={24} />
+    ),
+  };
+}
+
+export function HomeTabs(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: "below-icon",
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelStyle: typeScale.meta,
+        tabBarBadgeStyle: styles.badge,
+        tabBarStyle: { height: size.header + 2 + bottom, elevation: 0 },
+      }}
+    >
+      <Tabs.Screen name="SettingsTab" component={SettingsTab} options={tab("Settings", "settings")} />
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ badge: { backgroundColor: palette.primary } });

@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+import { EditProfileScreen } from "../features/profile/screens/EditProfileScreen";
+import { HomeTabs } from "./HomeTabs";
+import { Stack, stackOptions } from "./stack";
+
+/** The tabs, and the screens that cover them because any tab can lead there. */
+export function MemberFlow(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,36 @@
+import { createNavigationContainerRef, type LinkingOptions } from "@react-navigation/native";
+import * as Linking from "expo-linking";
+import { serverUrl } from "../services/api/serverUrl";
+import { forgetOpenedLink } from "../services/device/links";
+import { onSessionEnd } from "../services/session";
+import type { ScreenParams } from "./types";
+
+/** For navigating from outside a screen, as a tapped notification does. */
+export const navigationRef = createNavigationContainerRef<ScreenParams>();
+
+/** Links look like `https://<server>/app/events/<id>`, or `eventmeetup://app/events/<id>`. */
+export const linking: LinkingOptions<ScreenParams> = {
+  prefixes: [Linking.createURL("/"), serverUrl],
+  // The latest link and not the launching one, since one may have arrived during sign-in.
+  getInitialURL: () => Linking.getLinkingURL(),
+  config: {
+    path: "app",
+    initialRouteName: "Home",
+    screens: {
+      Home: {
+        screens: {
+          EventsTab: { initialRouteName: "Events", screens: { Events: "" } },
+          MatchesTab: { screens: { Inbox: "matches" } },
+          SettingsTab: { initialRouteName: "Settings", screens: { Settings: "settings" } },
+        },
+      },
+      Event: "events/:eventId",
+      People: "events/:eventId/people",
+      Chat: "chats/:conversationId",
+      CityPicker: "cities",
+      EditProfile: "profile",
+    },
+  },
+};
+
+onSessionEnd(forgetOpenedLink);

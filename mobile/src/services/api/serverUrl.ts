@@ -1,0 +1,2 @@
+/** Fixed when the app is built. */
+export const serverUrl: string = (process.env.EXPO_PUBLIC_SERVER_URL ?? "http://localhost:3000").replace(/\/$/, "");

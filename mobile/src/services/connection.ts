@@ -1,0 +1,50 @@
+import { routes } from "@meetup/contract";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
+import { AppState } from "react-native";
+import { http } from "./api/http";
+
+const FIRST_PROBE_MS = 1000;
+const SLOWEST_PROBE_MS = 8000;
+
+/**
+ * Keeps the query cache's idea of "online" true. The app goes offline when the phone says so or a request finds no
+ * server, and comes back only when the server answers: a venue's Wi-Fi often connects and leads nowhere.
+ */
+export function watchConnection(): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let watching = true;
+
+  function probeAfter(delayMs: number): void {
+    clearTimeout(timer);
+    if (!watching || onlineManager.isOnline()) return;
+    timer = setTimeout(() => {
+      http.get(routes.health.path, { timeout: SLOWEST_PROBE_MS }).then(
+        () => onlineManager.setOnline(true),
+        () => probeAfter(Math.min(Math.max(2 * delayMs, FIRST_PROBE_MS), SLOWEST_PROBE_MS)),
+      );
+    }, delayMs);
+  }
+
+  function onNetwork({ isConnected }: NetworkState): void {
+    if (isConnected === false) onlineManager.setOnline(false);
+    else probeAfter(0);
+  }
+
+  onlineManager.setEventListener(() => undefined);
+  const unsubscribe = onlineManager.subscribe(() => probeAfter(FIRST_PROBE_MS));
+  const network = addNetworkStateListener(onNetwork);
+  void getNetworkStateAsync().then(onNetwork);
+  const appState = AppState.addEventListener("change", (state) => {
+    focusManager.setFocused(state === "active");
+    probeAfter(0);
+  });
+
+  return () => {
+    watching = false;
+    clearTimeout(timer);
+    unsubscribe();
+    network.remove();
+    appState.remove();
+  };
+}

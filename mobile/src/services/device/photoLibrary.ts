@@ -1,0 +1,27 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import * as ImagePicker from "expo-image-picker";
+
+// A little above the server's largest copy.
+const LONGEST_SIDE = 1600;
+
+export type LibraryPicture = { uri: string; width: number; height: number };
+
+/** The pictures that the member picked, or "denied". */
+export async function pickPictures(most: number): Promise<LibraryPicture[] | "denied"> {
+  if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return "denied";
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    mediaTypes: "images",
+    allowsMultipleSelection: most > 1,
+    selectionLimit: most,
+  });
+  return assets ?? [];
+}
+
+/** The address of a small JPEG copy: iPhones hand over HEIC, and cameras pass the upload limit. */
+export async function asSmallJpeg({ uri, width, height }: LibraryPicture): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > LONGEST_SIDE)
+    context.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
+  const image = await context.renderAsync();
+  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 })).uri;
+}

@@ -1,0 +1,35 @@
+import type { Tokens } from "@meetup/contract";
+import { create } from "zustand";
+import { eraseTokens, loadTokens, storeTokens } from "./device/tokenStore";
+
+export type SessionEnd = "signedOut" | "expired" | "suspended" | "underage" | "deleted";
+
+type Session = {
+  /** Undefined until the stored tokens have been read. */
+  tokens: Tokens | null | undefined;
+  ended?: SessionEnd;
+};
+
+export const useSession = create<Session>(() => ({ tokens: undefined }));
+
+export async function restoreSession(): Promise<void> {
+  // A keychain entry that cannot be read, as after a restore onto another phone, means signing in again.
+  useSession.setState({ tokens: await loadTokens().catch(() => null) });
+}
+
+export async function keepTokens(tokens: Tokens): Promise<void> {
+  useSession.setState({ tokens, ended: undefined });
+  await storeTokens(tokens);
+}
+
+const cleanups = new Set<() => unknown>();
+
+/** For whatever keeps a member's data on the phone. Call it once, at the top level of that module. */
+export function onSessionEnd(cleanup: () => unknown): void {
+  cleanups.add(cleanup);
+}
+
+export async function endSession(ended: SessionEnd): Promise<void> {
+  useSession.setState({ tokens: null, ended });
+  await Promise.allSettled([eraseTokens, ...cleanups].map(async (cleanup) => cleanup()));
+}

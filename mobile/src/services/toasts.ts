@@ -1,0 +1,13 @@
+import { create } from "zustand";
+
+type ShownToast = { text: string; retry?: () => void };
+
+export const useToast = create<ShownToast | null>(() => null);
+
+export function showToast(text: string, retry?: () => void): void {
+  useToast.setState({ text, retry }, true);
+}
+
+export function hideToast(): void {
+  useToast.setState(null, true);
+}
