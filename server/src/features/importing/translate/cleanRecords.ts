@@ -1,0 +1,151 @@
+import { createHash } from "node:crypto";
+import type { Category } from "@meetup/contract";
+import { DAY } from "../../../infrastructure/time";
+import { cityById } from "../../cities";
+import { SourceFailure, type Fetched, type RawRecord, type Skipped, type SourceEntry } from "../sources/eventSource";
+import { categoryIn } from "./category";
+import type { CleanEvent, KnownVenue } from "./cleanEvent";
+import { withoutDuplicates } from "./duplicates";
+import { HORIZON_DAYS, importWindow, type Span } from "./horizon";
+import { streetKey } from "./knownVenues";
+import { webLink } from "./links";
+import { memoized } from "./memo";
+import { placeFinder } from "./places";
+import { plainLine, plainText } from "./plainText";
+import { isZone, parseTime, settleTimes } from "./times";
+import { readNotice, soundsOnline, whyUnwanted } from "./titles";
+
+export type CleanInput = Pick<Fetched, "records"> & Partial<Pick<Fetched, "skipped" | "extent" | "baseUrl">>;
+
+export type CleanContext = {
+  entry: SourceEntry;
+  now: Date;
+  /** Venues that earlier events placed exactly. Only those near the source's or an address's city are used. */
+  knownVenues?: KnownVenue[];
+};
+
+export type Cleaned = {
+  /** No two share a provider id. */
+  events: CleanEvent[];
+  skipped: Skipped[];
+  /** The starts for which an event's absence counts. Null when it proves nothing. */
+  covers: Span | null;
+};
+
+const LONGEST_TITLE = 200;
+const LONGEST_DESCRIPTION = 5000;
+
+/** The id under which a record is stored: its own, unless that is too long for an index or not storable. */
+function storableId(id: string): string {
+  return /^[^\0\p{Surrogate}]{1,300}$/u.test(id) ? id : createHash("sha256").update(id).digest("base64url");
+}
+
+/** A feed's own address may hold a secret, so members are sent to its site. A page is its own link. */
+function sourcePage({ type, url, pageUrl }: SourceEntry): string {
+  if (pageUrl) return pageUrl;
+  if (type === "ticketmaster") return "https://www.ticketmaster.com/";
+  if (!url) return "";
+  return (type === "jsonld" && webLink(url)) || `${new URL(url).origin}/`;
+}
+
+function recordCleaner(input: CleanInput, context: CleanContext): (record: RawRecord) => CleanEvent | Skipped {
+  const { entry, now, knownVenues = [] } = context;
+  const home = cityById(entry.cityId);
+  if (!home) throw new SourceFailure(`There is no city "${entry.cityId}".`);
+  const window = importWindow(now);
+  const page = sourcePage(entry);
+  const baseUrl = input.baseUrl ?? entry.pageUrl;
+  const placeOf = placeFinder(entry, home, input.records, knownVenues);
+  const genreCategory = memoized(categoryIn);
+  const descriptionOf = memoized((given) => plainText(given, LONGEST_DESCRIPTION));
+
+  function categoryOf({ genres = [], weakGenre = "" }: RawRecord, title: string): Category {
+    const stated = genres.map(genreCategory).find(Boolean);
+    return stated ?? entry.defaultCategory ?? categoryIn(title) ?? genreCategory(weakGenre) ?? "other";
+  }
+
+  return (record) => {
+    const providerId = storableId(record.providerId);
+    const { title, status: noticed } = readNotice(plainLine(record.title, LONGEST_TITLE));
+    const status = record.status === "cancelled" ? "cancelled" : (noticed ?? record.status ?? "scheduled");
+    const skip = (cause: Skipped["cause"], reason: string): Skipped => ({ providerId, title, cause, reason });
+
+    if (!title) return skip("placeholder", "It has no title.");
+    const unwanted = whyUnwanted(title);
+    if (unwanted) return skip(unwanted.cause, unwanted.reason);
+    if (record.addOn) return skip("add_on", "It is parking, a suite or another extra, not an event.");
+    if (status === "postponed") return skip("postponed", "It is postponed, with no new date.");
+    if (!record.start && status === "cancelled")
+      return skip("cancelled_without_date", "It is cancelled and has no date.");
+    if (!record.start) return skip("no_date", "It has no start date.");
+    const start = parseTime(record.start);
+    if (!start) return skip("unreadable", `Its start "${plainLine(record.start, 40)}" is not like 2027-06-01T19:00.`);
+
+    const place = placeOf(record);
+    const hasNoDoor = place.approximate && !streetKey(place.addressText);
+    if (record.online || place.online || (hasNoDoor && soundsOnline(title)))
+      return skip("online", "It is online only.");
+    const timeZone = record.venueZone && isZone(record.venueZone) ? record.venueZone : place.timeZone;
+    // Years of history are common, and no zone is a day from UTC: those far off are spared the zone's rules.
+    const isFarOff = start.wallMs < window.from - 2 * DAY || start.wallMs > window.until + 2 * DAY;
+    const times = isFarOff ? null : settleTimes(record, start, timeZone, entry.localTimes);
+    const startsAt = times?.startsAt ?? start.wallMs;
+    if (startsAt >= window.until) return skip("beyond_horizon", `It is more than ${HORIZON_DAYS} days away.`);
+    if (!times || startsAt <= window.from) return skip("past", "It started more than a day ago.");
+
+    return {
+      providerId,
+      otherProviderIds: [],
+      title,
+      description: descriptionOf(record.description ?? ""),
+      category: categoryOf(record, title),
+      startsAt,
+      endsAt: times.endsAt,
+      hasTime: times.hasTime,
+      timeZone,
+      utcOffsetMinutes: times.utcOffsetMinutes,
+      venueName: place.venueName,
+      addressText: place.addressText,
+      lat: place.lat,
+      lng: place.lng,
+      approximate: place.approximate,
+      cityId: place.cityId,
+      imageUrl: webLink(record.imageUrl, baseUrl),
+      officialUrl: webLink(record.officialUrl, baseUrl) ?? page,
+      status,
+    };
+  };
+}
+
+function coverage(extent: Fetched["extent"], events: CleanEvent[], now: Date): Span | null {
+  // Feeds drop what has begun, and an unchanged one was read up to a day ago.
+  const [from, horizon] = [now.getTime(), importWindow(now).until - DAY];
+  const lastStart = events.reduce((last, { startsAt }) => Math.max(last, startsAt), from);
+  const until = { whole: horizon, capped: Math.min(horizon, lastStart), partial: from }[extent];
+  return until > from ? { from, until } : null;
+}
+
+/** Turns one source's records into events, each real one once. It reads no clock, file or network. */
+export function cleanRecords(input: CleanInput, context: CleanContext): Cleaned {
+  const clean = recordCleaner(input, context);
+  const skipped = (input.skipped ?? []).map((skip): Skipped => ({
+    ...skip,
+    providerId: skip.providerId && storableId(skip.providerId),
+    title: plainLine(skip.title, LONGEST_TITLE),
+    reason: plainLine(skip.reason, LONGEST_TITLE),
+  }));
+  const byId = new Map<string, CleanEvent>();
+  for (const record of input.records) {
+    const result = clean(record);
+    if ("cause" in result) {
+      skipped.push(result);
+      continue;
+    }
+    const earlier = byId.get(result.providerId);
+    if (earlier && (earlier.title !== result.title || earlier.startsAt !== result.startsAt))
+      skipped.push({ title: earlier.title, cause: "unreadable", reason: "A later record has the same id." });
+    byId.set(result.providerId, result);
+  }
+  const events = withoutDuplicates([...byId.values()], sourcePage(context.entry));
+  return { events, skipped, covers: coverage(input.extent ?? "whole", events, context.now) };
+}

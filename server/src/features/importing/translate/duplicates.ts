@@ -1,0 +1,49 @@
+import type { CleanEvent } from "./cleanEvent";
+import { fileUnder } from "./memo";
+import { sameEvent, SameEventIndex } from "./sameEvent";
+
+const ONE_SOURCE = { oneSource: true };
+
+// A link of its own counts most: copies without one stay "on" after the real listing is cancelled.
+function worth(event: CleanEvent, sourcePage: string): number {
+  const merits = [event.officialUrl !== sourcePage, event.status === "scheduled", event.hasTime, !event.approximate];
+  return merits.reduce((sum, merit) => sum * 2 + Number(merit), 0);
+}
+
+/** The best listing speaks for the event, whatever the feed's order, and the others fill its gaps. */
+function combine(first: CleanEvent, copies: CleanEvent[], sourcePage: string): CleanEvent {
+  const listings = [first, ...copies].sort(
+    (a, b) => worth(b, sourcePage) - worth(a, sourcePage) || (a.providerId < b.providerId ? -1 : 1),
+  );
+  const best = listings[0] ?? first;
+  const { lat, lng, cityId, approximate, venueName, addressText } = listings.find((one) => !one.approximate) ?? best;
+  return {
+    ...best,
+    ...{ lat, lng, cityId, approximate, venueName, addressText },
+    otherProviderIds: [...new Set(listings.map(({ providerId }) => providerId))].slice(1),
+    description: listings.find(({ description }) => description)?.description ?? "",
+    imageUrl: listings.find(({ imageUrl }) => imageUrl)?.imageUrl ?? null,
+  };
+}
+
+// Enough to stop "Summer Series" from joining "Summer Series: A" to "Summer Series: B".
+const COPIES_CHECKED = 10;
+
+/** Makes one event of a source's several listings of it. */
+export function withoutDuplicates(events: CleanEvent[], sourcePage: string): CleanEvent[] {
+  const index = new SameEventIndex<CleanEvent>(ONE_SOURCE);
+  const copiesOf = new Map<CleanEvent, CleanEvent[]>();
+  const firsts = events.filter((event) => {
+    const first = index.matches(event).find((match) => {
+      const copies = copiesOf.get(match)?.slice(0, COPIES_CHECKED) ?? [];
+      return copies.every((copy) => sameEvent(copy, event, ONE_SOURCE));
+    });
+    if (first) fileUnder(copiesOf, first, event);
+    else index.add(event);
+    return !first;
+  });
+  return firsts.map((first) => {
+    const copies = copiesOf.get(first);
+    return copies ? combine(first, copies, sourcePage) : first;
+  });
+}

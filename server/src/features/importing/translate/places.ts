@@ -1,0 +1,109 @@
+import zoneAt from "@photostructure/tz-lookup";
+import { distanceKm, type Point } from "../../../infrastructure/geo";
+import { cityById, nearestCity, type BundledCity } from "../../cities";
+import type { RawRecord, SourceEntry } from "../sources/eventSource";
+import { cityInAddress } from "./addressCity";
+import type { CleanEvent, KnownVenue } from "./cleanEvent";
+import { venueFinder, venueKey } from "./knownVenues";
+import { memoized } from "./memo";
+import { readVenueText, type VenueText } from "./venueText";
+
+export type Place = VenueText & Pick<CleanEvent, "lat" | "lng" | "approximate" | "cityId" | "timeZone">;
+
+const REGION_KM = 150;
+const CITY_KM = 30;
+// The zone map is coarse near borders, where the zone of a town this close is the safer one.
+const TOWN_KM = 10;
+
+function isOnEarth({ lat, lng }: Point): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);
+}
+
+/** Coordinates are swapped back when they are impossible, or when only that brings them near their city. */
+function ownPosition({ lat, lng }: RawRecord, home: Point, namedCity: () => Point | undefined): Point | undefined {
+  if (lat === undefined || lng === undefined) return undefined;
+  const given = { lat, lng };
+  const swapped = { lat: lng, lng: lat };
+  if (!isOnEarth(given)) return isOnEarth(swapped) ? swapped : undefined;
+  if (!isOnEarth(swapped) || distanceKm(given, home) <= REGION_KM) return given;
+  const city = namedCity() ?? home;
+  return distanceKm(given, city) > REGION_KM && distanceKm(swapped, city) <= REGION_KM ? swapped : given;
+}
+
+function exactPlace(text: VenueText, { lat, lng }: Point, statedCityId = ""): Place {
+  const stated = cityById(statedCityId);
+  const city = stated && distanceKm(stated, { lat, lng }) <= CITY_KM ? stated : nearestCity(lat, lng);
+  const timeZone = distanceKm(city, { lat, lng }) <= TOWN_KM ? city.timeZone : zoneAt(lat, lng);
+  const { venueName, addressText, online } = text;
+  return { venueName, addressText, online, lat, lng, approximate: false, cityId: city.id, timeZone };
+}
+
+/** Makes the function that places each of a source's records. It learns venues from all of them first. */
+export function placeFinder(
+  entry: SourceEntry,
+  home: BundledCity,
+  records: RawRecord[],
+  earlierVenues: KnownVenue[],
+): (record: RawRecord) => Place {
+  const texts = new Map<string, VenueText>();
+  function textOf(record: RawRecord): VenueText {
+    const key = `${record.venueName}\n${record.address}\n${record.location}`;
+    let text = texts.get(key);
+    if (!text) texts.set(key, (text = readVenueText(record)));
+    return text;
+  }
+
+  const cityNamedIn = memoized((address) => cityInAddress(address, home) ?? null);
+  function namedCity({ cityId = "" }: RawRecord, { venueName, addressText }: VenueText): BundledCity | undefined {
+    // "Hamburg, Germany" on one line is read as a name and an address, so the name gets a second look.
+    const inName = (): BundledCity | null => (addressText ? cityNamedIn(`${venueName}, ${addressText}`) : null);
+    return cityById(cityId) ?? cityNamedIn(addressText) ?? inName() ?? undefined;
+  }
+
+  function positionOf(record: RawRecord): Point | undefined {
+    return ownPosition(record, home, () => namedCity(record, textOf(record)));
+  }
+
+  function* venuesInFeed(): Generator<KnownVenue> {
+    const seen = new Set<string>();
+    for (const record of records) {
+      const position = positionOf(record);
+      const { venueName, addressText } = textOf(record);
+      const key = `${venueName}\n${addressText}\n${record.lat}\n${record.lng}`;
+      if (position && !seen.has(key)) yield { venueName, addressText, ...position };
+      seen.add(key);
+    }
+  }
+
+  const configured = [entry.defaultVenue, ...(entry.venues ?? [])].flatMap((venue) =>
+    venue?.lat === undefined || venue.lng === undefined
+      ? []
+      : { key: venueKey(venue.name), lat: venue.lat, lng: venue.lng },
+  );
+  let finders: ReturnType<typeof venueFinder>[] | undefined;
+
+  function placeByText(record: RawRecord, given: VenueText): Place {
+    const { name = "", address = "" } = entry.defaultVenue ?? {};
+    const text = given.venueName || given.addressText ? given : { ...given, venueName: name, addressText: address };
+    const words = ` ${venueKey(`${text.venueName} ${text.addressText}`)} `;
+    const city = namedCity(record, text);
+    finders ??= [venueFinder(venuesInFeed()), venueFinder(earlierVenues)];
+    const position =
+      configured.find(({ key }) => words.includes(` ${key} `)) ??
+      finders.map((find) => find(text, city ?? home, city ? CITY_KM : REGION_KM)).find(Boolean);
+    if (position) return exactPlace(text, position, record.cityId);
+    const { id: cityId, lat, lng, timeZone } = city ?? home;
+    return { ...text, lat, lng, approximate: true, cityId, timeZone };
+  }
+
+  const placedByText = new Map<VenueText, Map<string | undefined, Place>>();
+  return (record) => {
+    const text = textOf(record);
+    const position = positionOf(record);
+    if (position) return exactPlace(text, position, record.cityId);
+    const byCity = placedByText.get(text) ?? new Map<string | undefined, Place>();
+    const place = byCity.get(record.cityId) ?? placeByText(record, text);
+    placedByText.set(text, byCity.set(record.cityId, place));
+    return place;
+  };
+}

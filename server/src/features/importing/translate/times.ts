@@ -1,0 +1,82 @@
+import { DAY, HOUR, MINUTE } from "../../../infrastructure/time";
+import { fromWallClock, toWallClock, utcOffsetMinutes } from "../../../infrastructure/zones";
+import type { RawRecord } from "../sources/eventSource";
+import type { CleanEvent } from "./cleanEvent";
+import { memoized } from "./memo";
+
+/** `wallMs` is the epoch time that reads the same in UTC. */
+export type WrittenTime = { wallMs: number; hasTime: boolean; offsetMinutes?: number };
+
+const DATE = /(\d{4})(?:[-/](\d\d?)[-/](\d\d?)|(\d\d)(\d\d))/.source;
+const CLOCK = /(?:T| +)(\d\d?):?(\d\d)(?::?(\d\d)(?:[.,:]\d+)?)? ?([ap]m)?/.source;
+const OFFSET = / ?(Z|UTC|GMT)?(?:([+-])(\d\d?(?:\.\d+)?)(?::?(\d\d))?)?/.source;
+const TIME = new RegExp(`^${DATE}(?:${CLOCK})?${OFFSET}$`, "i");
+
+/** Reads ISO 8601 and the ways in which sites miss it. The year must come first, as 01/02/2027 has two readings. */
+export function parseTime(text: string): WrittenTime | null {
+  const match = TIME.exec(text);
+  if (!match) return null;
+  const [, year, month = match[4], day = match[5], , , hour, minute = 0, second = 0, half] = match;
+  const [utc, sign, offsetHours = 0, offsetMinutes = 0] = match.slice(10);
+  const date = new Date(Date.UTC(Number(year), Number(month) - 1, Number(day)));
+  if (date.getUTCMonth() !== Number(month) - 1) return null;
+  if (hour === undefined) return { wallMs: date.getTime(), hasTime: false };
+
+  const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
+  const clockMs = hours * HOUR + Number(minute) * MINUTE + Number(second) * 1000;
+  const offset = Math.round(Number(offsetHours) * 60) + Number(offsetMinutes);
+  if (clockMs > DAY || Number(minute) > 59 || offset > 14 * 60) return null;
+  const signed = sign === "-" ? 0 - offset : offset;
+  return { wallMs: date.getTime() + clockMs, hasTime: true, offsetMinutes: utc || sign ? signed : undefined };
+}
+
+export const isZone = memoized((name) => {
+  try {
+    return Boolean(new Intl.DateTimeFormat("en", { timeZone: name }));
+  } catch {
+    return false;
+  }
+});
+
+const LAST_MINUTE = DAY - MINUTE;
+
+export function startOfDay(wallMs: number): number {
+  return Math.floor(wallMs / DAY) * DAY;
+}
+
+/** Whether a zone has this offset in the other half of the year only. Zero is left alone, as it may mean UTC. */
+function isOutOfSeason(zone: string, wallMs: number, offset: number): boolean {
+  const offsetAfter = (days: number): number => utcOffsetMinutes(zone, wallMs + days * DAY);
+  if (offset === 0 || offsetAfter(-1) === offset || offsetAfter(1) === offset) return false;
+  return [90, 180, 270].some((days) => offsetAfter(days) === offset);
+}
+
+type Timing = Pick<CleanEvent, "startsAt" | "endsAt" | "hasTime" | "utcOffsetMinutes">;
+
+/** Fixes a record's times, given its venue's zone. An end that is unreadable or not after the start is dropped. */
+export function settleTimes(record: RawRecord, start: WrittenTime, zone: string, localTimes = false): Timing {
+  function instantOf({ wallMs, hasTime, offsetMinutes }: WrittenTime): number {
+    if (!hasTime) return fromWallClock(zone, wallMs + LAST_MINUTE);
+    if (localTimes) return fromWallClock(zone, wallMs);
+    if (offsetMinutes === undefined) return fromWallClock(record.timeZone ?? zone, wallMs);
+    if (record.doubtfulOffset && isOutOfSeason(zone, wallMs, offsetMinutes)) return fromWallClock(zone, wallMs);
+    return wallMs - offsetMinutes * MINUTE;
+  }
+
+  const end = record.end ? parseTime(record.end) : null;
+  let startsAt = instantOf(start);
+  // A date alone says nothing of when an evening ends, unless it is a later date.
+  const endsAt = end && (end.hasTime || end.wallMs > start.wallMs) ? instantOf(end) : null;
+
+  // Sites write "all day" as 00:00 to 23:59.
+  const localStart = toWallClock(zone, startsAt);
+  const allDay = localStart % DAY === 0 && endsAt !== null && toWallClock(zone, endsAt) % DAY >= LAST_MINUTE;
+  if (allDay) startsAt = fromWallClock(zone, localStart + LAST_MINUTE);
+  const hasTime = start.hasTime && !allDay;
+  return {
+    startsAt,
+    endsAt: endsAt !== null && endsAt >= startsAt + MINUTE ? endsAt : null,
+    hasTime,
+    utcOffsetMinutes: utcOffsetMinutes(zone, startsAt),
+  };
+}
