@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { bounds } from "./limits";
-import { radiusKm } from "./location";
+import { city, radiusKm } from "./location";
 import type { RouteTable } from "./route";
 import { byId, cursor, id, instant, listOf, typedLine } from "./values";
 
@@ -43,6 +43,8 @@ export const listedEvent = eventBrief.extend({
   description: z.string(),
   endsAt: instant.nullable(),
   timeZone: z.string(),
+  /** The venue's offset at the time of the reply, which says what "today" is there. */
+  currentOffsetMinutes: z.int(),
   addressText: z.string(),
   lat: z.number(),
   lng: z.number(),
@@ -66,7 +68,16 @@ export const formerPlan = eventBrief
   .pick({ startsAt: true, utcOffsetMinutes: true, hasTime: true, venueName: true })
   .extend({ addressText: z.string() });
 
-export const fullEvent = listedEvent.extend({ movedFrom: formerPlan.nullable() });
+export type FormerPlan = z.infer<typeof formerPlan>;
+
+export const fullEvent = listedEvent.extend({
+  movedFrom: formerPlan.nullable(),
+  /** Opens the event in the app, after sign-in if needed. */
+  shareUrl: z.string(),
+  /** The event as an .ics file, relative to the server. It carries a key, so a calendar app can open it. */
+  calendarUrl: z.string(),
+});
+
 export type FullEvent = z.infer<typeof fullEvent>;
 
 export const eventFilters = z.object({
@@ -79,13 +90,55 @@ export const eventFilters = z.object({
 
 export type EventFilters = z.output<typeof eventFilters>;
 
+/** One way to loosen the filters, with what it would find. `found` stops counting past one page. */
+export const looserSearch = z.object({
+  loosens: z.enum(["radiusKm", "range", "category", "q", "withPeople", "everything"]),
+  filters: z.object({
+    range: dateRange.optional(),
+    category: category.optional(),
+    radiusKm: z.int(),
+    q: z.string().optional(),
+    withPeople: z.boolean().optional(),
+  }),
+  found: z.int(),
+});
+
+export type LooserSearch = z.infer<typeof looserSearch>;
+
+export const eventSuggestions = z.object({
+  searches: z.array(looserSearch),
+  /** The nearest cities with events, when nothing at all is on within the radius. */
+  cities: z.array(city.extend({ distanceKm: z.number() })),
+});
+
+export type EventSuggestions = z.infer<typeof eventSuggestions>;
+
+// Longer than other cursors: it lists the transactions that were running when the first page was read.
+const scrollCursor = z.string().max(8000).optional();
+
 export const eventRoutes = {
   listEvents: {
     method: "GET",
     path: "/events",
     summary: "Upcoming events around the member's position or city, by date",
-    query: eventFilters.extend({ cursor }),
+    query: eventFilters.extend({ cursor: scrollCursor }),
     reply: listOf(listedEvent),
+  },
+  suggestEvents: {
+    method: "GET",
+    path: "/events/suggestions",
+    summary: "What would have results, for filters that have none",
+    query: eventFilters,
+    reply: eventSuggestions,
+  },
+  readEventCalendar: {
+    method: "GET",
+    path: "/events/:id/calendar.ics",
+    summary: "An event as a calendar file. The key in the event's `calendarUrl` stands in for sign-in",
+    access: "public",
+    params: byId,
+    query: z.object({ key: z.string().max(100).default("") }),
+    produces: "text/calendar; charset=utf-8",
   },
   readEvent: { method: "GET", path: "/events/:id", summary: "One event", params: byId, reply: fullEvent },
   listOwnEvents: {

@@ -1,6 +1,8 @@
 import type { Feature } from "../infrastructure/feature";
 import { accountFeature } from "./account";
 import { authFeature } from "./auth";
+import { citiesFeature } from "./cities";
+import { eventsFeature } from "./events";
 import { interestsFeature } from "./interests";
 import { locationFeature } from "./location";
 import { matchingFeature } from "./matching";
@@ -16,8 +18,10 @@ export const productFeatures: Feature[] = [
   authFeature,
   accountFeature,
   profileFeature,
+  citiesFeature,
   locationFeature,
   interestsFeature,
   matchingFeature,
+  eventsFeature,
   pagesFeature,
 ];

@@ -20,14 +20,29 @@ export function cellOf({ lat, lng }: Point, perDegree: number): number {
 // A metre of slack, so that rounding cannot lose a point that lies on both a cell's border and the circle.
 const SLACK_KM = 0.001;
 
+function radiansOf(radiusKm: number): number {
+  return Math.min(Math.PI, (radiusKm + SLACK_KM) / EARTH_RADIUS_KM);
+}
+
+export type Box = { south: number; north: number; west: number; east: number };
+
+/** A box around a circle. One that crosses the date line or holds a pole spans every longitude. */
+export function boxAround({ lat, lng }: Point, radiusKm: number): Box {
+  const reach = radiansOf(radiusKm);
+  const [south, north] = [Math.max(-90, lat - reach / RADIANS), Math.min(90, lat + reach / RADIANS)];
+  const halfWidth = widestReach(lat, reach, south, north);
+  const wraps = Math.abs(lng) + halfWidth >= 180;
+  return { south, north, west: wraps ? -180 : lng - halfWidth, east: wraps ? 180 : lng + halfWidth };
+}
+
 /** Every cell that a circle touches. It may cross the date line or hold a pole. */
 export function cellsWithin(centre: Point, radiusKm: number, perDegree: number): number[] {
   const columns = 360 * perDegree;
-  const reach = Math.min(Math.PI, (radiusKm + SLACK_KM) / EARTH_RADIUS_KM);
-  const firstRow = Math.floor((Math.max(-90, centre.lat - reach / RADIANS) + 90) * perDegree);
-  const lastRow = Math.floor((Math.min(90, centre.lat + reach / RADIANS) + 90) * perDegree);
+  const reach = radiansOf(radiusKm);
+  const box = boxAround(centre, radiusKm);
+  const lastRow = Math.floor((box.north + 90) * perDegree);
   const cells: number[] = [];
-  for (let row = firstRow; row <= lastRow; row++) {
+  for (let row = Math.floor((box.south + 90) * perDegree); row <= lastRow; row++) {
     const south = row / perDegree - 90;
     const halfWidth = widestReach(centre.lat, reach, south, Math.min(90, south + 1 / perDegree));
     const first = Math.floor((centre.lng - halfWidth + 180) * perDegree);

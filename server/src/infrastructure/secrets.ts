@@ -15,3 +15,8 @@ export function randomToken(): string {
 export function tokenHash(token: string): string {
   return hash("sha256", token, "base64url");
 }
+
+/** Compares hashes, so the time taken says nothing about where the two differ. */
+export function sameSecret(given: string, expected: string): boolean {
+  return tokenHash(given) === tokenHash(expected);
+}

@@ -4,32 +4,47 @@ import { allCities, lazily, type BundledCity } from "./cityList";
 /** One way to write a city: its own name, another spelling, or its name from a later word on. */
 export type CityName = { text: string; city: BundledCity; kind: "name" | "spelling" | "ending" };
 
+type Drawers = Map<string, CityName[]>;
+
 // Filed by first two characters, which is far quicker to build than a sorted list and as quick to search.
+function file(drawers: Drawers, name: CityName): void {
+  const start = name.text.slice(0, 2);
+  if (!drawers.get(start)?.push(name)) drawers.set(start, [name]);
+}
+
 const index = lazily(() => {
-  const drawers = new Map<string, CityName[]>();
-  const ownNames: CityName[] = [];
-  function file(name: CityName): CityName {
-    const start = name.text.slice(0, 2);
-    if (!drawers.get(start)?.push(name)) drawers.set(start, [name]);
-    return name;
-  }
+  const own: Drawers = new Map();
+  const other: Drawers = new Map();
   for (const city of allCities()) {
-    const own = foldText(city.name);
-    ownNames.push(file({ text: own, city, kind: "name" }));
-    if (city.spellings) for (const text of city.spellings.split("|")) file({ text, city, kind: "spelling" });
-    for (const { index } of own.matchAll(/ /g)) file({ text: own.slice(index + 1), city, kind: "ending" });
+    const name = foldText(city.name);
+    file(own, { text: name, city, kind: "name" });
+    if (city.spellings) for (const text of city.spellings.split("|")) file(other, { text, city, kind: "spelling" });
+    for (const { index } of name.matchAll(/ /g)) file(other, { text: name.slice(index + 1), city, kind: "ending" });
   }
-  return { drawers, ownNames };
+  return { own, other };
 });
 
-export function ownNames(): CityName[] {
-  return index().ownNames;
+function filedUnder(drawers: Drawers, wanted: (start: string) => boolean): CityName[] {
+  return ([] as CityName[]).concat(...[...drawers.keys()].filter(wanted).map((start) => drawers.get(start) ?? []));
 }
 
 export function namesStartingWith(folded: string): CityName[] {
-  const { drawers } = index();
-  if (folded.length === 1) return [...drawers].flatMap(([start, names]) => (start.startsWith(folded) ? names : []));
-  return (drawers.get(folded.slice(0, 2)) ?? []).filter(({ text }) => text.startsWith(folded));
+  const { own, other } = index();
+  if (folded.length === 1) {
+    // Thousands of own names begin with a Latin letter, and none with 東.
+    const startsAlike = (start: string): boolean => start.startsWith(folded);
+    return filedUnder(/[a-z]/.test(folded) ? own : other, startsAlike);
+  }
+  const start = folded.slice(0, 2);
+  return (own.get(start) ?? []).concat(other.get(start) ?? []).filter(({ text }) => text.startsWith(folded));
+}
+
+/** Every own name that one typo could have turned into `folded`, and the other names that begin like it. */
+export function namesResembling(folded: string): CityName[] {
+  const { own, other } = index();
+  const start = folded.slice(0, 2);
+  const sharesALetter = (filed: string): boolean => start.includes(filed.charAt(0)) || start.includes(filed.charAt(1));
+  return filedUnder(own, sharesALetter).concat(other.get(start) ?? []);
 }
 
 /** Other spellings include former names and nicknames, so they count for less: "Venice" is not first Dayton. */

@@ -1,1 +1,32 @@
+import { routes } from "@meetup/contract";
+import { sql } from "../../infrastructure/database";
+import type { Feature } from "../../infrastructure/feature";
+import { endpoint } from "../../infrastructure/http/endpoint";
+import type { Services } from "../../infrastructure/services";
+import { calendarFile } from "./calendar";
+import { pastCutoff } from "./eventRows";
+import { listEvents } from "./listEvents";
+import { listOwnEvents, readEvent } from "./readEvents";
+import { searchFor } from "./search";
+import { suggestEvents } from "./suggestions";
+
 export { eventBriefJson, isoInstant } from "./eventBrief";
+
+async function forgetMovesOfPastEvents({ db, clock }: Services): Promise<void> {
+  await db.run(
+    sql`DELETE FROM event_moves USING events e WHERE e.id = event_id AND e.starts_at <= ${pastCutoff(clock())}`,
+  );
+}
+
+export const eventsFeature: Feature = {
+  endpoints: [
+    endpoint(routes.listEvents, (services, { viewer, query }) => listEvents(services, viewer.id, query)),
+    endpoint(routes.suggestEvents, async ({ db, clock }, { viewer, query }) =>
+      suggestEvents(db, await searchFor(db, viewer.id, query, clock())),
+    ),
+    endpoint(routes.readEvent, (services, { viewer, params }) => readEvent(services, viewer.id, params.id)),
+    endpoint(routes.listOwnEvents, (services, { viewer, query }) => listOwnEvents(services, viewer.id, query.cursor)),
+    endpoint(routes.readEventCalendar, (services, { params, query }) => calendarFile(services, params.id, query.key)),
+  ],
+  jobs: [{ name: "forget-event-moves", cron: "41 3 * * *", run: forgetMovesOfPastEvents }],
+};

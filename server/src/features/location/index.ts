@@ -4,6 +4,7 @@ import { endpoint } from "../../infrastructure/http/endpoint";
 import { readLocation, saveLocation } from "./locationSetting";
 
 export { readLocation, saveLocation };
+export { anchorOf, type Anchor } from "./anchor";
 
 export const locationFeature: Feature = {
   endpoints: [endpoint(routes.saveLocation, ({ db }, { viewer, body }) => saveLocation(db, viewer.id, body))],

@@ -1,0 +1,36 @@
+import { eventImageUrl, type ListedEvent } from "@meetup/contract";
+import { sql } from "../../infrastructure/database";
+import { distanceKm, type Point } from "../../infrastructure/geo";
+import { DAY, shifted } from "../../infrastructure/time";
+import { utcOffsetMinutes } from "../../infrastructure/zones";
+import { cityById } from "../cities";
+
+/** Of `events e` and the viewer's own `event_interests mark`. */
+export const EVENT_COLUMNS = sql`
+  e.id, e.provider_id AS "providerId", e.source, e.title, e.description, e.category, e.starts_at AS "startsAt",
+  e.ends_at AS "endsAt", e.has_time AS "hasTime", e.time_zone AS "timeZone",
+  e.utc_offset_minutes AS "utcOffsetMinutes", e.venue_name AS "venueName", e.address_text AS "addressText",
+  e.lat, e.lng, e.approximate, e.city_id AS "cityId", e.image_url IS NOT NULL AS "hasImage",
+  e.official_url AS "officialUrl", e.status, e.listed AND NOT e.taken_down AS listed,
+  e.interested_count AS "interestedCount", e.last_synced_at AS "lastSyncedAt",
+  CASE WHEN mark.kind IS NOT NULL THEN json_build_object('kind', mark.kind, 'hidden', mark.hidden) END AS interest`;
+
+type Derived = "cityName" | "imageUrl" | "distanceKm" | "currentOffsetMinutes";
+export type EventRow = Omit<ListedEvent, Derived> & { hasImage: boolean };
+
+/** Events that began at or before this are past. */
+export function pastCutoff(now: Date): Date {
+  return shifted(now, -DAY);
+}
+
+export function describeEvent<Row extends EventRow>(row: Row, from: Point | null, now: Date): Row & ListedEvent {
+  // The job that stores `past` runs only now and then.
+  const isOver = row.status === "scheduled" && Date.parse(row.startsAt) <= pastCutoff(now).getTime();
+  return Object.assign(row, {
+    status: isOver ? "past" : row.status,
+    cityName: cityById(row.cityId)?.name ?? row.cityId,
+    imageUrl: row.hasImage ? eventImageUrl(row.id) : null,
+    distanceKm: from && distanceKm(from, row),
+    currentOffsetMinutes: utcOffsetMinutes(row.timeZone, now.getTime()),
+  });
+}

@@ -1,0 +1,70 @@
+import type { DateRange, EventFilters } from "@meetup/contract";
+import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
+import { boxAround, cellsWithin, EARTH_RADIUS_KM, type Point } from "../../infrastructure/geo";
+import { Refusal } from "../../infrastructure/refusal";
+import { foldText } from "../../infrastructure/text";
+import { DAY, shifted } from "../../infrastructure/time";
+import { fromWallClock, toWallClock } from "../../infrastructure/zones";
+import { anchorOf, readLocation, type Anchor } from "../location";
+
+/** As the `cell` column is generated. */
+export const CELLS_PER_DEGREE = 4;
+
+/** The predicate of the `events_on_show` index. */
+export const ON_SHOW = sql`e.status = 'scheduled' AND e.listed AND NOT e.taken_down`;
+
+export type Search = { anchor: Anchor; now: Date; filters: EventFilters & { radiusKm: number } };
+
+/** The filters, around wherever the member's location setting points. */
+export async function searchFor(db: Queries, userId: string, filters: EventFilters, now: Date): Promise<Search> {
+  const setting = await readLocation(db, userId);
+  const anchor = anchorOf(setting);
+  if (!setting || !anchor) throw new Refusal("city_required", "Choose a city to see events.");
+  return { anchor, now, filters: { ...filters, radiusKm: filters.radiusKm ?? setting.radiusKm } };
+}
+
+export function endOfRange(range: DateRange, timeZone: string, now: Date): Date {
+  if (range !== "today") return shifted(now, (range === "week" ? 7 : 30) * DAY);
+  const today = Math.floor(toWallClock(timeZone, now.getTime()) / DAY);
+  return new Date(fromWallClock(timeZone, (today + 1) * DAY));
+}
+
+/** The haversine formula, stopped before its square root and arcsine: those are applied to the radius instead. */
+export function withinRadius({ lat, lng }: Point, radiusKm: number): Sql {
+  return sql`
+    sin(radians(e.lat - ${lat}) / 2) ^ 2
+      + ${Math.cos((lat * Math.PI) / 180)} * cos(radians(e.lat)) * sin(radians(e.lng - ${lng}) / 2) ^ 2
+      <= ${Math.sin(radiusKm / EARTH_RADIUS_KM / 2) ** 2}`;
+}
+
+function likePatterns(text: string): string[] {
+  // Folding leaves no `%` or `_`. A search with no letter or digit finds nothing, as no folded text holds a `?`.
+  return (foldText(text) || "?").split(" ").map((word) => `%${word}%`);
+}
+
+/** Whether the event `e` answers the search. */
+export function answers({ anchor, now, filters }: Search): Sql {
+  const { range, category, radiusKm, q, withPeople } = filters;
+  const { south, north, west, east } = boxAround(anchor, radiusKm);
+  return sql`${ON_SHOW}
+    AND e.starts_at >= ${now} AND e.starts_at < ${range ? endOfRange(range, anchor.timeZone, now) : "infinity"}
+    AND e.lat BETWEEN ${south} AND ${north} AND e.lng BETWEEN ${west} AND ${east}
+    ${category ? sql`AND e.category = ${category}` : empty}
+    ${withPeople ? sql`AND e.has_people` : empty}
+    ${q ? sql`AND e.search_text LIKE ALL (${likePatterns(q)})` : empty}
+    AND ${withinRadius(anchor, radiusKm)}`;
+}
+
+/**
+ * The `id` and `starts_at` of the first `count` answers by date. Each cell under the circle gives its own first
+ * `count` straight from the index, so the work depends on the page and not on how many events there are.
+ */
+export function firstAnswers(search: Search, count: number, further: Sql = empty): Sql {
+  const cells = cellsWithin(search.anchor, search.filters.radiusKm, CELLS_PER_DEGREE);
+  return sql`
+    SELECT soonest.* FROM unnest(${cells}::int[]) touched (cell), LATERAL (
+      SELECT e.id, e.starts_at FROM events e
+      WHERE e.cell = touched.cell AND ${answers(search)} ${further}
+      ORDER BY e.starts_at, e.id LIMIT ${count}) soonest
+    ORDER BY starts_at, id LIMIT ${count}`;
+}
