@@ -1,5 +1,5 @@
 import { bounds, type Card, type DeckPage, type EmptyReason, type InterestKind, type Person } from "@meetup/contract";
-import { raw, sql, type Queries } from "../../infrastructure/database";
+import { raw, sql, type Queries, type Sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
 import { utcDate } from "../../infrastructure/time";
 import { closedReason } from "../interests";
@@ -18,25 +18,28 @@ function readWaiting(
   progress: Progress,
   now: Date,
 ): Promise<Row[]> {
-  const toCome = sql`
+  const toCome = (among: Sql): Sql => sql`(
     SELECT them.user_id AS id, ${turnOf(seed, now)} AS turn FROM event_interests them
-    WHERE them.event_id = me.event_id AND ${inDeck(now)}`;
+    WHERE them.event_id = me.event_id AND ${among} AND ${inDeck(now)} OFFSET 0) waiting`;
+  // Kept apart, `me` hides the ids from the planner, which then reuses one plan: planning costs more than running.
   return db.many<Row>(sql`
-    SELECT dealt.*, mark.kind, ${personJson(sql`me.user_id`, sql`dealt.id`, now)} AS person
-    FROM event_interests me
-    JOIN events ON events.id = me.event_id AND ${closedReason(sql`events`, now)} IS NULL
-    CROSS JOIN LATERAL (
-      WITH waiting AS (SELECT * FROM (${toCome} OFFSET 0) t WHERE turn > ${progress.after})
-      (SELECT 'inTurn' AS pile, * FROM waiting WHERE id <> ALL (${progress.early})
-       ORDER BY turn LIMIT ${raw(String(bounds.cardsPerPage + 1))})
+    WITH me AS MATERIALIZED (
+      SELECT mine.*, ${progress.after}::float8 AS after, ${progress.early}::uuid[] AS early
+      FROM event_interests mine JOIN events ON events.id = mine.event_id
+      WHERE mine.user_id = ${viewerId} AND mine.event_id = ${eventId} AND mine.active AND mine.has_photo
+        AND ${closedReason(sql`events`, now)} IS NULL)
+    SELECT dealt.*, ${personJson(sql`me.user_id`, sql`dealt.id`, now)} AS person,
+           (SELECT kind FROM event_interests WHERE user_id = dealt.id AND event_id = me.event_id)
+    FROM me CROSS JOIN LATERAL (
+      (SELECT 'inTurn' AS pile, * FROM ${toCome(sql`them.user_id <> ALL (me.early)`)}
+       WHERE turn > me.after ORDER BY turn LIMIT ${raw(String(bounds.cardsPerPage + 1))})
       UNION ALL
-      (SELECT 'admirers', * FROM waiting WHERE id <> ALL (${progress.early})
-         AND id IN (SELECT from_user_id FROM swipes WHERE to_user_id = me.user_id AND decision = 'like')
-       ORDER BY turn LIMIT ${raw(String(FAVOURED_PER_PAGE))})
+      (SELECT 'admirers', waiting.* FROM swipes liked, LATERAL ${toCome(sql`them.user_id = liked.from_user_id`)}
+       WHERE liked.to_user_id = me.user_id AND liked.decision = 'like' AND id <> ALL (me.early)
+         AND turn > me.after ORDER BY turn LIMIT ${raw(String(FAVOURED_PER_PAGE))})
       UNION ALL
-      SELECT 'stillEarly', * FROM waiting WHERE id = ANY (${progress.early})) dealt
-    JOIN event_interests mark ON mark.user_id = dealt.id AND mark.event_id = me.event_id
-    WHERE me.user_id = ${viewerId} AND me.event_id = ${eventId} AND me.active AND me.has_photo
+      SELECT 'stillEarly', waiting.* FROM unnest(me.early) early_id, LATERAL ${toCome(sql`them.user_id = early_id`)}
+      WHERE turn > me.after) dealt
     ORDER BY turn`);
 }
 
