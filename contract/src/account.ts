@@ -3,6 +3,7 @@ import { locationSetting } from "./location";
 import { notificationPrefs } from "./notifications";
 import { ownProfile } from "./profile";
 import type { RouteTable } from "./route";
+import { warning } from "./safety";
 import { id } from "./values";
 
 export const role = z.enum(["member", "moderator"]);
@@ -18,6 +19,8 @@ export const account = z.object({
   location: locationSetting.nullable(),
   notifications: notificationPrefs,
   underReview: z.boolean(),
+  /** Those that the member has yet to acknowledge. */
+  warnings: z.array(warning),
 });
 
 export type Account = z.infer<typeof account>;

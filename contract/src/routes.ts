@@ -1,10 +1,12 @@
 import { accountRoutes } from "./account";
 import { authRoutes } from "./auth";
 import { chatRoutes } from "./chat";
+import { deletionRoutes } from "./deletion";
 import { eventRoutes } from "./events";
 import { importingRoutes } from "./importing";
 import { locationRoutes } from "./location";
 import { matchingRoutes } from "./matching";
+import { moderationRoutes } from "./moderation";
 import { notificationRoutes } from "./notifications";
 import { profileRoutes } from "./profile";
 import { safetyRoutes } from "./safety";
@@ -23,4 +25,6 @@ export const routes = {
   ...chatRoutes,
   ...notificationRoutes,
   ...safetyRoutes,
+  ...moderationRoutes,
+  ...deletionRoutes,
 };

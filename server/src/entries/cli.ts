@@ -11,6 +11,16 @@ program
   .description("run the service on PostgreSQL and SMTP")
   .action(async () => (await import("../cli/serve")).serve());
 
+const moderator = program.command("moderator").description("give or take the moderator role");
+moderator
+  .command("add <email>")
+  .description("make an account a moderator")
+  .action(async (email: string) => (await import("../cli/moderator")).changeRole(email, "moderator"));
+moderator
+  .command("remove <email>")
+  .description("make a moderator a plain member again")
+  .action(async (email: string) => (await import("../cli/moderator")).changeRole(email, "member"));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -2,12 +2,15 @@ import type { Feature } from "../infrastructure/feature";
 import { accountFeature } from "./account";
 import { authFeature } from "./auth";
 import { citiesFeature } from "./cities";
+import { deletionFeature } from "./deletion";
 import { eventsFeature } from "./events";
 import { interestsFeature } from "./interests";
 import { locationFeature } from "./location";
 import { matchingFeature } from "./matching";
+import { moderationFeature } from "./moderation";
 import { pagesFeature } from "./pages";
 import { profileFeature } from "./profile";
+import { safetyFeature } from "./safety";
 import { socketsFeature } from "./sockets";
 import { systemFeature } from "./system";
 
@@ -24,4 +27,7 @@ export const productFeatures: Feature[] = [
   matchingFeature,
   eventsFeature,
   pagesFeature,
+  safetyFeature,
+  moderationFeature,
+  deletionFeature,
 ];

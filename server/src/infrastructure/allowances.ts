@@ -20,6 +20,10 @@ export async function forgetSpentAllowances(db: Queries, now: Date): Promise<voi
   await db.run(sql`DELETE FROM allowances WHERE resets_at <= ${now}`);
 }
 
+export async function forgetAllowancesOf(db: Queries, subject: string): Promise<void> {
+  await db.run(sql`DELETE FROM allowances WHERE split_part(key, ':', 2) = ${subject}`);
+}
+
 export type Throttle = (allowance: Allowance, subject: string, now: Date) => void;
 
 /** Counts in this process only: for limits on hot paths, where a database write would double the cost. */

@@ -1,6 +1,6 @@
 import { fieldErrors, type ErrorCode, type FieldErrors } from "@meetup/contract";
 import type * as z from "zod";
-import { isOutage } from "./database";
+import { isOutage, sqlState } from "./database";
 
 /** An answer of "no" that is safe to show to the caller. */
 export class Refusal extends Error {
@@ -24,9 +24,13 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   throw new Refusal("invalid_input", Object.values(fields).join(" "), fields);
 }
 
+const FOREIGN_KEY_VIOLATION = "23503";
+
 /** What the caller is told about any failure. */
 export function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if (isOutage(error)) return new Refusal("unavailable", "The service is briefly unavailable. Try again in a moment.");
+  // An account was deleted between a request's checks and its write.
+  if (sqlState(error) === FOREIGN_KEY_VIOLATION) return new Refusal("conflict", "That has just been deleted.");
   return new Refusal("internal", "Something went wrong on our side. Try again.");
 }

@@ -1,11 +1,12 @@
 import type { Account } from "@meetup/contract";
 import { sql, type Queries } from "../../infrastructure/database";
 import { readLocation } from "../location";
+import { pendingWarnings } from "../moderation";
 import { readOwnProfile } from "../profile";
 
 export async function readAccount(db: Queries, userId: string): Promise<Account> {
-  const [user, profile, location] = await Promise.all([
-    db.one<Omit<Account, "profile" | "location">>(sql`
+  const [user, profile, location, warnings] = await Promise.all([
+    db.one<Omit<Account, "profile" | "location" | "warnings">>(sql`
       SELECT u.id, u.email, u.role, u.birth_date AS "birthDate", u.under_review AS "underReview",
              json_build_object('match', n.on_match, 'message', n.on_message, 'group', n.on_group,
                                'eventReminder', n.on_event_reminder, 'pushToken', n.push_token) AS notifications
@@ -13,6 +14,7 @@ export async function readAccount(db: Queries, userId: string): Promise<Account>
       WHERE u.id = ${userId}`),
     readOwnProfile(db, userId),
     readLocation(db, userId),
+    pendingWarnings(db, userId),
   ]);
-  return { ...user, profile, location };
+  return { ...user, profile, location, warnings };
 }

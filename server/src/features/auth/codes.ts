@@ -1,8 +1,9 @@
 import { randomInt } from "node:crypto";
 import { bounds } from "@meetup/contract";
 import { spend, type Allowance } from "../../infrastructure/allowances";
-import { sql } from "../../infrastructure/database";
+import { sql, type Queries } from "../../infrastructure/database";
 import { refuseField } from "../../infrastructure/refusal";
+import type { KeyedHash } from "../../infrastructure/secrets";
 import type { Services } from "../../infrastructure/services";
 import { DAY, MINUTE, shifted } from "../../infrastructure/time";
 import { identityOf } from "./identities";
@@ -56,4 +57,8 @@ export async function redeemCode({ db, clock, keyedHash }: Services, email: stri
     RETURNING code_hash = ${codeHash} AS "right"`);
   if (!attempt) throw refuseField("code", "That code no longer works. Ask for a new one.", "wrong_code");
   if (!attempt.right) throw refuseField("code", "That code is not right. Check the latest e-mail.", "wrong_code");
+}
+
+export async function forgetCode(db: Queries, keyedHash: KeyedHash, email: string): Promise<void> {
+  await db.run(sql`DELETE FROM sign_in_codes WHERE address_hash = ${keyedHash("address", email)}`);
 }

@@ -9,6 +9,23 @@ export function identityOf(keyedHash: KeyedHash, email: string): string {
   return keyedHash("identity", email.replace(/\+[^@]*@/, "@"));
 }
 
+/** Sign-ups, blocks, reports, moderation and deletion of one person take turns. Take it before any other lock. */
+export async function lockIdentity(tx: Queries, authId: string): Promise<void> {
+  await tx.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${authId}, 0))`);
+}
+
+/** `lockIdentity` by account. Resolves to nothing if the account is gone once the lock is held. */
+export async function lockIdentityOf(
+  tx: Queries,
+  userId: string,
+): Promise<{ authId: string; email: string } | undefined> {
+  const find = sql`SELECT auth_id AS "authId", email FROM users WHERE id = ${userId}`;
+  const user = await tx.maybe<{ authId: string }>(find);
+  if (!user) return undefined;
+  await lockIdentity(tx, user.authId);
+  return tx.maybe(find);
+}
+
 export function refusalFor(reason: RefusalReason): Refusal {
   return reason === "underage"
     ? new Refusal("underage", "You must be 18 or older to use this app.")

@@ -9,7 +9,8 @@ import { closeSession, openSession, rotateSession } from "./sessions";
 
 export { admit, mailCode, openSession, redeemCode };
 export { authorize } from "./authorize";
-export { identityOf, refusalFor, refuseIdentity } from "./identities";
+export { forgetCode } from "./codes";
+export { identityOf, lockIdentity, lockIdentityOf, refusalFor, refuseIdentity } from "./identities";
 
 async function forgetExpired({ db, clock }: Services): Promise<void> {
   await db.run(sql`DELETE FROM sign_in_codes WHERE expires_at <= ${clock()}`);

@@ -5,6 +5,7 @@ import type { Viewer } from "../../infrastructure/http/endpoint";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { DAY, shifted } from "../../infrastructure/time";
+import { isReported } from "../moderation";
 import { mayViewProfile } from "../people";
 import { encodePhoto, readPhotoFile, removePhotoFiles, writePhotoFiles } from "./photoFiles";
 
@@ -17,6 +18,9 @@ export async function storePhoto({ db, clock, settings }: Services, userId: stri
     sql`INSERT INTO photos (user_id, created_at) VALUES (${userId}, ${clock()}) RETURNING id`,
   );
   await writePhotoFiles(settings.dataDir, id, copies);
+  // The account may have been deleted, and this row swept, before the files were there.
+  const owned = await db.maybe(sql`SELECT FROM photos WHERE id = ${id} AND user_id IS NOT NULL`);
+  if (!owned) await removePhotoFiles(settings.dataDir, id);
   return id;
 }
 
@@ -26,9 +30,11 @@ export async function loadPhoto(
   photoId: string,
   size: PhotoSize,
 ): Promise<Buffer> {
+  const owner = sql`photos.user_id`;
+  const asMember = mayViewProfile(viewer.id, owner, clock());
+  const mayView = viewer.role === "moderator" ? sql`(${isReported(owner)} OR ${asMember})` : asMember;
   const allowed = await db.maybe(sql`
-    SELECT FROM photos
-    WHERE id = ${photoId} AND (user_id = ${viewer.id} OR (in_profile AND ${mayViewProfile(viewer.id, sql`photos.user_id`, clock())}))`);
+    SELECT FROM photos WHERE id = ${photoId} AND (user_id = ${viewer.id} OR (in_profile AND ${mayView}))`);
   if (!allowed) throw new Refusal("not_found", "There is no such photo.");
   return readPhotoFile(settings.dataDir, photoId, size);
 }

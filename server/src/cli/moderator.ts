@@ -1,0 +1,21 @@
+import { emailAddress, type Role } from "@meetup/contract";
+import { setRole } from "../features/moderation/roles";
+import { withDatabase } from "./database";
+import { CommandFailure } from "./failure";
+
+export async function changeRole(typedAddress: string, role: Role): Promise<void> {
+  const { data: email } = emailAddress.safeParse(typedAddress);
+  if (!email) throw new CommandFailure(`"${typedAddress}" is not an e-mail address. Give one like name@example.org.`);
+  await withDatabase(async (db) => {
+    if (!(await setRole(db, email, role))) {
+      throw new CommandFailure(
+        `No account has the address ${email}. Check its spelling, or sign up with it in the app and run this again.`,
+      );
+    }
+    console.log(
+      role === "moderator"
+        ? `${email} is a moderator. The queue is in the app's Settings.`
+        : `${email} is not a moderator any more.`,
+    );
+  });
+}

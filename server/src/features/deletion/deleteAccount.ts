@@ -1,0 +1,61 @@
+import { bounds } from "@meetup/contract";
+import { forgetAllowancesOf } from "../../infrastructure/allowances";
+import { sql, type Queries } from "../../infrastructure/database";
+import type { Services } from "../../infrastructure/services";
+import { DAY, shifted } from "../../infrastructure/time";
+import { forgetCode, lockIdentityOf } from "../auth";
+import { refreshChatsWith } from "../chat";
+import { sweepPhotos } from "../profile";
+
+/** What outlives the account, less what would name its member. Foreign keys clear their id. */
+async function anonymiseRecords(tx: Queries, userId: string, authId: string, now: Date): Promise<void> {
+  await tx.run(sql`
+    UPDATE reports SET
+      purge_at = coalesce(purge_at, ${shifted(now, bounds.reportDaysAfterDeletion * DAY)}),
+      target_auth_id = CASE WHEN target_id = ${userId} AND status = 'open' THEN ${authId} ELSE target_auth_id END
+    WHERE ${userId} IN (reporter_id, target_id)`);
+  await tx.run(sql`UPDATE blocked_identities SET display_name = NULL WHERE blocked_id = ${userId}`);
+  await tx.run(sql`DELETE FROM restrictions WHERE user_id = ${userId} AND kind = 'hide'`);
+}
+
+/** Matches end, but their chats stay for the other member to read. A chat with nobody else in it goes. */
+async function leaveMatchesAndChats(tx: Queries, userId: string, now: Date): Promise<void> {
+  await tx.run(sql`
+    UPDATE matches SET status = 'unmatched', ended_at = ${now}, unseen_by = NULL
+    WHERE ${userId} IN (user_a, user_b) AND status = 'active'`);
+  // Two members who delete at once take turns here, so that the second finds the first gone.
+  const ownChats = sql`id IN (SELECT conversation_id FROM conversation_members WHERE user_id = ${userId})`;
+  await tx.run(sql`SELECT FROM conversations WHERE ${ownChats} ORDER BY id FOR NO KEY UPDATE`);
+  await tx.run(sql`
+    WITH emptied AS (
+      DELETE FROM conversations c WHERE ${ownChats}
+        AND NOT EXISTS (SELECT FROM conversation_members WHERE conversation_id = c.id AND user_id <> ${userId})
+      RETURNING match_id)
+    DELETE FROM matches WHERE id IN (SELECT match_id FROM emptied)`);
+}
+
+/** One transaction, then the photo files. If the server dies between the two, the `sweep-photos` job finishes. */
+export async function deleteAccount(services: Services, userId: string): Promise<void> {
+  const { db, hub, clock, keyedHash, log } = services;
+  const now = clock();
+  const deliveries = await db.transaction(async (tx) => {
+    const user = await lockIdentityOf(tx, userId);
+    if (!user) return [];
+    // Waits for whatever is being written about the member, and lets nothing new in.
+    await tx.run(sql`SELECT FROM users WHERE id = ${userId} FOR UPDATE`);
+    await anonymiseRecords(tx, userId, user.authId, now);
+    await leaveMatchesAndChats(tx, userId, now);
+    const news = await refreshChatsWith(tx, userId);
+    await forgetAllowancesOf(tx, userId);
+    await forgetCode(tx, keyedHash, user.email);
+    await tx.run(sql`DELETE FROM users WHERE id = ${userId}`);
+    return news;
+  });
+  hub.disconnect(userId);
+  hub.deliver(deliveries);
+  await sweepPhotos(services).catch((err: unknown) => log.error({ err }, "photo files are left for the next sweep"));
+}
+
+export async function purgeReports({ db, clock }: Services): Promise<void> {
+  await db.run(sql`DELETE FROM reports WHERE purge_at <= ${clock()}`);
+}

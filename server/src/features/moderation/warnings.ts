@@ -1,0 +1,18 @@
+import type { Warning } from "@meetup/contract";
+import { sql, type Queries } from "../../infrastructure/database";
+import { Refusal } from "../../infrastructure/refusal";
+import type { Services } from "../../infrastructure/services";
+import { accountChanged } from "./standing";
+
+export function pendingWarnings(db: Queries, userId: string): Promise<Warning[]> {
+  return db.many<Warning>(sql`
+    SELECT id, reason, created_at AS "createdAt" FROM warnings
+    WHERE user_id = ${userId} AND acknowledged_at IS NULL ORDER BY created_at, id`);
+}
+
+export async function acknowledgeWarning({ db, hub, clock }: Services, userId: string, id: string): Promise<void> {
+  const found = await db.run(sql`
+    UPDATE warnings SET acknowledged_at = coalesce(acknowledged_at, ${clock()}) WHERE id = ${id} AND user_id = ${userId}`);
+  if (!found) throw new Refusal("not_found", "There is no such warning.");
+  hub.deliver([accountChanged(userId)]);
+}
