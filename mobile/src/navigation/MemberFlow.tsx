@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { PersonScreen } from "../features/matching/screens/PersonScreen";
 import { EditProfileScreen } from "../features/profile/screens/EditProfileScreen";
 import { HomeTabs } from "./HomeTabs";
 import { Stack, stackOptions } from "./stack";
@@ -8,6 +9,7 @@ export function MemberFlow(): ReactElement {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="Person" component={PersonScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     </Stack.Navigator>
   );

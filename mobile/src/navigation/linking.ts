@@ -26,6 +26,7 @@ export const linking: LinkingOptions<ScreenParams> = {
       },
       Event: "events/:eventId",
       People: "events/:eventId/people",
+      Person: "people/:userId",
       Chat: "chats/:conversationId",
       CityPicker: "cities",
       EditProfile: "profile",

@@ -22,6 +22,7 @@ type Screens = {
   CityPicker: undefined;
 
   People: { eventId: string };
+  Person: { userId: string };
 
   Inbox: undefined;
   Chat: { conversationId: string };

@@ -1,0 +1,62 @@
+import type { Person } from "@meetup/contract";
+import { useEffect, useState, type ReactElement } from "react";
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { Picture } from "../../../components/ui/Picture";
+import { opacity, palette, radius, space } from "../../../constants/tokens";
+import { prefetchPicture } from "../../../services/device/pictures";
+
+type Props = {
+  person: Person;
+  style: StyleProp<ViewStyle>;
+  /** A browser also reports the end of a drag as a tap. */
+  isDragged?: () => boolean;
+};
+
+/** One photo at a time. A tap on the right half shows the next one, and on the left half the one before. */
+export function PhotoPager({ person: { displayName, photos }, style, isDragged }: Props): ReactElement {
+  const [turns, setTurns] = useState(0);
+  const shown = turns % photos.length;
+  const following = photos[shown + 1];
+  useEffect(() => {
+    if (following) prefetchPicture(following);
+  }, [following]);
+
+  const turnBy = (steps: number) => () => isDragged?.() || setTurns(shown + steps);
+  return (
+    <View style={style}>
+      <Picture
+        path={photos[shown] ?? ""}
+        accessibilityLabel={`${displayName}, photo ${shown + 1} of ${photos.length}`}
+        accessible
+        contentPosition={{ top: "30%", left: "50%" }}
+        style={StyleSheet.absoluteFill}
+      />
+      {photos.length > 1 && (
+        <>
+          <View style={styles.bars}>
+            {photos.map((photo, place) => (
+              <View key={photo} style={[styles.bar, place !== shown && styles.otherBar]} />
+            ))}
+          </View>
+          <View style={styles.halves}>
+            <Pressable
+              role="button"
+              aria-label="Previous photo"
+              style={styles.half}
+              onPress={turnBy(photos.length - 1)}
+            />
+            <Pressable role="button" aria-label="Next photo" style={styles.half} onPress={turnBy(1)} />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: { flexDirection: "row", gap: space.tight, padding: space.small },
+  bar: { flex: 1, height: space.tight, borderRadius: radius.round, backgroundColor: palette.onDark },
+  otherBar: { backgroundColor: palette.scrim, opacity: opacity.disabled },
+  halves: { flex: 1, flexDirection: "row" },
+  half: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import type { Person } from "@meetup/contract";
+import type { MenuItem } from "../../../components/ui/MenuButton";
+import { useAction } from "../../../hooks/useAction";
+import { ask } from "../../../services/questions";
+import { endMatch } from "../services/matches.service";
+
+type Ending = { matchId: string; person: Pick<Person, "id" | "displayName"> };
+
+/** Gives the "Unmatch" row of a menu for any match. The row asks first. */
+export function useUnmatch(onUnmatched?: () => void): (ending: Ending) => MenuItem {
+  const unmatch = useAction(({ matchId }: Ending) => endMatch(matchId), { onSuccess: () => onUnmatched?.() });
+
+  async function confirm(ending: Ending): Promise<void> {
+    const agreed = await ask({
+      title: `Unmatch ${ending.person.displayName}?`,
+      text: "Your chat closes for both of you, and you will not see each other at this event again.",
+      yes: "Unmatch",
+      danger: true,
+    });
+    if (agreed) unmatch.run(ending);
+  }
+
+  return (ending) => ({
+    label: "Unmatch",
+    icon: "heart-dislike-outline",
+    disabled: unmatch.disabled,
+    onPress: () => void confirm(ending),
+  });
+}
