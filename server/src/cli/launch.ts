@@ -4,6 +4,7 @@ import type { Settings } from "../infrastructure/services";
 import { startServer, type RunningServer, type ServerParts } from "../server";
 import type { commonVariables } from "./environment";
 import { CommandFailure } from "./failure";
+import { readSources } from "./importing";
 
 type Launch = Pick<ServerParts, "db" | "sendMail" | "log" | "secretKey" | "features"> &
   Pick<Settings, "publicUrl" | "contactEmail" | "demo">;
@@ -22,6 +23,7 @@ export async function launch(
     contactEmail,
     demo,
   };
+  if (env.SOURCES_FILE) await readSources(env.SOURCES_FILE);
   await prepareDataDir(env.DATA_DIR);
   try {
     return await startServer({

@@ -21,6 +21,27 @@ moderator
   .description("make a moderator a plain member again")
   .action(async (email: string) => (await import("../cli/moderator")).changeRole(email, "member"));
 
+program
+  .command("import")
+  .description("import the sources in SOURCES_FILE now")
+  .option("--source <id>", "only this source")
+  .action(async ({ source }: { source?: string }) => (await import("../cli/importing")).importNow(source));
+
+program
+  .command("sources")
+  .description("show each source's last run, counts and error")
+  .action(async () => (await import("../cli/importing")).showSources());
+
+const event = program.command("event").description("take an event down, or restore it");
+event
+  .command("hide <id>")
+  .description("take an event down, whatever its sources say")
+  .action(async (id: string) => (await import("../cli/importing")).changeEvent(id, "hide"));
+event
+  .command("show <id>")
+  .description("restore an event that was taken down")
+  .action(async (id: string) => (await import("../cli/importing")).changeEvent(id, "show"));
+
 try {
   await program.parseAsync();
 } catch (error) {

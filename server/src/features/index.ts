@@ -4,6 +4,7 @@ import { authFeature } from "./auth";
 import { citiesFeature } from "./cities";
 import { deletionFeature } from "./deletion";
 import { eventsFeature } from "./events";
+import { importingFeature } from "./importing";
 import { interestsFeature } from "./interests";
 import { locationFeature } from "./location";
 import { matchingFeature } from "./matching";
@@ -26,6 +27,7 @@ export const productFeatures: Feature[] = [
   interestsFeature,
   matchingFeature,
   eventsFeature,
+  importingFeature,
   pagesFeature,
   safetyFeature,
   moderationFeature,

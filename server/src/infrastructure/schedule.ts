@@ -1,4 +1,5 @@
 import PgBoss from "pg-boss";
+import type { Database } from "./database";
 import type { Job } from "./feature";
 import type { Services } from "./services";
 
@@ -22,4 +23,10 @@ export async function startSchedule(services: Services, jobs: Job[]): Promise<Sc
     await boss.work(name, () => run(services).catch((err: unknown) => log.error({ err, job: name }, "job failed")));
   }
   return { stop: () => boss.stop({ graceful: true, wait: true, timeout: 5000 }) };
+}
+
+/** For commands: has a server run a job within seconds. With none running, the job runs when one starts. */
+export async function requestJob(db: Database, name: string): Promise<void> {
+  const boss = new PgBoss({ db: { executeSql: (text, values) => db.pool.query(text, values) } });
+  if (await boss.isInstalled()) await boss.send(name, {});
 }

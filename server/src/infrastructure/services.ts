@@ -16,6 +16,8 @@ export type Settings = {
   trustedProxies: string[];
   sourcesFile?: string;
   ticketmasterApiKey?: string;
+  /** Private addresses that feeds may lead to. Only tests, whose servers are on loopback, give any. */
+  allowedFeedAddresses?: string[];
   demo: boolean;
 };
 

@@ -10,6 +10,7 @@ import { listOwnEvents, readEvent } from "./readEvents";
 import { searchFor } from "./search";
 import { suggestEvents } from "./suggestions";
 
+export { lastSyncedAt, pastCutoff } from "./eventRows";
 export { eventBriefJson, isoInstant } from "./eventBrief";
 
 async function forgetMovesOfPastEvents({ db, clock }: Services): Promise<void> {

@@ -1,0 +1,98 @@
+import { id as eventId } from "@meetup/contract";
+import { importSources } from "../features/importing/running/importSources";
+import type { Outcome } from "../features/importing/running/outcome";
+import { listSourceRuns } from "../features/importing/running/sourceRuns";
+import { loadSourcesFile, SourceFailure, type SourceEntry } from "../features/importing/sources";
+import { NOTICE_JOB } from "../features/importing/store/notices";
+import { setTakenDown } from "../features/importing/store/takeDown";
+import { requestJob } from "../infrastructure/schedule";
+import { withDatabase } from "./database";
+import { commonVariables, readEnvironment } from "./environment";
+import { CommandFailure } from "./failure";
+import { counted, describeChanges, describeReport, describeRun } from "./importReports";
+
+const sourceVariables = commonVariables.pick({ SOURCES_FILE: true, TICKETMASTER_API_KEY: true });
+
+export async function readSources(file: string): Promise<SourceEntry[]> {
+  try {
+    return await loadSourcesFile(file);
+  } catch (error) {
+    throw error instanceof SourceFailure ? new CommandFailure(error.message) : error;
+  }
+}
+
+async function chosenSources(file: string | undefined, onlyId: string | undefined): Promise<SourceEntry[]> {
+  if (!file) throw new CommandFailure("Set SOURCES_FILE to the JSON file that lists your sources.");
+  const entries = await readSources(file);
+  if (onlyId === undefined) return entries;
+  const chosen = entries.find(({ id }) => id === onlyId.trim());
+  if (chosen) return [chosen];
+  throw new CommandFailure(
+    `${file} has no source "${onlyId}". Its ids are: ${entries.map(({ id }) => id).join(", ")}.`,
+  );
+}
+
+export async function importNow(onlyId?: string): Promise<void> {
+  const env = readEnvironment(sourceVariables);
+  const entries = await chosenSources(env.SOURCES_FILE, onlyId);
+  const outcomes = new Map<string, Outcome>();
+  await withDatabase(async (db) => {
+    let started = 0;
+    await importSources(
+      {
+        db,
+        clock: () => new Date(),
+        settings: { ticketmasterApiKey: env.TICKETMASTER_API_KEY },
+        onStart: ({ id }) => console.log(`[${++started}/${entries.length}] reading ${id}`),
+        onReport(report) {
+          outcomes.set(report.sourceId, report.outcome);
+          console.log(describeReport(report));
+        },
+      },
+      entries,
+    );
+    await requestJob(db, NOTICE_JOB);
+  });
+
+  const totals: Record<string, number> = {};
+  const succeeded = [...outcomes.values()].filter((outcome) => "changes" in outcome);
+  for (const [kind, count] of succeeded.flatMap(({ changes }) => Object.entries(changes))) {
+    totals[kind] = (totals[kind] ?? 0) + count;
+  }
+  console.log(`Imported ${succeeded.length} of ${counted(entries.length, "source")}: ${describeChanges(totals)}.`);
+  const failures = [...outcomes].flatMap(([id, outcome]) =>
+    outcome.result === "failed" ? `  ${id}: ${outcome.cause}` : [],
+  );
+  if (failures.length > 0) {
+    throw new CommandFailure(
+      [`${counted(failures.length, "source")} failed and changed nothing:`, ...failures].join("\n"),
+    );
+  }
+}
+
+export async function showSources(): Promise<void> {
+  const { SOURCES_FILE } = readEnvironment(sourceVariables);
+  const entries = SOURCES_FILE ? await readSources(SOURCES_FILE) : undefined;
+  await withDatabase(async (db) => {
+    const runs = await listSourceRuns(db);
+    const isRemoved = (id: string): boolean => entries?.every((entry) => entry.id !== id) ?? false;
+    const waiting = (entries ?? []).filter(({ id }) => runs.every((run) => run.id !== id));
+    const blocks = [
+      ...runs.map((run) => describeRun(run, isRemoved(run.id) ? ", not in the sources file" : "")),
+      ...waiting.map(({ id, label }) => `${id} (${label})\n  never run`),
+    ];
+    console.log(blocks.join("\n\n") || "No source has run. List some in SOURCES_FILE, then run `import`.");
+  });
+}
+
+export async function changeEvent(typedId: string, action: "hide" | "show"): Promise<void> {
+  const id = eventId.safeParse(typedId.trim()).data;
+  const unknown = `There is no event "${typedId}". Its id ends the address of its page in the web app.`;
+  if (!id) throw new CommandFailure(unknown);
+  await withDatabase(async (db) => {
+    const title = await setTakenDown(db, id, action === "hide");
+    if (title === undefined) throw new CommandFailure(unknown);
+    await requestJob(db, NOTICE_JOB);
+    console.log(action === "hide" ? `"${title}" is taken down. No import brings it back.` : `"${title}" is restored.`);
+  });
+}

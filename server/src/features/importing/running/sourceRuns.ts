@@ -1,0 +1,115 @@
+import { hash } from "node:crypto";
+import { sql, type Database, type Queries } from "../../../infrastructure/database";
+import { MINUTE, shifted } from "../../../infrastructure/time";
+import { whyOff, type SourceEntry, type SourceSettings, type SourceState } from "../sources";
+import type { Outcome } from "./outcome";
+
+export type SourceRun = {
+  label: string;
+  id: string;
+  entryDigest: string;
+  dueAt: string;
+  startedAt: string;
+  finishedAt: string | null;
+  syncedAt: string | null;
+  coversUntil: string | null;
+  failures: number;
+  state: SourceState | null;
+  outcome: Outcome | null;
+};
+
+const RUN_COLUMNS = sql`
+  id, label, entry_digest AS "entryDigest", due_at AS "dueAt", started_at AS "startedAt", finished_at AS "finishedAt",
+  synced_at AS "syncedAt", covers_until AS "coversUntil", failures, state, outcome`;
+
+const FIRST_RETRY_MINUTES = 5;
+// The schedule ticks each minute, never at quite the same second.
+const TICK_SLACK = MINUTE / 2;
+
+function digestOf(entry: SourceEntry, settings: SourceSettings): string {
+  return hash("sha256", JSON.stringify([entry, whyOff(entry, settings)]), "base64url");
+}
+
+/** A source that fails is tried again after 5 minutes, then 10, and so on up to its own interval. */
+function dueAfter(startedAt: Date, { everyMinutes }: SourceEntry, failures: number): Date {
+  const minutes = failures > 0 ? Math.min(everyMinutes, FIRST_RETRY_MINUTES * 2 ** (failures - 1)) : everyMinutes;
+  return shifted(startedAt, minutes * MINUTE - TICK_SLACK);
+}
+
+export function listSourceRuns(db: Queries): Promise<SourceRun[]> {
+  return db.many(sql`SELECT ${RUN_COLUMNS} FROM import_sources ORDER BY id`);
+}
+
+/** Those never run or just edited first, then the longest overdue. */
+export async function dueSources(
+  db: Queries,
+  entries: SourceEntry[],
+  settings: SourceSettings,
+  now: Date,
+): Promise<SourceEntry[]> {
+  const runs = await db.many<Pick<SourceRun, "id" | "entryDigest" | "dueAt">>(sql`
+    SELECT id, entry_digest AS "entryDigest", due_at AS "dueAt" FROM import_sources
+    WHERE id = ANY (${entries.map(({ id }) => id)})`);
+  const byId = new Map(runs.map((run) => [run.id, run]));
+  const dueTimes = entries.map((entry) => {
+    const run = byId.get(entry.id);
+    return { entry, dueAt: run?.entryDigest === digestOf(entry, settings) ? Date.parse(run.dueAt) : 0 };
+  });
+  return dueTimes
+    .filter(({ dueAt }) => dueAt <= now.getTime())
+    .sort((a, b) => a.dueAt - b.dueAt)
+    .map(({ entry }) => entry);
+}
+
+/** Until it finishes, the run counts as a failure, so that a source which kills the importer is not tried each minute. */
+export function startRun(db: Queries, entry: SourceEntry, settings: SourceSettings, now: Date): Promise<SourceRun> {
+  return db.one(sql`
+    INSERT INTO import_sources (id, label, entry_digest, due_at, started_at)
+    VALUES (${entry.id}, ${entry.label}, ${digestOf(entry, settings)}, ${dueAfter(now, entry, 1)}, ${now})
+    ON CONFLICT (id) DO UPDATE SET label = excluded.label, entry_digest = excluded.entry_digest,
+      due_at = excluded.due_at, started_at = excluded.started_at, finished_at = NULL
+    RETURNING ${RUN_COLUMNS}`);
+}
+
+type Ending = { outcome: Outcome; state?: SourceState; coversUntil?: Date | null };
+
+export async function finishRun(
+  db: Queries,
+  entry: SourceEntry,
+  run: SourceRun,
+  ending: Ending,
+  now: Date,
+): Promise<void> {
+  const { outcome, state = run.state, coversUntil = run.coversUntil } = ending;
+  const failures = outcome.result === "failed" ? run.failures + 1 : 0;
+  await db.run(sql`
+    UPDATE import_sources
+    SET finished_at = ${now}, due_at = ${dueAfter(new Date(run.startedAt), entry, failures)}, failures = ${failures},
+        synced_at = ${"cause" in outcome ? run.syncedAt : now}, covers_until = ${coversUntil},
+        state = ${state}, outcome = ${outcome}
+    WHERE id = ${entry.id}`);
+}
+
+/**
+ * Runs `work` while no other process runs this source. If one does, waits for it or gives up. PostgreSQL frees the
+ * lock when its holder dies. The embedded database has one server, and no connection to spare.
+ */
+export async function withSourceLock<Result>(
+  db: Database,
+  sourceId: string,
+  { wait }: { wait: boolean },
+  work: () => Promise<Result>,
+): Promise<Result | undefined> {
+  if (db.embedded) return work();
+  const client = await db.pool.connect();
+  try {
+    const key = sql`hashtextextended(${`import ${sourceId}`}, 0)`;
+    const { rows } = await client.query<{ held: boolean }>(
+      wait ? sql`SELECT pg_advisory_lock(${key}), true AS held` : sql`SELECT pg_try_advisory_lock(${key}) AS held`,
+    );
+    return rows[0]?.held ? await work() : undefined;
+  } finally {
+    await client.query("SELECT pg_advisory_unlock_all()").catch(() => undefined);
+    client.release();
+  }
+}

@@ -1,0 +1,95 @@
+import { foldText } from "../../../infrastructure/text";
+import { blockingKey, SameEventIndex, type CleanEvent } from "../translate";
+import { fileUnder } from "../translate/memo";
+import type { Facts, Listing } from "./listing";
+
+export type Known = Pick<Listing, "providerIds" | "fingerprint" | "presence" | "status"> & { eventId: string };
+
+export type Pairing = {
+  pairs: Map<CleanEvent, Known>;
+  /** Stored events that the source now gives as further ids of a paired one. */
+  doubles: Map<Known, CleanEvent>;
+  arrivals: CleanEvent[];
+  missing: Known[];
+};
+
+export function idsOf(event: CleanEvent): string[] {
+  return [event.providerId, ...event.otherProviderIds];
+}
+
+/** Pairs a fetch with what is stored, by provider id. When a source splits an event, its leading id keeps it. */
+export function pairByIds(events: CleanEvent[], stored: Known[]): Pairing {
+  const pairing: Pairing = { pairs: new Map(), doubles: new Map(), arrivals: events, missing: [] };
+  if (stored.length === 0) return pairing;
+  const byId = new Map<string, CleanEvent>();
+  for (const event of events) for (const id of idsOf(event)) byId.set(id, event);
+  for (const known of stored) {
+    const id = known.providerIds.find((candidate) => byId.has(candidate));
+    const event = id === undefined ? undefined : byId.get(id);
+    if (!event) pairing.missing.push(known);
+    else if (pairing.pairs.has(event)) pairing.doubles.set(known, event);
+    else pairing.pairs.set(event, known);
+  }
+  return { ...pairing, arrivals: events.filter((event) => !pairing.pairs.has(event)) };
+}
+
+export type Vanished = Facts & {
+  known: Known;
+  /** Its absence says something: the fetch covers its date, or it was waiting for a new one. */
+  expected: boolean;
+};
+
+function showKey({ title, venueName, addressText, cityId }: Facts): string {
+  return foldText(`${title} ${venueName || addressText || cityId}`);
+}
+
+type Option<Left, Right> = { left: Left; right: Right; gap: number };
+
+/** Pairs each side at most once, the closest in time first. */
+export function closestPairs<Left, Right>(options: Option<Left, Right>[]): Map<Left, Right> {
+  const pairs = new Map<Left, Right>();
+  const taken = new Set<Right>();
+  for (const { left, right } of options.toSorted((a, b) => a.gap - b.gap)) {
+    if (pairs.has(left) || taken.has(right)) continue;
+    pairs.set(left, right);
+    taken.add(right);
+  }
+  return pairs;
+}
+
+// Keeps the work linear when thousands of showings of one title change their ids at once.
+const MOST_RESCHEDULED = 400;
+
+/**
+ * Finds the stored events that came back under a new id. Many feeds build the id from the start, so a new time
+ * looks like one event vanishing and another arriving. `steady` holds the fetch's other events.
+ */
+export function pairByLikeness(arrivals: CleanEvent[], vanished: Vanished[], steady: Facts[]): Map<CleanEvent, Known> {
+  const option = (left: CleanEvent, old: Vanished): Option<CleanEvent, Known> => ({
+    left,
+    right: old.known,
+    gap: Math.abs(left.startsAt - old.startsAt),
+  });
+  const index = new SameEventIndex<Vanished | CleanEvent>({ oneSource: true });
+  vanished.forEach((old) => index.add(old));
+  const pairs = closestPairs(
+    arrivals.flatMap((event) => index.matches(event).flatMap((old) => ("known" in old ? option(event, old) : []))),
+  );
+
+  const found = new Set(pairs.values());
+  const byShow = new Map<string, Vanished[]>();
+  for (const old of vanished) if (old.expected && !found.has(old.known)) fileUnder(byShow, showKey(old), old);
+  if (byShow.size === 0) return pairs;
+
+  // While a series runs on, a date that goes and a date that comes are unrelated, unless they are the same day.
+  const running = new Set([...steady, ...pairs.keys()].map(showKey));
+  const rescheduled = arrivals.flatMap((event) => {
+    if (pairs.has(event)) return [];
+    const key = showKey(event);
+    const dates = (byShow.get(key) ?? []).slice(0, MOST_RESCHEDULED);
+    return dates.flatMap((old) =>
+      running.has(key) && blockingKey(old) !== blockingKey(event) ? [] : option(event, old),
+    );
+  });
+  return new Map([...pairs, ...closestPairs(rescheduled)]);
+}
