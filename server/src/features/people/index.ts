@@ -1,4 +1,4 @@
 export { lockMembers } from "./locks";
 export { preferencesFit, showsTo } from "./marks";
 export { personJson, readPerson } from "./person";
-export { blockedWith, maySee, maySeeAtEvent, mayViewProfile, notBlocked, showsAtEvent, type Who } from "./visibility";
+export { blockedWith, couldHaveSeen, maySee, maySeeAtEvent, mayViewProfile, notBlocked, type Who } from "./visibility";

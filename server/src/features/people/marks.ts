@@ -11,10 +11,14 @@ export function preferencesFit(seeker: Mark, sought: Mark, now: Date): Sql {
     AND (${today}::integer - ${sought}.born) / 10000 BETWEEN ${seeker}.min_age AND ${seeker}.max_age)`;
 }
 
-/** The other is in good standing, and neither way to hide keeps them from the viewer. Both marks are on one event. */
+/** The other is in good standing, and does not hide from the viewer. Both marks are on one event. */
 export function showsTo(viewer: Mark, other: Mark, now: Date): Sql {
-  return sql`(${other}.active AND ${other}.has_photo
-    AND (NOT ${other}.selective OR ${preferencesFit(other, viewer, now)})
+  return sql`(${other}.active AND ${other}.has_photo AND ${notHiding(viewer, other, now)})`;
+}
+
+/** Neither of the two ways to hide keeps the other from the viewer. */
+export function notHiding(viewer: Mark, other: Mark, now: Date): Sql {
+  return sql`((NOT ${other}.selective OR ${preferencesFit(other, viewer, now)})
     AND (NOT ${other}.hidden OR ${other}.user_id IN (
       SELECT from_user_id FROM swipes
       WHERE to_user_id = ${viewer}.user_id AND decision = 'like' AND event_id = ${viewer}.event_id)))`;

@@ -1,5 +1,5 @@
 import { sql, type Sql } from "../../infrastructure/database";
-import { showsTo } from "./marks";
+import { notHiding, showsTo } from "./marks";
 
 /** A member's id: a value, or a column such as sql`m.user_a`. */
 export type Who = string | Sql;
@@ -24,24 +24,21 @@ export function maySee(viewer: Who, other: Who): Sql {
     AND ${notBlocked(viewer, other)})`;
 }
 
-function markedTogether(viewer: Who, other: Who, now: Date, where: Sql): Sql {
+function markedTogether(viewer: Who, other: Who, now: Date, where: Sql, rule = showsTo): Sql {
   return sql`EXISTS (
     SELECT FROM event_interests viewer_mark JOIN event_interests other_mark USING (event_id)
     WHERE viewer_mark.user_id = ${viewer} AND other_mark.user_id = ${other} AND ${where}
-      AND ${showsTo(sql`viewer_mark`, sql`other_mark`, now)})`;
+      AND ${rule(sql`viewer_mark`, sql`other_mark`, now)})`;
 }
 
-/**
- * Both marked the event, or with `eventId` null any one event, and the other does not hide from the viewer there.
- * It leaves out blocks, so that someone who blocked the viewer can still be reported.
- */
-export function showsAtEvent(viewer: Who, other: Who, eventId: string | Sql | null, now: Date): Sql {
-  return markedTogether(viewer, other, now, eventId === null ? sql`true` : sql`viewer_mark.event_id = ${eventId}`);
+/** Both marked an event where the other does not hide. A block or a review since then must not stop a report. */
+export function couldHaveSeen(viewer: Who, other: Who, now: Date): Sql {
+  return markedTogether(viewer, other, now, sql`true`, notHiding);
 }
 
 /** `maySee` on one event, with both ways to hide. */
 export function maySeeAtEvent(viewer: Who, other: Who, eventId: string | Sql, now: Date): Sql {
-  return sql`(${showsAtEvent(viewer, other, eventId, now)} AND ${notBlocked(viewer, other)})`;
+  return sql`(${markedTogether(viewer, other, now, sql`viewer_mark.event_id = ${eventId}`)} AND ${notBlocked(viewer, other)})`;
 }
 
 /** `maySee`, and the two have somewhere to meet: an open chat, or a coming event where the other is not hiding. */

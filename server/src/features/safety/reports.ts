@@ -6,7 +6,7 @@ import type { Services } from "../../infrastructure/services";
 import { DAY } from "../../infrastructure/time";
 import { lockIdentityOf } from "../auth";
 import { updateReview } from "../moderation";
-import { showsAtEvent } from "../people";
+import { couldHaveSeen } from "../people";
 
 type ReportInput = RouteRequest<typeof routes.report>["body"];
 
@@ -32,7 +32,7 @@ async function requireGrounds(tx: Queries, reporterId: string, input: ReportInpu
   const chats = sharedChats(reporterId, targetId);
   const facts = await tx.one<{ met: boolean; inChat: boolean; repeated: boolean }>(sql`
     SELECT
-      EXISTS (${chats}) OR ${showsAtEvent(reporterId, targetId, null, now)}
+      EXISTS (${chats}) OR ${couldHaveSeen(reporterId, targetId, now)}
         OR EXISTS (SELECT FROM swipes WHERE from_user_id = ${reporterId} AND to_user_id = ${targetId}) AS met,
       ${conversationId}::uuid IN (${chats}) AS "inChat",
       EXISTS (
