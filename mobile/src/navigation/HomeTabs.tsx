@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/ui/Icon";
 import { palette, size, typeScale } from "../constants/tokens";
+import { StandingNotices } from "../features/safety/components/StandingNotices";
 import { SettingsTab } from "./tabs/SettingsTab";
 import type { TabParams } from "./types";
 
@@ -23,6 +24,12 @@ export function HomeTabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      layout={({ children }) => (
+        <>
+          <StandingNotices />
+          {children}
+        </>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

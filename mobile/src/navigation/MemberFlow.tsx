@@ -1,6 +1,9 @@
 import type { ReactElement } from "react";
 import { PersonScreen } from "../features/matching/screens/PersonScreen";
+import { ReviewScreen } from "../features/moderation/screens/ReviewScreen";
 import { EditProfileScreen } from "../features/profile/screens/EditProfileScreen";
+import { ReportScreen } from "../features/safety/screens/ReportScreen";
+import { DeleteAccountScreen } from "../features/settings/screens/DeleteAccountScreen";
 import { HomeTabs } from "./HomeTabs";
 import { Stack, stackOptions } from "./stack";
 
@@ -11,6 +14,9 @@ export function MemberFlow(): ReactElement {
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="Person" component={PersonScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

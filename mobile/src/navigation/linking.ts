@@ -21,7 +21,17 @@ export const linking: LinkingOptions<ScreenParams> = {
         screens: {
           EventsTab: { initialRouteName: "Events", screens: { Events: "" } },
           MatchesTab: { screens: { Inbox: "matches" } },
-          SettingsTab: { initialRouteName: "Settings", screens: { Settings: "settings" } },
+          SettingsTab: {
+            initialRouteName: "Settings",
+            screens: {
+              Settings: "settings",
+              Blocked: "settings/blocked",
+              PastMatches: "settings/past-matches",
+              SafetyTips: "settings/safety-tips",
+              Queue: "moderation",
+              Restrictions: "moderation/restrictions",
+            },
+          },
         },
       },
       Event: "events/:eventId",
@@ -30,6 +40,9 @@ export const linking: LinkingOptions<ScreenParams> = {
       Chat: "chats/:conversationId",
       CityPicker: "cities",
       EditProfile: "profile",
+      DeleteAccount: "delete-account",
+      Report: "report/:targetId",
+      Review: "moderation/reports/:reportId",
     },
   },
 };

@@ -29,6 +29,16 @@ type Screens = {
 
   Settings: undefined;
   EditProfile: undefined;
+  DeleteAccount: undefined;
+
+  Report: { targetId: string; name?: string; conversationId?: string };
+  PastMatches: undefined;
+  Blocked: undefined;
+  SafetyTips: undefined;
+
+  Queue: undefined;
+  Review: { reportId: string };
+  Restrictions: undefined;
 };
 
 export type ScreenParams = Screens & { Home: NavigatorScreenParams<TabParams> | undefined };

@@ -1,4 +1,9 @@
 import type { ReactElement } from "react";
+import { QueueScreen } from "../../features/moderation/screens/QueueScreen";
+import { RestrictionsScreen } from "../../features/moderation/screens/RestrictionsScreen";
+import { BlockedScreen } from "../../features/safety/screens/BlockedScreen";
+import { PastMatchesScreen } from "../../features/safety/screens/PastMatchesScreen";
+import { SafetyTipsScreen } from "../../features/safety/screens/SafetyTipsScreen";
 import { SettingsHomeScreen } from "../../features/settings/screens/SettingsHomeScreen";
 import { Stack, stackOptions } from "../stack";
 
@@ -6,6 +11,11 @@ export function SettingsTab(): ReactElement {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Settings" component={SettingsHomeScreen} />
+      <Stack.Screen name="Queue" component={QueueScreen} />
+      <Stack.Screen name="Restrictions" component={RestrictionsScreen} />
+      <Stack.Screen name="Blocked" component={BlockedScreen} />
+      <Stack.Screen name="PastMatches" component={PastMatchesScreen} />
+      <Stack.Screen name="SafetyTips" component={SafetyTipsScreen} />
     </Stack.Navigator>
   );
 }

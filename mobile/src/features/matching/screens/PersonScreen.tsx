@@ -7,6 +7,7 @@ import { MenuButton, type MenuItem } from "../../../components/ui/MenuButton";
 import { Page } from "../../../components/ui/Page";
 import type { ScreenProps } from "../../../navigation/types";
 import { failedWith } from "../../../services/api/apiError";
+import { useSafetyActions } from "../../safety/hooks/useSafetyActions";
 import { PersonFacts } from "../components/PersonFacts";
 import { PhotoPager } from "../components/PhotoPager";
 import { useMatches, usePerson } from "../hooks/useMatches";
@@ -16,13 +17,20 @@ export function PersonScreen({ navigation, route: { params } }: ScreenProps<"Per
   const query = usePerson(params.userId);
   const match = useMatches().data?.find(({ person }) => person.id === params.userId);
   const unmatchItem = useUnmatch(() => navigation.popToTop());
+  const safetyItems = useSafetyActions({
+    conversationId: match?.conversationId,
+    onBlocked: () => navigation.goBack(),
+  });
   const gone = failedWith(query.error, "not_found");
   // A match's profile is kept with the match, and so opens offline.
   const person = gone ? undefined : (query.data ?? match?.person);
 
   const menu: MenuItem[] = match ? [unmatchItem({ matchId: match.id, person: match.person })] : [];
   return (
-    <Page title="Profile" actions={person && menu.length > 0 && <MenuButton title={person.displayName} items={menu} />}>
+    <Page
+      title="Profile"
+      actions={person && <MenuButton title={person.displayName} items={[...menu, ...safetyItems(person)]} />}
+    >
       {person ? (
         <Card style={styles.card}>
           <PhotoPager person={person} style={styles.photo} />

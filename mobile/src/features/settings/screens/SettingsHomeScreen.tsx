@@ -5,15 +5,16 @@ import { Copy } from "../../../components/ui/Copy";
 import { Icon } from "../../../components/ui/Icon";
 import { Page } from "../../../components/ui/Page";
 import { Portrait } from "../../../components/ui/Portrait";
-import { Row } from "../../../components/ui/Row";
-import { Section } from "../../../components/ui/Section";
 import { size } from "../../../constants/tokens";
 import type { ScreenProps } from "../../../navigation/types";
 import { useAccount } from "../../account/hooks/useAccount";
-import { signOut } from "../../auth/services/signIn.service";
+import { ModerationSection } from "../../moderation/components/ModerationSection";
+import { SafetySection } from "../../safety/components/SafetySection";
+import { AboutSection } from "../components/AboutSection";
+import { AccountSection } from "../components/AccountSection";
 
 export function SettingsHomeScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
-  const { email, profile } = useAccount();
+  const { email, role, profile } = useAccount();
   return (
     <Page root title="Settings">
       <Card style={styles.profile} onPress={() => navigation.navigate("EditProfile")}>
@@ -27,9 +28,10 @@ export function SettingsHomeScreen({ navigation }: ScreenProps<"Settings">): Rea
         <Icon name="chevron-forward" tone="muted" size={size.smallIcon} />
       </Card>
 
-      <Section title="Account">
-        <Row icon="log-out-outline" label="Sign out" detail={email} trailing={null} onPress={signOut} />
-      </Section>
+      {role === "moderator" && <ModerationSection />}
+      <SafetySection />
+      <AboutSection />
+      <AccountSection email={email} />
     </Page>
   );
 }

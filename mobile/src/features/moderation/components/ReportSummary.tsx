@@ -1,0 +1,41 @@
+import { DELETED_USER, type QueuedReport } from "@meetup/contract";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Badge } from "../../../components/ui/Badge";
+import { Card } from "../../../components/ui/Card";
+import { Copy } from "../../../components/ui/Copy";
+import { Portrait } from "../../../components/ui/Portrait";
+import { space } from "../../../constants/tokens";
+import { momentOf, reasonLabels } from "../../safety/services/wording";
+
+export const statusLabels = { open: "Open", dismissed: "Dismissed", actioned: "Actioned" } as const;
+
+/** With `onPress` it is a row of the queue, and its note is cut short. */
+export function ReportSummary({ report, onPress }: { report: QueuedReport; onPress?: () => void }): ReactElement {
+  const { target, reporter, reason, status, note, createdAt } = report;
+  return (
+    <Card onPress={onPress}>
+      <View style={styles.people}>
+        <Portrait photo={target?.photos[0]?.url} />
+        <View style={styles.words}>
+          <Copy variant="cardTitle">{target ? `${target.displayName}, ${target.age}` : DELETED_USER}</Copy>
+          <Copy variant="meta" tone="muted">
+            Reported by {reporter?.displayName ?? DELETED_USER} · {momentOf(createdAt)}
+          </Copy>
+        </View>
+      </View>
+      <View style={styles.badges}>
+        <Badge kind={reason === "underage" ? "danger" : "tint"} label={reasonLabels[reason]} />
+        <Badge kind="quiet" label={statusLabels[status]} />
+        {target && target.standing !== "active" && <Badge kind="quiet" label={`Member ${target.standing}`} />}
+      </View>
+      {note ? <Copy numberOfLines={onPress && 2}>{note}</Copy> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  people: { flexDirection: "row", alignItems: "center", gap: space.card },
+  words: { flex: 1 },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { Blank } from "../../../components/feedback/Blank";
+import { PagedList } from "../../../components/feedback/PagedList";
+import { IconButton } from "../../../components/ui/IconButton";
+import { Page } from "../../../components/ui/Page";
+import type { ScreenProps } from "../../../navigation/types";
+import { ReportSummary } from "../components/ReportSummary";
+import { useQueue } from "../hooks/useModeration";
+
+export function QueueScreen({ navigation }: ScreenProps<"Queue">): ReactElement {
+  const queue = useQueue();
+  const refresh = (
+    <IconButton icon="refresh" label="Refresh" disabled={queue.isFetching} onPress={() => queue.refetch()} />
+  );
+  return (
+    <Page title="Moderation queue" actions={refresh}>
+      <PagedList
+        query={queue}
+        empty={<Blank icon="checkmark-done" title="No open reports" text="You get an e-mail when one is waiting." />}
+      >
+        {(report) => (
+          <ReportSummary
+            key={report.id}
+            report={report}
+            onPress={() => navigation.navigate("Review", { reportId: report.id })}
+          />
+        )}
+      </PagedList>
+    </Page>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Restriction } from "@meetup/contract";
+import type { ReactElement } from "react";
+import { Blank } from "../../../components/feedback/Blank";
+import { PagedList } from "../../../components/feedback/PagedList";
+import { Page } from "../../../components/ui/Page";
+import { useAction } from "../../../hooks/useAction";
+import { ask } from "../../../services/questions";
+import { UndoCard } from "../../safety/components/UndoCard";
+import { dayOf, reasonLabels } from "../../safety/services/wording";
+import { useRestrictions } from "../hooks/useModeration";
+import { liftRestriction } from "../services/moderation.service";
+
+const WORDS = {
+  hide: { state: "Hidden", verb: "Unhide", text: "Others will see them again, unless an underage report is open." },
+  suspend: { state: "Suspended", verb: "Reinstate", text: "They will be able to sign in again." },
+};
+
+export function RestrictionsScreen(): ReactElement {
+  const restrictions = useRestrictions();
+  const lift = useAction(liftRestriction);
+
+  async function askToLift({ id, kind, displayName }: Restriction): Promise<void> {
+    const { verb, text } = WORDS[kind];
+    if (await ask({ title: `${verb} ${displayName}?`, text, yes: verb })) lift.run(id);
+  }
+
+  return (
+    <Page title="Hidden and suspended">
+      <PagedList
+        query={restrictions}
+        empty={
+          <Blank
+            icon="eye-outline"
+            title="Nobody is hidden or suspended"
+            text="You can do either from a report in the queue."
+          />
+        }
+      >
+        {(item) => (
+          <UndoCard
+            key={item.id}
+            name={item.displayName}
+            detail={`${WORDS[item.kind].state} on ${dayOf(item.createdAt)} · ${reasonLabels[item.reason]}`}
+            verb={WORDS[item.kind].verb}
+            disabled={lift.disabled}
+            onUndo={() => void askToLift(item)}
+          />
+        )}
+      </PagedList>
+    </Page>
+  );
+}

@@ -1,0 +1,11 @@
+import type { BlockedMember, PastMatch } from "@meetup/contract";
+import { usePagedQuery, type PagedQuery } from "../../../hooks/usePagedQuery";
+import { blocksKey, fetchBlocks, fetchPastMatches, pastMatchesKey } from "../services/safety.service";
+
+export function useBlockedMembers(): PagedQuery<BlockedMember> {
+  return usePagedQuery(blocksKey, fetchBlocks);
+}
+
+export function usePastMatches(): PagedQuery<PastMatch> {
+  return usePagedQuery(pastMatchesKey, fetchPastMatches);
+}

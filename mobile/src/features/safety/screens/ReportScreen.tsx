@@ -1,0 +1,70 @@
+import { bounds, codePoints, reportReason, type ReportReason } from "@meetup/contract";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { Button } from "../../../components/ui/Button";
+import { CheckRow } from "../../../components/ui/CheckRow";
+import { Labelled } from "../../../components/ui/Labelled";
+import { Notice } from "../../../components/ui/Notice";
+import { Page } from "../../../components/ui/Page";
+import { Section } from "../../../components/ui/Section";
+import { TextField } from "../../../components/ui/TextField";
+import { useAction } from "../../../hooks/useAction";
+import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
+import type { ScreenProps } from "../../../navigation/types";
+import { ReportSent } from "../components/ReportSent";
+import { sendReport } from "../services/safety.service";
+import { reasonLabels } from "../services/wording";
+
+const QUESTION = "What is wrong?";
+
+export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
+  const { targetId, name = "this person", conversationId } = route.params;
+  const [reason, setReason] = useState<ReportReason>();
+  const [note, setNote] = useState("");
+  const [sent, setSent] = useState(false);
+  const send = useAction(sendReport, { shownFields: ["note"], onSuccess: () => setSent(true) });
+  useLeaveGuard(!sent && note.trim() !== "");
+
+  if (sent) return <ReportSent person={{ id: targetId, displayName: name }} />;
+
+  const footer = (
+    <Button
+      label="Send report"
+      busy={send.busy}
+      disabled={send.disabled || !reason}
+      onPress={() => reason && send.run({ targetId, reason, note, conversationId })}
+    />
+  );
+  const evidence = conversationId ? "Recent messages between the two of you go to the moderators. " : "";
+  return (
+    <Page title={`Report ${name}`} footer={footer}>
+      <Labelled label={QUESTION}>
+        <Section>
+          <View role="radiogroup" aria-label={QUESTION}>
+            {reportReason.options.map((option) => (
+              <CheckRow
+                key={option}
+                role="radio"
+                label={reasonLabels[option]}
+                checked={option === reason}
+                onPress={() => setReason(option)}
+              />
+            ))}
+          </View>
+        </Section>
+      </Labelled>
+      <TextField
+        label="Note (optional)"
+        multiline
+        value={note}
+        onChangeText={setNote}
+        hint={`${codePoints(note)} of ${bounds.reportNote}`}
+        error={send.fields.note}
+      />
+      <Notice
+        icon="lock-closed-outline"
+        text={`${evidence}They will not learn who reported them. In danger, call your local emergency number.`}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,35 @@
+import { routes, type BlockedMember, type Listing, type PastMatch, type RouteInput } from "@meetup/contract";
+import { api } from "../../../services/api/client";
+import { queryClient } from "../../../services/queryCache";
+import { accountKey } from "../../account/services/account.service";
+
+export const blocksKey = ["blocks"] as const;
+export const pastMatchesKey = ["pastMatches"] as const;
+
+export function fetchBlocks(cursor?: string): Promise<Listing<BlockedMember>> {
+  return api(routes.listBlocks, { query: { cursor } });
+}
+
+export function fetchPastMatches(cursor?: string): Promise<Listing<PastMatch>> {
+  return api(routes.listPastMatches, { query: { cursor } });
+}
+
+export async function blockMember(userId: string): Promise<void> {
+  await api(routes.block, { params: { userId } });
+  // They may be in any deck, match list, chat or group.
+  void queryClient.invalidateQueries();
+}
+
+export async function unblockMember(userId: string): Promise<void> {
+  await api(routes.unblock, { params: { userId } });
+  await queryClient.invalidateQueries();
+}
+
+export async function sendReport(body: RouteInput<typeof routes.report>["body"]): Promise<void> {
+  await api(routes.report, { body });
+}
+
+export async function acknowledgeWarning(id: string): Promise<void> {
+  await api(routes.acknowledgeWarning, { params: { id } });
+  await queryClient.invalidateQueries({ queryKey: accountKey });
+}

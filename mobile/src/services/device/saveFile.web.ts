@@ -1,0 +1,5 @@
+export function saveFile(name: string, mimeType: string, text: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  return Promise.resolve();
+}
