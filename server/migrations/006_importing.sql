@@ -12,6 +12,8 @@ CREATE TABLE import_sources (
   covers_until timestamptz,
   failures integer NOT NULL DEFAULT 0,
   state jsonb,
+  -- Counts from the last fetch that was read, which a failed or unchanged one leaves standing.
+  tally jsonb,
   outcome jsonb
 );
 

@@ -1,4 +1,4 @@
-import type { Outcome, SourceReport } from "../features/importing/running/outcome";
+import type { ChangeCounts, Outcome, SourceReport } from "../features/importing/running/outcome";
 import type { SourceRun } from "../features/importing/running/sourceRuns";
 import { changeKinds } from "../features/importing/store/changes";
 import { fileUnder } from "../features/importing/translate/memo";
@@ -10,7 +10,7 @@ export function counted(count: number, noun: string): string {
   return `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
 }
 
-export function describeChanges(counts: Partial<Record<string, number>>): string {
+export function describeChanges(counts: ChangeCounts): string {
   const parts = changeKinds.flatMap((kind) => (counts[kind] ? `${counts[kind].toLocaleString("en")} ${kind}` : []));
   return parts.join(", ") || "no changes";
 }
@@ -43,14 +43,14 @@ function minuteOf(instant: string): string {
 }
 
 export function describeRun(
-  { id, label, startedAt, finishedAt, syncedAt, dueAt, outcome }: SourceRun,
+  { id, label, startedAt, finishedAt, syncedAt, dueAt, tally, outcome }: SourceRun,
   note = "",
 ): string {
   const ending = finishedAt && outcome ? describeOutcome(outcome) : "still running, or stopped half-way";
   return [
     `${id} (${label})${note}`,
     `  last run      ${minuteOf(startedAt)}: ${ending}`,
-    `  last success  ${syncedAt ? minuteOf(syncedAt) : "never"}`,
+    `  last success  ${syncedAt && tally ? `${minuteOf(syncedAt)}, with ${counted(tally.events, "event")}` : "never"}`,
     `  due again     ${minuteOf(dueAt)}`,
   ].join("\n");
 }

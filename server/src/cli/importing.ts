@@ -1,6 +1,6 @@
 import { id as eventId } from "@meetup/contract";
-import { importSources } from "../features/importing/running/importSources";
-import type { Outcome } from "../features/importing/running/outcome";
+import { collectGarbageEarly, importSources } from "../features/importing/running/importSources";
+import { countChanges, type ChangeCounts } from "../features/importing/running/outcome";
 import { listSourceRuns } from "../features/importing/running/sourceRuns";
 import { loadSourcesFile, SourceFailure, type SourceEntry } from "../features/importing/sources";
 import { NOTICE_JOB } from "../features/importing/store/notices";
@@ -35,7 +35,10 @@ async function chosenSources(file: string | undefined, onlyId: string | undefine
 export async function importNow(onlyId?: string): Promise<void> {
   const env = readEnvironment(sourceVariables);
   const entries = await chosenSources(env.SOURCES_FILE, onlyId);
-  const outcomes = new Map<string, Outcome>();
+  collectGarbageEarly();
+  const totals: ChangeCounts = {};
+  const failures: string[] = [];
+  let imported = 0;
   await withDatabase(async (db) => {
     let started = 0;
     await importSources(
@@ -45,7 +48,10 @@ export async function importNow(onlyId?: string): Promise<void> {
         settings: { ticketmasterApiKey: env.TICKETMASTER_API_KEY },
         onStart: ({ id }) => console.log(`[${++started}/${entries.length}] reading ${id}`),
         onReport(report) {
-          outcomes.set(report.sourceId, report.outcome);
+          const { sourceId, outcome, changes } = report;
+          if (outcome.result === "failed") failures.push(`  ${sourceId}: ${outcome.cause}`);
+          else if (outcome.result !== "off") imported++;
+          countChanges(changes, totals);
           console.log(describeReport(report));
         },
       },
@@ -54,15 +60,7 @@ export async function importNow(onlyId?: string): Promise<void> {
     await requestJob(db, NOTICE_JOB);
   });
 
-  const totals: Record<string, number> = {};
-  const succeeded = [...outcomes.values()].filter((outcome) => "changes" in outcome);
-  for (const [kind, count] of succeeded.flatMap(({ changes }) => Object.entries(changes))) {
-    totals[kind] = (totals[kind] ?? 0) + count;
-  }
-  console.log(`Imported ${succeeded.length} of ${counted(entries.length, "source")}: ${describeChanges(totals)}.`);
-  const failures = [...outcomes].flatMap(([id, outcome]) =>
-    outcome.result === "failed" ? `  ${id}: ${outcome.cause}` : [],
-  );
+  console.log(`Imported ${imported} of ${counted(entries.length, "source")}: ${describeChanges(totals)}.`);
   if (failures.length > 0) {
     throw new CommandFailure(
       [`${counted(failures.length, "source")} failed and changed nothing:`, ...failures].join("\n"),

@@ -1,6 +1,6 @@
 import { constants, getPriority, setPriority } from "node:os";
 import type { Answer, Task } from "../features/importing/running/child";
-import { importSources } from "../features/importing/running/importSources";
+import { collectGarbageEarly, importSources } from "../features/importing/running/importSources";
 import { readSource, type Reading } from "../features/importing/running/readSource";
 import { SourceFailure } from "../features/importing/sources";
 import { openDatabase } from "../infrastructure/database";
@@ -13,12 +13,11 @@ function answer(message: Answer): void {
 
 async function perform(task: Task): Promise<Reading | undefined> {
   if (task.kind === "read") return readSource(task.request);
-  const { databaseUrl, now, entries, settings } = task;
-  const began = Date.now();
+  const { databaseUrl, clockAheadMs, entries, settings } = task;
   await importSources(
     {
       db: openDatabase(databaseUrl, createLog("warn")),
-      clock: () => shifted(now, Date.now() - began),
+      clock: () => shifted(new Date(), clockAheadMs),
       settings,
       onlyDue: true,
       onReport: ({ sourceId, outcome }) => answer({ kind: "outcome", sourceId, outcome }),
@@ -28,6 +27,7 @@ async function perform(task: Task): Promise<Reading | undefined> {
   return undefined;
 }
 
+collectGarbageEarly();
 // Requests come first, but not by much: this process holds row locks that they may wait for.
 setPriority(Math.min(constants.priority.PRIORITY_LOW, getPriority() + 5));
 // The server ends this process. If the server dies first, PostgreSQL rolls back what was half done.

@@ -11,14 +11,14 @@ import { describeEvent, EVENT_COLUMNS, pastCutoff, type EventRow } from "./event
 
 type FullRow = EventRow & { movedFrom: FormerPlan | null };
 
-// What held when the member marked the event, unless it has since moved back.
+// What held when the member marked the event, unless it has since moved back. Filling in a blank is no move.
 const MOVED_FROM = sql`(
   SELECT json_build_object(
     'startsAt', ${isoInstant(sql`known.starts_at`)}, 'utcOffsetMinutes', known.utc_offset_minutes,
     'hasTime', known.has_time, 'venueName', known.venue_name, 'addressText', known.address_text)
   FROM (SELECT * FROM event_moves WHERE event_id = e.id AND moved_at >= mark.created_at ORDER BY ordinal LIMIT 1) known
-  WHERE (known.starts_at, known.has_time, known.venue_name, known.address_text)
-     <> (e.starts_at, e.has_time, e.venue_name, e.address_text)) AS "movedFrom"`;
+  WHERE (known.starts_at, known.has_time) <> (e.starts_at, e.has_time)
+     OR known.venue_name NOT IN ('', e.venue_name) OR known.address_text NOT IN ('', e.address_text)) AS "movedFrom"`;
 
 function describeInFull({ keyedHash, settings, clock }: Services, row: FullRow, from: Point | null): FullEvent {
   return {

@@ -3,9 +3,9 @@ import { SourceFailure, type SourceEntry, type SourceSettings, type SourceState 
 import type { Outcome } from "./outcome";
 import type { Reading, ReadRequest } from "./readSource";
 
-/** What `entries/importer.ts` is asked to do. Its clock runs on from `now`. */
+/** What `entries/importer.ts` is asked to do. Its clock is `clockAheadMs` from the machine's, as the server's is. */
 export type Task =
-  | { kind: "import"; databaseUrl: string; now: Date; entries: SourceEntry[]; settings: SourceSettings }
+  | { kind: "import"; databaseUrl: string; clockAheadMs: number; entries: SourceEntry[]; settings: SourceSettings }
   | { kind: "read"; request: ReadRequest };
 
 export type Answer =

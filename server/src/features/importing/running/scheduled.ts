@@ -48,7 +48,8 @@ export async function importDueSources(services: Services): Promise<void> {
       const onReport = ({ sourceId, outcome }: SourceReport): void => onOutcome(sourceId, outcome);
       await importSources({ db, clock, settings, onlyDue: true, read, onReport }, entries);
     } else if (entries.length > 0) {
-      await inChild({ kind: "import", databaseUrl: db.url, now: clock(), entries, settings }, signal, onOutcome);
+      const clockAheadMs = clock().getTime() - Date.now();
+      await inChild({ kind: "import", databaseUrl: db.url, clockAheadMs, entries, settings }, signal, onOutcome);
     }
   } catch (error) {
     if (!signal.aborted) throw error;

@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import { sql, type Database, type Queries } from "../../../infrastructure/database";
 import { MINUTE, shifted } from "../../../infrastructure/time";
 import { whyOff, type SourceEntry, type SourceSettings, type SourceState } from "../sources";
-import type { Outcome } from "./outcome";
+import type { Outcome, Tally } from "./outcome";
 
 export type SourceRun = {
   label: string;
@@ -15,12 +15,13 @@ export type SourceRun = {
   coversUntil: string | null;
   failures: number;
   state: SourceState | null;
+  tally: Tally | null;
   outcome: Outcome | null;
 };
 
 const RUN_COLUMNS = sql`
   id, label, entry_digest AS "entryDigest", due_at AS "dueAt", started_at AS "startedAt", finished_at AS "finishedAt",
-  synced_at AS "syncedAt", covers_until AS "coversUntil", failures, state, outcome`;
+  synced_at AS "syncedAt", covers_until AS "coversUntil", failures, state, tally, outcome`;
 
 const FIRST_RETRY_MINUTES = 5;
 // The schedule ticks each minute, never at quite the same second.
@@ -71,7 +72,7 @@ export function startRun(db: Queries, entry: SourceEntry, settings: SourceSettin
     RETURNING ${RUN_COLUMNS}`);
 }
 
-type Ending = { outcome: Outcome; state?: SourceState; coversUntil?: Date | null };
+type Ending = { outcome: Outcome; state?: SourceState; tally?: Tally; coversUntil?: Date | null };
 
 export async function finishRun(
   db: Queries,
@@ -80,13 +81,13 @@ export async function finishRun(
   ending: Ending,
   now: Date,
 ): Promise<void> {
-  const { outcome, state = run.state, coversUntil = run.coversUntil } = ending;
+  const { outcome, state = run.state, tally = run.tally, coversUntil = run.coversUntil } = ending;
   const failures = outcome.result === "failed" ? run.failures + 1 : 0;
   await db.run(sql`
     UPDATE import_sources
     SET finished_at = ${now}, due_at = ${dueAfter(new Date(run.startedAt), entry, failures)}, failures = ${failures},
         synced_at = ${"cause" in outcome ? run.syncedAt : now}, covers_until = ${coversUntil},
-        state = ${state}, outcome = ${outcome}
+        state = ${state}, tally = ${tally}, outcome = ${outcome}
     WHERE id = ${entry.id}`);
 }
 

@@ -55,7 +55,8 @@ export class Draft {
     const rewrites = [...this.edited].map(({ id, listings, shown: before }) => {
       const shown = compose(listings, now);
       const kind = changeBetween(before, shown);
-      const hasJoined = shown.heldBy.length > before.heldBy.length && kind === "updated";
+      const hasJoined =
+        shown.heldBy.length > before.heldBy.length && shown.source !== before.source && kind === "updated";
       if (kind) changes.push({ kind: hasJoined ? "merged" : kind, eventId: id, title: shown.title });
       if (isNews(kind)) news.add(id);
       return { id, listings, shown, syncedAt: shown.heldBy.includes(confirmedBy) ? now : null };

@@ -63,6 +63,6 @@ export function factsOf(event: Facts): Facts {
   };
 }
 
-export function listingFrom(event: StoredEvent, sourceId: string): Listing | undefined {
-  return event.listings.find((listing) => listing.sourceId === sourceId);
+export function listingFrom(event: StoredEvent | undefined, sourceId: string): Listing | undefined {
+  return event?.listings.find((listing) => listing.sourceId === sourceId);
 }

@@ -7,8 +7,8 @@ export type Known = Pick<Listing, "providerIds" | "fingerprint" | "presence" | "
 
 export type Pairing = {
   pairs: Map<CleanEvent, Known>;
-  /** Stored events that the source now gives as further ids of a paired one. */
-  doubles: Map<Known, CleanEvent>;
+  /** Stored events that the source now gives as one. The first is the one in `pairs`. */
+  doubles: [Known, Known][];
   arrivals: CleanEvent[];
   missing: Known[];
 };
@@ -19,15 +19,16 @@ export function idsOf(event: CleanEvent): string[] {
 
 /** Pairs a fetch with what is stored, by provider id. When a source splits an event, its leading id keeps it. */
 export function pairByIds(events: CleanEvent[], stored: Known[]): Pairing {
-  const pairing: Pairing = { pairs: new Map(), doubles: new Map(), arrivals: events, missing: [] };
+  const pairing: Pairing = { pairs: new Map(), doubles: [], arrivals: events, missing: [] };
   if (stored.length === 0) return pairing;
   const byId = new Map<string, CleanEvent>();
   for (const event of events) for (const id of idsOf(event)) byId.set(id, event);
   for (const known of stored) {
     const id = known.providerIds.find((candidate) => byId.has(candidate));
     const event = id === undefined ? undefined : byId.get(id);
+    const paired = event && pairing.pairs.get(event);
     if (!event) pairing.missing.push(known);
-    else if (pairing.pairs.has(event)) pairing.doubles.set(known, event);
+    else if (paired) pairing.doubles.push([paired, known]);
     else pairing.pairs.set(event, known);
   }
   return { ...pairing, arrivals: events.filter((event) => !pairing.pairs.has(event)) };
@@ -57,8 +58,9 @@ export function closestPairs<Left, Right>(options: Option<Left, Right>[]): Map<L
   return pairs;
 }
 
-// Keeps the work linear when thousands of showings of one title change their ids at once.
+// These keep the work linear when thousands of showings of one title change their ids at once.
 const MOST_RESCHEDULED = 400;
+const NEAREST_DATES = 5;
 
 /**
  * Finds the stored events that came back under a new id. Many feeds build the id from the start, so a new time
@@ -86,10 +88,12 @@ export function pairByLikeness(arrivals: CleanEvent[], vanished: Vanished[], ste
   const rescheduled = arrivals.flatMap((event) => {
     if (pairs.has(event)) return [];
     const key = showKey(event);
-    const dates = (byShow.get(key) ?? []).slice(0, MOST_RESCHEDULED);
-    return dates.flatMap((old) =>
-      running.has(key) && blockingKey(old) !== blockingKey(event) ? [] : option(event, old),
-    );
+    return (byShow.get(key) ?? [])
+      .slice(0, MOST_RESCHEDULED)
+      .filter((old) => !running.has(key) || blockingKey(old) === blockingKey(event))
+      .map((old) => option(event, old))
+      .sort((a, b) => a.gap - b.gap)
+      .slice(0, NEAREST_DATES);
   });
   return new Map([...pairs, ...closestPairs(rescheduled)]);
 }

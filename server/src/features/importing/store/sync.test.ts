@@ -137,6 +137,17 @@ test("a postponed event leaves the list at once, and returns with its marks even
   expect((await list())[0]).toMatchObject({ id, interest: { kind: "going" } });
 });
 
+test.each([
+  ["is put off beyond the horizon", { startsAt: "2032-01-01T18:00:00Z" }],
+  ["is postponed while its copy stays on", { status: "postponed" }, record({ providerId: "resale" })],
+])("an event that %s leaves the list at once", async (_, change, ...copies) => {
+  const { sync, read, list, id } = await withMarkedEvent();
+  await sync("club", [record(), ...copies, quiz]);
+  await sync("club", [record(change), ...copies, quiz]);
+  expect(await read(id)).toMatchObject({ status: "scheduled", listed: false });
+  expect(await list()).toHaveLength(1);
+});
+
 describe("absence", () => {
   test("unlists after three complete fetches over 24 hours, and is never a cancellation", async () => {
     const { sync, read, list, server, member, id } = await withMarkedEvent();
@@ -196,8 +207,9 @@ test("a 304 counts as a sync of the events that the feed holds, and of no others
   await server.passTime(HOUR);
   await sync("club", [quiz]);
   await server.passTime(HOUR);
+  await sync("club", (response) => response.writeHead(503).end());
   expect((await sync("club", [quiz])).outcome).toMatchObject({ result: "unchanged", events: 1 });
-  expect(feeds.requests.map(({ status }) => status)).toEqual([200, 200, 304]);
+  expect(feeds.requests.map(({ status }) => status)).toEqual([200, 200, 503, 304]);
   expect((await list()).map(({ lastSyncedAt }) => lastSyncedAt)).toEqual([NOW, "2030-06-03T12:00:00.000Z"]);
 });
 

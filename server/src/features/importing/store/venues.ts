@@ -14,8 +14,8 @@ const VENUE_COLUMNS = sql`venue_name AS "venueName", address_text AS "addressTex
 
 export function venuesAround(db: Queries, points: Point[]): Promise<KnownVenue[]> {
   return db.many(sql`
-    SELECT ${VENUE_COLUMNS} FROM known_venues WHERE cell = ANY (${cellsAround(points, CITY_KM)})
-    ORDER BY source_id, lat, lng`);
+    SELECT DISTINCT ${VENUE_COLUMNS} FROM known_venues WHERE cell = ANY (${cellsAround(points, CITY_KM)})
+    ORDER BY lat, lng`);
 }
 
 /** For each name and address its position, and a second one if it has several, which marks it as ambiguous. */
