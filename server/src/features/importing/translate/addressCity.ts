@@ -17,6 +17,11 @@ const countryNames = memoized((code) => {
   return [code, ...names, ...(OTHER_COUNTRY_NAMES[code] ?? [])].map((name) => foldText(name ?? code));
 });
 
+// Short spellings are airport codes and initials.
+const citiesCalled = memoized((name) =>
+  citiesNamed(name).filter((city) => name.length > 3 || foldText(city.name) === name),
+);
+
 /** An address falls apart at punctuation, at numbers and postcodes, and before a region's letters. */
 function segmentsOf(address: string): string[] {
   return address
@@ -50,9 +55,7 @@ export function cityInAddress(address: string, home: BundledCity): BundledCity |
     const words = segments[index]?.split(" ") ?? [];
     for (let length = Math.min(words.length, LONGEST_NAME_WORDS); length > 0; length--) {
       const name = words.slice(-length).join(" ");
-      // Short spellings are airport codes and initials.
-      const cities = citiesNamed(name).filter((city) => name.length > 3 || foldText(city.name) === name);
-      for (const city of cities) {
+      for (const city of citiesCalled(name)) {
         const found = support(city, length === words.length, segments.slice(index + 1), home);
         if (found > bestSupport) [best, bestSupport] = [city, found];
       }
