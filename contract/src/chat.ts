@@ -36,6 +36,7 @@ export const conversation = z.object({
   memberCount: z.int(),
   readOnly: z.boolean(),
   lastMessage: message.nullable(),
+  /** Stops at `bounds.unreadCounted`. */
   unreadCount: z.int(),
 });
 

@@ -14,6 +14,8 @@ export const bounds = {
   cardsPerPage: 20,
   matchesPerPage: 50,
   messagesPerPage: 50,
+  chatsPerPage: 100,
+  unreadCounted: 100,
   messageText: 2000,
   groupName: 60,
   groupOthers: { min: 2, max: 9 },

@@ -47,7 +47,7 @@ export function apiClient(url: string, token?: string) {
       if (response.ok) throw new Error(`${route.method} ${route.path} was not refused.`);
       return { status: response.status, ...((await response.json()) as ErrorReply).error };
     },
-    connect: () => connectSocket(url, authorization),
+    connect: (serverUrl = url) => connectSocket(serverUrl, authorization),
   };
 }
 

@@ -6,9 +6,11 @@ import { deletionFeature } from "./deletion";
 import { eventsFeature } from "./events";
 import { importingFeature } from "./importing";
 import { interestsFeature } from "./interests";
+import { chatFeature } from "./chat";
 import { locationFeature } from "./location";
 import { matchingFeature } from "./matching";
 import { moderationFeature } from "./moderation";
+import { notificationsFeature } from "./notifications";
 import { pagesFeature } from "./pages";
 import { profileFeature } from "./profile";
 import { safetyFeature } from "./safety";
@@ -32,4 +34,6 @@ export const productFeatures: Feature[] = [
   safetyFeature,
   moderationFeature,
   deletionFeature,
+  chatFeature,
+  notificationsFeature,
 ];

@@ -48,7 +48,7 @@ function toOrder({ userIds, frame }: Delivery): string {
 
 export function createHub(db: Database, log: Log): Hub {
   const self = randomUUID();
-  const socketsByUser = new Map<string, WebSocket[]>();
+  const socketsByUser = new Map<string, Set<WebSocket>>();
   let subscription: Subscription | undefined;
 
   function carryOut(order: string): void {
@@ -108,11 +108,11 @@ export function createHub(db: Database, log: Log): Hub {
     },
     isListening: () => db.embedded || Boolean(subscription?.isLive()),
     attach(userId, socket) {
-      socketsByUser.set(userId, [...(socketsByUser.get(userId) ?? []), socket]);
+      const sockets = socketsByUser.get(userId) ?? new Set();
+      socketsByUser.set(userId, sockets.add(socket));
       socket.on("close", () => {
-        const others = socketsByUser.get(userId)?.filter((other) => other !== socket) ?? [];
-        if (others.length > 0) socketsByUser.set(userId, others);
-        else socketsByUser.delete(userId);
+        sockets.delete(socket);
+        if (sockets.size === 0) socketsByUser.delete(userId);
       });
     },
     async close() {

@@ -1,1 +1,31 @@
+import { routes } from "@meetup/contract";
+import type { Feature } from "../../infrastructure/feature";
+import { endpoint } from "../../infrastructure/http/endpoint";
+import { listConversations, readConversation } from "./conversations";
+import { createGroup, leaveGroup, listGroupCandidates } from "./groups";
+import { listMessages, markRead } from "./history";
+
+export { chatAwaits } from "./access";
 export { closeDirectConversation, openDirectConversation, refreshChatsWith, separateInGroups } from "./membership";
+export { createMessageIntake, type MessageIntake } from "./sending";
+
+export const chatFeature: Feature = {
+  endpoints: [
+    endpoint(routes.listConversations, ({ db, clock }, { viewer, query }) =>
+      listConversations(db, viewer.id, query.cursor, clock()),
+    ),
+    endpoint(routes.readConversation, ({ db, clock }, { viewer, params }) =>
+      readConversation(db, viewer.id, params.id, clock()),
+    ),
+    endpoint(routes.listMessages, ({ db }, { viewer, params, query }) => listMessages(db, viewer.id, params.id, query)),
+    endpoint(routes.markRead, ({ db }, { viewer, params, body }) => markRead(db, viewer.id, params.id, body.messageId)),
+    endpoint(routes.listGroupCandidates, async ({ db, clock }, { viewer, params }) => ({
+      items: await listGroupCandidates(db, viewer.id, params.id, clock()),
+      nextCursor: null,
+    })),
+    endpoint(routes.createGroup, async (services, { viewer, body }) => ({
+      id: await createGroup(services, viewer.id, body),
+    })),
+    endpoint(routes.leaveGroup, (services, { viewer, params }) => leaveGroup(services, viewer.id, params.id)),
+  ],
+};

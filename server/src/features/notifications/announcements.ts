@@ -1,10 +1,24 @@
-import type { EventStatus, Match } from "@meetup/contract";
+import type { EventStatus, Match, Message, ServerFrame } from "@meetup/contract";
 import { sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
 import { forgetAwayMail, queueAwayMail } from "./outbox";
 import { wantsPush } from "./prefs";
 
 type Announcer = Pick<Services, "db" | "hub" | "clock">;
+
+const PREVIEW_CHARACTERS = 120;
+
+export function messagePush({ conversationId, senderName, text }: Message, groupName: string | null): ServerFrame {
+  const characters = [...text];
+  const preview =
+    characters.length > PREVIEW_CHARACTERS ? `${characters.slice(0, PREVIEW_CHARACTERS).join("")}…` : text;
+  return {
+    type: "push",
+    data: groupName
+      ? { kind: "group", title: groupName, body: `${senderName}: ${preview}`, conversationId }
+      : { kind: "message", title: senderName, body: preview, conversationId },
+  };
+}
 
 /**
  * The push for the member who liked first, given the match as they see it; the other is looking at it already.

@@ -18,3 +18,10 @@ export async function queueAwayMail(tx: Queries, news: News[], now: Date): Promi
 export async function forgetAwayMail(tx: Queries, userIds: string[], subjectId: string): Promise<void> {
   await tx.run(sql`DELETE FROM away_mails WHERE user_id = ANY (${userIds}) AND subject_id = ${subjectId}`);
 }
+
+export async function recordPresence(db: Queries, userIds: string[], now: Date): Promise<void> {
+  // In order of id, so that two servers with the same members cannot deadlock.
+  await db.run(sql`
+    INSERT INTO presence (user_id, seen_at) SELECT id, ${now} FROM users WHERE id = ANY (${userIds}) ORDER BY id
+    ON CONFLICT (user_id) DO UPDATE SET seen_at = excluded.seen_at`);
+}

@@ -1,13 +1,6 @@
-import type { PushKind } from "@meetup/contract";
-import { raw, sql, type Sql } from "../../infrastructure/database";
+import type { NotificationPrefs, NotificationToggles, PushKind } from "@meetup/contract";
+import { sql, type Queries, type Sql } from "../../infrastructure/database";
 import type { Who } from "../people";
-
-export const toggleColumns: Record<PushKind, Sql> = {
-  match: raw("on_match"),
-  message: raw("on_message"),
-  group: raw("on_group"),
-  eventReminder: raw("on_event_reminder"),
-};
 
 function toggleOn(kind: PushKind | Sql): Sql {
   return sql`CASE ${kind}::text
@@ -22,4 +15,20 @@ export function wantsMail(member: Who, kind: PushKind | Sql): Sql {
 export function wantsPush(member: Who, kind: PushKind | Sql): Sql {
   return sql`EXISTS (
     SELECT FROM notification_prefs WHERE user_id = ${member} AND push_token IS NOT NULL AND ${toggleOn(kind)})`;
+}
+
+/** Changes only what is given. Resolves to undefined when the member is gone. */
+export function savePrefs(
+  db: Queries,
+  userId: string,
+  { match, message, group, eventReminder, pushToken }: Partial<NotificationToggles> & { pushToken?: string | null },
+): Promise<NotificationPrefs | undefined> {
+  return db.maybe<NotificationPrefs>(sql`
+    UPDATE notification_prefs SET
+      on_match = coalesce(${match}, on_match), on_message = coalesce(${message}, on_message),
+      on_group = coalesce(${group}, on_group), on_event_reminder = coalesce(${eventReminder}, on_event_reminder),
+      push_token = CASE WHEN ${pushToken === undefined} THEN push_token ELSE ${pushToken} END
+    WHERE user_id = ${userId}
+    RETURNING on_match AS match, on_message AS message, on_group AS "group", on_event_reminder AS "eventReminder",
+              push_token AS "pushToken"`);
 }

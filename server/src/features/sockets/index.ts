@@ -1,22 +1,73 @@
-import fastifyWebsocket from "@fastify/websocket";
-import { BEARER_PROTOCOL, bounds, SOCKET_PATH } from "@meetup/contract";
-import type { FastifyRequest } from "fastify";
+import { BEARER_PROTOCOL, bounds, closeCodes } from "@meetup/contract";
+import type { FastifyInstance } from "fastify";
+import { WebSocketServer, type RawData, type ServerOptions, type WebSocket } from "ws";
+import { createBatcher } from "../../infrastructure/batches";
 import type { Feature } from "../../infrastructure/feature";
-import { authorize } from "../auth";
+import type { Services } from "../../infrastructure/services";
+import { createMessageIntake } from "../chat";
+import { handleFrame } from "./frames";
+import { admitHandshake, refuseHandshake } from "./handshake";
+import { checkSessions, MemberSocket } from "./memberSocket";
 
-function bearerHeader({ headers }: FastifyRequest): string | undefined {
-  const [protocol, token] = headers["sec-websocket-protocol"]?.split(/\s*,\s*/) ?? [];
-  return protocol === BEARER_PROTOCOL ? `Bearer ${token}` : headers.authorization;
+export const HEARTBEAT_MS = 30_000;
+const SESSIONS_PER_CHECK = 1000;
+
+const options: ServerOptions<typeof MemberSocket> & { closeTimeout: number } = {
+  noServer: true,
+  WebSocket: MemberSocket,
+  maxPayload: bounds.bodyBytes,
+  closeTimeout: 2000,
+  handleProtocols: (offered) => offered.has(BEARER_PROTOCOL) && BEARER_PROTOCOL,
+};
+
+// A broken or oversized frame closes its socket, which is answer enough. Unheard, it would end the process.
+function ignoreError(): void {}
+
+// Plain `ws`: a framework's request and reply objects would stay in memory as long as each socket.
+function serveSockets(app: FastifyInstance, services: Services): void {
+  const server = new WebSocketServer(options);
+  const intake = createMessageIntake(services);
+  const sessionChecks = createBatcher<MemberSocket>(SESSIONS_PER_CHECK, (batch) => checkSessions(services, batch));
+
+  function onMessage(this: WebSocket, bytes: RawData): void {
+    handleFrame(intake, this as MemberSocket, bytes);
+  }
+
+  function onPong(this: WebSocket): void {
+    const socket = this as MemberSocket;
+    if (!socket.answeredPing) sessionChecks.add(socket);
+    socket.answeredPing = true;
+  }
+
+  app.server.on("upgrade", (request, stream, head) => {
+    stream.on("error", ignoreError);
+    admitHandshake(services, request).then(
+      ({ id, sessionId }) =>
+        server.handleUpgrade(request, stream, head, (socket) => {
+          socket.userId = id;
+          socket.sessionId = sessionId;
+          socket.on("message", onMessage).on("pong", onPong).on("error", ignoreError);
+          services.hub.attach(id, socket);
+          sessionChecks.add(socket);
+        }),
+      (error) => refuseHandshake(stream, error),
+    );
+  });
+
+  const heartbeat = setInterval(() => {
+    for (const socket of server.clients) {
+      if (socket.answeredPing) socket.ping();
+      else socket.terminate();
+      socket.answeredPing = false;
+    }
+  }, HEARTBEAT_MS).unref();
+
+  app.addHook("preClose", async () => {
+    clearInterval(heartbeat);
+    server.close();
+    for (const socket of server.clients) socket.close(closeCodes.catchUp);
+    await Promise.all([intake.drained(), sessionChecks.drained()]);
+  });
 }
 
-export const socketsFeature: Feature = {
-  async extend(app, services) {
-    await app.register(fastifyWebsocket, { options: { maxPayload: bounds.bodyBytes } });
-    const onRequest = async (request: FastifyRequest): Promise<void> => {
-      request.viewer = await authorize(services, bearerHeader(request), "member");
-    };
-    app.get(SOCKET_PATH, { websocket: true, onRequest }, (socket, { viewer }) => {
-      if (viewer) services.hub.attach(viewer.id, socket);
-    });
-  },
-};
+export const socketsFeature: Feature = { extend: serveSockets };

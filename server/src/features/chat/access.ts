@@ -1,0 +1,59 @@
+import { sql, type Queries, type Sql } from "../../infrastructure/database";
+import { Refusal } from "../../infrastructure/refusal";
+import { maySee, type Who } from "../people";
+
+export function noSuchChat(): Refusal {
+  return new Refusal("not_found", "You are not in this chat.");
+}
+
+// The same words for an unmatch, a block and a suspension, so that they do not tell which it was.
+export function chatClosed(): Refusal {
+  return new Refusal("conversation_closed", "This chat is closed.");
+}
+
+export function accountHidden(): Refusal {
+  return new Refusal("forbidden", "You cannot chat while your profile is hidden. Settings says why.");
+}
+
+/** The seats, as `other`, of everyone else who is still in conversation `c`. Append further conditions with AND. */
+export function otherSeats(member: Who): Sql {
+  return sql`conversation_members other
+    WHERE other.conversation_id = c.id AND other.user_id <> ${member} AND other.left_at IS NULL`;
+}
+
+/** Whether the member in `seat` may read conversation `c`. A direct chat is hidden while its other member is. */
+export function isReadable(): Sql {
+  const member = sql`seat.user_id`;
+  return sql`(seat.left_at IS NULL AND c.closed_at IS NULL AND (c.type = 'group' OR coalesce(
+    (SELECT ${maySee(member, sql`other.user_id`)} FROM ${otherSeats(member)}), true)))`;
+}
+
+/** The messages, as `m`, that the member in `seat` may see. Append further conditions with AND. */
+export function visibleMessages(): Sql {
+  return sql`messages m
+    WHERE m.conversation_id = seat.conversation_id AND (
+      m.sender_id IS NULL OR m.sender_id = seat.user_id OR ${maySee(sql`seat.user_id`, sql`m.sender_id`)})`;
+}
+
+export function unreadMessages(): Sql {
+  return sql`${visibleMessages()} AND m.position > seat.read_position AND m.sender_id IS DISTINCT FROM seat.user_id`;
+}
+
+/** One member's `seat` with its conversation `c`. */
+export function seatOf(member: Who, conversationId: string | Sql): Sql {
+  return sql`conversation_members seat JOIN conversations c ON c.id = seat.conversation_id
+    WHERE seat.user_id = ${member} AND seat.conversation_id = ${conversationId}`;
+}
+
+export async function requireReadable(db: Queries, userId: string, conversationId: string): Promise<void> {
+  const seat = await db.maybe<{ readable: boolean }>(sql`
+    SELECT ${isReadable()} AS readable FROM ${seatOf(userId, conversationId)}`);
+  if (!seat) throw noSuchChat();
+  if (!seat.readable) throw chatClosed();
+}
+
+/** Whether a member can still open a chat, and with `unread` has something new in it. */
+export function chatAwaits(member: Who, conversationId: Sql, { unread }: { unread: boolean }): Sql {
+  const news = unread ? sql`EXISTS (SELECT FROM ${unreadMessages()})` : sql`EXISTS (SELECT FROM ${otherSeats(member)})`;
+  return sql`EXISTS (SELECT FROM ${seatOf(member, conversationId)} AND ${isReadable()} AND ${news})`;
+}

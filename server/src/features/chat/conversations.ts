@@ -1,0 +1,81 @@
+import {
+  bounds,
+  DELETED_USER,
+  id,
+  instant,
+  type Conversation,
+  type FullConversation,
+  type Listing,
+} from "@meetup/contract";
+import * as z from "zod";
+import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
+import { refuseField } from "../../infrastructure/refusal";
+import { eventBriefJson } from "../events";
+import { maySee, personJson } from "../people";
+import { chatClosed, isReadable, otherSeats, requireReadable, seatOf } from "./access";
+import { unreadMessages, visibleMessages } from "./access";
+import { messageJson } from "./history";
+
+const viewer = sql`seat.user_id`;
+const other = sql`other.user_id`;
+
+/** The contract's `Conversation` for `seat` and `c`. No part reads more than a page of messages. */
+function conversationColumns(now: Date): Sql {
+  return sql`
+    c.id, c.type, c.match_id AS "matchId", c.event_id AS "eventId", ${eventBriefJson(sql`c.event_id`)} AS event,
+    coalesce(
+      c.name, (SELECT display_name FROM profiles WHERE user_id = (SELECT ${other} FROM ${otherSeats(viewer)})),
+      ${DELETED_USER}) AS name,
+    (SELECT ${personJson(viewer, other, now)} FROM ${otherSeats(viewer)} AND c.type = 'direct') AS person,
+    1 + (SELECT count(*) FROM ${otherSeats(viewer)} AND ${maySee(viewer, other)}) AS "memberCount",
+    c.type = 'direct' AND NOT EXISTS (SELECT FROM ${otherSeats(viewer)}) AS "readOnly",
+    (SELECT ${messageJson()} FROM ${visibleMessages()} ORDER BY m.position DESC LIMIT 1) AS "lastMessage",
+    (SELECT count(*) FROM (
+      SELECT FROM ${unreadMessages()} ORDER BY m.position LIMIT ${bounds.unreadCounted}) unread) AS "unreadCount"`;
+}
+
+const cursorParts = z.tuple([instant, id]);
+
+function olderThan(cursor: string | undefined): Sql {
+  if (!cursor) return empty;
+  const parts = cursorParts.safeParse(cursor.split("_")).data;
+  if (!parts || parts[0].startsWith("0000")) throw refuseField("cursor", "This cursor is not valid.");
+  return sql`AND (c.last_activity_at, c.id) < (${parts[0]}::timestamptz, ${parts[1]}::uuid)`;
+}
+
+export async function listConversations(
+  db: Queries,
+  userId: string,
+  cursor: string | undefined,
+  now: Date,
+): Promise<Listing<Conversation>> {
+  const rows = await db.many<Conversation & { activeAt: string }>(sql`
+    SELECT ${conversationColumns(now)}, c.last_activity_at AS "activeAt"
+    FROM conversation_members seat JOIN conversations c ON c.id = seat.conversation_id
+    WHERE seat.user_id = ${userId} AND ${isReadable()} ${olderThan(cursor)}
+    ORDER BY c.last_activity_at DESC, c.id DESC LIMIT ${bounds.chatsPerPage + 1}`);
+  const items = rows.slice(0, bounds.chatsPerPage);
+  const last = items.at(-1);
+  return { items, nextCursor: last && rows.length > items.length ? `${last.activeAt}_${last.id}` : null };
+}
+
+export async function readConversation(
+  db: Queries,
+  userId: string,
+  conversationId: string,
+  now: Date,
+): Promise<FullConversation> {
+  await requireReadable(db, userId, conversationId);
+  const conversation = await db.maybe<FullConversation>(sql`
+    SELECT ${conversationColumns(now)},
+      to_json(ARRAY(
+        SELECT ${personJson(viewer, other, now)} FROM ${otherSeats(viewer)} AND ${maySee(viewer, other)}
+        ORDER BY ${other})) AS members,
+      ARRAY(
+        SELECT display_name FROM blocks JOIN profiles ON user_id = blocked_id
+        WHERE blocker_id = ${viewer} AND blocked_id IN (SELECT ${other} FROM ${otherSeats(viewer)})
+        ORDER BY display_name) AS "blockedNames"
+    FROM ${seatOf(userId, conversationId)} AND ${isReadable()}`);
+  if (!conversation) throw chatClosed();
+  return conversation;
+}

@@ -1,0 +1,81 @@
+import type { EventStatus, Person } from "@meetup/contract";
+import { spend, type Allowance } from "../../infrastructure/allowances";
+import { sql, type Queries } from "../../infrastructure/database";
+import { Refusal, refuseField } from "../../infrastructure/refusal";
+import type { Services } from "../../infrastructure/services";
+import { DAY } from "../../infrastructure/time";
+import { lockMembers, maySee, maySeeAtEvent, personJson } from "../people";
+import { accountHidden, noSuchChat, seatOf } from "./access";
+import { lockConversations, openConversation, seatsIn, toSeats, vacateSeats } from "./membership";
+
+const NEW_GROUPS: Allowance = { name: "groups", limit: 50, windowMs: DAY, message: "You can start 50 groups a day." };
+
+async function requireGoing(db: Queries, userId: string, eventId: string): Promise<void> {
+  const event = await db.maybe<{ status: EventStatus; going: boolean; shown: boolean }>(sql`
+    SELECT status, ${maySee(userId, userId)} AS shown,
+      EXISTS (SELECT FROM event_interests WHERE user_id = ${userId} AND event_id = e.id AND kind = 'going') AS going
+    FROM events e WHERE id = ${eventId} AND NOT taken_down`);
+  if (!event) throw new Refusal("not_found", "There is no such event.");
+  if (event.status === "cancelled") throw new Refusal("event_cancelled", "This event has been cancelled.");
+  if (event.status === "past") throw new Refusal("event_past", "This event is over.");
+  if (!event.going) throw new Refusal("interest_required", "Mark yourself as going to start a group.");
+  if (!event.shown) throw accountHidden();
+}
+
+/** The member's matches who are going, less those who hide from them on this event. */
+export async function listGroupCandidates(db: Queries, userId: string, eventId: string, now: Date): Promise<Person[]> {
+  await requireGoing(db, userId, eventId);
+  const candidate = sql`matched.id`;
+  const rows = await db.many<{ person: Person }>(sql`
+    SELECT ${personJson(userId, candidate, now)} AS person
+    FROM (
+      SELECT user_b, created_at FROM matches WHERE user_a = ${userId} AND status = 'active'
+      UNION ALL SELECT user_a, created_at FROM matches WHERE user_b = ${userId} AND status = 'active'
+    ) matched (id, since)
+    JOIN event_interests plan ON plan.user_id = matched.id AND plan.event_id = ${eventId} AND plan.kind = 'going'
+    WHERE ${maySeeAtEvent(userId, candidate, eventId, now)}
+    ORDER BY matched.since DESC, matched.id`);
+  return rows.map(({ person }) => person);
+}
+
+type NewGroup = { eventId: string; name: string; memberIds: string[] };
+
+// So that sending the request again, after its reply was lost, makes no second group.
+async function findSameGroup(tx: Queries, userId: string, group: NewGroup): Promise<string | undefined> {
+  const same = await tx.maybe<{ id: string }>(sql`
+    SELECT id FROM conversations c
+    WHERE type = 'group' AND created_by = ${userId} AND event_id = ${group.eventId} AND name = ${group.name}
+      AND ${[userId, ...group.memberIds].sort()}::uuid[] = ARRAY(
+        SELECT user_id FROM conversation_members WHERE conversation_id = c.id AND left_at IS NULL ORDER BY user_id)`);
+  return same?.id;
+}
+
+export async function createGroup({ db, hub, clock }: Services, userId: string, group: NewGroup): Promise<string> {
+  const { eventId, name, memberIds } = group;
+  const now = clock();
+  const id = await db.transaction(async (tx) => {
+    // A block or an unmatch then comes wholly before or after the group.
+    await lockMembers(tx, [userId, ...memberIds]);
+    const candidates = new Set((await listGroupCandidates(tx, userId, eventId, now)).map((person) => person.id));
+    if (!memberIds.every((memberId) => candidates.has(memberId))) {
+      throw refuseField("memberIds", "Everyone in a group must be your match and going to the event.", "forbidden");
+    }
+    const sameId = await findSameGroup(tx, userId, group);
+    if (sameId) return sameId;
+    await spend(tx, NEW_GROUPS, userId, now);
+    return openConversation(tx, { type: "group", eventId, name, createdBy: userId }, memberIds, now);
+  });
+  hub.deliver(toSeats("conversation:changed", await seatsIn(db, [id])));
+  return id;
+}
+
+export async function leaveGroup({ db, hub, clock }: Services, userId: string, conversationId: string): Promise<void> {
+  const deliveries = await db.transaction(async (tx) => {
+    const chat = await tx.maybe<{ type: string }>(sql`SELECT c.type FROM ${seatOf(userId, conversationId)}`);
+    if (!chat) throw noSuchChat();
+    if (chat.type !== "group") throw new Refusal("conflict", "Only a group can be left. To end this chat, unmatch.");
+    const groupIds = await lockConversations(tx, sql`c.id = ${conversationId}`);
+    return vacateSeats(tx, groupIds, sql`seat.user_id = ${userId}`, clock());
+  });
+  hub.deliver(deliveries);
+}

@@ -1,0 +1,177 @@
+import { randomUUID } from "node:crypto";
+import { bounds, type Conversation, type Message } from "@meetup/contract";
+import type { Allowance } from "../../infrastructure/allowances";
+import { createBatcher } from "../../infrastructure/batches";
+import { sql, sqlState, type Queries } from "../../infrastructure/database";
+import type { Delivery } from "../../infrastructure/hub";
+import { asRefusal, type Refusal } from "../../infrastructure/refusal";
+import type { Services } from "../../infrastructure/services";
+import { MINUTE } from "../../infrastructure/time";
+import { messagePush, queueAwayMail, wantsPush, type News } from "../notifications";
+import { maySee, notBlocked } from "../people";
+import { accountHidden, chatClosed, isReadable, noSuchChat, otherSeats, seatOf } from "./access";
+import { messageJson } from "./history";
+import { lockConversations } from "./membership";
+
+/** A message on its way in. `answer` reaches only the socket that it came on. */
+export type Submission = {
+  senderId: string;
+  conversationId: string;
+  text: string;
+  clientId?: string;
+  answer: (outcome: Message | Refusal) => void;
+};
+
+/** What the database says of one submission. */
+type Standing = {
+  type: Conversation["type"];
+  groupName: string | null;
+  lastPosition: number;
+  readable: boolean;
+  senderShown: boolean;
+  senderName: string;
+  recipients: { id: string; push: boolean }[] | null;
+  /** The message that this `clientId` already stored. */
+  earlier: Message | null;
+};
+
+type Outcome = { deliveries: Delivery[]; answers: [Submission, Message | Refusal][] };
+
+const MESSAGE_RATE: Allowance = {
+  name: "messages",
+  limit: bounds.messagesPerMinute,
+  windowMs: MINUTE,
+  message: `You can send ${bounds.messagesPerMinute} messages a minute. Wait a moment, then try again.`,
+};
+const MESSAGES_PER_COMMIT = 200;
+const FOREIGN_KEY_VIOLATION = "23503";
+
+/** In the batch's order, with null where the sender never had a seat. */
+async function readStandings(tx: Queries, batch: Submission[]): Promise<(Standing | null)[]> {
+  const sender = sql`seat.user_id`;
+  const recipient = sql`other.user_id`;
+  const kind = sql`CASE c.type WHEN 'group' THEN 'group' ELSE 'message' END`;
+  const rows = await tx.many<{ standing: Standing | null }>(sql`
+    SELECT (
+      SELECT json_build_object(
+        'type', c.type, 'groupName', c.name, 'lastPosition', c.last_position, 'readable', ${isReadable()},
+        'senderShown', ${maySee(sender, sender)},
+        'senderName', (SELECT display_name FROM profiles WHERE user_id = ${sender}),
+        'recipients', (
+          SELECT json_agg(json_build_object('id', ${recipient}, 'push', ${wantsPush(recipient, kind)}))
+          FROM ${otherSeats(sender)} AND (c.type = 'direct' OR ${notBlocked(sender, recipient)})),
+        'earlier', (
+          SELECT ${messageJson()} FROM messages m
+          WHERE m.sender_id = ${sender} AND m.conversation_id = c.id AND m.client_id = given.client_id))
+      FROM ${seatOf(sql`given.sender_id`, sql`given.conversation_id`)}) AS standing
+    FROM unnest(
+      ${batch.map(({ senderId }) => senderId)}::uuid[],
+      ${batch.map(({ conversationId }) => conversationId)}::uuid[],
+      ${batch.map(({ clientId }) => clientId)}::text[]
+    ) WITH ORDINALITY given (sender_id, conversation_id, client_id, turn)
+    ORDER BY turn`);
+  return rows.map(({ standing }) => standing);
+}
+
+function refusalOf({ readable, type, recipients, senderShown }: Standing): Refusal | undefined {
+  // A direct chat with no recipient is one whose other member deleted their account.
+  if (!readable || (type === "direct" && !recipients)) return chatClosed();
+  return senderShown ? undefined : accountHidden();
+}
+
+async function insertMessages(tx: Queries, messages: Message[], now: Date): Promise<void> {
+  await tx.run(sql`
+    WITH stored AS (
+      INSERT INTO messages (id, conversation_id, position, sender_id, client_id, text, created_at)
+      SELECT *, ${now}::timestamptz FROM json_to_recordset(${JSON.stringify(messages)})
+        AS given (id uuid, "conversationId" uuid, position integer, "senderId" uuid, "clientId" text, text text)
+      RETURNING conversation_id, position)
+    UPDATE conversations c SET last_position = newest.position, last_activity_at = ${now}
+    FROM (SELECT conversation_id, max(position) AS position FROM stored GROUP BY conversation_id) newest
+    WHERE c.id = newest.conversation_id AND c.id = ANY (${messages.map(({ conversationId }) => conversationId)})`);
+}
+
+function deliveriesOf(own: Message, senderId: string, { recipients, groupName }: Standing): Delivery[] {
+  const { clientId, ...shared } = own;
+  const pushIds = recipients?.flatMap(({ id, push }) => (push ? id : [])) ?? [];
+  const deliveries: Delivery[] = [{ userIds: [senderId], frame: { type: "message:new", data: own } }];
+  if (recipients)
+    deliveries.push({ userIds: recipients.map(({ id }) => id), frame: { type: "message:new", data: shared } });
+  if (pushIds.length > 0) deliveries.push({ userIds: pushIds, frame: messagePush(shared, groupName) });
+  return deliveries;
+}
+
+/** Positions are handed out under each chat's lock, so they follow commit order and `?after=` can skip none. */
+async function storeBatch(tx: Queries, batch: Submission[], now: Date): Promise<Outcome> {
+  await lockConversations(tx, sql`c.id = ANY (${batch.map(({ conversationId }) => conversationId)})`);
+  const standings = await readStandings(tx, batch);
+  const outcome: Outcome = { deliveries: [], answers: [] };
+  const accepted = new Map<string, Message>();
+  const lastPositions = new Map<string, number>();
+  const news: News[] = [];
+
+  batch.forEach((submission, turn) => {
+    const { senderId, conversationId, text, clientId } = submission;
+    const standing = standings[turn];
+    if (!standing) return outcome.answers.push([submission, noSuchChat()]);
+    const id = randomUUID();
+    const key = clientId ? senderId + conversationId + clientId : id;
+    const answer = standing.earlier ?? accepted.get(key) ?? refusalOf(standing);
+    if (answer) return outcome.answers.push([submission, answer]);
+
+    const { senderName, lastPosition, recipients, type } = standing;
+    const position = (lastPositions.get(conversationId) ?? lastPosition) + 1;
+    const message = {
+      id,
+      conversationId,
+      position,
+      senderId,
+      senderName,
+      text,
+      createdAt: now.toISOString(),
+      clientId,
+    };
+    lastPositions.set(conversationId, position);
+    accepted.set(key, message);
+    outcome.deliveries.push(...deliveriesOf(message, senderId, standing));
+    const kind = type === "group" ? "group" : "message";
+    for (const recipient of recipients ?? []) news.push({ userId: recipient.id, subjectId: conversationId, kind });
+  });
+
+  if (accepted.size > 0) await insertMessages(tx, [...accepted.values()], now);
+  await queueAwayMail(tx, news, now);
+  return outcome;
+}
+
+export type MessageIntake = {
+  /** Throws only when the sender is over their rate. Every other outcome comes later, by the hub or `answer`. */
+  submit: (submission: Submission) => void;
+  drained: () => Promise<void>;
+};
+
+/** Messages that arrive while one commit is on its way share the next. */
+export function createMessageIntake({ hub, clock, throttle, log }: Services): MessageIntake {
+  const commit = (batch: Submission[]): Promise<Outcome> => hub.transaction((tx) => storeBatch(tx, batch, clock()));
+
+  const { add, drained } = createBatcher<Submission>(MESSAGES_PER_COMMIT, async (batch) => {
+    try {
+      const { answers } = await commit(batch).catch((error: unknown) => {
+        // Someone in the batch was deleted just now. The others' messages must not fail with theirs.
+        if (sqlState(error) === FOREIGN_KEY_VIOLATION) return commit(batch);
+        throw error;
+      });
+      for (const [submission, outcome] of answers) submission.answer(outcome);
+    } catch (err) {
+      log.error({ err }, "could not store messages");
+      for (const submission of batch) submission.answer(asRefusal(err));
+    }
+  });
+
+  return {
+    submit(submission) {
+      throttle(MESSAGE_RATE, submission.senderId, clock());
+      add(submission);
+    },
+    drained,
+  };
+}
