@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useLiveAccount } from "../features/account/hooks/useLiveAccount";
 import { PersonScreen } from "../features/matching/screens/PersonScreen";
 import { ReviewScreen } from "../features/moderation/screens/ReviewScreen";
 import { EditProfileScreen } from "../features/profile/screens/EditProfileScreen";
@@ -9,6 +10,7 @@ import { Stack, stackOptions } from "./stack";
 
 /** The tabs, and the screens that cover them because any tab can lead there. */
 export function MemberFlow(): ReactElement {
+  useLiveAccount();
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Home" component={HomeTabs} />
