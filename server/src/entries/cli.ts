@@ -2,6 +2,7 @@
 import { Command } from "commander";
 import { description, name, version } from "../../../package.json";
 import { CommandFailure } from "../cli/failure";
+import type { PreviewOptions } from "../cli/preview";
 
 // Each command loads its own code, so that none pays for another's libraries.
 const program = new Command(name).description(description).version(version).showHelpAfterError();
@@ -26,6 +27,17 @@ program
   .description("import the sources in SOURCES_FILE now")
   .option("--source <id>", "only this source")
   .action(async ({ source }: { source?: string }) => (await import("../cli/importing")).importNow(source));
+
+program
+  .command("preview <file-or-url>")
+  .description("show what a source would import, without a database")
+  .requiredOption("--type <type>", "json, ical, jsonld or ticketmaster")
+  .requiredOption("--city <id>", "the source's city, like berlin")
+  .option("--now <time>", "read it as at this time, like 2027-06-01T12:00:00Z")
+  .option("--local-times", "take clock times as the venue's, whatever zone they claim")
+  .option("--page-url <url>", "the link for events that have none, and the base of a file's relative links")
+  .option("--json", "print {events, skipped}")
+  .action(async (target: string, options: PreviewOptions) => (await import("../cli/preview")).preview(target, options));
 
 program
   .command("sources")

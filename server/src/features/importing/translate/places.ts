@@ -30,8 +30,9 @@ function ownPosition({ lat, lng }: RawRecord, home: Point, namedCity: () => Poin
   return distanceKm(given, city) > REGION_KM && distanceKm(swapped, city) <= REGION_KM ? swapped : given;
 }
 
-function exactPlace(text: VenueText, { lat, lng }: Point, statedCityId = ""): Place {
-  const stated = cityById(statedCityId);
+function exactPlace(text: VenueText, { lat, lng }: Point, home: BundledCity, statedCityId = ""): Place {
+  // The nearest centre to Madison Square Garden is Hoboken's.
+  const stated = cityById(statedCityId) ?? (text.addressText.includes(home.name) ? home : undefined);
   const city = stated && distanceKm(stated, { lat, lng }) <= CITY_KM ? stated : nearestCity(lat, lng);
   const timeZone = distanceKm(city, { lat, lng }) <= TOWN_KM ? city.timeZone : zoneAt(lat, lng);
   const { venueName, addressText, online } = text;
@@ -91,7 +92,7 @@ export function placeFinder(
     const position =
       configured.find(({ key }) => words.includes(` ${key} `)) ??
       finders.map((find) => find(text, city ?? home, city ? CITY_KM : REGION_KM)).find(Boolean);
-    if (position) return exactPlace(text, position, record.cityId);
+    if (position) return exactPlace(text, position, home, record.cityId);
     const { id: cityId, lat, lng, timeZone } = city ?? home;
     return { ...text, lat, lng, approximate: true, cityId, timeZone };
   }
@@ -100,7 +101,7 @@ export function placeFinder(
   return (record) => {
     const text = textOf(record);
     const position = positionOf(record);
-    if (position) return exactPlace(text, position, record.cityId);
+    if (position) return exactPlace(text, position, home, record.cityId);
     const byCity = placedByText.get(text) ?? new Map<string | undefined, Place>();
     const place = byCity.get(record.cityId) ?? placeByText(record, text);
     placedByText.set(text, byCity.set(record.cityId, place));

@@ -80,3 +80,16 @@ export function settleTimes(record: RawRecord, start: WrittenTime, zone: string,
     utcOffsetMinutes: utcOffsetMinutes(zone, startsAt),
   };
 }
+
+/** The reverse of `parseTime`, with no offset. */
+export function writeTime(wallMs: number, hasTime: boolean): string {
+  return new Date(wallMs).toISOString().slice(0, hasTime ? 19 : 10);
+}
+
+/** An ISO 8601 duration such as `PT2H30M`, in milliseconds. */
+export function parseDuration(text = ""): number | undefined {
+  const match = /^\+?P(?:(\d{1,3})W)?(?:(\d{1,4})D)?(?:T(?:(\d{1,5})H)?(?:(\d{1,6})M)?(?:(\d{1,8})S)?)?$/i.exec(text);
+  return match
+    ? [7 * DAY, DAY, HOUR, MINUTE, 1000].reduce((sum, unit, index) => sum + unit * Number(match[index + 1] ?? 0), 0)
+    : undefined;
+}

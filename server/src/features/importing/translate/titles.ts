@@ -55,7 +55,7 @@ const UNWANTED: Unwanted[] = [
     cause: "placeholder",
     reason: "It is a calendar's filler, a closure or a private booking.",
     pattern:
-      /^(?:free|busy|tentative|private|reserved|booked|blocked|untitled|no title|tb[acd]|empty slot|available|closed|geschlossen)$|^closed(?: ?[-–:(]| for | today)|\b(?:room|winery|office|library|museum|cent(?:er|re)|venue|bar|lab|shop|is|are) closed\b|\bgeschlossen[!)]*$|\bprivate (?:event|party|hire|booking|function|rental)\b/i,
+      /^(?:free|busy|tentative|private|reserved|booked|blocked|untitled|no title|tb[acd]|empty slot|available|closed|geschlossen)$|^closed(?: ?[-–:(]| for | today)|\b(?:room|winery|office|library|museum|cent(?:er|re)|venue|bar|lab|shop|is|are) closed\b|\bgeschlossen[!)]*(?:$|:)|\bprivate (?:event|party|hire|booking|function|rental)\b/i,
   },
 ];
 

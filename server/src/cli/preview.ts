@@ -1,0 +1,99 @@
+import { resolve } from "node:path";
+import { cityById } from "../features/cities";
+import { readSource } from "../features/importing/running/readSource";
+import { SourceFailure, type Skipped, type SourceEntry } from "../features/importing/sources";
+import { sourceEntry } from "../features/importing/sources/entry";
+import type { CleanEvent } from "../features/importing/translate";
+import { fileUnder } from "../features/importing/translate/memo";
+import { parseTime, writeTime } from "../features/importing/translate/times";
+import { MINUTE } from "../infrastructure/time";
+import { commonVariables, readEnvironment } from "./environment";
+import { CommandFailure } from "./failure";
+import { counted } from "./importReports";
+
+export type PreviewOptions = {
+  type: string;
+  city: string;
+  now?: string;
+  json?: boolean;
+  localTimes?: boolean;
+  pageUrl?: string;
+};
+
+const FLAGS: Record<string, string> = { type: "--type", cityId: "--city", pageUrl: "--page-url" };
+
+function entryFor(target: string, { type, city, localTimes, pageUrl }: PreviewOptions): SourceEntry {
+  const where = /^\s*[a-z]+:\/\//i.test(target) ? { url: target } : { path: resolve(target) };
+  const { data, error } = sourceEntry.safeParse({
+    id: "preview",
+    label: "Preview",
+    type,
+    cityId: city,
+    localTimes,
+    pageUrl,
+    ...where,
+  });
+  if (data) return data;
+  throw new CommandFailure(
+    error.issues.map(({ path, message }) => `${FLAGS[String(path[0])] ?? "The address"}: ${message}`).join("\n"),
+  );
+}
+
+function presentTime(given: string | undefined): Date {
+  if (given === undefined) return new Date();
+  const time = parseTime(given.trim());
+  if (!time) throw new CommandFailure("--now: use a time like 2027-06-01T12:00:00Z");
+  return new Date(time.wallMs - (time.offsetMinutes ?? 0) * MINUTE);
+}
+
+function describeEvent(event: CleanEvent): string {
+  const when = writeTime(event.startsAt + event.utcOffsetMinutes * MINUTE, event.hasTime)
+    .slice(0, 16)
+    .replace("T", " ");
+  const position = event.approximate
+    ? `somewhere in ${cityById(event.cityId)?.name}`
+    : `${event.lat.toFixed(4)}, ${event.lng.toFixed(4)}`;
+  const place = [event.venueName, event.addressText].filter(Boolean).join(", ") || "No venue";
+  const notes = [
+    event.category,
+    ...(event.otherProviderIds.length > 0 ? [`listed ${event.otherProviderIds.length + 1} times`] : []),
+  ];
+  return [
+    `${when.padEnd(16)}  ${event.status === "cancelled" ? "CANCELLED: " : ""}${event.title} (${notes.join(", ")})`,
+    `${place} (${position}; ${event.timeZone})`,
+    event.officialUrl || "No link: set pageUrl",
+  ].join(`\n${" ".repeat(18)}`);
+}
+
+function describeSkips(skipped: Skipped[]): string[] {
+  const byReason = new Map<string, string[]>();
+  for (const { reason, title } of skipped) fileUnder(byReason, reason, title || "(no title)");
+  return [...byReason].map(([reason, titles]) =>
+    [`Skipped ${titles.length}: ${reason}`, ...new Set(titles)].join("\n  "),
+  );
+}
+
+function asJson({ startsAt, endsAt, ...event }: CleanEvent): object {
+  return { ...event, startsAt: new Date(startsAt), endsAt: endsAt === null ? null : new Date(endsAt) };
+}
+
+export async function preview(target: string, options: PreviewOptions): Promise<void> {
+  const { TICKETMASTER_API_KEY } = readEnvironment(commonVariables.pick({ TICKETMASTER_API_KEY: true }));
+  const { cleaned, warnings } = await readSource({
+    entry: entryFor(target, options),
+    now: presentTime(options.now),
+    settings: { ticketmasterApiKey: TICKETMASTER_API_KEY },
+    knownVenues: [],
+  }).catch((error: unknown) => {
+    throw error instanceof SourceFailure ? new CommandFailure(error.message) : error;
+  });
+  const events = cleaned?.events.toSorted((a, b) => a.startsAt - b.startsAt) ?? [];
+  const skipped = cleaned?.skipped ?? [];
+  for (const warning of warnings) console.error(`Warning: ${warning}`);
+  if (options.json) return console.log(JSON.stringify({ events: events.map(asJson), skipped }, null, 2));
+
+  const vague = events.filter(({ approximate }) => approximate).length;
+  const hint = vague > 0 ? ` ${vague} placed only by city: set defaultVenue or venues in the sources file.` : "";
+  const summary = `${counted(events.length, "event")}, ${skipped.length} skipped.${hint}`;
+  console.log([...events.map(describeEvent), ...describeSkips(skipped), summary].join("\n\n"));
+}
