@@ -22,8 +22,10 @@ export const notificationRoutes = {
   saveNotifications: {
     method: "PUT",
     path: "/me/notifications",
-    summary: "Set the four toggles and, if given, the push token",
-    body: notificationToggles.extend({ pushToken: typedLine("The push token", { min: 1, max: 200 }).nullish() }),
+    summary: "Set any of the four toggles and the push token; what is left out stays as it was",
+    body: notificationToggles
+      .partial()
+      .extend({ pushToken: typedLine("The push token", { min: 1, max: 200 }).nullish() }),
     reply: notificationPrefs,
   },
 } as const satisfies RouteTable;

@@ -13,13 +13,13 @@ import { accountHidden, chatClosed, isReadable, noSuchChat, otherSeats, seatOf }
 import { messageJson } from "./history";
 import { lockConversations } from "./membership";
 
-/** A message on its way in. `answer` reaches only the socket that it came on. */
+/** A message on its way in. `refuse` reaches only the socket that it came on. */
 export type Submission = {
   senderId: string;
   conversationId: string;
   text: string;
   clientId?: string;
-  answer: (outcome: Message | Refusal) => void;
+  refuse: (refusal: Refusal) => void;
 };
 
 /** What the database says of one submission. */
@@ -35,7 +35,7 @@ type Standing = {
   earlier: Message | null;
 };
 
-type Outcome = { deliveries: Delivery[]; answers: [Submission, Message | Refusal][] };
+type Outcome = { deliveries: Delivery[]; refusals: [Submission, Refusal][] };
 
 const MESSAGE_RATE: Allowance = {
   name: "messages",
@@ -91,12 +91,15 @@ async function insertMessages(tx: Queries, messages: Message[], now: Date): Prom
     WHERE c.id = newest.conversation_id AND c.id = ANY (${messages.map(({ conversationId }) => conversationId)})`);
 }
 
+function messageTo(userIds: string[], message: Message): Delivery {
+  return { userIds, frame: { type: "message:new", data: message } };
+}
+
 function deliveriesOf(own: Message, senderId: string, { recipients, groupName }: Standing): Delivery[] {
   const { clientId, ...shared } = own;
+  const recipientIds = recipients?.map(({ id }) => id) ?? [];
   const pushIds = recipients?.flatMap(({ id, push }) => (push ? id : [])) ?? [];
-  const deliveries: Delivery[] = [{ userIds: [senderId], frame: { type: "message:new", data: own } }];
-  if (recipients)
-    deliveries.push({ userIds: recipients.map(({ id }) => id), frame: { type: "message:new", data: shared } });
+  const deliveries = [messageTo([senderId], own), messageTo(recipientIds, shared)];
   if (pushIds.length > 0) deliveries.push({ userIds: pushIds, frame: messagePush(shared, groupName) });
   return deliveries;
 }
@@ -105,7 +108,7 @@ function deliveriesOf(own: Message, senderId: string, { recipients, groupName }:
 async function storeBatch(tx: Queries, batch: Submission[], now: Date): Promise<Outcome> {
   await lockConversations(tx, sql`c.id = ANY (${batch.map(({ conversationId }) => conversationId)})`);
   const standings = await readStandings(tx, batch);
-  const outcome: Outcome = { deliveries: [], answers: [] };
+  const outcome: Outcome = { deliveries: [], refusals: [] };
   const accepted = new Map<string, Message>();
   const lastPositions = new Map<string, number>();
   const news: News[] = [];
@@ -113,11 +116,14 @@ async function storeBatch(tx: Queries, batch: Submission[], now: Date): Promise<
   batch.forEach((submission, turn) => {
     const { senderId, conversationId, text, clientId } = submission;
     const standing = standings[turn];
-    if (!standing) return outcome.answers.push([submission, noSuchChat()]);
+    if (!standing) return outcome.refusals.push([submission, noSuchChat()]);
     const id = randomUUID();
     const key = clientId ? senderId + conversationId + clientId : id;
-    const answer = standing.earlier ?? accepted.get(key) ?? refusalOf(standing);
-    if (answer) return outcome.answers.push([submission, answer]);
+    const stored = standing.earlier ?? accepted.get(key);
+    // Through the hub like any other message, or it could overtake those before it.
+    if (stored) return outcome.deliveries.push(messageTo([senderId], stored));
+    const refusal = refusalOf(standing);
+    if (refusal) return outcome.refusals.push([submission, refusal]);
 
     const { senderName, lastPosition, recipients, type } = standing;
     const position = (lastPositions.get(conversationId) ?? lastPosition) + 1;
@@ -144,7 +150,7 @@ async function storeBatch(tx: Queries, batch: Submission[], now: Date): Promise<
 }
 
 export type MessageIntake = {
-  /** Throws only when the sender is over their rate. Every other outcome comes later, by the hub or `answer`. */
+  /** Throws only when the sender is over their rate. Every other outcome comes later, by the hub or `refuse`. */
   submit: (submission: Submission) => void;
   drained: () => Promise<void>;
 };
@@ -155,15 +161,15 @@ export function createMessageIntake({ hub, clock, throttle, log }: Services): Me
 
   const { add, drained } = createBatcher<Submission>(MESSAGES_PER_COMMIT, async (batch) => {
     try {
-      const { answers } = await commit(batch).catch((error: unknown) => {
+      const { refusals } = await commit(batch).catch((error: unknown) => {
         // Someone in the batch was deleted just now. The others' messages must not fail with theirs.
         if (sqlState(error) === FOREIGN_KEY_VIOLATION) return commit(batch);
         throw error;
       });
-      for (const [submission, outcome] of answers) submission.answer(outcome);
+      for (const [submission, refusal] of refusals) submission.refuse(refusal);
     } catch (err) {
       log.error({ err }, "could not store messages");
-      for (const submission of batch) submission.answer(asRefusal(err));
+      for (const submission of batch) submission.refuse(asRefusal(err));
     }
   });
 

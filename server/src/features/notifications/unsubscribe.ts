@@ -1,13 +1,13 @@
-import { timingSafeEqual } from "node:crypto";
 import { id, pushKind, type PushKind } from "@meetup/contract";
 import type { FastifyInstance, FastifyReply } from "fastify";
 import * as z from "zod";
+import { sameSecret } from "../../infrastructure/secrets";
 import type { Services } from "../../infrastructure/services";
 import { addFormRoutes, html, sendPage } from "../pages";
 import { savePrefs } from "./prefs";
 
 const PATH = "/unsubscribe";
-const link = z.object({ member: id, kind: pushKind, key: z.string().regex(/^[\w-]{43}$/) });
+const link = z.object({ member: id, kind: pushKind, key: z.string() });
 
 const TOPICS: Record<PushKind, string> = {
   match: "new matches",
@@ -28,9 +28,7 @@ export function unsubscribeUrl(services: Services, member: string, kind: PushKin
 
 function readLink(services: Services, query: unknown): z.infer<typeof link> | undefined {
   const given = link.safeParse(query).data;
-  if (!given) return undefined;
-  const expected = keyFor(services, given.member, given.kind);
-  return timingSafeEqual(Buffer.from(given.key), Buffer.from(expected)) ? given : undefined;
+  return given && sameSecret(given.key, keyFor(services, given.member, given.kind)) ? given : undefined;
 }
 
 function sendBrokenLink(reply: FastifyReply): FastifyReply {

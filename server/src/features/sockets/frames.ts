@@ -33,8 +33,7 @@ export function handleFrame(intake: MessageIntake, socket: MemberSocket, bytes: 
     intake.submit({
       ...parseInput(appEvents["message:send"], known.data ?? {}),
       senderId: socket.userId,
-      answer: (outcome) =>
-        outcome instanceof Refusal ? refuse(outcome) : reply({ type: "message:new", data: outcome }),
+      refuse,
     });
   } catch (error) {
     refuse(asRefusal(error));
