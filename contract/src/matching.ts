@@ -10,6 +10,15 @@ export type Card = z.infer<typeof card>;
 export const decision = z.enum(["like", "pass"], "The decision is like or pass.");
 export type Decision = z.infer<typeof decision>;
 
+export const swipeInput = z.object({
+  toUserId: id,
+  decision,
+  /** Set when an earlier swipe on this person went unanswered: if that was stored and differs, this one replaces it. */
+  correction: z.boolean().optional(),
+});
+
+export type SwipeInput = z.infer<typeof swipeInput>;
+
 /** Nobody else shows to the viewer yet; they have decided on all who do; or their own preferences leave everyone out. */
 export const emptyReason = z.enum(["nobody", "all_seen", "preferences"]);
 export type EmptyReason = z.infer<typeof emptyReason>;
@@ -34,7 +43,7 @@ export const matchingRoutes = {
     path: "/events/:id/swipes",
     summary: "Like or pass someone",
     params: byId,
-    body: z.object({ toUserId: id, decision }),
+    body: swipeInput,
     reply: z.object({ match: match.nullable() }),
   },
   undoPass: {

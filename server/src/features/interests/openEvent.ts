@@ -1,6 +1,6 @@
-import { sql, type Queries, type Sql } from "../../infrastructure/database";
+import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
-import { DAY, shifted } from "../../infrastructure/time";
+import { pastCutoff } from "../events";
 
 const CLOSED = {
   not_found: "There is no such event.",
@@ -13,7 +13,7 @@ export function closedReason(event: Sql, now: Date): Sql {
   return sql`CASE
     WHEN ${event}.taken_down THEN 'not_found'
     WHEN ${event}.status = 'cancelled' THEN 'event_cancelled'
-    WHEN ${event}.status = 'past' OR ${event}.starts_at <= ${shifted(now, -DAY)} THEN 'event_past' END`;
+    WHEN ${event}.status = 'past' OR ${event}.starts_at <= ${pastCutoff(now)} THEN 'event_past' END`;
 }
 
 export function noSuchEvent(): Refusal {
@@ -24,7 +24,7 @@ export function noSuchEvent(): Refusal {
 export async function requireOpenEvent(db: Queries, eventId: string, now: Date, { hold = false } = {}): Promise<void> {
   const event = await db.maybe<{ closed: keyof typeof CLOSED | null }>(sql`
     SELECT ${closedReason(sql`events`, now)} AS closed FROM events WHERE id = ${eventId}
-    ${hold ? sql`FOR KEY SHARE` : sql``}`);
+    ${hold ? sql`FOR KEY SHARE` : empty}`);
   if (!event) throw noSuchEvent();
   if (event.closed) throw new Refusal(event.closed, CLOSED[event.closed]);
 }

@@ -6,7 +6,7 @@ import { closedReason } from "../interests";
 import { notBlocked, personJson, preferencesFit, showsTo } from "../people";
 import { openProgress, sealProgress } from "./deckCursor";
 import { decidedOn, inDeck, ME, requireBrowsing, THEM } from "./eligibility";
-import { dealPage, FAVOURED_PER_PAGE, START, turnOf, type Progress, type Waiting } from "./shuffle";
+import { dealPage, ADMIRERS_READ, START, turnOf, type Progress, type Waiting } from "./shuffle";
 
 type Row = Waiting & { pile: "inTurn" | "admirers" | "stillEarly"; kind: InterestKind; person: Person };
 
@@ -36,7 +36,7 @@ function readWaiting(
       UNION ALL
       (SELECT 'admirers', waiting.* FROM swipes liked, LATERAL ${toCome(sql`them.user_id = liked.from_user_id`)}
        WHERE liked.to_user_id = me.user_id AND liked.decision = 'like' AND id <> ALL (me.early)
-         AND turn > me.after ORDER BY turn LIMIT ${raw(String(FAVOURED_PER_PAGE))})
+         AND turn > me.after ORDER BY turn LIMIT ${raw(String(ADMIRERS_READ))})
       UNION ALL
       SELECT 'stillEarly', waiting.* FROM unnest(me.early) early_id, LATERAL ${toCome(sql`them.user_id = early_id`)}
       WHERE turn > me.after) dealt

@@ -1,4 +1,4 @@
-import { bounds, type Listing, type Match } from "@meetup/contract";
+import { bounds, id as idSchema, type Listing, type Match } from "@meetup/contract";
 import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
 import type { Delivery } from "../../infrastructure/hub";
 import { refuseField, Refusal } from "../../infrastructure/refusal";
@@ -6,7 +6,6 @@ import type { Services } from "../../infrastructure/services";
 import { closeDirectConversation } from "../chat";
 import { eventBriefJson } from "../events";
 import { lockMembers, maySee, personJson } from "../people";
-import * as z from "zod";
 
 /** The active matches that fit `condition` (on `m`), as one of their two members sees them. */
 function activeMatches(viewerId: string, condition: Sql, now: Date): Sql {
@@ -37,7 +36,7 @@ export async function listMatches(
   viewerId: string,
   { cursor, unseen }: { cursor?: string; unseen?: boolean },
 ): Promise<Listing<Match>> {
-  if (cursor && !z.guid().safeParse(cursor).success) throw refuseField("cursor", "This cursor is not from this list.");
+  if (cursor && !idSchema.safeParse(cursor).success) throw refuseField("cursor", "This cursor is not from this list.");
   const older = cursor
     ? sql`AND (m.created_at, m.id) < (SELECT m.created_at, m.id FROM matches m WHERE m.id = ${cursor} AND ${involving(viewerId)})`
     : empty;

@@ -6,7 +6,9 @@ import { ME, THEM } from "./eligibility";
 
 const FIT_WEIGHT = 4;
 const TAG_WEIGHT = 3;
-export const FAVOURED_PER_PAGE = bounds.cardsPerPage / 4;
+const FAVOURED_PER_PAGE = bounds.cardsPerPage / 4;
+/** Two more than a page takes, to stand in for the unlucky. */
+export const ADMIRERS_READ = FAVOURED_PER_PAGE + 2;
 /** Below 1, so that a card's absence from a page does not prove the absence of a like. */
 const FAVOUR_CHANCE = 0.9;
 /** As shares of a page: how far down a favoured card may start, and how far any card may then slip. */
@@ -76,9 +78,11 @@ export function dealPage(
   seed: Buffer,
   today: string,
 ): { ids: string[]; next: Progress | null } {
+  const isDue = ({ id }: Waiting): boolean => inTurn.some((next) => next.id === id);
+  const isLucky = ({ id }: Waiting): boolean => drawsFor(seed, `${today} ${progress.pages} ${id}`, 1)(0) < FAVOUR_CHANCE;
   const favoured = admirers
-    .slice(0, Math.min(FAVOURED_PER_PAGE, MOST_EARLY - stillEarly.length))
-    .filter(({ id }) => drawsFor(seed, `${today} ${progress.pages} ${id}`, 1)(0) < FAVOUR_CHANCE);
+    .filter((admirer) => isDue(admirer) || isLucky(admirer))
+    .slice(0, Math.min(FAVOURED_PER_PAGE, MOST_EARLY - stillEarly.length));
   const others = inTurn.filter(({ id }) => !favoured.some((admirer) => admirer.id === id));
   const ordinary = others.slice(0, bounds.cardsPerPage - favoured.length);
   const ids = arrange(ordinary, favoured, seed);

@@ -1,6 +1,6 @@
-import { bounds, type Decision, type Match } from "@meetup/contract";
+import { bounds, type Decision, type Match, type SwipeInput } from "@meetup/contract";
 import type { Allowance } from "../../infrastructure/allowances";
-import { sql, type Queries } from "../../infrastructure/database";
+import { sql, type Queries, type Sql } from "../../infrastructure/database";
 import { refuseField, Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { MINUTE } from "../../infrastructure/time";
@@ -18,6 +18,11 @@ const SWIPES: Allowance = {
 
 type Swipe = { fromUserId: string; toUserId: string; eventId: string; decision: Decision };
 
+function likes(fromUserId: string, toUserId: string): Sql {
+  return sql`EXISTS (
+    SELECT FROM swipes WHERE from_user_id = ${fromUserId} AND to_user_id = ${toUserId} AND decision = 'like')`;
+}
+
 /** Stores the swipe only if its target is in the deck, and says whether they had liked the viewer. */
 function store(tx: Queries, swipe: Swipe, now: Date): Promise<{ likedBack: boolean } | undefined> {
   const { fromUserId, toUserId, eventId, decision } = swipe;
@@ -28,9 +33,15 @@ function store(tx: Queries, swipe: Swipe, now: Date): Promise<{ likedBack: boole
     WHERE me.user_id = ${fromUserId} AND me.event_id = ${eventId} AND them.user_id = ${toUserId} AND ${inDeck(now)}
     ON CONFLICT (from_user_id, to_user_id) DO UPDATE -- a pass that has lapsed
       SET event_id = excluded.event_id, decision = excluded.decision, created_at = excluded.created_at
-    RETURNING EXISTS (
-      SELECT FROM swipes WHERE from_user_id = ${toUserId} AND to_user_id = ${fromUserId} AND decision = 'like'
-    ) AS "likedBack"`);
+    RETURNING ${likes(toUserId, fromUserId)} AS "likedBack"`);
+}
+
+// A like that has been returned is a match, which only an unmatch ends.
+async function withdrawOpposite(tx: Queries, { fromUserId, toUserId, eventId, decision }: Swipe): Promise<void> {
+  await tx.run(sql`
+    DELETE FROM swipes
+    WHERE from_user_id = ${fromUserId} AND to_user_id = ${toUserId} AND event_id = ${eventId} AND decision <> ${decision}
+      AND (decision = 'pass' OR NOT ${likes(toUserId, fromUserId)})`);
 }
 
 async function createMatch(tx: Queries, { fromUserId, toUserId, eventId }: Swipe, now: Date): Promise<void> {
@@ -46,7 +57,7 @@ export async function swipe(
   services: Services,
   fromUserId: string,
   eventId: string,
-  { toUserId, decision }: { toUserId: string; decision: Decision },
+  { toUserId, decision, correction }: SwipeInput,
 ): Promise<{ match: Match | null }> {
   const { db, clock, hub, throttle } = services;
   const now = clock();
@@ -57,6 +68,7 @@ export async function swipe(
   const { match, theirMatch } = await db.transaction(async (tx): Promise<{ match?: Match; theirMatch?: Match }> => {
     await lockPair(tx, fromUserId, toUserId);
     await requireBrowsing(tx, fromUserId, eventId, now, { hold: true });
+    if (correction) await withdrawOpposite(tx, made);
     const stored = await store(tx, made, now);
     if (decision === "pass") {
       if (stored) await rememberPass(tx, made);
