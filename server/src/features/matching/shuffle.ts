@@ -5,7 +5,7 @@ import { preferencesFit } from "../people";
 import { ME, THEM } from "./eligibility";
 
 const FIT_WEIGHT = 4;
-const TAG_WEIGHT = 3;
+const TAG_WEIGHT = 5;
 const FAVOURED_PER_PAGE = bounds.cardsPerPage / 4;
 /** Two more than a page takes, to stand in for the unlucky. */
 export const ADMIRERS_READ = FAVOURED_PER_PAGE + 2;
@@ -79,7 +79,8 @@ export function dealPage(
   today: string,
 ): { ids: string[]; next: Progress | null } {
   const isDue = ({ id }: Waiting): boolean => inTurn.some((next) => next.id === id);
-  const isLucky = ({ id }: Waiting): boolean => drawsFor(seed, `${today} ${progress.pages} ${id}`, 1)(0) < FAVOUR_CHANCE;
+  const isLucky = ({ id }: Waiting): boolean =>
+    drawsFor(seed, `${today} ${progress.pages} ${id}`, 1)(0) < FAVOUR_CHANCE;
   const favoured = admirers
     .filter((admirer) => isDue(admirer) || isLucky(admirer))
     .slice(0, Math.min(FAVOURED_PER_PAGE, MOST_EARLY - stillEarly.length));
