@@ -20,7 +20,16 @@ export type Tone = keyof typeof palette;
 
 export const space = { hair: 2, tight: 4, small: 8, gap: 10, card: 12, page: 16, section: 24 } as const;
 export const radius = { control: 8, card: 10, bubble: 12, round: 999 } as const;
-export const size = { touch: 44, control: 48, header: 56, chip: 36, icon: 22, smallIcon: 16, column: 520 } as const;
+export const size = {
+  touch: 44,
+  control: 48,
+  header: 56,
+  chip: 36,
+  icon: 22,
+  smallIcon: 16,
+  column: 520,
+  matchPortrait: 116,
+} as const;
 export const opacity = { pressed: 0.6, disabled: 0.45 } as const;
 
 export const typeScale = {

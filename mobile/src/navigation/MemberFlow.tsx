@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 import { useLiveAccount } from "../features/account/hooks/useLiveAccount";
+import { MatchModal } from "../features/matching/components/MatchModal";
+import { PeopleScreen } from "../features/matching/screens/PeopleScreen";
 import { PersonScreen } from "../features/matching/screens/PersonScreen";
 import { ReviewScreen } from "../features/moderation/screens/ReviewScreen";
 import { EditProfileScreen } from "../features/profile/screens/EditProfileScreen";
@@ -12,13 +14,18 @@ import { Stack, stackOptions } from "./stack";
 export function MemberFlow(): ReactElement {
   useLiveAccount();
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="Home" component={HomeTabs} />
-      <Stack.Screen name="Person" component={PersonScreen} />
-      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-      <Stack.Screen name="Report" component={ReportScreen} />
-      <Stack.Screen name="Review" component={ReviewScreen} />
-      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        {/* A drag to the right is a like here, so only the screen's edge leads back. */}
+        <Stack.Screen name="People" component={PeopleScreen} options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="Person" component={PersonScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      </Stack.Navigator>
+      <MatchModal />
+    </>
   );
 }

@@ -8,15 +8,17 @@ import { prefetchPicture } from "../../../services/device/pictures";
 type Props = {
   person: Person;
   style: StyleProp<ViewStyle>;
+  /** Takes no taps, and loads no further photo. */
+  still?: boolean;
   /** A browser also reports the end of a drag as a tap. */
   isDragged?: () => boolean;
 };
 
 /** One photo at a time. A tap on the right half shows the next one, and on the left half the one before. */
-export function PhotoPager({ person: { displayName, photos }, style, isDragged }: Props): ReactElement {
+export function PhotoPager({ person: { displayName, photos }, style, still, isDragged }: Props): ReactElement {
   const [turns, setTurns] = useState(0);
   const shown = turns % photos.length;
-  const following = photos[shown + 1];
+  const following = still ? undefined : photos[shown + 1];
   useEffect(() => {
     if (following) prefetchPicture(following);
   }, [following]);
@@ -40,12 +42,13 @@ export function PhotoPager({ person: { displayName, photos }, style, isDragged }
           </View>
           <View style={styles.halves}>
             <Pressable
+              disabled={still}
               role="button"
               aria-label="Previous photo"
               style={styles.half}
               onPress={turnBy(photos.length - 1)}
             />
-            <Pressable role="button" aria-label="Next photo" style={styles.half} onPress={turnBy(1)} />
+            <Pressable disabled={still} role="button" aria-label="Next photo" style={styles.half} onPress={turnBy(1)} />
           </View>
         </>
       )}

@@ -2,6 +2,7 @@ import { routes, type BlockedMember, type Listing, type PastMatch, type RouteInp
 import { api } from "../../../services/api/client";
 import { queryClient } from "../../../services/queryCache";
 import { accountKey } from "../../account/services/account.service";
+import { dropFromDecks } from "../../matching/services/deck";
 
 export const blocksKey = ["blocks"] as const;
 export const pastMatchesKey = ["pastMatches"] as const;
@@ -16,7 +17,8 @@ export function fetchPastMatches(cursor?: string): Promise<Listing<PastMatch>> {
 
 export async function blockMember(userId: string): Promise<void> {
   await api(routes.block, { params: { userId } });
-  // They may be in any deck, match list, chat or group.
+  dropFromDecks(userId);
+  // They may be in any match list, chat or group.
   void queryClient.invalidateQueries();
 }
 

@@ -1,0 +1,76 @@
+import type { ReactElement } from "react";
+import { Modal, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "../../../components/ui/Button";
+import { Copy } from "../../../components/ui/Copy";
+import { Icon } from "../../../components/ui/Icon";
+import { MeetInPublic } from "../../../components/ui/Notice";
+import { Page } from "../../../components/ui/Page";
+import { Portrait } from "../../../components/ui/Portrait";
+import { palette, size, space } from "../../../constants/tokens";
+import { navigationRef } from "../../../navigation/linking";
+import { useAccount } from "../../account/hooks/useAccount";
+import { useNewMatch } from "../hooks/useNewMatch";
+import { withdrawNews } from "../services/matchNews";
+
+const TITLE = "It's a match";
+
+/** Covers whichever screen is open. */
+export function MatchModal(): ReactElement | null {
+  const match = useNewMatch();
+  const { profile } = useAccount();
+  const { top } = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
+  if (!match) return null;
+  const { person, event, conversationId } = match;
+
+  const close = (): void => withdrawNews(({ id }) => id === match.id);
+  function openChat(): void {
+    // Any others are still unseen, and come back when the app is next opened.
+    withdrawNews(() => true);
+    navigationRef.navigate("Chat", { conversationId });
+  }
+
+  const footer = (
+    <>
+      <Button label="Send message" onPress={openChat} />
+      <Button kind="outline" label="Keep browsing" onPress={close} />
+    </>
+  );
+  return (
+    <Modal
+      aria-label={TITLE}
+      animationType={reducedMotion ? "none" : "fade"}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={close}
+    >
+      <View style={[styles.column, { paddingTop: top }]}>
+        <Page footer={footer}>
+          <View style={styles.centre}>
+            <View role="img" accessible aria-label={`You and ${person.displayName}`} style={styles.pair}>
+              <Portrait photo={profile?.photos[0]} size={size.matchPortrait} />
+              <Icon name="heart" tone="primary" size={size.chip} />
+              <Portrait photo={person.photos[0]} size={size.matchPortrait} />
+            </View>
+            <Copy role="heading" aria-level={1} variant="title" centered>
+              {TITLE}
+            </Copy>
+            <Copy tone="muted" centered>
+              You and <Copy variant="strong">{person.displayName}</Copy> both want to go to{" "}
+              <Copy variant="strong">{event.title}</Copy>.
+            </Copy>
+            <MeetInPublic />
+          </View>
+        </Page>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: "100%", maxWidth: size.column, alignSelf: "center", backgroundColor: palette.page },
+  centre: { flexGrow: 1, justifyContent: "center", gap: space.page },
+  pair: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: space.tight },
+});

@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { Blank } from "../../../components/feedback/Blank";
+import { NotLoaded } from "../../../components/feedback/Loaded";
+import { Button } from "../../../components/ui/Button";
+import { useOnline } from "../../../hooks/useOnline";
+import type { Deck, DeckState } from "../services/deck";
+
+const REASONS = {
+  nobody: {
+    icon: "people-outline",
+    title: "Nobody to show yet",
+    text: "People appear here once they mark this event, unless they choose to hide. Look again nearer the date.",
+  },
+  all_seen: {
+    icon: "checkmark-done-outline",
+    title: "You have seen everyone",
+    text: "That is everyone here who fits your preferences, for now. If someone likes you back, you will get a match.",
+  },
+  preferences: {
+    icon: "options-outline",
+    title: "Nobody fits your preferences",
+    text: "Others are going, but your “Show me” choice or your age range leaves them out.",
+  },
+} as const;
+
+/** Why there is no card: more are on their way, they failed to come, or there are none. */
+export function NoCards({ deck }: { deck: Deck & DeckState; eventId: string }): ReactElement {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { emptyReason, error, loading, refill } = deck;
+  if (!emptyReason) {
+    return <NotLoaded query={{ data: undefined, error, isPaused: !online, isFetching: loading, refetch: refill }} />;
+  }
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <Blank {...REASONS[emptyReason]}>
+        {emptyReason === "preferences" ? (
+          <Button kind="outline" label="Change preferences" onPress={() => navigation.navigate("EditProfile")} />
+        ) : (
+          <Button kind="outline" label="Look again" busy={loading} disabled={!online} onPress={refill} />
+        )}
+      </Blank>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,0 +1,31 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { useStore } from "zustand";
+import { useOnline } from "../../../hooks/useOnline";
+import { prefetchPicture } from "../../../services/device/pictures";
+import { createDeck, openDecks, type Deck, type DeckState } from "../services/deck";
+
+const PHOTOS_AHEAD = 5;
+
+/** A deck of the calling component's own: give that a new key to start again. */
+export function useDeck(eventId: string): Deck & DeckState {
+  const [deck] = useState(() => createDeck(eventId));
+  const state = useStore(deck.store);
+  const online = useOnline();
+  const focused = useIsFocused();
+
+  useEffect(() => {
+    openDecks.add(deck);
+    return () => void openDecks.delete(deck);
+  }, [deck]);
+
+  useEffect(() => {
+    if (online && focused) deck.refill();
+  }, [deck, online, focused]);
+
+  useEffect(() => {
+    for (const { photos } of state.cards.slice(0, PHOTOS_AHEAD)) photos.slice(0, 1).forEach(prefetchPicture);
+  }, [state.cards]);
+
+  return { ...deck, ...state };
+}

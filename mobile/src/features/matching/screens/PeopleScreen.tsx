@@ -1,0 +1,66 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Blank } from "../../../components/feedback/Blank";
+import { Button } from "../../../components/ui/Button";
+import { MenuButton } from "../../../components/ui/MenuButton";
+import { Page } from "../../../components/ui/Page";
+import { space } from "../../../constants/tokens";
+import { useOnline } from "../../../hooks/useOnline";
+import type { ScreenProps } from "../../../navigation/types";
+import { useAccount } from "../../account/hooks/useAccount";
+import { useSafetyActions } from "../../safety/hooks/useSafetyActions";
+import { CardStack } from "../components/CardStack";
+import { DeckIntro } from "../components/DeckIntro";
+import { NoCards } from "../components/NoCards";
+import { useDeck } from "../hooks/useDeck";
+import { useDeckIntro } from "../hooks/useDeckIntro";
+
+function PeopleGoing({ eventId }: { eventId: string }): ReactElement {
+  const navigation = useNavigation();
+  const deck = useDeck(eventId);
+  const online = useOnline();
+  const safetyItems = useSafetyActions();
+  const top = deck.refusal ? undefined : deck.cards[0];
+  const intro = useDeckIntro(top !== undefined);
+
+  return (
+    <Page
+      title="People going"
+      scroll={false}
+      actions={top && <MenuButton key={top.id} title={top.displayName} items={safetyItems(top)} />}
+    >
+      {deck.refusal ? (
+        <Blank icon="lock-closed-outline" title="People going is closed" text={deck.refusal.message}>
+          <Button
+            kind="outline"
+            label="See the event"
+            onPress={() => navigation.navigate("Event", { eventId }, { pop: true })}
+          />
+        </Blank>
+      ) : (
+        <View style={styles.content}>
+          {intro.shown && <DeckIntro onDismiss={intro.dismiss} />}
+          <CardStack
+            cards={deck.cards}
+            disabled={!online}
+            onDecide={deck.decide}
+            onUndo={deck.lastPass ? deck.undo : undefined}
+          >
+            <NoCards deck={deck} eventId={eventId} />
+          </CardStack>
+        </View>
+      )}
+    </Page>
+  );
+}
+
+/** Who is dealt, and which tags are shared, follow from the member's own profile: a change starts the deck again. */
+export function PeopleScreen({ route: { params } }: ScreenProps<"People">): ReactElement {
+  const { profile, underReview } = useAccount();
+  return <PeopleGoing key={JSON.stringify([params.eventId, profile, underReview])} eventId={params.eventId} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: space.card, padding: space.page, overflow: "hidden" },
+});
