@@ -45,3 +45,5 @@ jest.mock("expo-image", () => {
   const done = async () => true;
   return { Image: Object.assign(Image, { prefetch: done, clearMemoryCache: done, clearDiskCache: done }) };
 });
+
+jest.mock("expo-notifications", () => require("./notificationCentre").expoNotifications);

@@ -4,7 +4,9 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/ui/Icon";
 import { palette, size, typeScale } from "../constants/tokens";
+import { useUnreadChatCount } from "../features/chat/hooks/useChats";
 import { StandingNotices } from "../features/safety/components/StandingNotices";
+import { MatchesTab } from "./tabs/MatchesTab";
 import { SettingsTab } from "./tabs/SettingsTab";
 import type { TabParams } from "./types";
 
@@ -22,6 +24,7 @@ function tab(title: string, icon: "calendar" | "chatbubbles" | "settings"): Bott
 
 export function HomeTabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const unreadChats = useUnreadChatCount();
   return (
     <Tabs.Navigator
       layout={({ children }) => (
@@ -40,6 +43,11 @@ export function HomeTabs(): ReactElement {
         tabBarStyle: { height: size.header + 2 + bottom, elevation: 0 },
       }}
     >
+      <Tabs.Screen
+        name="MatchesTab"
+        component={MatchesTab}
+        options={{ ...tab("Matches", "chatbubbles"), tabBarBadge: unreadChats || undefined }}
+      />
       <Tabs.Screen name="SettingsTab" component={SettingsTab} options={tab("Settings", "settings")} />
     </Tabs.Navigator>
   );

@@ -1,9 +1,14 @@
 import type { ReactElement } from "react";
 import { useLiveAccount } from "../features/account/hooks/useLiveAccount";
+import { useLiveChats } from "../features/chat/hooks/useLiveChats";
+import { ChatScreen } from "../features/chat/screens/ChatScreen";
+import { GroupMembersScreen } from "../features/chat/screens/GroupMembersScreen";
+import { NewGroupScreen } from "../features/chat/screens/NewGroupScreen";
 import { MatchModal } from "../features/matching/components/MatchModal";
 import { PeopleScreen } from "../features/matching/screens/PeopleScreen";
 import { PersonScreen } from "../features/matching/screens/PersonScreen";
 import { ReviewScreen } from "../features/moderation/screens/ReviewScreen";
+import { usePush } from "../features/notifications/hooks/usePush";
 import { EditProfileScreen } from "../features/profile/screens/EditProfileScreen";
 import { ReportScreen } from "../features/safety/screens/ReportScreen";
 import { DeleteAccountScreen } from "../features/settings/screens/DeleteAccountScreen";
@@ -13,6 +18,8 @@ import { Stack, stackOptions } from "./stack";
 /** The tabs, and the screens that cover them because any tab can lead there. */
 export function MemberFlow(): ReactElement {
   useLiveAccount();
+  useLiveChats();
+  usePush();
   return (
     <>
       <Stack.Navigator screenOptions={stackOptions}>
@@ -20,6 +27,9 @@ export function MemberFlow(): ReactElement {
         {/* A drag to the right is a like here, so only the screen's edge leads back. */}
         <Stack.Screen name="People" component={PeopleScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Person" component={PersonScreen} />
+        <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="GroupMembers" component={GroupMembersScreen} />
+        <Stack.Screen name="NewGroup" component={NewGroupScreen} />
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} />

@@ -38,6 +38,8 @@ export const linking: LinkingOptions<ScreenParams> = {
       People: "events/:eventId/people",
       Person: "people/:userId",
       Chat: "chats/:conversationId",
+      GroupMembers: "chats/:conversationId/members",
+      NewGroup: "events/:eventId/new-group",
       CityPicker: "cities",
       EditProfile: "profile",
       DeleteAccount: "delete-account",

@@ -26,6 +26,8 @@ type Screens = {
 
   Inbox: undefined;
   Chat: { conversationId: string };
+  GroupMembers: { conversationId: string };
+  NewGroup: { eventId: string };
 
   Settings: undefined;
   EditProfile: undefined;

@@ -12,7 +12,7 @@ export function chatClosed(): Refusal {
 }
 
 export function accountHidden(): Refusal {
-  return new Refusal("forbidden", "You cannot chat while your profile is hidden. Settings says why.");
+  return new Refusal("forbidden", "You cannot chat while your profile is hidden.");
 }
 
 /** The seats, as `other`, of everyone else who is still in conversation `c`. Append further conditions with AND. */

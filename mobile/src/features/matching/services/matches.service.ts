@@ -1,4 +1,5 @@
 import { routes, type Match, type Person } from "@meetup/contract";
+import { allPages } from "../../../services/api/allPages";
 import { api } from "../../../services/api/client";
 import { queryClient } from "../../../services/queryCache";
 
@@ -10,15 +11,8 @@ export const matchKeys = {
 } as const;
 
 /** Every page, newest first. */
-export async function fetchMatches({ unseen }: { unseen?: boolean } = {}): Promise<Match[]> {
-  const matches: Match[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api(routes.listMatches, { query: { cursor, unseen } });
-    matches.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return matches;
+export function fetchMatches({ unseen }: { unseen?: boolean } = {}): Promise<Match[]> {
+  return allPages((cursor) => api(routes.listMatches, { query: { cursor, unseen } }));
 }
 
 export function fetchPerson(userId: string): Promise<Person> {

@@ -9,6 +9,7 @@ import { size } from "../../../constants/tokens";
 import type { ScreenProps } from "../../../navigation/types";
 import { useAccount } from "../../account/hooks/useAccount";
 import { ModerationSection } from "../../moderation/components/ModerationSection";
+import { NotificationSection } from "../../notifications/components/NotificationSection";
 import { SafetySection } from "../../safety/components/SafetySection";
 import { AboutSection } from "../components/AboutSection";
 import { AccountSection } from "../components/AccountSection";
@@ -29,6 +30,7 @@ export function SettingsHomeScreen({ navigation }: ScreenProps<"Settings">): Rea
       </Card>
 
       {role === "moderator" && <ModerationSection />}
+      <NotificationSection />
       <SafetySection />
       <AboutSection />
       <AccountSection email={email} />

@@ -1,0 +1,233 @@
+import { routes } from "@meetup/contract";
+import type { Page, WebSocketRoute } from "@playwright/test";
+import { test } from "vitest";
+import { sql } from "../server/src/infrastructure/database";
+import { DAY } from "../server/src/infrastructure/time";
+import { addPair, addTrio, say, wholeHistory } from "../server/testing/chats";
+import { matchUp } from "../server/testing/matching";
+import { button, expect, field, heading, inspect, openPhone, testServer, words } from "./testing";
+import type { TestMember, TestServer } from "./testing";
+
+const LONG_NAME = "Maximiliana Wolkenstein-Sample";
+
+async function phoneOf(server: TestServer, as: TestMember, path: string, prepare?: (page: Page) => Promise<unknown>) {
+  await as.call(routes.saveLocation, { body: { mode: "city", cityId: "berlin" } });
+  const page = await openPhone(server, { as, path, prepare });
+  // The socket is open and the push token saved.
+  await expect.poll(() => server.db.maybe(sql`SELECT FROM presence WHERE user_id = ${as.id}`)).toBeTruthy();
+  await expect.poll(async () => (await as.call(routes.readAccount)).notifications.pushToken).toBeTruthy();
+  return page;
+}
+
+const log = (page: Page) => page.getByRole("log");
+const line = (page: Page, text: string) => log(page).getByText(text, { exact: true });
+
+async function write(page: Page, text: string) {
+  await field(page, "Message").fill(text);
+  await button(page, "Send").click();
+}
+
+async function choose(page: Page, item: string) {
+  await button(page, "More").click();
+  await page.getByRole("dialog").getByRole("button", { name: item }).click();
+}
+
+test("a message reaches the other browser with a push, unless the toggle is off, and unmatching closes the chat", async () => {
+  const server = await testServer();
+  const { ana, ben, chatId } = await addPair(server);
+  const [anas, bens] = await Promise.all([phoneOf(server, ana, "matches"), phoneOf(server, ben, "matches")]);
+  await button(anas, "Ben, new match").click();
+  await expect(words(anas, "Meet in public")).toBeVisible();
+  await inspect(anas, "chat-new");
+
+  await write(anas, "Hi");
+  await expect(bens.getByRole("alert")).toContainText("Ana: Hi");
+  await button(bens, "Dismiss message").click();
+  await expect(button(bens, "Ana, 1 unread, Jazz Night, Hi")).toBeVisible();
+
+  await bens.getByRole("tab", { name: "Settings" }).click();
+  await bens.getByRole("switch", { name: "New message" }).click();
+  await expect(bens.getByRole("switch", { name: "New message" })).not.toBeChecked();
+  await inspect(bens, "settings-notifications");
+  await bens.getByRole("tab", { name: "Matches" }).click();
+  await write(anas, "<b>Still there?</b>");
+  await button(bens, /^Ana, 2 unread/).click();
+  await expect(line(bens, "<b>Still there?</b>")).toBeVisible();
+  expect(await bens.getByRole("alert").count()).toBe(0);
+
+  await field(bens, "Message").fill("Yes");
+  await field(bens, "Message").press("Enter");
+  await expect(line(anas, "Yes")).toBeVisible();
+  expect(await anas.getByRole("alert").count()).toBe(0);
+  await expect.poll(async () => (await ben.call(routes.listConversations)).items[0]?.unreadCount).toBe(0);
+
+  await choose(anas, "Unmatch");
+  await anas.getByRole("dialog", { name: "Unmatch Ben?" }).getByRole("button", { name: "Unmatch" }).click();
+  await button(anas, "Not now").click();
+  await expect(heading(anas, "No matches yet")).toBeVisible();
+  await inspect(anas, "inbox-empty");
+  await expect(heading(bens, "This chat is closed")).toBeVisible();
+  await inspect(bens, "chat-closed");
+  await button(bens, "Go to your chats").click();
+  await expect(heading(bens, "No matches yet")).toBeVisible();
+  expect(await ben.refused(routes.readConversation, { params: { id: chatId } })).toMatchObject({ status: 409 });
+});
+
+test("three browsers talk in a group, where a block hides two from each other and one leaves", async () => {
+  const server = await testServer();
+  const [{ ana, ben, eventId }, cleo] = await Promise.all([
+    addPair(server),
+    server.addMember({ displayName: LONG_NAME }),
+  ]);
+  await matchUp(ana, cleo, eventId);
+  const [anas, bens, cleos] = await Promise.all([
+    phoneOf(server, ana, `events/${eventId}/new-group`),
+    phoneOf(server, ben, "matches"),
+    phoneOf(server, cleo, "matches"),
+  ]);
+
+  await anas.getByRole("checkbox", { name: /^Ben/ }).click();
+  await button(anas, "Create group").click();
+  await expect(words(anas, "Choose 2 to 9 people.")).toBeVisible();
+  await expect(words(anas, "The group's name cannot be empty.")).toBeVisible();
+  await inspect(anas, "group-new");
+  await field(anas, "Group name").fill("Front row");
+  await anas.getByRole("checkbox", { name: LONG_NAME }).click();
+  await button(anas, "Create group").click();
+  await expect(heading(anas, "Front row")).toBeVisible();
+  for (const page of [bens, cleos]) await button(page, /^Front row, 3 members/).click();
+  await write(anas, "Doors at eight");
+  await write(cleos, `See you there: https://example.org/${"long".repeat(20)}`);
+  for (const page of [anas, bens, cleos])
+    await expect(log(page).getByText(/Doors at eight|See you there/)).toHaveCount(2);
+  await inspect(bens, "group-chat");
+
+  await choose(bens, "Members");
+  await expect(button(bens, "More for Ana")).toBeVisible();
+  await inspect(bens, "group-members");
+  await button(bens, `More for ${LONG_NAME}`).click();
+  await button(bens, "Block").click();
+  await bens
+    .getByRole("dialog", { name: /^Block/ })
+    .getByRole("button", { name: "Block" })
+    .click();
+  await expect(words(bens, "Someone you blocked is in this group")).toBeVisible();
+  await expect(log(bens).getByText("See you there")).toBeHidden();
+  await button(bens, "Dismiss message").click();
+  await inspect(bens, "group-blocked");
+
+  await button(bens, "Leave group").click();
+  await button(bens, "Leave").click();
+  await expect(button(bens, "Ana, new match")).toBeVisible();
+  await expect(button(bens, /^Front row/)).toBeHidden();
+  await choose(anas, "Members");
+  await expect(button(anas, /^More for/)).toHaveCount(1);
+});
+
+test("on a bad signal nothing is lost or shown twice, even once the token has expired", async () => {
+  const server = await testServer();
+  const { ana, ben, chatId } = await addPair(server);
+  const bens = await ben.connect();
+  await say(bens, chatId, "First");
+  let current: WebSocketRoute | undefined;
+  let deaf = false;
+  const page = await phoneOf(server, ana, `chats/${chatId}`, (phone) =>
+    phone.routeWebSocket(/socket/, (route) => {
+      current = route;
+      route.connectToServer().onMessage((frame) => deaf || route.send(frame));
+    }),
+  );
+  await expect(line(page, "First")).toBeVisible();
+
+  deaf = true;
+  await write(page, "Is this on?");
+  await expect.poll(() => wholeHistory(ben, chatId)).toHaveLength(2);
+  await say(bens, chatId, "Missed");
+  await expect(line(page, "Sending…")).toBeVisible();
+  await server.passTime(DAY, { expireSessions: true });
+  deaf = false;
+  await current!.close();
+
+  await expect(line(page, "Missed")).toBeVisible();
+  await expect(line(page, "Sending…")).toBeHidden();
+  await expect(line(page, "Is this on?")).toHaveCount(1);
+  await write(page, "Back");
+  await expect
+    .poll(() => server.db.many(sql`SELECT text FROM messages ORDER BY position`))
+    .toEqual(["First", "Is this on?", "Missed", "Back"].map((text) => ({ text })));
+});
+
+test("a refused message keeps its text and can be retried, and bad text is named beside the input", async () => {
+  const server = await testServer();
+  const { ana, ben, chatId } = await addPair(server);
+  const page = await phoneOf(server, ana, `chats/${chatId}`);
+  await write(page, "   ");
+  await expect(words(page, "A message cannot be empty.")).toBeVisible();
+  await write(page, "word ".repeat(401));
+  await expect(words(page, "A message can have at most 2000 characters.")).toBeVisible();
+  await expect(field(page, "Message")).toHaveValue("word ".repeat(401));
+  await inspect(page, "chat-too-long");
+
+  await server.db.run(sql`UPDATE users SET under_review = true WHERE id = ${ana.id}`);
+  await write(page, "Hello");
+  await expect(words(page, "You cannot chat while your profile is hidden")).toBeVisible();
+  await inspect(page, "chat-failed");
+  await server.db.run(sql`UPDATE users SET under_review = false`);
+  await page.reload();
+  await button(page, "Retry").click();
+
+  await expect.poll(() => wholeHistory(ben, chatId)).toMatchObject([{ text: "Hello" }]);
+  await expect(button(page, "Retry")).toBeHidden();
+  await expect(line(page, "Hello")).toHaveCount(1);
+});
+
+test("a long chat opens at its end, pages back, reads offline and outlives its event and its other member", async () => {
+  const server = await testServer();
+  const [{ ana, ben, cleo, chatId, groupId, eventId }, dev] = await Promise.all([
+    addTrio(server),
+    server.addMember({ displayName: LONG_NAME }),
+  ]);
+  const bens = await ben.connect();
+  for (let count = 1; count <= 60; count++) await say(bens, chatId, `Line ${count}`);
+  await say(await cleo.connect(), groupId, "Who is bringing gloves? It will be cold in the queue.");
+  await matchUp(ana, dev, eventId);
+  await server.db.run(sql`UPDATE events SET status = 'cancelled'`);
+  const page = await phoneOf(server, ana, "matches");
+  await expect(button(page, /^Front row, 1 unread/)).toBeVisible();
+  await inspect(page, "inbox");
+
+  await button(page, /^Ben, 60 unread/).click();
+  await expect(line(page, "Line 60")).toBeInViewport();
+  await expect(words(page, "This event has been cancelled")).toBeVisible();
+  await say(bens, chatId, "Line 61");
+  await expect(line(page, "Line 61")).toBeInViewport();
+  await button(page, "Earlier messages").click();
+  await expect(line(page, "Line 10")).toBeVisible();
+  await write(page, "Caught up");
+  await expect(line(page, "Caught up")).toBeInViewport();
+  await field(page, "Message").fill("A draft");
+
+  await expect.poll(() => page.evaluate(() => localStorage.getItem("cache"))).toMatch(/Line 59.*Caught up/);
+  await page.route(
+    (url) => !url.pathname.startsWith("/app"),
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await expect(words(page, "Offline")).toBeVisible();
+  await expect(line(page, "Caught up")).toBeInViewport();
+  await expect(field(page, "Message")).toHaveValue("A draft");
+  await expect(button(page, "Send")).toBeDisabled();
+  await inspect(page, "chat-offline");
+  await page.unrouteAll();
+  await expect(button(page, "Send")).toBeEnabled();
+
+  await ben.call(routes.deleteAccount);
+  await expect(heading(page, "Deleted user")).toBeVisible();
+  await expect(field(page, "Message")).toBeHidden();
+  await inspect(page, "chat-deleted");
+
+  await button(page, "Back").click();
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await button(page, /^Sign out/).click();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/A draft|Line 5/);
+});

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Copy } from "../../../components/ui/Copy";
+import { palette, radius, space } from "../../../constants/tokens";
+
+type Props = {
+  text: string;
+  own: boolean;
+  /** Above the bubble, in a group. */
+  sender?: string;
+  /** Under the bubble: the time, or how sending is going. */
+  note: string;
+  failed?: boolean;
+  children?: ReactNode;
+};
+
+export function ChatLine({ text, own, sender, note, failed, children }: Props): ReactElement {
+  return (
+    <View style={[styles.line, own && styles.ownLine]}>
+      {sender ? (
+        <Copy variant="label" tone="muted" numberOfLines={1}>
+          {sender}
+        </Copy>
+      ) : null}
+      <View style={[styles.bubble, own && styles.ownBubble]}>
+        <Copy selectable tone={own ? "onDark" : "text"}>
+          {text}
+        </Copy>
+      </View>
+      <Copy
+        variant="meta"
+        tone={failed ? "danger" : "muted"}
+        role={failed ? "alert" : undefined}
+        style={own && styles.ownNote}
+      >
+        {note}
+      </Copy>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: "flex-start", gap: space.hair, paddingHorizontal: space.page, paddingBottom: space.small },
+  ownLine: { alignItems: "flex-end" },
+  bubble: {
+    maxWidth: "82%",
+    paddingHorizontal: space.card,
+    paddingVertical: space.small,
+    borderRadius: radius.bubble,
+    backgroundColor: palette.quiet,
+  },
+  ownNote: { textAlign: "right" },
+  ownBubble: { backgroundColor: palette.primary },
+});

@@ -1,0 +1,87 @@
+import type { Conversation } from "@meetup/contract";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Blank } from "../../../components/feedback/Blank";
+import { NotLoaded } from "../../../components/feedback/Loaded";
+import { Button } from "../../../components/ui/Button";
+import { Page } from "../../../components/ui/Page";
+import { SectionHeading } from "../../../components/ui/Section";
+import { space } from "../../../constants/tokens";
+import type { ScreenProps } from "../../../navigation/types";
+import { useAccount } from "../../account/hooks/useAccount";
+import { useMatches } from "../../matching/hooks/useMatches";
+import { ChatTile } from "../components/ChatTile";
+import { NewMatches } from "../components/NewMatches";
+import { useChats } from "../hooks/useChats";
+
+function under(heading: string, chats: Conversation[]): (string | Conversation)[] {
+  return chats.length > 0 ? [heading, ...chats] : [];
+}
+
+// A chat that moves to the top must come into view, and not keep the others where they are.
+const NO_ANCHOR = { disabled: true };
+
+export function InboxScreen({ navigation }: ScreenProps<"Inbox">): ReactElement {
+  const ownId = useAccount().id;
+  const chats = useChats();
+  const matches = useMatches();
+  const open = (conversationId: string): void => navigation.navigate("Chat", { conversationId });
+
+  function content(): ReactElement {
+    if (!chats.data) return <NotLoaded query={chats} />;
+    if (!matches.data) return <NotLoaded query={matches} />;
+    const begun = chats.data.filter(({ type, lastMessage }) => type === "direct" && lastMessage);
+    const groups = chats.data.filter(({ type }) => type === "group");
+    const begunIds = new Set(begun.map(({ id }) => id));
+    const fresh = matches.data.filter(({ conversationId }) => !begunIds.has(conversationId));
+    const rows = [...under("Chats", begun), ...under("Event groups", groups)];
+
+    if (rows.length === 0 && fresh.length === 0) {
+      return (
+        <Blank
+          icon="chatbubbles-outline"
+          title="No matches yet"
+          text="Mark an event and look at the people going. When two of you like each other, you can chat here."
+        >
+          <Button label="Find an event" onPress={() => navigation.navigate("Home", { screen: "EventsTab" })} />
+        </Blank>
+      );
+    }
+    const head = (
+      <View style={styles.head}>
+        <SectionHeading>New matches</SectionHeading>
+        <NewMatches matches={fresh} onOpen={open} />
+      </View>
+    );
+    return (
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
+        getItemType={(row) => typeof row}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        ListHeaderComponent={fresh.length > 0 ? head : null}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            {typeof item === "string" ? (
+              <SectionHeading>{item}</SectionHeading>
+            ) : (
+              <ChatTile chat={item} ownId={ownId} onPress={() => open(item.id)} />
+            )}
+          </View>
+        )}
+      />
+    );
+  }
+
+  return (
+    <Page root scroll={false} title="Matches and chats">
+      {content()}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: space.small, paddingHorizontal: space.page, paddingBottom: space.page },
+  row: { paddingHorizontal: space.page, paddingBottom: space.gap },
+});

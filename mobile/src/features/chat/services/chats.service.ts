@@ -1,0 +1,73 @@
+import { routes, type Conversation, type FullConversation, type Message, type Person } from "@meetup/contract";
+import type { RouteInput } from "@meetup/contract";
+import { allPages } from "../../../services/api/allPages";
+import { api } from "../../../services/api/client";
+import { queryClient } from "../../../services/queryCache";
+import { chatKeys } from "./chatKeys";
+import { discardUnsent } from "./outbox";
+
+export async function fetchChats(): Promise<Conversation[]> {
+  const chats = await allPages((cursor) => api(routes.listConversations, { query: { cursor } }));
+  // A chat that closed while the app was away must not stay on the phone.
+  for (const { id } of listedChats().filter((known) => !chats.some((chat) => chat.id === known.id))) {
+    queryClient.removeQueries({ queryKey: chatKeys.one(id), type: "inactive" });
+    queryClient.removeQueries({ queryKey: chatKeys.transcript(id), type: "inactive" });
+  }
+  return chats;
+}
+
+export function listedChats(): Conversation[] {
+  return queryClient.getQueryData<Conversation[]>(chatKeys.list) ?? [];
+}
+
+export function fetchChat(id: string): Promise<FullConversation> {
+  return api(routes.readConversation, { params: { id } });
+}
+
+/** A fetch under way may have been answered before the change that calls for this one. */
+export async function refetchChats(queryKey: readonly string[] = chatKeys.all): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+function updateList(change: (chats: Conversation[]) => Conversation[]): void {
+  queryClient.setQueryData<Conversation[]>(chatKeys.list, (chats) => chats && change(chats));
+  if (queryClient.isFetching({ queryKey: chatKeys.list })) void refetchChats(chatKeys.list);
+}
+
+/** Moves the message's chat to the top of the list. */
+export function noteMessage(message: Message, ownId: string): void {
+  const chat = listedChats().find(({ id }) => id === message.conversationId);
+  if (!chat) return void refetchChats(chatKeys.list);
+  if (message.position <= (chat.lastMessage?.position ?? 0)) return;
+  const unreadCount = chat.unreadCount + (message.senderId === ownId ? 0 : 1);
+  updateList((chats) => [{ ...chat, lastMessage: message, unreadCount }, ...chats.filter(({ id }) => id !== chat.id)]);
+}
+
+export async function markRead({ id, conversationId }: Message): Promise<void> {
+  await api(routes.markRead, { params: { id: conversationId }, body: { messageId: id } });
+  updateList((chats) => chats.map((chat) => (chat.lastMessage?.id === id ? { ...chat, unreadCount: 0 } : chat)));
+}
+
+/** If the chat is on screen it is fetched again, and the server's refusal is what shows. */
+export function forgetChat(id: string): void {
+  updateList((chats) => chats.filter((chat) => chat.id !== id));
+  discardUnsent(id);
+  void queryClient.resetQueries({ queryKey: chatKeys.one(id) });
+  void queryClient.resetQueries({ queryKey: chatKeys.transcript(id) });
+}
+
+export async function fetchGroupCandidates(eventId: string): Promise<Person[]> {
+  return (await api(routes.listGroupCandidates, { params: { id: eventId } })).items;
+}
+
+export async function createGroup(body: RouteInput<typeof routes.createGroup>["body"]): Promise<string> {
+  const { id } = await api(routes.createGroup, { body });
+  void refetchChats(chatKeys.list);
+  return id;
+}
+
+export async function leaveGroup(id: string): Promise<void> {
+  await api(routes.leaveGroup, { params: { id } });
+  forgetChat(id);
+}

@@ -1,0 +1,31 @@
+import { focusManager, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { navigationRef } from "../../../navigation/linking";
+import { reportCrash } from "../../../services/device/crashReports";
+import { onNotificationTap, showNotification } from "../../../services/device/notifications";
+import type { NotificationTarget } from "../../../services/device/notificationTypes";
+import { pushService, type Push } from "../../../services/push/pushService";
+import { registerForPush } from "../services/notifications.service";
+
+function isLookingAt(conversationId: string): boolean {
+  const route = navigationRef.getCurrentRoute();
+  return focusManager.isFocused() && route?.name === "Chat" && route.params?.conversationId === conversationId;
+}
+
+function raise({ title, body, conversationId, eventId }: Push): void {
+  if (conversationId && isLookingAt(conversationId)) return;
+  showNotification({ title, body, target: { conversationId, eventId } }).catch(reportCrash);
+}
+
+function open({ conversationId, eventId }: NotificationTarget): void {
+  if (conversationId) navigationRef.navigate("Chat", { conversationId });
+  else if (eventId) navigationRef.navigate("Event", { eventId });
+}
+
+/** Registers for push, raises what arrives, and follows taps. */
+export function usePush(): void {
+  // A query, so that it waits for the network and runs once for each member.
+  useQuery({ queryKey: ["pushToken"], queryFn: registerForPush, staleTime: "static" });
+  useEffect(() => pushService.onReceive(raise), []);
+  useEffect(() => onNotificationTap(open), []);
+}

@@ -1,0 +1,14 @@
+import { routes, type NotificationToggles } from "@meetup/contract";
+import { api } from "../../../services/api/client";
+import { pushService } from "../../../services/push/pushService";
+import { updateAccount } from "../../account/services/account.service";
+
+export async function registerForPush(): Promise<string> {
+  const pushToken = await pushService.register();
+  await api(routes.saveNotifications, { body: { pushToken } });
+  return pushToken;
+}
+
+export async function saveToggles(body: Partial<NotificationToggles>): Promise<void> {
+  updateAccount({ notifications: await api(routes.saveNotifications, { body }) });
+}

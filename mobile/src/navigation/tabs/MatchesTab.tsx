@@ -1,0 +1,11 @@
+import type { ReactElement } from "react";
+import { InboxScreen } from "../../features/chat/screens/InboxScreen";
+import { Stack, stackOptions } from "../stack";
+
+export function MatchesTab(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+    </Stack.Navigator>
+  );
+}

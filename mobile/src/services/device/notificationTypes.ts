@@ -1,0 +1,6 @@
+/** What a tap opens. */
+export type NotificationTarget = { conversationId?: string; eventId?: string };
+
+export type LocalNotification = { title: string; body: string; target: NotificationTarget };
+
+export type Reminder = LocalNotification & { at: Date };

@@ -1,0 +1,87 @@
+import { appEvents, type ErrorCode, type Match, type Message, type ServerFrame } from "@meetup/contract";
+import type { LineHandlers, OpenLine } from "./line";
+
+type Member = { id: string; displayName: string };
+type Chat = { memberIds: string[]; messages: Message[]; closed: boolean };
+
+export type MemoryServer = {
+  openLine: OpenLine;
+  admit: (token: string, member: Member) => void;
+  /** Opens the match's chat and sends `match:new` to both. `asSeenBy` gives each their own view of it. */
+  match: (memberIds: string[], asSeenBy: (memberId: string) => Match) => void;
+  closeChat: (conversationId: string) => void;
+};
+
+function memoryId(count: number): string {
+  return `00000000-0000-0000-0000-${String(count).padStart(12, "0")}`;
+}
+
+/** A stand-in for the server's socket, with the same events and nothing stored beyond this object. */
+export function createMemoryServer(): MemoryServer {
+  const members = new Map<string, Member>();
+  const chats = new Map<string, Chat>();
+  const lines = new Map<LineHandlers, Member>();
+  let stored = 0;
+
+  // Like a network, it never answers within the call.
+  function emit(line: LineHandlers, frame: ServerFrame): void {
+    void Promise.resolve().then(() => lines.has(line) && line.onFrame(frame));
+  }
+
+  function emitTo(memberIds: string[], frameFor: (memberId: string) => ServerFrame): void {
+    for (const [line, { id }] of lines) if (memberIds.includes(id)) emit(line, frameFor(id));
+  }
+
+  function store(line: LineHandlers, sender: Member, data: { clientId?: string }): void {
+    const refuse = (code: ErrorCode, message: string): void =>
+      emit(line, { type: "error", data: { code, message, clientId: data.clientId } });
+    const checked = appEvents["message:send"].safeParse(data);
+    if (!checked.success) return refuse("invalid_input", checked.error.issues.map(({ message }) => message).join(" "));
+    const { conversationId, clientId } = checked.data;
+    const chat = chats.get(conversationId);
+    if (!chat?.memberIds.includes(sender.id)) return refuse("not_found", "You are not in this chat.");
+    const earlier = chat.messages.find((one) => clientId && one.clientId === clientId && one.senderId === sender.id);
+    if (earlier) return emitTo([sender.id], () => ({ type: "message:new", data: earlier }));
+    if (chat.closed) return refuse("conversation_closed", "This chat is closed.");
+
+    const own: Message = {
+      ...checked.data,
+      id: memoryId(++stored),
+      position: chat.messages.length + 1,
+      senderId: sender.id,
+      senderName: sender.displayName,
+      createdAt: new Date().toISOString(),
+    };
+    chat.messages.push(own);
+    emitTo(chat.memberIds, (id) => ({
+      type: "message:new",
+      data: id === sender.id ? own : { ...own, clientId: undefined },
+    }));
+  }
+
+  return {
+    openLine(token, line) {
+      const member = members.get(token);
+      if (member) lines.set(line, member);
+      void Promise.resolve().then(() => (member ? lines.has(line) && line.onOpen() : line.onClose()));
+      return {
+        send(frame) {
+          if (frame.type === "ping") emit(line, { type: "pong", data: {} });
+          else if (member) store(line, member, frame.data);
+        },
+        close: () => void lines.delete(line),
+      };
+    },
+    admit: (token, member) => void members.set(token, member),
+    match(memberIds, asSeenBy) {
+      for (const id of memberIds) chats.set(asSeenBy(id).conversationId, { memberIds, messages: [], closed: false });
+      emitTo(memberIds, (id) => ({ type: "match:new", data: asSeenBy(id) }));
+    },
+    closeChat(conversationId) {
+      const chat = chats.get(conversationId);
+      if (!chat) return;
+      chat.closed = true;
+      emitTo(chat.memberIds, () => ({ type: "conversation:closed", data: { conversationId } }));
+    },
+  };
+}
