@@ -1,5 +1,5 @@
 import PgBoss from "pg-boss";
-import type { Database } from "./database";
+import { sql, type Database } from "./database";
 import type { Job } from "./feature";
 import type { Services } from "./services";
 
@@ -14,10 +14,17 @@ export async function startSchedule(services: Services, jobs: Job[]): Promise<Sc
   // Its own connection: pg-boss sends multi-statement transactions, which must not mix with ours.
   const boss = new PgBoss({ connectionString: db.url, max: db.embedded ? 1 : 2 });
   boss.on("error", (err) => log.warn({ err }, "the schedule could not reach the database"));
-  await boss.start();
+  async function createQueues(): Promise<void> {
+    await boss.start();
+    for (const { name } of jobs) {
+      // "stately" keeps at most one run waiting and one active.
+      await boss.createQueue(name, { name, policy: "stately", retryLimit: 0, expireInMinutes: RUN_EXPIRES_MINUTES });
+    }
+  }
+  // Servers that first start together must take turns, or they deadlock over the queues' tables.
+  if (db.embedded) await createQueues();
+  else await db.transaction((tx) => tx.run(sql`SELECT pg_advisory_xact_lock(hashtext('queues'))`).then(createQueues));
   for (const { name, cron, run } of jobs) {
-    // "stately" keeps at most one run waiting and one active.
-    await boss.createQueue(name, { name, policy: "stately", retryLimit: 0, expireInMinutes: RUN_EXPIRES_MINUTES });
     await boss.schedule(name, cron);
     await boss.send(name, {});
     await boss.work(name, () => run(services).catch((err: unknown) => log.error({ err, job: name }, "job failed")));
