@@ -37,7 +37,7 @@ export async function feedHost() {
   const documents = new Map<string, Served>();
   const requests: { name: string; status: number }[] = [];
   const server = createServer((request, response) => {
-    const name = request.url!.slice(1);
+    const name = request.url!.slice(1).split("?")[0]!;
     const served = documents.get(name) ?? (() => response.writeHead(404).end());
     if (typeof served === "function") served(response);
     else {
@@ -79,9 +79,15 @@ export async function feedHost() {
 
 /** Imports as the `import` command does, on the server's clock. */
 export async function importNow(server: TestServer, ...entries: object[]) {
+  const { ticketmasterApiKey } = server.services.settings;
   const reports: SourceReport[] = [];
   await importSources(
-    { db: server.db, clock: server.services.clock, settings: {}, onReport: (report) => reports.push(report) },
+    {
+      db: server.db,
+      clock: server.services.clock,
+      settings: { ticketmasterApiKey },
+      onReport: (report) => reports.push(report),
+    },
     entries.map((entry) => sourceEntry.parse(entry)),
   );
   await server.runJob("announce-event-changes");
@@ -100,9 +106,9 @@ export async function importScene(options: TestServerOptions = {}) {
     feeds,
     member,
     /** Serves a source's feed and imports it. */
-    async sync(id: string, served: Served) {
+    async sync(id: string, served: Served, type = "json") {
       feeds.serve(id, served);
-      return (await importNow(server, feeds.entryOf(id)))[0]!;
+      return (await importNow(server, feeds.entryOf(id, { type })))[0]!;
     },
     list: async () => (await member.call(routes.listEvents)).items,
     read: (id: string) => member.call(routes.readEvent, { params: { id } }),

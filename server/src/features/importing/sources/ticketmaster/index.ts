@@ -101,9 +101,11 @@ export function ticketmasterSource(
       } catch (error) {
         throw error instanceof SourceFailure ? new SourceFailure(error.message, client.state) : error;
       }
+      // Events found by id must not make an empty search look like a whole one.
+      const isEmpty = harvest.found.size === 0;
       await lookUpMissing(client, markedIds, harvest);
       const warnings = [...harvest.warnings];
-      const extent = warnings.length > 0 ? "partial" : "whole";
+      const extent = warnings.length > 0 || (isEmpty && harvest.found.size > 0) ? "partial" : "whole";
       return {
         unchanged: false,
         records: [...harvest.found.values()],
