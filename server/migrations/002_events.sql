@@ -29,12 +29,16 @@ CREATE TABLE events (
   -- The quarter-degree square that holds the event, numbered as `cellOf` in geo.ts numbers it.
   cell integer GENERATED ALWAYS AS (floor((lat + 90) * 4)::int * 1440 + floor((lng + 180) * 4)::int % 1440) STORED,
   -- Indexed in place of the count, so that only the first and the last mark touch an index.
-  has_people boolean GENERATED ALWAYS AS (interested_count > 0) STORED
+  has_people boolean GENERATED ALWAYS AS (interested_count > 0) STORED,
+  -- As much as is sure to fit in an index entry.
+  search_key text GENERATED ALWAYS AS (left(search_text, 500)) STORED
 );
 
--- Each cell's events by date. The trailing keys let the index itself discard what a filter leaves out.
-CREATE INDEX events_on_show ON events (cell, starts_at, id, has_people, category, lat, lng)
+-- Each cell's events by date, with all that filters and searches read, so that choosing a page visits no row.
+CREATE INDEX events_on_show ON events (cell, starts_at, id, category, lat, lng) INCLUDE (search_key)
   WHERE status = 'scheduled' AND listed AND NOT taken_down;
+CREATE INDEX events_with_people ON events (cell, starts_at, id, category, lat, lng)
+  WHERE status = 'scheduled' AND listed AND NOT taken_down AND has_people;
 
 -- What an event's time and place were before each change. Paging and the "moved" banner both read it.
 CREATE TABLE event_moves (

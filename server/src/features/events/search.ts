@@ -1,6 +1,6 @@
 import type { DateRange, EventFilters } from "@meetup/contract";
-import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
-import { boxAround, cellsWithin, EARTH_RADIUS_KM, type Point } from "../../infrastructure/geo";
+import { empty, raw, sql, type Queries, type Sql } from "../../infrastructure/database";
+import { boxAround, cellOf, cellsWithin, EARTH_RADIUS_KM, type Point } from "../../infrastructure/geo";
 import { Refusal } from "../../infrastructure/refusal";
 import { foldText } from "../../infrastructure/text";
 import { DAY, shifted } from "../../infrastructure/time";
@@ -51,20 +51,27 @@ export function answers({ anchor, now, filters }: Search): Sql {
     AND e.lat BETWEEN ${south} AND ${north} AND e.lng BETWEEN ${west} AND ${east}
     ${category ? sql`AND e.category = ${category}` : empty}
     ${withPeople ? sql`AND e.has_people` : empty}
-    ${q ? sql`AND e.search_text LIKE ALL (${likePatterns(q)})` : empty}
+    ${q ? sql`AND e.search_key LIKE ALL (${likePatterns(q)})` : empty}
     AND ${withinRadius(anchor, radiusKm)}`;
 }
 
 /**
  * The `id` and `starts_at` of the first `count` answers by date. Each cell under the circle gives its own first
- * `count` straight from the index, so the work depends on the page and not on how many events there are.
+ * `count` straight from the index, so the work depends on the page and not on how many events there are. The anchor's
+ * cell goes first: if it can fill the page alone, the others need look no later than its last event.
  */
 export function firstAnswers(search: Search, count: number, further: Sql = empty): Sql {
-  const cells = cellsWithin(search.anchor, search.filters.radiusKm, CELLS_PER_DEGREE);
+  const home = cellOf(search.anchor, CELLS_PER_DEGREE);
+  const others = cellsWithin(search.anchor, search.filters.radiusKm, CELLS_PER_DEGREE).filter((cell) => cell !== home);
+  const soonest = (where: Sql): Sql => sql`
+    SELECT e.id, e.starts_at FROM events e WHERE ${where} AND ${answers(search)} ${further}
+    ORDER BY e.starts_at, e.id LIMIT ${raw(String(count))}`;
   return sql`
-    SELECT soonest.* FROM unnest(${cells}::int[]) touched (cell), LATERAL (
-      SELECT e.id, e.starts_at FROM events e
-      WHERE e.cell = touched.cell AND ${answers(search)} ${further}
-      ORDER BY e.starts_at, e.id LIMIT ${count}) soonest
-    ORDER BY starts_at, id LIMIT ${count}`;
+    WITH home AS (${soonest(sql`e.cell = ${home}`)})
+    SELECT * FROM home
+    UNION ALL
+    SELECT other.* FROM unnest(${others}::int[]) touched (cell), LATERAL (${soonest(sql`
+      e.cell = touched.cell
+      AND e.starts_at <= (SELECT CASE WHEN count(*) = ${count} THEN max(starts_at) ELSE 'infinity' END FROM home)`)}) other
+    ORDER BY starts_at, id LIMIT ${raw(String(count))}`;
 }
