@@ -17,7 +17,7 @@ export async function matchUp(first: Member, second: Member, eventId: string): P
     await server.call(member, routes.markEvent, { params, body: { kind: "going" } });
   await server.call(first, routes.swipe, { params, body: { toUserId: second.id, decision: "like" } });
   const { match } = await server.call(second, routes.swipe, { params, body: { toUserId: first.id, decision: "like" } });
-  await server.call(first, routes.markMatchSeen, { params: { id: match.id } });
+  await server.call(first, routes.markMatchSeen, { params: { id: match.id }, body: {} });
   return match;
 }
 
