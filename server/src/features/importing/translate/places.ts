@@ -97,14 +97,23 @@ export function placeFinder(
     return { ...text, lat, lng, approximate: true, cityId, timeZone };
   }
 
-  const placedByText = new Map<VenueText, Map<string | undefined, Place>>();
+  function place(record: RawRecord): Place {
+    const position = positionOf(record);
+    return position ? exactPlace(textOf(record), position, home, record.cityId) : placeByText(record, textOf(record));
+  }
+
+  // Most records repeat the venue of an earlier one, word for word.
+  const latestAt = new Map<VenueText, { record: RawRecord; place: Place }>();
   return (record) => {
     const text = textOf(record);
-    const position = positionOf(record);
-    if (position) return exactPlace(text, position, home, record.cityId);
-    const byCity = placedByText.get(text) ?? new Map<string | undefined, Place>();
-    const place = byCity.get(record.cityId) ?? placeByText(record, text);
-    placedByText.set(text, byCity.set(record.cityId, place));
-    return place;
+    let latest = latestAt.get(text);
+    if (
+      !latest ||
+      latest.record.lat !== record.lat ||
+      latest.record.lng !== record.lng ||
+      latest.record.cityId !== record.cityId
+    )
+      latestAt.set(text, (latest = { record, place: place(record) }));
+    return latest.place;
   };
 }

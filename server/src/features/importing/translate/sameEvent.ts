@@ -18,6 +18,7 @@ export const SAME_EVENT_KM = 60;
 const SAME_BUILDING_KM = 0.1;
 // Providers place one venue this far apart, some by its postcode.
 const SAME_VENUE_KM = 3;
+const KM_PER_DEGREE = 111;
 
 /** The venue's date, in days since 1970. Listings of one event always share it. */
 export function blockingKey({ startsAt, utcOffsetMinutes }: Pick<Comparable, "startsAt" | "utcOffsetMinutes">): number {
@@ -61,7 +62,8 @@ function agree(one: Listing<Comparable>, other: Listing<Comparable>, oneSource: 
   const b = other.event;
   // A source that gives two times means two showings.
   if (gapMs(a, b) > (oneSource ? 0 : DOORS_TO_SHOW_MS)) return false;
-  if (Math.abs(a.lat - b.lat) > SAME_EVENT_KM / 111) return false;
+  if (Math.abs(a.lat - b.lat) * KM_PER_DEGREE > (a.approximate || b.approximate ? SAME_EVENT_KM : SAME_VENUE_KM))
+    return false;
   const sharedBits = titleOf(one).bits & titleOf(other).bits;
   if (sharedBits !== titleOf(one).bits && sharedBits !== titleOf(other).bits) return false;
 
@@ -85,28 +87,41 @@ export function sameEvent(a: Comparable, b: Comparable, { oneSource = false } = 
   return blockingKey(a) === blockingKey(b) && agree({ event: a }, { event: b }, oneSource);
 }
 
-// Keeps the work linear when a feed puts everything on one day.
+// Keeps the work linear when a feed puts everything in one hour.
 const MOST_COMPARED = 2000;
+const NO_TIME = -Infinity;
+
+function hourOf({ hasTime, startsAt }: Comparable): number {
+  return hasTime ? Math.floor(startsAt / DOORS_TO_SHOW_MS) : NO_TIME;
+}
 
 /** Finds the listings of the same real event among many, without comparing every pair. */
 export class SameEventIndex<Event extends Comparable> {
-  private readonly drawers = new Map<number, Listing<Event>[]>();
+  /** By day, then by hour. */
+  private readonly days = new Map<number, Map<number, Listing<Event>[]>>();
+  /** Kept so that an event which is looked up and then added has its title read once. */
   private latest?: Listing<Event>;
 
   constructor(private readonly options = { oneSource: false }) {}
 
   add(event: Event): void {
-    fileUnder(this.drawers, blockingKey(event), this.latest?.event === event ? this.latest : { event });
+    const hours = this.days.get(blockingKey(event)) ?? new Map<number, Listing<Event>[]>();
+    this.days.set(blockingKey(event), hours);
+    fileUnder(hours, hourOf(event), this.latest?.event === event ? this.latest : { event });
   }
 
   /** Nearest in time first. Two showings can both match one listing from another source: take only one. */
   matches(event: Event): Event[] {
     const listing = (this.latest = { event });
-    const drawer = this.drawers.get(blockingKey(event)) ?? [];
+    const { oneSource } = this.options;
+    const ownHour = hourOf(event);
     const found: Event[] = [];
-    for (let index = Math.max(0, drawer.length - MOST_COMPARED); index < drawer.length; index++) {
-      const other = drawer[index];
-      if (other && other.event !== event && agree(listing, other, this.options.oneSource)) found.push(other.event);
+    for (const [hour, drawer] of this.days.get(blockingKey(event)) ?? []) {
+      if (event.hasTime && hour !== NO_TIME && Math.abs(hour - ownHour) > (oneSource ? 0 : 1)) continue;
+      for (let index = Math.max(0, drawer.length - MOST_COMPARED); index < drawer.length; index++) {
+        const other = drawer[index];
+        if (other && other.event !== event && agree(listing, other, oneSource)) found.push(other.event);
+      }
     }
     return found.sort((a, b) => Math.abs(a.startsAt - event.startsAt) - Math.abs(b.startsAt - event.startsAt));
   }

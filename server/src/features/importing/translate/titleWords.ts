@@ -12,6 +12,8 @@ const NOISE = wordSet(
 const DISTINGUISHING = wordSet(
   "afterparty after pre preparty aftershow early late matinee workshop masterclass class rehearsal soundcheck greet tribute kids junior women womens men mens beginner beginners advanced ii iii iv",
 );
+// A sequel or a session, but not a year.
+const PART_NUMBER = /^(?!20\d\d$)\d+$/;
 // Words of titles that many venues use on one night.
 const COMMONPLACE = wordSet(
   "open mic night quiz pub trivia karaoke happy hour music comedy yoga bingo party brunch game games board meetup social market farmers halloween christmas new years eve monday tuesday wednesday thursday friday saturday sunday",
@@ -25,7 +27,8 @@ export type TitleWords = {
 
 function wordsIn(text: string): Set<string> {
   const all = foldText(text).split(" ");
-  const telling = all.filter((word) => !NOISE.has(word) && !/^20\d\d$/.test(word));
+  // A last letter is no article: "Group A".
+  const telling = all.filter((word, index) => !NOISE.has(word) || (word.length === 1 && index === all.length - 1));
   return new Set(telling.length > 0 ? telling : all[0] ? all : [text]);
 }
 
@@ -55,7 +58,7 @@ export function isCommonplace({ words }: TitleWords): boolean {
 export function extendsTitle(short: TitleWords, long: TitleWords, longTitle: string): boolean {
   if (!isWithin(short.words, long.words)) return false;
   const added = [...long.words].filter((word) => !short.words.has(word));
-  if (added.some((word) => DISTINGUISHING.has(word) || /^\d+$/.test(word))) return false;
+  if (added.some((word) => DISTINGUISHING.has(word) || PART_NUMBER.test(word))) return false;
   if (added.length === 0 || short.words.size > 1) return true;
   // One word proves little, unless it stands alone: "Cam - The Slow Down Tour", but not "Cam Cole".
   const parts = longTitle.split(/[:|(+,]| [-–—@] | (?:with|w\/|feat\.?|ft\.?|at|live|presents) /i);

@@ -9,7 +9,7 @@ function noticePatterns(words: string): RegExp[] {
   return [
     new RegExp(`^[^\\p{L}\\p{N}]*(?:${words})(?: ?(?:[:|/–—.!*)\\]]|- )[-:|/–—.!*)\\] ]*| -|$)`, "iu"),
     new RegExp(`^(?:${words.toUpperCase()}) (?=.*\\p{Ll})`, "u"),
-    new RegExp(` ?(?:[-–—|] ?)?(?:[(\\[]|\\*+) ?(?:${words})\\b[^()\\[\\]*]*(?:[)\\]]|\\*+)`, "iu"),
+    new RegExp(` ?(?:[-–—|] ?)?(?:[(\\[]|\\*+) ?(?:${words})(?!\\p{L})[^()\\[\\]*]*(?:[)\\]]|\\*+)`, "iu"),
     new RegExp(` ?[-–—|:] ?(?:${words}) (?:due|because|until|to|wegen) .*$`, "iu"),
     new RegExp(
       `(?<!\\b(?:not|never|get|gets|getting|got|be|being|nicht))(?: is| has been| wurde| ist)?(?: ?[-–—|:,] ?| )(?:${words})[.!]*$`,

@@ -17,6 +17,8 @@ type RuleParts = Record<string, string | undefined>;
 function partsOf(rule: string): RuleParts {
   const pairs = rule.toUpperCase().replace(/\s/g, "").split(";");
   const parts = Object.fromEntries(pairs.map((pair) => pair.split("=")).filter(([, value]) => value)) as RuleParts;
+  // Some producers write "no count" so.
+  if (parts.COUNT === "-1") delete parts.COUNT;
   const severalADay = [parts.BYHOUR, parts.BYMINUTE, parts.BYSECOND].some((list) => list?.includes(","));
   if (severalADay || /^(?:HOUR|MINUTE|SECOND)LY$/.test(parts.FREQ ?? ""))
     throw new RuleRefusal("It repeats more often than daily.");
@@ -42,13 +44,15 @@ function asUtc(wallMs: number): string {
 
 /** A rule's dates within a span. All times are readings of the clock in `zone`, so summer time moves none. */
 export function expandRule(rule: string, startMs: number, zone: string, span: Span): number[] {
-  const { COUNT: count, UNTIL: untilText, ...parts } = withStartsWeek(partsOf(rule), startMs);
+  const { COUNT: countText, UNTIL: untilText, ...parts } = withStartsWeek(partsOf(rule), startMs);
   const until = untilText ? parseStamp(untilText) : undefined;
   if (until === null) throw new RuleRefusal("Its repeat rule cannot be read.");
   const ruleEnd = until ? wallClockIn(zone, until) + (until.hasTime ? 0 : DAY - 1000) : Infinity;
   const lastMs = Math.min(span.until, ruleEnd);
   if (lastMs < Math.max(startMs, span.from)) return [];
 
+  // Counting walks the series from its start, which is needless when there are fewer days than the count.
+  const count = Number(countText) <= (lastMs - startMs) / DAY + 1 ? Number(countText) : 0;
   // Always with an end, so that a rule which never comes true, such as 30 February, stops at the horizon.
   const bounded = Object.entries({ ...parts, UNTIL: asUtc(lastMs) }).map((pair) => pair.join("="));
   try {
@@ -57,11 +61,11 @@ export function expandRule(rule: string, startMs: number, zone: string, span: Sp
       ...WORK_LIMITS,
     });
     const dates = count
-      ? series.all((_, index) => index < Number(count))
+      ? series.all((_, index) => index < count)
       : series.between(new Date(span.from), new Date(lastMs), true);
     const times = dates.map(({ epochMilliseconds }) => epochMilliseconds);
     // The start counts as the first date, even where the rule would not give it.
-    const counted = count ? [...new Set([startMs, ...times])].slice(0, Number(count)) : times;
+    const counted = count ? [...new Set([startMs, ...times])].slice(0, count) : times;
     return counted.filter((time) => time >= span.from);
   } catch {
     throw new RuleRefusal("Its repeat rule cannot be read, or takes too long to work out.");

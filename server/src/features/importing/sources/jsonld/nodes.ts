@@ -1,19 +1,38 @@
-import { Parser } from "htmlparser2";
+import { Tokenizer } from "htmlparser2";
 import { isObject, textOf, type JsonObject } from "../json";
+
+const ignore = (): void => {};
+const IGNORED = {
+  onattribentity: ignore, onattribend: ignore, onattribname: ignore, oncdata: ignore, oncomment: ignore,
+  ondeclaration: ignore, onend: ignore, onopentagend: ignore, onprocessinginstruction: ignore,
+  onselfclosingtag: ignore, ontextentity: ignore,
+}; // prettier-ignore
 
 /** The text of each JSON-LD script. A document that is JSON itself is one block. */
 export function blocksIn(page: string): string[] {
   if (/^\s*[[{]/.test(page)) return [page];
-  const blocks: string[][] = [];
-  let block: string[] | undefined;
-  new Parser({
-    onopentag(name, { type = "" }) {
-      if (name === "script" && /^\s*application\/ld\+json/i.test(type)) blocks.push((block = []));
+  const blocks: string[] = [];
+  let tag = "";
+  let attributes = "";
+  // The tokenizer alone, as the parser's time grows with the square of a page's depth.
+  const tokenizer = new Tokenizer(
+    { decodeEntities: false },
+    {
+      ...IGNORED,
+      onopentagname(start, end) {
+        [tag, attributes] = [page.slice(start, end).toLowerCase(), ""];
+      },
+      onattribdata: (start, end) => (attributes += ` ${page.slice(start, end)}`),
+      ontext(start, end) {
+        if (tag === "script" && /\sapplication\/ld(?:\+|&#x2B;|&#43;)json/i.test(attributes))
+          blocks.push(page.slice(start, end));
+      },
+      onclosetag: () => (tag = ""),
     },
-    ontext: (text) => block?.push(text),
-    onclosetag: () => (block = undefined),
-  }).end(page);
-  return blocks.map((pieces) => pieces.join(""));
+  );
+  tokenizer.write(page);
+  tokenizer.end();
+  return blocks;
 }
 
 /** Sites leave raw line breaks inside strings, and wrap blocks in CDATA or comments. Undefined when still invalid. */
