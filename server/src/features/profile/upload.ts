@@ -10,7 +10,11 @@ export async function readUploadedPhoto(request: FastifyRequest): Promise<Buffer
   if (Number(request.headers["content-length"]) > bounds.photoBytes + bounds.bodyBytes) throw tooLarge();
   try {
     const file = await request.file({ limits: { fileSize: bounds.photoBytes, files: 1, parts: 5, fieldSize: 1024 } });
-    if (file?.fieldname === "photo") return await file.toBuffer();
+    if (file?.fieldname === "photo") {
+      // The parser would otherwise read an endless upload to its end before it complained.
+      file.file.once("limit", () => file.file.destroy(new request.server.multipartErrors.RequestFileTooLargeError()));
+      return await file.toBuffer();
+    }
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
     // Any other failure here is a malformed or cut-off form.
