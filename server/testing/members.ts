@@ -20,7 +20,7 @@ export type MemberOptions = Partial<ProfileInput> & { email?: string; birthDate?
 
 /** A signed-in account that has done no onboarding. */
 export async function addAccount(services: Services, url: string, email = `${crypto.randomUUID()}@example.org`) {
-  const id = await admit(services.db, services.keyedHash, email, services.clock());
+  const id = await services.db.transaction((tx) => admit(tx, services.keyedHash, email, services.clock()));
   const tokens = await openSession(services.db, id, services.clock());
   return { id, email, ...tokens, ...apiClient(url, tokens.sessionToken) };
 }

@@ -1,6 +1,7 @@
 import { routes, type ErrorReply, type ModeratorAction, type ReportReason } from "@meetup/contract";
 import { setRole } from "../src/features/moderation";
 import { sql } from "../src/infrastructure/database";
+import { say } from "./chats";
 import { matchUp } from "./matching";
 import type { MemberOptions, TestMember } from "./members";
 import type { TestServer } from "./testServer";
@@ -52,6 +53,8 @@ export async function matchedPair(server: TestServer) {
     addModerator(server, { email: "moderator@example.org" }),
     server.addEvent(),
   ]);
+  const inBerlin = { body: { mode: "city", cityId: "berlin" } } as const;
+  await Promise.all([ada, ben, moderator].map((member) => member.call(routes.saveLocation, inBerlin)));
   const { id: matchId, conversationId } = await matchUp(ada, ben, eventId);
   return { ada, ben, moderator, eventId, matchId, conversationId };
 }
@@ -60,13 +63,7 @@ export async function matchedPair(server: TestServer) {
 export async function write(sender: TestMember, conversationId: string, ...texts: string[]) {
   const device = await sender.connect();
   const ids: string[] = [];
-  for (const text of texts) {
-    const clientId = crypto.randomUUID();
-    device.send("message:send", { conversationId, text, clientId });
-    let stored = await device.next("message:new");
-    while (stored.clientId !== clientId) stored = await device.next("message:new");
-    ids.push(stored.id);
-  }
+  for (const text of texts) ids.push((await say(device, conversationId, text)).id);
   device.socket.close();
   return ids;
 }
