@@ -15,6 +15,7 @@ export type ServerParts = Pick<Services, "db" | "clock" | "sendMail" | "log" | "
   port: number;
   /** Off in most tests, which run jobs themselves. */
   scheduled: boolean;
+  beforeListening?: (services: Services) => Promise<void>;
 };
 
 export type RunningServer = { services: Services; port: number; stop: () => Promise<void> };
@@ -26,6 +27,7 @@ export async function startServer({
   host,
   port,
   scheduled,
+  beforeListening,
   ...parts
 }: ServerParts): Promise<RunningServer> {
   await migrate(parts.db);
@@ -37,6 +39,7 @@ export async function startServer({
   };
   await services.hub.listen();
   const app = await buildApp(services, features);
+  await beforeListening?.(services);
   await app.listen({ host, port });
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
   const schedule = scheduled ? await startSchedule(services, jobs) : undefined;

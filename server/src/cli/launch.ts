@@ -6,7 +6,7 @@ import type { commonVariables } from "./environment";
 import { CommandFailure } from "./failure";
 import { readSources } from "./importing";
 
-type Launch = Pick<ServerParts, "db" | "sendMail" | "log" | "secretKey" | "features"> &
+type Launch = Pick<ServerParts, "db" | "sendMail" | "log" | "secretKey" | "features" | "beforeListening"> &
   Pick<Settings, "publicUrl" | "contactEmail" | "demo">;
 
 /** Starts a server on the operator's settings. */

@@ -8,6 +8,11 @@ import type { PreviewOptions } from "../cli/preview";
 const program = new Command(name).description(description).version(version).showHelpAfterError();
 
 program
+  .command("demo")
+  .description("try the app on an embedded database, with sample events and members")
+  .action(async () => (await import("../cli/demo")).demo());
+
+program
   .command("serve")
   .description("run the service on PostgreSQL and SMTP")
   .action(async () => (await import("../cli/serve")).serve());
