@@ -22,7 +22,7 @@ type Screens = {
   CityPicker: undefined;
 
   People: { eventId: string };
-  Person: { userId: string };
+  Person: { userId: string; groupId?: string };
 
   Inbox: undefined;
   Chat: { conversationId: string };

@@ -20,7 +20,7 @@ export function GroupMembersScreen({ navigation, route: { params } }: ScreenProp
   const members = query.isPlaceholderData ? undefined : query.data?.members;
 
   function menuFor(person: Person): MenuItem[] {
-    const onPress = (): void => navigation.navigate("Person", { userId: person.id });
+    const onPress = (): void => navigation.navigate("Person", { userId: person.id, groupId: conversationId });
     return [{ label: "View profile", icon: "person-outline", onPress }, ...safetyItems(person)];
   }
 

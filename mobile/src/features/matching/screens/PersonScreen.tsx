@@ -18,7 +18,7 @@ export function PersonScreen({ navigation, route: { params } }: ScreenProps<"Per
   const match = useMatches().data?.find(({ person }) => person.id === params.userId);
   const unmatchItem = useUnmatch(() => navigation.popToTop());
   const safetyItems = useSafetyActions({
-    conversationId: match?.conversationId,
+    conversationId: params.groupId ?? match?.conversationId,
     onBlocked: () => navigation.goBack(),
   });
   const gone = failedWith(query.error, "not_found");

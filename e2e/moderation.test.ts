@@ -1,0 +1,97 @@
+import { routes } from "@meetup/contract";
+import type { Page } from "@playwright/test";
+import { test } from "vitest";
+import { mark } from "../server/testing/matching";
+import { act, matchedPair, report, write } from "../server/testing/safety";
+import { button, expect, heading, inspect, openPhone, testServer, words } from "./testing";
+
+async function agree(page: Page, action: string, yes = action) {
+  await button(page, action).click();
+  await button(page.getByRole("dialog"), yes).click();
+}
+
+test("a moderator removes content, suspends from the queue, and lifts the suspension", async () => {
+  const server = await testServer();
+  const { ada, ben, moderator, eventId, conversationId } = await matchedPair(server);
+  const longNamed = await server.addMember({ displayName: "Wolfeschlegelsteinhausenberger" });
+  await mark(longNamed, eventId);
+  await write(ben, conversationId, "Something rude");
+  await write(ada, conversationId, "Please stop");
+  await act(moderator, await report(longNamed, ben, { reason: "spam", note: "Sells tickets." }), { action: "warn" });
+  await report(ada, ben, {
+    conversationId,
+    note: "He kept writing after I asked him to stop, on three days in a row.",
+  });
+  await report(ada, longNamed, { reason: "underage" });
+
+  const page = await openPhone(server, { as: moderator, path: "settings" });
+  await button(page, "Moderation queue").click();
+  await expect(button(page, /Reported by Ada/)).toHaveText([/Wolfe.*Underage/, /Ben.*Harassment/]);
+  await inspect(page, "queue");
+  await button(page, /^Ben/).click();
+  await expect(words(page, "Something rude")).toBeVisible();
+  await expect(words(page, /Spam.*Actioned: warn/)).toBeVisible();
+  await expect(page.getByRole("img", { name: "Photo 1" })).toHaveJSProperty("naturalWidth", 60);
+  await inspect(page, "review");
+  await words(page, "Sells tickets.").scrollIntoViewIfNeeded();
+  await inspect(page, "review-end");
+
+  await agree(page, "Remove message", "Remove");
+  await expect(words(page, /Ben.*Removed/)).toBeVisible();
+  await agree(page, "Remove bio", "Remove");
+  await expect(words(page, "Plays the tuba.")).toBeHidden();
+  await agree(page, "Remove photo 1", "Remove");
+  await expect(button(page, "Remove photo 1")).toBeHidden();
+
+  const bensPhone = await openPhone(server, { as: ben, path: "settings" });
+  await expect(heading(bensPhone, "A warning from a moderator")).toBeVisible();
+  await button(bensPhone, "I understand").click();
+  await expect.poll(async () => (await ben.call(routes.readAccount)).warnings).toEqual([]);
+  await agree(page, "Suspend");
+  await expect(heading(bensPhone, "This account is suspended")).toBeVisible();
+
+  await button(page, /^Wolfe/).click();
+  await agree(page, "Hide");
+  await expect(heading(page, "No open reports")).toBeVisible();
+  await button(page, "Dismiss message").click();
+  await inspect(page, "queue-empty");
+  await button(page, "Back").click();
+  await button(page, "Hidden and suspended").click();
+  await expect(button(page, "Reinstate Ben")).toBeVisible();
+  await inspect(page, "restrictions");
+  await agree(page, "Reinstate Ben", "Reinstate");
+  await expect(button(page, "Reinstate Ben")).toBeHidden();
+  expect((await moderator.call(routes.listRestrictions)).items).toMatchObject([{ userId: longNamed.id }]);
+});
+
+test("a member is told at once of a warning, a review and a removed photo, and has no queue", async () => {
+  const server = await testServer();
+  const { ada, ben, moderator } = await matchedPair(server);
+  const page = await openPhone(server, { as: ben, path: "settings" });
+  await expect(button(page, "Safety tips")).toBeVisible();
+  await expect(button(page, "Moderation queue")).toBeHidden();
+
+  const reportId = await report(ada, ben);
+  await act(moderator, reportId, { action: "warn" });
+  const warning = heading(page, "A warning from a moderator");
+  await expect(warning).toBeVisible();
+  await inspect(page, "warning");
+  await page.keyboard.press("Escape");
+  await expect(warning).toBeVisible();
+  await page.reload();
+  await button(page, "I understand").click();
+  await expect.poll(async () => (await ben.call(routes.readAccount)).warnings).toEqual([]);
+
+  await act(moderator, reportId, { action: "remove_photo", photoId: ben.profile.photoIds[0]! });
+  const underage = await report(ada, ben, { reason: "underage" });
+  await expect(words(page, "Your account is under review")).toBeVisible();
+  await expect(warning).toBeHidden();
+  await inspect(page, "standing");
+  await act(moderator, underage, { action: "dismiss" });
+  await expect(words(page, "Your account is under review")).toBeHidden();
+  await button(page, "Add a photo").click();
+  await expect(heading(page, "Edit profile")).toBeVisible();
+
+  await page.goto(`${server.url}/app/moderation`);
+  await expect(words(page, "This is for moderators only.")).toBeVisible();
+});
