@@ -22,8 +22,11 @@ exports.expoNotifications = {
   SchedulableTriggerInputTypes: { DATE: "date" },
   setNotificationHandler() {},
   setNotificationChannelAsync: async () => null,
-  getPermissionsAsync: async () => ({ status: centre.permission }),
-  requestPermissionsAsync: async () => ({ status: (centre.permission = "granted") }),
+  getPermissionsAsync: async () => ({
+    granted: centre.permission === "granted",
+    canAskAgain: centre.permission !== "denied",
+  }),
+  requestPermissionsAsync: async () => void (centre.permission = "granted"),
   scheduleNotificationAsync: async (request) =>
     void centre[request.trigger?.date ? "scheduled" : "shown"].push(request),
   cancelAllScheduledNotificationsAsync: async () => void (centre.scheduled = []),

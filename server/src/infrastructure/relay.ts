@@ -70,16 +70,17 @@ export async function subscribe(url: string, log: Log, { onText, onLost }: Subsc
   }
 
   await connect();
-  const probe = setInterval(() => {
+  const probe = setTimeout(async () => {
     const client = live;
-    client?.query("SELECT 1").catch((err: unknown) => replace(client, err));
+    await client?.query("SELECT 1").catch((err: unknown) => replace(client, err));
+    if (!closed) probe.refresh();
   }, PROBE_MS).unref();
 
   return {
     isLive: () => live !== undefined,
     async close() {
       closed = true;
-      clearInterval(probe);
+      clearTimeout(probe);
       const client = live;
       live = undefined;
       await client?.end();

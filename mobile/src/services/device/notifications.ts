@@ -15,12 +15,13 @@ export async function askToNotify(): Promise<void> {
     const channel = { name: "Matches, messages and events", importance: Notifications.AndroidImportance.HIGH };
     await Notifications.setNotificationChannelAsync(channelId, channel);
   }
-  if ((await Notifications.getPermissionsAsync()).status === "undetermined")
-    await Notifications.requestPermissionsAsync();
+  // Not by `status`, which on Android is "denied" before anyone was asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 }
 
 export async function notificationsBlocked(): Promise<boolean> {
-  return (await Notifications.getPermissionsAsync()).status === "denied";
+  return !(await Notifications.getPermissionsAsync()).granted;
 }
 
 function contentOf({ title, body, target }: LocalNotification): Notifications.NotificationContentInput {

@@ -1,19 +1,10 @@
-import {
-  bounds,
-  DELETED_USER,
-  id,
-  instant,
-  type Conversation,
-  type FullConversation,
-  type Listing,
-} from "@meetup/contract";
-import * as z from "zod";
+import { bounds, DELETED_USER, type Conversation, type FullConversation, type Listing } from "@meetup/contract";
+import { openCursor, sealCursor } from "../../infrastructure/cursors";
 import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
-import { refuseField } from "../../infrastructure/refusal";
+import type { Services } from "../../infrastructure/services";
 import { eventBriefJson } from "../events";
 import { maySee, personJson } from "../people";
-import { chatClosed, isReadable, otherSeats, requireReadable, seatOf } from "./access";
-import { unreadMessages, visibleMessages } from "./access";
+import { chatClosed, isReadable, otherSeats, requireReadable, seatOf, unreadMessages, visibleMessages } from "./access";
 import { messageJson } from "./history";
 
 const viewer = sql`seat.user_id`;
@@ -34,29 +25,23 @@ function conversationColumns(now: Date): Sql {
       SELECT FROM ${unreadMessages()} ORDER BY m.position LIMIT ${bounds.unreadCounted}) unread) AS "unreadCount"`;
 }
 
-const cursorParts = z.tuple([instant, id]);
-
-function olderThan(cursor: string | undefined): Sql {
-  if (!cursor) return empty;
-  const parts = cursorParts.safeParse(cursor.split("_")).data;
-  if (!parts || parts[0].startsWith("0000")) throw refuseField("cursor", "This cursor is not valid.");
-  return sql`AND (c.last_activity_at, c.id) < (${parts[0]}::timestamptz, ${parts[1]}::uuid)`;
-}
+type Place = [activeAt: string, id: string];
 
 export async function listConversations(
-  db: Queries,
+  { db, clock, keyedHash }: Services,
   userId: string,
-  cursor: string | undefined,
-  now: Date,
+  cursor?: string,
 ): Promise<Listing<Conversation>> {
+  const place = openCursor<Place>(keyedHash, "chats", cursor);
+  const older = place ? sql`AND (c.last_activity_at, c.id) < (${place[0]}::timestamptz, ${place[1]}::uuid)` : empty;
   const rows = await db.many<Conversation & { activeAt: string }>(sql`
-    SELECT ${conversationColumns(now)}, c.last_activity_at AS "activeAt"
+    SELECT ${conversationColumns(clock())}, c.last_activity_at AS "activeAt"
     FROM conversation_members seat JOIN conversations c ON c.id = seat.conversation_id
-    WHERE seat.user_id = ${userId} AND ${isReadable()} ${olderThan(cursor)}
+    WHERE seat.user_id = ${userId} AND ${isReadable()} ${older}
     ORDER BY c.last_activity_at DESC, c.id DESC LIMIT ${bounds.chatsPerPage + 1}`);
   const items = rows.slice(0, bounds.chatsPerPage);
-  const last = items.at(-1);
-  return { items, nextCursor: last && rows.length > items.length ? `${last.activeAt}_${last.id}` : null };
+  const last = rows.length > items.length ? items.at(-1) : undefined;
+  return { items, nextCursor: last ? sealCursor(keyedHash, "chats", [last.activeAt, last.id]) : null };
 }
 
 export async function readConversation(

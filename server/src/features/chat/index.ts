@@ -11,8 +11,8 @@ export { createMessageIntake, type MessageIntake } from "./sending";
 
 export const chatFeature: Feature = {
   endpoints: [
-    endpoint(routes.listConversations, ({ db, clock }, { viewer, query }) =>
-      listConversations(db, viewer.id, query.cursor, clock()),
+    endpoint(routes.listConversations, (services, { viewer, query }) =>
+      listConversations(services, viewer.id, query.cursor),
     ),
     endpoint(routes.readConversation, ({ db, clock }, { viewer, params }) =>
       readConversation(db, viewer.id, params.id, clock()),

@@ -1,5 +1,11 @@
-import { routes, type Conversation, type FullConversation, type Message, type Person } from "@meetup/contract";
-import type { RouteInput } from "@meetup/contract";
+import {
+  routes,
+  type Conversation,
+  type FullConversation,
+  type Message,
+  type Person,
+  type RouteInput,
+} from "@meetup/contract";
 import { allPages } from "../../../services/api/allPages";
 import { api } from "../../../services/api/client";
 import { queryClient } from "../../../services/queryCache";
