@@ -18,5 +18,6 @@ ensureBuilt();
 run("npm", ["run", "lint"]);
 run("npm", ["run", "types"]);
 run(process.execPath, ["scripts/check-phones.mjs"]);
+run("npx", ["tsx", "scripts/check-install.ts"]);
 run("npx", ["jest"], { cwd: join(root, "mobile") });
 run("npx", ["vitest", "run"]);

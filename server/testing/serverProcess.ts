@@ -13,7 +13,7 @@ export function cliArguments(built = false) {
 }
 
 /** `serve` as a process of its own. `env` needs DATABASE_URL, and DATA_DIR and SMTP_URL where they matter. */
-export async function startServerProcess(env: Record<string, string>, { built = false } = {}) {
+export async function startServerProcess(env: Record<string, string>, { built = false, program = "" } = {}) {
   const port = env.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${port}`;
   const defaults = {
@@ -24,7 +24,7 @@ export async function startServerProcess(env: Record<string, string>, { built = 
     MAIL_FROM: "hello@example.org",
     CONTACT_EMAIL: "help@example.org",
   };
-  const child = spawn(process.execPath, [...cliArguments(built), "serve"], {
+  const child = spawn(process.execPath, [...(program ? [program] : cliArguments(built)), "serve"], {
     env: { ...process.env, ...defaults, ...env },
     stdio: ["ignore", "pipe", "inherit"],
   });
