@@ -29,6 +29,7 @@ export const size = {
   smallIcon: 16,
   column: 520,
   matchPortrait: 116,
+  thumbnail: 84,
 } as const;
 export const opacity = { pressed: 0.6, disabled: 0.45 } as const;
 
@@ -43,3 +44,17 @@ export const typeScale = {
 } as const satisfies Record<string, TextStyle>;
 
 export const outline = { borderWidth: 1, borderColor: palette.border } as const;
+
+/** The gradient of an event with no picture, by category. */
+export const artwork = {
+  concert: ["#1E3A8A", "#7C3AED"],
+  nightlife: ["#111827", "#C026D3"],
+  festival: ["#BE123C", "#F97316"],
+  comedy: ["#B45309", "#F59E0B"],
+  arts: ["#9D174D", "#F472B6"],
+  film: ["#1F2937", "#64748B"],
+  sports: ["#075985", "#0EA5E9"],
+  food: ["#065F46", "#10B981"],
+  community: ["#115E59", "#06B6D4"],
+  other: ["#3730A3", "#818CF8"],
+} as const;

@@ -6,6 +6,7 @@ import { Icon } from "../components/ui/Icon";
 import { palette, size, typeScale } from "../constants/tokens";
 import { useUnreadChatCount } from "../features/chat/hooks/useChats";
 import { StandingNotices } from "../features/safety/components/StandingNotices";
+import { EventsTab } from "./tabs/EventsTab";
 import { MatchesTab } from "./tabs/MatchesTab";
 import { SettingsTab } from "./tabs/SettingsTab";
 import type { TabParams } from "./types";
@@ -43,6 +44,7 @@ export function HomeTabs(): ReactElement {
         tabBarStyle: { height: size.header + 2 + bottom, elevation: 0 },
       }}
     >
+      <Tabs.Screen name="EventsTab" component={EventsTab} options={tab("Events", "calendar")} />
       <Tabs.Screen
         name="MatchesTab"
         component={MatchesTab}

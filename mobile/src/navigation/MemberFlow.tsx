@@ -4,6 +4,10 @@ import { useLiveChats } from "../features/chat/hooks/useLiveChats";
 import { ChatScreen } from "../features/chat/screens/ChatScreen";
 import { GroupMembersScreen } from "../features/chat/screens/GroupMembersScreen";
 import { NewGroupScreen } from "../features/chat/screens/NewGroupScreen";
+import { useLiveEvents } from "../features/events/hooks/useEvents";
+import { EventScreen } from "../features/events/screens/EventScreen";
+import { useFreshPosition } from "../features/location/hooks/useFreshPosition";
+import { CityPickerScreen } from "../features/location/screens/CityPickerScreen";
 import { MatchModal } from "../features/matching/components/MatchModal";
 import { PeopleScreen } from "../features/matching/screens/PeopleScreen";
 import { PersonScreen } from "../features/matching/screens/PersonScreen";
@@ -18,12 +22,16 @@ import { Stack, stackOptions } from "./stack";
 /** The tabs, and the screens that cover them because any tab can lead there. */
 export function MemberFlow(): ReactElement {
   useLiveAccount();
+  useFreshPosition();
+  useLiveEvents();
   useLiveChats();
   usePush();
   return (
     <>
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Event" component={EventScreen} />
+        <Stack.Screen name="CityPicker" component={CityPickerScreen} />
         {/* A drag to the right is a like here, so only the screen's edge leads back. */}
         <Stack.Screen name="People" component={PeopleScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="Person" component={PersonScreen} />

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 import { AgeScreen } from "../features/account/screens/AgeScreen";
+import { CityPickerScreen } from "../features/location/screens/CityPickerScreen";
+import { LocationPromptScreen } from "../features/location/screens/LocationPromptScreen";
 import { ProfileSetupScreen } from "../features/profile/screens/ProfileSetupScreen";
 import { Stack, stackOptions } from "./stack";
 
@@ -9,6 +11,13 @@ export function OnboardingFlow({ step }: { step: "age" | "profile" | "location" 
       {step === "age" && <Stack.Screen name="Age" component={AgeScreen} />}
 
       {step === "profile" && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+
+      {step === "location" && (
+        <>
+          <Stack.Screen name="LocationPrompt" component={LocationPromptScreen} />
+          <Stack.Screen name="CityPicker" component={CityPickerScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

@@ -19,12 +19,13 @@ export const linking: LinkingOptions<ScreenParams> = {
     screens: {
       Home: {
         screens: {
-          EventsTab: { initialRouteName: "Events", screens: { Events: "" } },
+          EventsTab: { initialRouteName: "Events", screens: { Events: "", OwnEvents: "your-events" } },
           MatchesTab: { screens: { Inbox: "matches" } },
           SettingsTab: {
             initialRouteName: "Settings",
             screens: {
               Settings: "settings",
+              LocationMode: "settings/location",
               Blocked: "settings/blocked",
               PastMatches: "settings/past-matches",
               SafetyTips: "settings/safety-tips",

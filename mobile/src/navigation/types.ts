@@ -18,6 +18,7 @@ type Screens = {
   LocationPrompt: undefined;
 
   Events: undefined;
+  OwnEvents: undefined;
   Event: { eventId: string };
   CityPicker: undefined;
 
@@ -30,6 +31,7 @@ type Screens = {
   NewGroup: { eventId: string };
 
   Settings: undefined;
+  LocationMode: undefined;
   EditProfile: undefined;
   DeleteAccount: undefined;
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { LocationModeScreen } from "../../features/location/screens/LocationModeScreen";
 import { QueueScreen } from "../../features/moderation/screens/QueueScreen";
 import { RestrictionsScreen } from "../../features/moderation/screens/RestrictionsScreen";
 import { BlockedScreen } from "../../features/safety/screens/BlockedScreen";
@@ -11,6 +12,7 @@ export function SettingsTab(): ReactElement {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Settings" component={SettingsHomeScreen} />
+      <Stack.Screen name="LocationMode" component={LocationModeScreen} />
       <Stack.Screen name="Queue" component={QueueScreen} />
       <Stack.Screen name="Restrictions" component={RestrictionsScreen} />
       <Stack.Screen name="Blocked" component={BlockedScreen} />

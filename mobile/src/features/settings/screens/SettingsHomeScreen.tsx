@@ -8,6 +8,7 @@ import { Portrait } from "../../../components/ui/Portrait";
 import { size } from "../../../constants/tokens";
 import type { ScreenProps } from "../../../navigation/types";
 import { useAccount } from "../../account/hooks/useAccount";
+import { LocationSection } from "../../location/components/LocationSection";
 import { ModerationSection } from "../../moderation/components/ModerationSection";
 import { NotificationSection } from "../../notifications/components/NotificationSection";
 import { SafetySection } from "../../safety/components/SafetySection";
@@ -31,6 +32,7 @@ export function SettingsHomeScreen({ navigation }: ScreenProps<"Settings">): Rea
 
       {role === "moderator" && <ModerationSection />}
       <NotificationSection />
+      <LocationSection />
       <SafetySection />
       <AboutSection />
       <AccountSection email={email} />

@@ -1,0 +1,4 @@
+/** A phone pulls to refresh. */
+export function RefreshButton(): null {
+  return null;
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from "react";
+import { IconButton } from "../../../components/ui/IconButton";
+import { useAction } from "../../../hooks/useAction";
+import { refetchEvents } from "../services/events.service";
+
+/** Pull to refresh does nothing in a browser. */
+export function RefreshButton(): ReactElement {
+  const refresh = useAction(refetchEvents);
+  return (
+    <IconButton icon="refresh-outline" label="Refresh" disabled={refresh.disabled} onPress={() => refresh.run()} />
+  );
+}

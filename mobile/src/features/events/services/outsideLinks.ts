@@ -1,0 +1,28 @@
+import type { ListedEvent } from "@meetup/contract";
+import { serverUrl } from "../../../services/api/serverUrl";
+import { openOutside } from "../../../services/device/links";
+import { mapsLink } from "../../../services/device/maps";
+import { showToast } from "../../../services/toasts";
+
+function open(url: string, what: string): void {
+  openOutside(url).catch(() => showToast(`This phone has no app that opens ${what}.`));
+}
+
+/** A provider's link of any other kind could start a call or another app. */
+export function isWebLink(url: string): boolean {
+  return /^https?:\/\/\S+$/i.test(url);
+}
+
+export function openOfficialPage({ officialUrl }: ListedEvent): void {
+  if (isWebLink(officialUrl)) open(officialUrl, "web pages");
+}
+
+export function openInMaps({ venueName, addressText, cityName, approximate, lat, lng }: ListedEvent): void {
+  // With no address, an exact position is surer than a name that many venues share.
+  const words = [venueName, addressText || cityName].filter(Boolean).join(", ");
+  open(mapsLink(addressText || approximate ? words : `${lat},${lng}`), "maps");
+}
+
+export function addToCalendar(calendarUrl: string): void {
+  open(serverUrl + calendarUrl, "calendar files");
+}

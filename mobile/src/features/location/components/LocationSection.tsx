@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { Row } from "../../../components/ui/Row";
+import { Section } from "../../../components/ui/Section";
+import { useAccount } from "../../account/hooks/useAccount";
+import { MODES } from "../services/wording";
+
+export function LocationSection(): ReactElement {
+  const navigation = useNavigation();
+  const { location } = useAccount();
+  return (
+    <Section title="Location">
+      <Row
+        icon="navigate-outline"
+        label="Location mode"
+        detail={location ? MODES[location.mode].label : undefined}
+        onPress={() => navigation.navigate("LocationMode")}
+      />
+    </Section>
+  );
+}

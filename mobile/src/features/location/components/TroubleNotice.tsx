@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../../components/ui/Button";
+import { Notice } from "../../../components/ui/Notice";
+import { space } from "../../../constants/tokens";
+import { useAction } from "../../../hooks/useAction";
+import { openAppSettings } from "../../../services/device/links";
+import { dismissTrouble, switchToDevice, useLocationTrouble } from "../services/location.service";
+
+const WHERE_TO_ALLOW = openAppSettings ? "in Settings" : "in your browser’s settings for this site";
+
+const WORDING = {
+  denied: { title: "Location was not allowed", text: "Try again and allow it, or use a city instead." },
+  blocked: { title: "Location is not allowed", text: `Allow it ${WHERE_TO_ALLOW}, or use a city instead.` },
+  revoked: {
+    title: "Location is no longer allowed",
+    text: "Your position has been erased, and events now come from the city that you choose.",
+  },
+  servicesOff: {
+    title: "Location services are off",
+    text: "Turn them on in your phone’s settings and try again, or use a city instead.",
+  },
+  noFix: {
+    title: "Could not find your position",
+    text: "The signal may be weak here. Try again, or use a city instead.",
+  },
+} as const;
+
+/** Why there is no fresh position, with the next step. `onLocated` runs if a new try works. */
+export function TroubleNotice({ onLocated }: { onLocated?: () => void }): ReactElement | null {
+  const trouble = useLocationTrouble();
+  const retry = useAction(async () => {
+    if (!(await switchToDevice())) onLocated?.();
+  });
+  if (retry.busy) return <Notice icon="navigate-outline" text="Finding your position…" />;
+  if (!trouble) return null;
+  return (
+    <Notice icon="navigate-outline" {...WORDING[trouble]}>
+      <View aria-live="polite" style={styles.steps}>
+        {trouble === "blocked" && openAppSettings && (
+          <Button kind="link" label="Open Settings" style={styles.step} onPress={openAppSettings} />
+        )}
+        <Button
+          kind="link"
+          label="Try again"
+          style={styles.step}
+          disabled={retry.disabled}
+          onPress={() => retry.run()}
+        />
+        <Button kind="link" label="Dismiss" style={styles.step} onPress={dismissTrouble} />
+      </View>
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { flexDirection: "row", flexWrap: "wrap", columnGap: space.page, marginBottom: -space.card },
+  step: { paddingHorizontal: 0 },
+});

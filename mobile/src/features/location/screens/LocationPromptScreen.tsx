@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { Blank } from "../../../components/feedback/Blank";
+import { Button } from "../../../components/ui/Button";
+import { Notice } from "../../../components/ui/Notice";
+import { Page } from "../../../components/ui/Page";
+import { useAction } from "../../../hooks/useAction";
+import type { ScreenProps } from "../../../navigation/types";
+import { TroubleNotice } from "../components/TroubleNotice";
+import { switchAwayFromDevice, switchToDevice } from "../services/location.service";
+
+export function LocationPromptScreen({ navigation }: ScreenProps<"LocationPrompt">): ReactElement {
+  const pickCity = (): void => navigation.navigate("CityPicker");
+  const allow = useAction(switchToDevice, {
+    onSuccess: (trouble) => (trouble === "denied" || trouble === "blocked") && pickCity(),
+  });
+  const skip = useAction(switchAwayFromDevice);
+
+  const footer = (
+    <>
+      <Button label="Allow location" busy={allow.busy} disabled={allow.disabled} onPress={() => allow.run()} />
+      <Button kind="outline" label="Choose a city instead" onPress={pickCity} />
+      <Button kind="link" label="Keep location off" disabled={skip.disabled} onPress={() => skip.run("off")} />
+    </>
+  );
+  return (
+    <Page root title="Location" footer={footer}>
+      <TroubleNotice />
+      <Blank
+        icon="navigate-outline"
+        title="See what is on near you"
+        text="Your rough position, read only while the app is open, finds events nearby and how far away they are."
+      />
+      <Notice
+        icon="lock-closed-outline"
+        text="It is rounded to about 1 km, and no member ever sees it. You can turn it off in Settings, which erases it."
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,21 @@
+import { routes, type City } from "@meetup/contract";
+import { api } from "../../../services/api/client";
+import { remembered } from "../../../services/remembered";
+
+const RECENT_KEPT = 5;
+
+export const useRecentCities = remembered("recentCities", { cities: [] as City[] });
+
+export function rememberCity(city: City): void {
+  const others = useRecentCities.getState().cities.filter(({ id }) => id !== city.id);
+  useRecentCities.setState({ cities: [city, ...others].slice(0, RECENT_KEPT) });
+}
+
+export async function findCities(q: string, signal: AbortSignal): Promise<City[]> {
+  return (await api(routes.searchCities, { query: { q }, signal })).items;
+}
+
+/** "Maine, United States". A region that only repeats the city's name is left out. */
+export function whereabouts({ name, region, country }: City): string {
+  return region && !region.includes(name) ? `${region}, ${country}` : country;
+}

@@ -1,0 +1,15 @@
+import type { LocationMode, LocationSetting } from "@meetup/contract";
+
+export const MODES: Record<LocationMode, { label: string; detail: string }> = {
+  device: { label: "Device location", detail: "Reads your rough position when you open the app." },
+  city: { label: "City only", detail: "Uses a city that you choose. “Near me” is one tap away." },
+  off: { label: "Off", detail: "Never reads your position or asks for it." },
+};
+
+export function whatIsStored({ lat, lng, city }: LocationSetting): string {
+  const position =
+    lat === null || lng === null
+      ? "No position."
+      : `Your last position, rounded to about 1 km (${lat.toFixed(2)}, ${lng.toFixed(2)}).`;
+  return `${position} ${city ? `Your chosen city, ${city.name}.` : "No city."} No other member ever sees either.`;
+}
