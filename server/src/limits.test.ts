@@ -42,8 +42,10 @@ afterEach(async () => {
 });
 
 afterAll(async () => {
-  await server.stop();
+  const exitCode = await server.stop();
   await seeding.stop();
+  // Nothing that was refused may hold up a graceful stop.
+  expect(exitCode).toBe(0);
 });
 
 /** Ada calls the capped process, and has a match there. */

@@ -18,6 +18,9 @@ export async function readUploadedPhoto(request: FastifyRequest): Promise<Buffer
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
     // Any other failure here is a malformed or cut-off form.
+  } finally {
+    // Discards the rest. Left unread, it would hold the connection open, and with it a graceful stop.
+    request.raw.unpipe().resume();
   }
   throw refuseField("photo", 'Send the picture as the multipart field "photo".');
 }
