@@ -64,7 +64,7 @@ test("acceptance 11: a harassment report survives a failed send, is open in the 
   await expect(button(page, "Send report")).toBeDisabled();
   await page.getByRole("radio", { name: "Harassment" }).click();
   await field(page, "Note (optional)").fill("x".repeat(501));
-  await button(page, "Send report").click();
+  await expect(button(page, "Send report")).toBeDisabled();
   await expect(words(page, "The note can have at most 500 characters.")).toBeVisible();
   await field(page, "Note (optional)").fill("He will not stop.");
   await page.route("**/reports", (route) => route.fulfill({ status: 503 }), { times: 1 });

@@ -14,19 +14,25 @@ export type RowProps = TouchableProps & {
   trailing?: ReactNode;
 };
 
+export function RowWords({ label, detail, danger }: Pick<RowProps, "label" | "detail" | "danger">): ReactElement {
+  return (
+    <View style={styles.words}>
+      <Copy tone={danger ? "danger" : "text"}>{label}</Copy>
+      {detail ? (
+        <Copy variant="meta" tone="muted">
+          {detail}
+        </Copy>
+      ) : null}
+    </View>
+  );
+}
+
 /** One tappable line of a menu or a settings card. */
 export function Row({ label, detail, icon, danger, trailing, ...rest }: RowProps): ReactElement {
   return (
     <Touchable style={styles.row} {...rest}>
       {icon && <Icon name={icon} tone={danger ? "danger" : "muted"} />}
-      <View style={styles.words}>
-        <Copy tone={danger ? "danger" : "text"}>{label}</Copy>
-        {detail ? (
-          <Copy variant="meta" tone="muted">
-            {detail}
-          </Copy>
-        ) : null}
-      </View>
+      <RowWords label={label} detail={detail} danger={danger} />
       {trailing === undefined ? <Icon name="chevron-forward" tone="muted" size={size.smallIcon} /> : trailing}
     </Touchable>
   );

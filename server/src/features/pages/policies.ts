@@ -50,7 +50,7 @@ export function privacyPage(contactEmail: string): Html {
       <dd>For finding events. No member sees it. The position is erased when you stop using device location.</dd>
       <dt>Events that you marked, likes, passes, matches, chats and blocks</dt>
       <dd>Moderators read no chat, apart from the messages that are copied into a report.</dd>
-      <dt>Notification settings, and any warnings from a moderator</dt>
+      <dt>Notification settings, when you were last online, and any warnings from a moderator</dt>
       <dd>Notification e-mails hold no names or message text.</dd>
     </dl>
     <h2>Kept after you delete it</h2>

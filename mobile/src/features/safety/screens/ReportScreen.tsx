@@ -1,4 +1,4 @@
-import { bounds, codePoints, reportReason, type ReportReason } from "@meetup/contract";
+import { bounds, codePoints, reportReason, routes, type ReportReason } from "@meetup/contract";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/ui/Button";
@@ -22,7 +22,8 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
   const [reason, setReason] = useState<ReportReason>();
   const [note, setNote] = useState("");
   const [sent, setSent] = useState(false);
-  const send = useAction(sendReport, { shownFields: ["note"], onSuccess: () => setSent(true) });
+  const send = useAction(sendReport, { onSuccess: () => setSent(true) });
+  const noteError = routes.report.body.shape.note.safeParse(note).error?.issues[0]?.message;
   useLeaveGuard(!sent && note.trim() !== "");
 
   if (sent) return <ReportSent person={{ id: targetId, displayName: name }} />;
@@ -31,7 +32,7 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
     <Button
       label="Send report"
       busy={send.busy}
-      disabled={send.disabled || !reason}
+      disabled={send.disabled || !reason || noteError !== undefined}
       onPress={() => reason && send.run({ targetId, reason, note, conversationId })}
     />
   );
@@ -59,11 +60,11 @@ export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
         value={note}
         onChangeText={setNote}
         hint={`${codePoints(note)} of ${bounds.reportNote}`}
-        error={send.fields.note}
+        error={noteError}
       />
       <Notice
         icon="lock-closed-outline"
-        text={`${evidence}They will not learn who reported them. In danger, call your local emergency number.`}
+        text={`${evidence}The person will not learn who reported them. In danger, call your local emergency number.`}
       />
     </Page>
   );
