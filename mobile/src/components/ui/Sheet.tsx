@@ -35,6 +35,12 @@ export function Sheet({ open, title, onClosed, children }: Props): ReactElement 
   const { top, bottom } = useSafeAreaInsets();
   const dismiss = (): void => modal.current?.dismiss();
 
+  // The library calls the callback that it held when the closing began, which is a render behind.
+  const latestOnClosed = useRef(onClosed);
+  useEffect(() => {
+    latestOnClosed.current = onClosed;
+  });
+
   useEffect(() => {
     if (!open) {
       if (shown.current) dismiss();
@@ -60,7 +66,7 @@ export function Sheet({ open, title, onClosed, children }: Props): ReactElement 
       backgroundComponent={Background}
       onDismiss={() => {
         shown.current = false;
-        onClosed();
+        latestOnClosed.current();
       }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
