@@ -34,7 +34,7 @@ test("acceptance 5: the second like opens the match on both phones, and both lis
     [adas, "Ben"],
     [bens, "Ada"],
   ] as const) {
-    await expect(matchModal(page)).toContainText(`You and ${other} both want to go to Jazz Night`);
+    await expect(matchModal(page)).toContainText(`You and ${other} both want to go to Jazz Night on Friday 9 January`);
     await expect(matchModal(page)).toContainText("Meet in public");
     await expect(matchModal(page).locator("img[src^='blob:']")).toHaveCount(2);
   }
@@ -93,13 +93,20 @@ test("a match made while the earlier liker was away is shown once, on whichever 
   await expect(matchModal(second)).toBeHidden();
 });
 
-test("a match's profile can unmatch, after which the card does not come back", async () => {
+test("a match's profile can tell a friend and unmatch, after which the card does not come back", async () => {
   const { server, eventId, ada, ben, people } = await twoGoing();
   await decide(ben, "like", ada, eventId);
   await decide(ada, "like", ben, eventId);
   const page = await openPhone(server, { as: ada, path: `people/${ben.id}` });
   await expect(heading(page, /^Ben, \d+$/)).toBeVisible();
   await inspect(page, "person");
+
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await button(page, "More").click();
+  await button(page, "Tell a friend").click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/Ben.*Jazz Night.*9 January 2099, 19:00.*Blue Hall/s);
 
   await button(page, "More").click();
   await button(page, "Unmatch").click();

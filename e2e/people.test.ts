@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { test } from "vitest";
 import { sql } from "../server/src/infrastructure/database";
 import { photoForm, plainPicture } from "../server/testing";
+import { addCrowd } from "../server/testing/crowd";
 import { decide, mark } from "../server/testing/matching";
 import { button, expect, heading, inspect, openPhone, testServer, words } from "./testing";
 
@@ -206,7 +207,7 @@ test("a swipe that fails brings its card back, to retry or to choose again", asy
 });
 
 test("offline the card stays but cannot be decided on, and a cancelled event closes the deck", async () => {
-  const { server, open, stored } = await browsing(2);
+  const { server, eventId, ada, open, stored } = await browsing(2);
   const page = await open();
   const first = await topName(page);
   await page.context().setOffline(true);
@@ -220,8 +221,11 @@ test("offline the card stays but cannot be decided on, and a cancelled event clo
   expect(await topName(page)).toBe(first);
 
   await server.db.run(sql`UPDATE events SET status = 'cancelled'`);
-  await button(page, "Like").click();
-  await expect(words(page, "This event has been cancelled.")).toBeVisible();
+  // The socket may still be connecting again.
+  await expect(async () => {
+    server.services.hub.send([ada.id], { type: "event:changed", data: { eventId } });
+    await expect(words(page, "This event has been cancelled.")).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 30_000 });
   await inspect(page, "people-closed");
   expect(await stored()).toEqual({});
 });
@@ -242,11 +246,16 @@ test("blocking from a card's menu takes the card away", async () => {
   expect((await ada.call(routes.listBlocks)).items).toMatchObject([{ displayName: first }]);
 });
 
-test("an empty deck says why, and finds those who came since", async () => {
+test("an empty deck says why, offers busier events, and finds those who came since", async () => {
   const { server, eventId, ada, open } = await browsing(0);
   await ada.call(routes.saveProfile, { body: { ...ada.profile, showMe: "women" } });
+  await addCrowd(server, await server.addEvent({ title: "Open Mic" }), 1);
+  await addCrowd(server, await server.addEvent({ title: "Food Market" }), 4);
+  await addCrowd(server, await server.addEvent({ title: "Far Away", lat: 48.85, lng: 2.35, city_id: "paris" }), 9);
+  await server.addEvent({ title: "Empty Hall" });
   const page = await open();
   await expect(heading(page, "Nobody to show yet")).toBeVisible();
+  await expect(button(page, /interested$/)).toHaveText([/Food Market/, /Open Mic/]);
   await inspect(page, "people-nobody");
 
   const ben = await server.addMember({ displayName: "Ben", gender: "man" });

@@ -1,6 +1,10 @@
 import { Share } from "react-native";
 
-export async function shareLink(text: string, url: string): Promise<void> {
+export async function shareText(message: string): Promise<void> {
+  await Share.share({ message });
+}
+
+export function shareLink(text: string, url: string): Promise<void> {
   // Android ignores a separate `url`.
-  await Share.share({ message: `${text}\n${url}` });
+  return shareText(`${text}\n${url}`);
 }

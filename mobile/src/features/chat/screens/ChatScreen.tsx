@@ -12,6 +12,7 @@ import { size } from "../../../constants/tokens";
 import type { ScreenProps } from "../../../navigation/types";
 import { failedWith } from "../../../services/api/apiError";
 import { useUnmatch } from "../../matching/hooks/useUnmatch";
+import { tellAFriend } from "../../matching/services/tellAFriend";
 import { useSafetyActions } from "../../safety/hooks/useSafetyActions";
 import { ChatInput } from "../components/ChatInput";
 import { ChatLog } from "../components/ChatLog";
@@ -56,7 +57,10 @@ export function ChatScreen({ navigation, route: { params } }: ScreenProps<"Chat"
     );
   }
   const { matchId, person } = chat;
-  const endings = person && matchId ? [unmatchItem({ matchId, person }), ...safetyItems(person)] : [];
+  const endings =
+    person && matchId
+      ? [tellAFriend({ person, event: chat.event }), unmatchItem({ matchId, person }), ...safetyItems(person)]
+      : [];
   return <OpenChat key={chat.id} chat={chat} leave={leave} endings={chat.type === "group" ? [leave] : endings} />;
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Toast } from "../../../components/feedback/Toast";
 import { Button } from "../../../components/ui/Button";
 import { Copy } from "../../../components/ui/Copy";
 import { Icon } from "../../../components/ui/Icon";
@@ -11,8 +12,10 @@ import { Portrait } from "../../../components/ui/Portrait";
 import { palette, size, space } from "../../../constants/tokens";
 import { navigationRef } from "../../../navigation/linking";
 import { useAccount } from "../../account/hooks/useAccount";
+import { longDate } from "../../events/services/eventTimes";
 import { useNewMatch } from "../hooks/useNewMatch";
 import { withdrawNews } from "../services/matchNews";
+import { tellAFriend } from "../services/tellAFriend";
 
 const TITLE = "It's a match";
 
@@ -59,11 +62,14 @@ export function MatchModal(): ReactElement | null {
             </Copy>
             <Copy tone="muted" centered>
               You and <Copy variant="strong">{person.displayName}</Copy> both want to go to{" "}
-              <Copy variant="strong">{event.title}</Copy>.
+              <Copy variant="strong">{event.title}</Copy> on {longDate(event)}.
             </Copy>
             <MeetInPublic />
+            <Button kind="link" {...tellAFriend(match)} />
           </View>
         </Page>
+        {/* The app's own is under this modal. */}
+        <Toast />
       </View>
     </Modal>
   );

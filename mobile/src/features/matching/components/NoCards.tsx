@@ -1,3 +1,4 @@
+import type { ListedEvent } from "@meetup/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
@@ -6,6 +7,7 @@ import { NotLoaded } from "../../../components/feedback/Loaded";
 import { Button } from "../../../components/ui/Button";
 import { useOnline } from "../../../hooks/useOnline";
 import type { Deck, DeckState } from "../services/deck";
+import { BusierEvents } from "./BusierEvents";
 
 const REASONS = {
   nobody: {
@@ -26,7 +28,7 @@ const REASONS = {
 } as const;
 
 /** Why there is no card: more are on their way, they failed to come, or there are none. */
-export function NoCards({ deck }: { deck: Deck & DeckState; eventId: string }): ReactElement {
+export function NoCards({ deck, event }: { deck: Deck & DeckState; event: ListedEvent | undefined }): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const { emptyReason, error, loading, refill } = deck;
@@ -42,6 +44,7 @@ export function NoCards({ deck }: { deck: Deck & DeckState; eventId: string }): 
           <Button kind="outline" label="Look again" busy={loading} disabled={!online} onPress={refill} />
         )}
       </Blank>
+      <BusierEvents than={event} />
     </ScrollView>
   );
 }

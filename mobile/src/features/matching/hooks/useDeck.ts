@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useOnline } from "../../../hooks/useOnline";
+import { useServerEvent } from "../../../hooks/useServerEvent";
 import { prefetchPicture } from "../../../services/device/pictures";
 import { createDeck, openDecks, type Deck, type DeckState } from "../services/deck";
 
@@ -22,6 +23,8 @@ export function useDeck(eventId: string): Deck & DeckState {
   useEffect(() => {
     if (online && focused) deck.refill();
   }, [deck, online, focused]);
+
+  useServerEvent("event:changed", (changed) => changed.eventId === eventId && deck.recheck());
 
   useEffect(() => {
     for (const { photos } of state.cards.slice(0, PHOTOS_AHEAD)) photos.slice(0, 1).forEach(prefetchPicture);

@@ -38,6 +38,7 @@ export function useFling({ enabled, verdict, onDecide, onGone }: Options): { pan
   const pan = useMemo(
     () =>
       Gesture.Pan()
+        .withTestId("card-drag")
         .enabled(enabled)
         .activeOffsetX([-SLOP_POINTS, SLOP_POINTS])
         .failOffsetY([-2 * SLOP_POINTS, 2 * SLOP_POINTS])

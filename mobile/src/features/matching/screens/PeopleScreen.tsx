@@ -9,6 +9,8 @@ import { space } from "../../../constants/tokens";
 import { useOnline } from "../../../hooks/useOnline";
 import type { ScreenProps } from "../../../navigation/types";
 import { useAccount } from "../../account/hooks/useAccount";
+import { useEvent } from "../../events/hooks/useEvents";
+import { shortDate } from "../../events/services/eventTimes";
 import { useSafetyActions } from "../../safety/hooks/useSafetyActions";
 import { CardStack } from "../components/CardStack";
 import { DeckIntro } from "../components/DeckIntro";
@@ -18,6 +20,7 @@ import { useDeckIntro } from "../hooks/useDeckIntro";
 
 function PeopleGoing({ eventId }: { eventId: string }): ReactElement {
   const navigation = useNavigation();
+  const event = useEvent(eventId).data;
   const deck = useDeck(eventId);
   const online = useOnline();
   const safetyItems = useSafetyActions();
@@ -27,6 +30,7 @@ function PeopleGoing({ eventId }: { eventId: string }): ReactElement {
   return (
     <Page
       title="People going"
+      subtitle={event && `${event.title} · ${shortDate(event)}`}
       scroll={false}
       actions={top && <MenuButton key={top.id} title={top.displayName} items={safetyItems(top)} />}
     >
@@ -47,7 +51,7 @@ function PeopleGoing({ eventId }: { eventId: string }): ReactElement {
             onDecide={deck.decide}
             onUndo={deck.lastPass ? deck.undo : undefined}
           >
-            <NoCards deck={deck} eventId={eventId} />
+            <NoCards deck={deck} event={event} />
           </CardStack>
         </View>
       )}

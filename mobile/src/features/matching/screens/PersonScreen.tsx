@@ -12,6 +12,7 @@ import { PersonFacts } from "../components/PersonFacts";
 import { PhotoPager } from "../components/PhotoPager";
 import { useMatches, usePerson } from "../hooks/useMatches";
 import { useUnmatch } from "../hooks/useUnmatch";
+import { tellAFriend } from "../services/tellAFriend";
 
 export function PersonScreen({ navigation, route: { params } }: ScreenProps<"Person">): ReactElement {
   const query = usePerson(params.userId);
@@ -25,7 +26,7 @@ export function PersonScreen({ navigation, route: { params } }: ScreenProps<"Per
   // A match's profile is kept with the match, and so opens offline.
   const person = gone ? undefined : (query.data ?? match?.person);
 
-  const menu: MenuItem[] = match ? [unmatchItem({ matchId: match.id, person: match.person })] : [];
+  const menu: MenuItem[] = match ? [tellAFriend(match), unmatchItem({ matchId: match.id, person: match.person })] : [];
   return (
     <Page
       title="Profile"

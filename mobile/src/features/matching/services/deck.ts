@@ -27,6 +27,8 @@ export type Deck = {
   store: StoreApi<DeckState>;
   /** Fetches more cards if they are running low, and looks again if there are none. */
   refill: () => void;
+  /** Finds out whether the deck has closed, leaving its cards as they are. */
+  recheck: () => void;
   decide: (card: Card, decision: Decision) => void;
   undo: () => void;
   drop: (userId: string) => void;
@@ -71,9 +73,9 @@ export function createDeck(eventId: string): Deck {
     update({ cards: [card, ...others(card.id)], ...(now().lastPass?.id === card.id && { lastPass: null }) });
   }
 
-  function fail(error: Error, otherwise: () => void): void {
+  function fail(error: Error, otherwise?: () => void): void {
     if (failedWith(error, ...CLOSING_CODES)) update({ refusal: error });
-    else if (!failedWith(error, "suspended", "unauthenticated")) otherwise();
+    else if (!failedWith(error, "suspended", "unauthenticated")) otherwise?.();
   }
 
   async function fetchPage(): Promise<void> {
@@ -104,7 +106,7 @@ export function createDeck(eventId: string): Deck {
       },
       (error: Error) => {
         update({ loading: false, error });
-        fail(error, () => undefined);
+        fail(error);
       },
     );
   }
@@ -153,6 +155,7 @@ export function createDeck(eventId: string): Deck {
   return {
     store,
     refill,
+    recheck: () => void api(routes.listPeople, { params }).catch((error: Error) => fail(error)),
     decide,
     undo() {
       const { lastPass } = now();
