@@ -1,4 +1,4 @@
-import { category } from "@meetup/contract";
+import { category, typedLine } from "@meetup/contract";
 import * as z from "zod";
 import { cityById, citiesNamed } from "../../cities";
 
@@ -43,7 +43,7 @@ export const sourceEntry = z
     {
       id: words(ID).regex(/^[\w.-]{0,100}$/, ID),
       type: words("use json, ical, jsonld or ticketmaster").toLowerCase().pipe(sourceType),
-      label: words("give the name that members see as the source").max(80, "use at most 80 characters"),
+      label: typedLine("the name that members see", { min: 1, max: 80 }),
       url: webAddress.optional(),
       path: words("give the path of a file").optional(),
       cityId: words('give a city id, like "berlin"')

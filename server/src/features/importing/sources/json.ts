@@ -1,15 +1,25 @@
 import { SourceFailure } from "./eventSource";
 
+/** V8 gives a position, or quotes ten characters each side. The quotation is not passed on, as it can hold a key. */
+function lineOfFault(text: string, message: string): number | undefined {
+  const [, skipsStart, quoted] = /, (\.{3})?"(.*)"(?:\.{3})? is not valid JSON$/s.exec(message) ?? [];
+  const position = quoted
+    ? text.indexOf(quoted) + (skipsStart ? 10 : 0)
+    : Number(/at position (\d+)/.exec(message)?.[1]);
+  return position < text.length ? text.slice(0, position).split("\n").length : undefined;
+}
+
 /** `what` begins the message: "The feed". */
 export function parseJson(bytes: Uint8Array, what: string): unknown {
   const text = new TextDecoder().decode(bytes);
   try {
     return JSON.parse(text);
   } catch (error) {
-    // V8's message may quote the text, which can hold a key. Only the position is passed on.
-    const position = /at position (\d+)/.exec(String(error))?.[1];
-    const where = position ? ` at line ${text.slice(0, Number(position)).split("\n").length}` : "";
-    throw new SourceFailure(`${what} is not valid JSON${where}. It may be cut off, or of another type.`);
+    const line = lineOfFault(text, String(error));
+    const cause = line
+      ? ` at line ${line}. It has a typing mistake there, or is of another type`
+      : ". It is empty or cut off";
+    throw new SourceFailure(`${what} is not valid JSON${cause}.`);
   }
 }
 

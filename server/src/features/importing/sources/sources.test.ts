@@ -49,6 +49,8 @@ describe("the sources file", () => {
     await expect(loadSourcesFile(await scratchFile("s.json", '[\n{"id": "a",\n}]'))).rejects.toThrow(
       "not valid JSON at line 3",
     );
+    const lastComma = await scratchFile("s.json", '[\n{"id": "a"},\n{"id": "b"},\n]\n');
+    await expect(loadSourcesFile(lastComma)).rejects.toThrow("not valid JSON at line 4");
     const file = await scratchFile("s.json", "{}");
     await expect(loadSourcesFile(file)).rejects.toThrow("must be a list");
     await expect(loadSourcesFile(`${file}x`)).rejects.toThrow("ENOENT");

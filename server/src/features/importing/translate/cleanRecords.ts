@@ -135,6 +135,7 @@ export function cleanRecords(input: CleanInput, context: CleanContext): Cleaned 
     reason: plainLine(skip.reason, LONGEST_TITLE),
   }));
   const byId = new Map<string, CleanEvent>();
+  const notices = new Set<string>();
   for (const record of input.records) {
     const result = clean(record);
     if ("cause" in result) {
@@ -145,7 +146,8 @@ export function cleanRecords(input: CleanInput, context: CleanContext): Cleaned 
     if (earlier && (earlier.title !== result.title || earlier.startsAt !== result.startsAt))
       skipped.push({ title: earlier.title, cause: "unreadable", reason: "A later record has the same id." });
     byId.set(result.providerId, result);
+    if (result.status === "cancelled" && record.status !== "cancelled") notices.add(result.providerId);
   }
-  const events = withoutDuplicates([...byId.values()], sourcePage(context.entry));
+  const events = withoutDuplicates([...byId.values()], sourcePage(context.entry), notices);
   return { events, skipped, covers: coverage(input.extent ?? "whole", events, context.now) };
 }

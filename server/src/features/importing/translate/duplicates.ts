@@ -11,7 +11,7 @@ function worth(event: CleanEvent, sourcePage: string): number {
 }
 
 /** The best listing speaks for the event, whatever the feed's order, and the others fill its gaps. */
-function combine(first: CleanEvent, copies: CleanEvent[], sourcePage: string): CleanEvent {
+function combine(first: CleanEvent, copies: CleanEvent[], sourcePage: string, notices: Set<string>): CleanEvent {
   const listings = [first, ...copies].sort(
     (a, b) => worth(b, sourcePage) - worth(a, sourcePage) || (a.providerId < b.providerId ? -1 : 1),
   );
@@ -20,6 +20,8 @@ function combine(first: CleanEvent, copies: CleanEvent[], sourcePage: string): C
   return {
     ...best,
     ...{ lat, lng, cityId, approximate, venueName, addressText },
+    // A notice beside a series' date calls it off, whereas a listing cancelled by status may have been replaced.
+    status: listings.some(({ providerId }) => notices.has(providerId)) ? "cancelled" : best.status,
     otherProviderIds: [...new Set(listings.map(({ providerId }) => providerId))].slice(1),
     description: listings.find(({ description }) => description)?.description ?? "",
     imageUrl: listings.find(({ imageUrl }) => imageUrl)?.imageUrl ?? null,
@@ -29,8 +31,8 @@ function combine(first: CleanEvent, copies: CleanEvent[], sourcePage: string): C
 // Enough to stop "Summer Series" from joining "Summer Series: A" to "Summer Series: B".
 const COPIES_CHECKED = 10;
 
-/** Makes one event of a source's several listings of it. */
-export function withoutDuplicates(events: CleanEvent[], sourcePage: string): CleanEvent[] {
+/** Makes one event of a source's several listings of it. `notices` are the ids of those cancelled in the title. */
+export function withoutDuplicates(events: CleanEvent[], sourcePage: string, notices: Set<string>): CleanEvent[] {
   const index = new SameEventIndex<CleanEvent>(ONE_SOURCE);
   const copiesOf = new Map<CleanEvent, CleanEvent[]>();
   const firsts = events.filter((event) => {
@@ -44,6 +46,6 @@ export function withoutDuplicates(events: CleanEvent[], sourcePage: string): Cle
   });
   return firsts.map((first) => {
     const copies = copiesOf.get(first);
-    return copies ? combine(first, copies, sourcePage) : first;
+    return copies ? combine(first, copies, sourcePage, notices) : first;
   });
 }

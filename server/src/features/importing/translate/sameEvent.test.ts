@@ -109,3 +109,8 @@ test("of two records with one id the later counts, and the earlier is reported",
     [{ title: "Quiz", reason: "A later record has the same id." }],
   ]);
 });
+
+test("a notice in a title cancels its twin, but a listing cancelled by status yields to its replacement", () => {
+  expect(clean([{}, { title: "CANCELLED: Jazz Night" }]).events).toMatchObject([{ status: "cancelled" }]);
+  expect(clean([{ status: "cancelled" }, {}]).events).toMatchObject([{ status: "scheduled" }]);
+});
