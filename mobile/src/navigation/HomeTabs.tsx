@@ -39,7 +39,7 @@ export function HomeTabs(): ReactElement {
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: "below-icon",
         tabBarInactiveTintColor: palette.muted,
-        tabBarLabelStyle: typeScale.meta,
+        tabBarLabelStyle: { ...typeScale.meta, fontFamily: "System" },
         tabBarBadgeStyle: styles.badge,
         tabBarStyle: { height: size.header + 2 + bottom, elevation: 0 },
       }}
