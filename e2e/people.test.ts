@@ -204,6 +204,17 @@ test("a swipe that fails brings its card back, to retry or to choose again", asy
   await button(page, "Like").click();
   await expect.poll(stored).toEqual({ [first]: "like", [second]: "like" });
   await expect(button(page, "Retry")).toBeHidden();
+
+  // A pass that fails after it was undone and replaced does not come back over the like.
+  const third = await topName(page);
+  let refuse!: () => void;
+  const refusing = new Promise<void>((resolve) => (refuse = resolve));
+  await page.route("**/swipes", (request) => refusing.then(() => request.fulfill({ status: 503 })), { times: 1 });
+  for (const name of ["Pass", "Undo last pass", "Like"]) await button(page, name).click();
+  refuse();
+  await expect(heading(page, "You have seen everyone")).toBeVisible();
+  expect(await stored()).toEqual({ [first]: "like", [second]: "like", [third]: "like" });
+  await expect(button(page, "Retry")).toBeHidden();
 });
 
 test("offline the card stays but cannot be decided on, and a cancelled event closes the deck", async () => {

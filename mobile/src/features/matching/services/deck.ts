@@ -2,9 +2,9 @@ import { routes, type Card, type Decision, type EmptyReason } from "@meetup/cont
 import { createStore, type StoreApi } from "zustand";
 import { failedWith, isRetryable } from "../../../services/api/apiError";
 import { api } from "../../../services/api/client";
-import { onSessionEnd } from "../../../services/session";
 import { hideToast, showToast, useToast } from "../../../services/toasts";
 import { announceMatches } from "./matchNews";
+import { lineAnswered, sendInLine } from "./swipeLine";
 
 /** The next page is fetched once this few cards are left. */
 const LOW_CARDS = 12;
@@ -34,15 +34,7 @@ export type Deck = {
   drop: (userId: string) => void;
 };
 
-// One line for all decks, which outlives their screens: the server must hear a pass before its undo.
-let line: Promise<unknown> = Promise.resolve();
-let sessionNumber = 0;
-onSessionEnd(() => sessionNumber++);
-
-function inLine(send: () => Promise<void>): void {
-  const queuedIn = sessionNumber;
-  line = line.then(() => (queuedIn === sessionNumber ? send() : undefined));
-}
+type Choice = { card: Card; decision: Decision; failed: boolean };
 
 /** Decisions take effect at once and are sent in the background; one that fails brings its card back. */
 export function createDeck(eventId: string): Deck {
@@ -59,8 +51,8 @@ export function createDeck(eventId: string): Deck {
   /** Undefined before a walk through the pages, and null at its end. */
   let cursor: string | null | undefined;
   let dealt = new Set<string>();
-  /** Swipes that failed, for Retry. */
-  const unanswered = new Map<string, { card: Card; decision: Decision }>();
+  /** The member's latest choice on each card, unless they took it back. */
+  const choices = new Map<string, Choice>();
   /** Cards that came back. The server may still hold the first choice, so the next one goes as a correction. */
   const returned = new Set<string>();
 
@@ -82,7 +74,7 @@ export function createDeck(eventId: string): Deck {
     if (!cursor) {
       // A new walk finds those who joined behind the last one. It waits, lest it deal those just decided on.
       dealt = new Set();
-      await line;
+      await lineAnswered();
     }
     const page = await api(routes.listPeople, { params, query: { cursor: cursor ?? undefined } });
     const fresh = page.items.filter(({ id }) => !dealt.has(id));
@@ -111,44 +103,42 @@ export function createDeck(eventId: string): Deck {
     );
   }
 
-  function retryUnanswered(): void {
-    for (const { card, decision } of [...unanswered.values()]) decide(card, decision);
+  const failedChoices = (): Choice[] => [...choices.values()].filter(({ failed }) => failed);
+
+  function retry(): void {
+    for (const { card, decision } of failedChoices()) decide(card, decision);
+  }
+
+  function bringBack(choice: Choice, error: Error): void {
+    const { card, decision } = choice;
+    if (choices.get(card.id) !== choice) return;
+    choice.failed = true;
+    putOnTop(card);
+    const count = failedChoices().length;
+    const lost = count > 1 ? `${count} choices were` : `Your ${decision} for ${card.displayName} was`;
+    showToast(`${lost} not saved. ${error.message}`, retry);
   }
 
   function decide(card: Card, decision: Decision): void {
     if (!holds(card)) return;
-    const correction = returned.has(card.id);
-    unanswered.delete(card.id);
-    if (unanswered.size === 0 && useToast.getState()?.retry === retryUnanswered) hideToast();
+    const choice = { card, decision, failed: false };
+    choices.set(card.id, choice);
+    if (useToast.getState()?.retry === retry && failedChoices().length === 0) hideToast();
     update({ cards: others(card.id), emptyReason: null, ...(decision === "pass" && { lastPass: card }) });
-    inLine(async () => {
-      try {
-        const { match } = await api(routes.swipe, { params, body: { toUserId: card.id, decision, correction } });
-        if (match) announceMatches([match]);
-      } catch (error) {
-        fail(error as Error, () => {
-          unanswered.set(card.id, { card, decision });
-          putOnTop(card);
-          const lost =
-            unanswered.size > 1 ? `${unanswered.size} choices were` : `Your ${decision} for ${card.displayName} was`;
-          showToast(`${lost} not saved. ${(error as Error).message}`, retryUnanswered);
-        });
-      }
+    const body = { toUserId: card.id, decision, correction: returned.has(card.id) };
+    sendInLine(() => api(routes.swipe, { params, body }), {
+      onReply: ({ match }) => match && announceMatches([match]),
+      onFailure: (error) => fail(error, () => bringBack(choice, error)),
     });
     refill();
   }
 
   function sendUndo(card: Card): void {
-    inLine(async () => {
-      try {
-        await api(routes.undoPass, { params: { id: card.id } });
-      } catch (error) {
-        if (!holds(card)) return;
-        showToast(
-          `Could not undo your pass. ${(error as Error).message}`,
-          isRetryable(error) ? () => holds(card) && sendUndo(card) : undefined,
-        );
-      }
+    sendInLine(() => api(routes.undoPass, { params: { id: card.id } }), {
+      onFailure(error) {
+        const again = isRetryable(error) ? () => holds(card) && sendUndo(card) : undefined;
+        if (holds(card)) showToast(`Could not undo your pass. ${error.message}`, again);
+      },
     });
   }
 
@@ -160,11 +150,12 @@ export function createDeck(eventId: string): Deck {
     undo() {
       const { lastPass } = now();
       if (!lastPass) return;
+      choices.delete(lastPass.id);
       putOnTop(lastPass);
       sendUndo(lastPass);
     },
     drop(userId) {
-      unanswered.delete(userId);
+      choices.delete(userId);
       update({ cards: others(userId), ...(now().lastPass?.id === userId && { lastPass: null }) });
       refill();
     },
