@@ -18,3 +18,6 @@ export function run(program, args, { cwd = root, env } = {}) {
 
 /** Expo's commands then reach no service of Expo's. */
 export const expoEnv = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+
+/** Run with Node itself, it needs no shell, and a signal reaches it. */
+export const expoCli = fileURLToPath(new URL("../node_modules/expo/bin/cli", import.meta.url));
