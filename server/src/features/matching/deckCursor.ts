@@ -6,11 +6,11 @@ import { MOST_EARLY, type Progress } from "./shuffle";
 const CIPHER = "aes-256-gcm";
 const NONCE = 12;
 const TAG = 16;
-const ID = 16;
+const ID_BYTES = 16;
 const AT = { after: 0, pages: 8, earlyCount: 12, early: 13 };
 
 export function sealProgress({ pages, after, early }: Progress, key: Buffer): string {
-  const plain = Buffer.alloc(AT.early + MOST_EARLY * ID);
+  const plain = Buffer.alloc(AT.early + MOST_EARLY * ID_BYTES);
   plain.writeDoubleBE(after, AT.after);
   plain.writeUInt32BE(pages, AT.pages);
   plain.writeUInt8(early.length, AT.earlyCount);
@@ -28,7 +28,7 @@ export function openProgress(cursor: string, key: Buffer): Progress {
     const plain = Buffer.concat([decipher.update(sealed.subarray(NONCE, -TAG)), decipher.final()]);
     const early = Array.from({ length: plain.readUInt8(AT.earlyCount) }, (_, index) =>
       plain
-        .toString("hex", AT.early + index * ID, AT.early + (index + 1) * ID)
+        .toString("hex", AT.early + index * ID_BYTES, AT.early + (index + 1) * ID_BYTES)
         .replace(/(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-"),
     );
     return { pages: plain.readUInt32BE(AT.pages), after: plain.readDoubleBE(AT.after), early };

@@ -13,7 +13,7 @@ function unknownCity(typed: string): string {
   return `there is no city "${typed}"; ${remedy}`;
 }
 
-const ID = 'use letters, digits, "-" and "_", like "jazz-club"';
+const ID_RULE = 'use letters, digits, "-" and "_", like "jazz-club"';
 const ADDRESS = "use a whole address, like https://example.org/events";
 const MINUTES = "use a whole number of minutes from 1 to 10080";
 const RADIUS = "use a whole number from 1 to 500";
@@ -41,7 +41,7 @@ export const sourceType = z.enum(["json", "ical", "jsonld", "ticketmaster"], "us
 export const sourceEntry = z
   .strictObject(
     {
-      id: words(ID).regex(/^[\w.-]{0,100}$/, ID),
+      id: words(ID_RULE).regex(/^[\w.-]{0,100}$/, ID_RULE),
       type: words("use json, ical, jsonld or ticketmaster").toLowerCase().pipe(sourceType),
       label: typedLine("the name that members see", { min: 1, max: 80 }),
       url: webAddress.optional(),
