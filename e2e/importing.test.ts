@@ -35,6 +35,8 @@ test("a feed changes, the schedule runs, and a member who marked the event sees 
   await expect(words(page, /The time was .*20:00\. The place was Blue Hall\./)).toBeVisible();
   await expect(words(page, /21:30/)).toBeVisible();
   await expect(words(page, "Red Barn")).toBeVisible();
+  // The notification would cover the banner.
+  expect(await words(page, /Check the time and place/).count()).toBe(0);
   await inspect(page, "imported-event-moved");
 
   await publish({ ...moved, status: "cancelled" });

@@ -7,13 +7,14 @@ import type { NotificationTarget } from "../../../services/device/notificationTy
 import { pushService, type Push } from "../../../services/push/pushService";
 import { registerForPush } from "../services/notifications.service";
 
-function isLookingAt(conversationId: string): boolean {
-  const route = navigationRef.getCurrentRoute();
-  return focusManager.isFocused() && route?.name === "Chat" && route.params?.conversationId === conversationId;
+function isLookingAt({ conversationId, eventId }: NotificationTarget): boolean {
+  const route = focusManager.isFocused() ? navigationRef.getCurrentRoute() : undefined;
+  if (conversationId) return route?.name === "Chat" && route.params?.conversationId === conversationId;
+  return Boolean(eventId) && route?.name === "Event" && route.params?.eventId === eventId;
 }
 
 function raise({ title, body, conversationId, eventId }: Push): void {
-  if (conversationId && isLookingAt(conversationId)) return;
+  if (isLookingAt({ conversationId, eventId })) return;
   showNotification({ title, body, target: { conversationId, eventId } }).catch(reportCrash);
 }
 
