@@ -52,4 +52,9 @@ export async function type(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+// A real server answers when it likes, and not inside `act`.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(() => act(() => endSession("signedOut")));

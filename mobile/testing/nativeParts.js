@@ -2,6 +2,14 @@
 /* global jest */
 globalThis.WebSocket = require("ws");
 
+// The query cache's clean-up timers run for days, and would keep Jest from exiting.
+require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+  setInterval: (callback, ms) => setInterval(callback, ms).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
