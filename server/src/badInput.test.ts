@@ -119,3 +119,17 @@ test("every socket frame is answered, never with a fault, and the socket stays o
   expect(new Set(device.frames.map(({ type }) => type))).toEqual(new Set(["error", "pong", "message:new"]));
   expect(device.socket.readyState).toBe(device.socket.OPEN);
 });
+
+test.each(["application/json", "application/x-www-form-urlencoded"])(
+  "a call with no body works though its client names the type %s",
+  async (type) => {
+    const server = await testServer();
+    const [ada, ben] = await Promise.all([server.addMember(), server.addMember()]);
+    const headers = { authorization: `Bearer ${ada.sessionToken}`, "content-type": type };
+    const status = async (method: string, path: string) => (await fetch(server.url + path, { method, headers })).status;
+
+    expect(await status("PUT", `/blocks/${ben.id}`)).toBe(204);
+    expect(await status("POST", "/reports")).toBe(400);
+    expect(await status("DELETE", "/me")).toBe(204);
+  },
+);

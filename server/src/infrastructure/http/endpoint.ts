@@ -54,6 +54,7 @@ export function addEndpoint(
     schema: route.reply ? { response: { 200: jsonSchema(route.reply, "output") } } : undefined,
     // Before the body is read, so a stranger cannot make the server parse one.
     onRequest: async (request) => {
+      ignoreTypeOfEmptyBody(request);
       if (access !== "public") request.viewer = await authorize(request.headers.authorization, access);
     },
     handler: async (request, reply: FastifyReply) => {
@@ -71,6 +72,11 @@ export function addEndpoint(
       return answer;
     },
   });
+}
+
+// Many clients name a media type on every call, and Fastify would refuse those that have no body.
+function ignoreTypeOfEmptyBody({ headers }: FastifyRequest): void {
+  if (!headers["transfer-encoding"] && !Number(headers["content-length"])) delete headers["content-type"];
 }
 
 // `?range=&category=` means the same as leaving both out.
