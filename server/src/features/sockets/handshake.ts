@@ -1,4 +1,4 @@
-import { STATUS_CODES, type IncomingMessage } from "node:http";
+import { STATUS_CODES, type IncomingMessage, type Server } from "node:http";
 import type { Duplex } from "node:stream";
 import { BEARER_PROTOCOL, errorStatus, SOCKET_PATH, type ErrorReply } from "@meetup/contract";
 import type { Viewer } from "../../infrastructure/http/endpoint";
@@ -16,6 +16,18 @@ export async function admitHandshake(services: Services, request: IncomingMessag
   const viewer = await authorize(services, bearerHeader(request), "member");
   if (!services.hub.isListening()) throw new Refusal("unavailable", "Chat is briefly unavailable.");
   return viewer;
+}
+
+/**
+ * Node 20 hands over every request that offers an upgrade, and Java's HTTP client offers HTTP/2 by default. This gives
+ * the connection back to the HTTP server, with the request as it was but for the offer.
+ */
+export function declineUpgrade(server: Server, request: IncomingMessage, stream: Duplex, body: Buffer): void {
+  const { upgrade, ...headers } = request.headers;
+  const lines = Object.entries(headers).map(([name, value]) => `${name}: ${String(value)}\r\n`);
+  const head = `${request.method} ${request.url} HTTP/${request.httpVersion}\r\n${lines.join("")}\r\n`;
+  stream.unshift(Buffer.concat([Buffer.from(head, "latin1"), body]));
+  server.emit("connection", stream);
 }
 
 /** The same reply as a route would give. */

@@ -6,7 +6,7 @@ import type { Feature } from "../../infrastructure/feature";
 import type { Services } from "../../infrastructure/services";
 import { createMessageIntake } from "../chat";
 import { handleFrame } from "./frames";
-import { admitHandshake, refuseHandshake } from "./handshake";
+import { admitHandshake, declineUpgrade, refuseHandshake } from "./handshake";
 import { checkSessions, MemberSocket } from "./memberSocket";
 
 export const HEARTBEAT_MS = 30_000;
@@ -40,6 +40,9 @@ function serveSockets(app: FastifyInstance, services: Services): void {
   }
 
   app.server.on("upgrade", (request, stream, head) => {
+    if (request.headers.upgrade?.toLowerCase() !== "websocket") {
+      return declineUpgrade(app.server, request, stream, head);
+    }
     stream.on("error", ignoreError);
     admitHandshake(services, request).then(
       ({ id, sessionId }) =>

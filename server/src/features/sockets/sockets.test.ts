@@ -1,4 +1,6 @@
 import { once } from "node:events";
+import { Agent, request } from "node:http";
+import { json } from "node:stream/consumers";
 import { BEARER_PROTOCOL, closeCodes, routes, SOCKET_PATH } from "@meetup/contract";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { WebSocket } from "ws";
@@ -155,4 +157,16 @@ test("a stopping server tells its sockets to come back", async () => {
   await server.stop();
 
   expect(await closing).toBe(closeCodes.catchUp);
+});
+
+test("requests that offer HTTP/2, as Java's client does, are answered as plain ones on one connection", async () => {
+  const server = await testServer();
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  const headers = { connection: "Upgrade, HTTP2-Settings", upgrade: "h2c", "content-type": "application/json" };
+
+  for (let turn = 0; turn < 15; turn++) {
+    const call = request(server.url + routes.requestCode.path, { method: "POST", headers, agent });
+    const [response] = await once(call.end(JSON.stringify({ email: `sample${turn}@example.org` })), "response");
+    expect(await json(response)).toEqual({ expiresInSeconds: 600 });
+  }
 });
