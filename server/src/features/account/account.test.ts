@@ -44,3 +44,11 @@ test("a slip is named and costs nothing, and a stored date cannot be changed", a
   expect((await ada.refused(routes.confirmAge, born("2015-02-01"))).status).toBe(409);
   expect(await ada.call(routes.readAccount)).toMatchObject({ birthDate: "1995-02-01" });
 });
+
+test("an age refusal also holds for a +tag account that had signed in before it", async () => {
+  const server = await testServer({ now: "2026-06-01T12:00:00Z" });
+  const [first, spare] = [await server.addAccount("teen@example.org"), await server.addAccount("teen+2@example.org")];
+  await first.refused(routes.confirmAge, born("2010-01-01"));
+
+  expect(await spare.refused(routes.confirmAge, born("1995-01-01"))).toMatchObject({ status: 403, code: "underage" });
+});

@@ -3,7 +3,7 @@ import { sql } from "../../infrastructure/database";
 import { refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { utcDate } from "../../infrastructure/time";
-import { refusalFor, refuseIdentity } from "../auth";
+import { refusalFor, refuseIdentity, requireWelcomeIdentity } from "../auth";
 
 /** Stores an adult's birth date for good. For a minor, nothing remains but the refusal of their identity. */
 export async function confirmAge({ db, clock }: Services, userId: string, birthDate: string): Promise<void> {
@@ -20,6 +20,7 @@ export async function confirmAge({ db, clock }: Services, userId: string, birthD
     if (user.stored === birthDate) return;
     if (user.stored) throw refuseField("birthDate", "Your date of birth cannot be changed.", "conflict");
     if (adult) {
+      await requireWelcomeIdentity(tx, user.authId);
       await tx.run(sql`UPDATE users SET birth_date = ${birthDate}, terms_accepted_at = ${now} WHERE id = ${userId}`);
     } else {
       await refuseIdentity(tx, user.authId, "underage", now);

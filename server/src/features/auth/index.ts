@@ -10,7 +10,14 @@ import { closeSession, openSession, rotateSession } from "./sessions";
 export { admit, mailCode, openSession, redeemCode };
 export { authorize } from "./authorize";
 export { forgetCode } from "./codes";
-export { identityOf, lockIdentity, lockIdentityOf, refusalFor, refuseIdentity } from "./identities";
+export {
+  identityOf,
+  lockIdentity,
+  lockIdentityOf,
+  refusalFor,
+  refuseIdentity,
+  requireWelcomeIdentity,
+} from "./identities";
 
 async function forgetExpired({ db, clock }: Services): Promise<void> {
   await db.run(sql`DELETE FROM sign_in_codes WHERE expires_at <= ${clock()}`);
