@@ -3,7 +3,7 @@ import { sql, type Queries, type Sql } from "../../infrastructure/database";
 import { refuseField } from "../../infrastructure/refusal";
 import { isoInstant } from "../events";
 import { forgetAwayMail } from "../notifications";
-import { requireReadable, visibleMessages } from "./access";
+import { chatAwaits, requireReadable, visibleMessages } from "./access";
 
 /** Message `m` as the contract's `Message`, for the member in `seat`. */
 export function messageJson(): Sql {
@@ -61,5 +61,7 @@ export async function markRead(db: Queries, userId: string, conversationId: stri
   const advanced = await db.run(sql`
     UPDATE conversation_members SET read_position = ${position}
     WHERE conversation_id = ${conversationId} AND user_id = ${userId} AND read_position < ${position}`);
-  if (advanced) await forgetAwayMail(db, [userId], conversationId);
+  if (!advanced) return;
+  const stillUnread = await db.maybe(sql`SELECT WHERE ${chatAwaits(userId, sql`${conversationId}`, { unread: true })}`);
+  if (!stillUnread) await forgetAwayMail(db, [userId], conversationId);
 }

@@ -172,3 +172,16 @@ test("the unsubscribe link changes nothing when opened, and turns its own toggle
   for (const body of [oneClick, multipart]) expect((await post(link, body)).status).toBe(200);
   expect(await toggles()).toMatchObject({ match: false, message: true, group: true, eventReminder: true });
 });
+
+test("a message that arrives just as the one before it is read is still mailed", async () => {
+  const server = await testServer({ now });
+  const { ana, ben, chatId } = await addPair(server);
+  const socket = await ana.connect();
+  const read = await say(socket, chatId, "First");
+  await say(socket, chatId, "Second");
+
+  await ben.call(routes.markRead, { params: { id: chatId }, body: { messageId: read.id } });
+
+  await sweepAfter(server, 5);
+  expect(subjectsFor(server, ben)).toEqual(["You have an unread message"]);
+});
