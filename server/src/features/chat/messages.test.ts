@@ -249,3 +249,13 @@ test("after a deletion the other member keeps the chat, read-only, under Deleted
   socket.send("message:send", { conversationId: chatId, text: "Hello?" });
   expect(await socket.next("error")).toMatchObject({ code: "conversation_closed" });
 });
+
+test("unmatching puts away the chat that a deleted member left behind", async () => {
+  const server = await testServer();
+  const { ana, ben, match } = await addPair(server);
+  await ben.call(routes.deleteAccount);
+
+  await ana.call(routes.unmatch, { params: { id: match.id } });
+
+  expect((await ana.call(routes.listConversations)).items).toEqual([]);
+});

@@ -65,13 +65,6 @@ export function lockPair(tx: Queries, one: string, other: string): Promise<void>
   return lockMembers(tx, [one, other]);
 }
 
-async function endMatch(tx: Queries, condition: Sql, now: Date): Promise<Delivery[]> {
-  const ended = await tx.maybe<{ id: string }>(sql`
-    UPDATE matches m SET status = 'unmatched', ended_at = ${now}, unseen_by = NULL
-    WHERE ${condition} AND status = 'active' RETURNING id`);
-  return ended ? closeDirectConversation(tx, ended.id, now) : [];
-}
-
 /**
  * Clears the likes between two members, even one-sided ones, and ends their match if they have one. Hold `lockPair`,
  * and pass the result to `hub.deliver` after commit.
@@ -79,13 +72,17 @@ async function endMatch(tx: Queries, condition: Sql, now: Date): Promise<Deliver
 export async function endMatchBetween(tx: Queries, one: string, other: string, now: Date): Promise<Delivery[]> {
   await tx.run(sql`
     DELETE FROM swipes WHERE decision = 'like' AND (from_user_id, to_user_id) IN ((${one}::uuid, ${other}::uuid), (${other}, ${one}))`);
-  return endMatch(tx, between(one, other), now);
+  const ended = await tx.maybe<{ id: string }>(sql`
+    UPDATE matches m SET status = 'unmatched', ended_at = ${now}, unseen_by = NULL
+    WHERE ${between(one, other)} AND status = 'active' RETURNING id`);
+  return ended ? closeDirectConversation(tx, ended.id, now) : [];
 }
 
 export async function unmatch({ db, clock, hub }: Services, viewerId: string, matchId: string): Promise<void> {
   const deliveries = await db.transaction(async (tx) => {
     const otherId = await otherMemberOf(tx, viewerId, matchId);
-    if (!otherId) return endMatch(tx, sql`m.id = ${matchId}`, clock());
+    // A deletion ended the match already, and left its chat open to read.
+    if (!otherId) return closeDirectConversation(tx, matchId, clock());
     await lockPair(tx, viewerId, otherId);
     // A repeated unmatch must not touch the likes or the match that the two have made since.
     const stillActive = await tx.maybe(sql`SELECT FROM matches WHERE id = ${matchId} AND status = 'active'`);
