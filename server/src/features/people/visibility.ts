@@ -31,9 +31,15 @@ function markedTogether(viewer: Who, other: Who, now: Date, where: Sql, rule = s
       AND ${rule(sql`viewer_mark`, sql`other_mark`, now)})`;
 }
 
-/** Both marked an event where the other does not hide. A block or a review since then must not stop a report. */
+/**
+ * Both marked an event where the other does not hide. A block or a review since then must not stop a report. Marks made
+ * after the other's block do not count, or the answer to a report would tell where the blocker is going.
+ */
 export function couldHaveSeen(viewer: Who, other: Who, now: Date): Sql {
-  return markedTogether(viewer, other, now, sql`true`, notHiding);
+  const beforeAnyBlock = sql`NOT EXISTS (
+    SELECT FROM blocks WHERE blocker_id = ${other} AND blocked_id = ${viewer}
+      AND blocks.created_at < greatest(viewer_mark.created_at, other_mark.created_at))`;
+  return markedTogether(viewer, other, now, beforeAnyBlock, notHiding);
 }
 
 /** `maySee` on one event, with both ways to hide. */

@@ -158,3 +158,17 @@ test("an underage report heads the queue and hides its target until every such r
   await report(ada, ben, { reason: "spam" });
   expect((await ben.call(routes.readAccount)).underReview).toBe(false);
 });
+
+test("a report does not tell a blocked member which events the blocker marked afterwards", async () => {
+  const server = await testServer();
+  const [blocker, blocked, eventId] = await Promise.all([server.addMember(), server.addMember(), server.addEvent()]);
+  await block(blocker, blocked);
+  await server.passTime(1000);
+  await mark(blocked, eventId);
+  const refusal = () => blocked.refused(routes.report, { body: { targetId: blocker.id, reason: "underage" } });
+  const whileAway = await refusal();
+
+  await mark(blocker, eventId);
+
+  expect(await refusal()).toEqual(whileAway);
+});
