@@ -33,6 +33,10 @@ export const conversation = z.object({
   name: z.string(),
   /** The other member of a direct chat. Null in a group, and after their deletion. */
   person: person.nullable(),
+  /** The viewer and the others whom they may see. */
+  memberIds: z.array(id),
+  /** Null once that account is deleted. */
+  createdBy: id.nullable(),
   memberCount: z.int(),
   readOnly: z.boolean(),
   lastMessage: message.nullable(),

@@ -35,6 +35,14 @@ CREATE TABLE messages (
   UNIQUE (sender_id, conversation_id, client_id)
 );
 
+-- A deleted sender's group messages that a block kept from a member. The block's own row goes with the account.
+CREATE TABLE withheld_messages (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  message_id uuid NOT NULL REFERENCES messages ON DELETE CASCADE,
+  PRIMARY KEY (message_id, user_id)
+);
+CREATE INDEX withheld_messages_by_user ON withheld_messages (user_id);
+
 -- When each member last had a socket open.
 CREATE TABLE presence (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,

@@ -1,6 +1,6 @@
 import { sql, type Queries, type Sql } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
-import { maySee, type Who } from "../people";
+import { blockedWith, maySee, type Who } from "../people";
 
 export function noSuchChat(): Refusal {
   return new Refusal("not_found", "You are not in this chat.");
@@ -32,7 +32,18 @@ export function isReadable(): Sql {
 export function visibleMessages(): Sql {
   return sql`messages m
     WHERE m.conversation_id = seat.conversation_id AND (
-      m.sender_id IS NULL OR m.sender_id = seat.user_id OR ${maySee(sql`seat.user_id`, sql`m.sender_id`)})`;
+      m.sender_id = seat.user_id OR ${maySee(sql`seat.user_id`, sql`m.sender_id`)} OR m.sender_id IS NULL
+        AND NOT EXISTS (SELECT FROM withheld_messages WHERE message_id = m.id AND user_id = seat.user_id))`;
+}
+
+/** Call it before a member's deletion, which would otherwise show their messages to those whom a block kept out. */
+export async function withholdFromBlocked(tx: Queries, senderId: string): Promise<void> {
+  await tx.run(sql`
+    INSERT INTO withheld_messages (user_id, message_id)
+    SELECT seat.user_id, m.id FROM messages m
+    JOIN conversations c ON c.id = m.conversation_id AND c.type = 'group'
+    JOIN conversation_members seat ON seat.conversation_id = c.id AND seat.left_at IS NULL
+    WHERE m.sender_id = ${senderId} AND seat.user_id IN (${blockedWith(senderId)})`);
 }
 
 export function unreadMessages(): Sql {

@@ -18,6 +18,10 @@ function conversationColumns(now: Date): Sql {
       c.name, (SELECT display_name FROM profiles WHERE user_id = (SELECT ${other} FROM ${otherSeats(viewer)})),
       ${DELETED_USER}) AS name,
     (SELECT ${personJson(viewer, other, now)} FROM ${otherSeats(viewer)} AND c.type = 'direct') AS person,
+    c.created_by AS "createdBy",
+    ARRAY(
+      SELECT ${viewer} UNION ALL SELECT ${other} FROM ${otherSeats(viewer)} AND ${maySee(viewer, other)}
+      ORDER BY 1) AS "memberIds",
     1 + (SELECT count(*) FROM ${otherSeats(viewer)} AND ${maySee(viewer, other)}) AS "memberCount",
     c.type = 'direct' AND NOT EXISTS (SELECT FROM ${otherSeats(viewer)}) AS "readOnly",
     (SELECT ${messageJson()} FROM ${visibleMessages()} ORDER BY m.position DESC LIMIT 1) AS "lastMessage",

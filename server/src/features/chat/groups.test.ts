@@ -154,3 +154,32 @@ test("a suspended member and their messages vanish from a group, and a deleted o
     unreadCount: 1,
   });
 });
+
+test.each(["blocker", "blocked"])("a block still hides the %s member's messages once they are deleted", async (who) => {
+  const server = await testServer();
+  const { ana, ben, cleo, groupId } = await addTrio(server);
+  await ben.call(routes.block, { params: { userId: cleo.id } });
+  const [gone, remaining] = who === "blocker" ? [ben, cleo] : [cleo, ben];
+  await say(await gone.connect(), groupId, "I am by the bar");
+
+  await gone.call(routes.deleteAccount);
+
+  expect(await wholeHistory(remaining, groupId)).toEqual([]);
+  expect(await remaining.call(routes.readConversation, { params: { id: groupId } })).toMatchObject({
+    lastMessage: null,
+    unreadCount: 0,
+  });
+  expect(await wholeHistory(ana, groupId)).toMatchObject([{ senderName: "Deleted user" }]);
+});
+
+test("a listed group names its members and creator, less those whom a block hides", async () => {
+  const server = await testServer();
+  const { ana, ben, cleo, groupId } = await addTrio(server);
+  const asSeenBy = async (member: TestMember) =>
+    (await member.call(routes.listConversations)).items.find(({ id }) => id === groupId);
+  expect(await asSeenBy(cleo)).toMatchObject({ createdBy: ana.id, memberIds: [ana.id, ben.id, cleo.id].sort() });
+
+  await ben.call(routes.block, { params: { userId: cleo.id } });
+
+  expect(await asSeenBy(cleo)).toMatchObject({ memberIds: [ana.id, cleo.id].sort() });
+});

@@ -5,7 +5,7 @@ import { listConversations, readConversation } from "./conversations";
 import { createGroup, leaveGroup, listGroupCandidates } from "./groups";
 import { listMessages, markRead } from "./history";
 
-export { chatAwaits } from "./access";
+export { chatAwaits, withholdFromBlocked } from "./access";
 export { closeDirectConversation, openDirectConversation, refreshChatsWith, separateInGroups } from "./membership";
 export { createMessageIntake, type MessageIntake } from "./sending";
 

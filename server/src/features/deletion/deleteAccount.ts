@@ -4,7 +4,7 @@ import { sql, type Queries } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
 import { DAY, shifted } from "../../infrastructure/time";
 import { forgetCode, lockIdentityOf } from "../auth";
-import { refreshChatsWith } from "../chat";
+import { refreshChatsWith, withholdFromBlocked } from "../chat";
 import { sweepPhotos } from "../profile";
 
 /** What outlives the account, less what would name its member. Foreign keys clear their id. */
@@ -45,6 +45,7 @@ export async function deleteAccount(services: Services, userId: string): Promise
     await tx.run(sql`SELECT FROM users WHERE id = ${userId} FOR UPDATE`);
     await anonymiseRecords(tx, userId, user.authId, now);
     await leaveMatchesAndChats(tx, userId, now);
+    await withholdFromBlocked(tx, userId);
     const news = await refreshChatsWith(tx, userId);
     await forgetAllowancesOf(tx, userId);
     await forgetCode(tx, keyedHash, user.email);
@@ -56,6 +57,12 @@ export async function deleteAccount(services: Services, userId: string): Promise
   await sweepPhotos(services).catch((err: unknown) => log.error({ err }, "photo files are left for the next sweep"));
 }
 
+/** An underage report that is still open becomes a hide, or no moderator could ever end its target's review. */
 export async function purgeReports({ db, clock }: Services): Promise<void> {
-  await db.run(sql`DELETE FROM reports WHERE purge_at <= ${clock()}`);
+  await db.run(sql`
+    WITH purged AS (DELETE FROM reports WHERE purge_at <= ${clock()} RETURNING target_id, reason, status)
+    INSERT INTO restrictions (kind, user_id, reason, created_at)
+    SELECT 'hide', target_id, reason, ${clock()} FROM purged
+    WHERE reason = 'underage' AND status = 'open' AND target_id IS NOT NULL
+    ON CONFLICT DO NOTHING`);
 }

@@ -218,3 +218,17 @@ test("the export holds what the member did, and nothing that others did", async 
   });
   expect(JSON.stringify(before)).not.toContain("Not mine");
 });
+
+test("an underage report that is purged unreviewed leaves a hide that a moderator can lift", async () => {
+  const server = await testServer();
+  const { ada, ben, moderator } = await matchedPair(server);
+  await report(ada, ben, { reason: "underage" });
+  await ada.call(routes.deleteAccount);
+  await server.passTime(90 * DAY);
+
+  await server.runJob("purge-reports");
+
+  expect((await ben.call(routes.readAccount)).underReview).toBe(true);
+  await liftAll(moderator);
+  expect((await ben.call(routes.readAccount)).underReview).toBe(false);
+});
