@@ -43,8 +43,8 @@ export async function launchApp(member?: Tokens) {
   render(<App />);
 }
 
-/** Presses a control once it is there and enabled. */
-export async function press(name: string | RegExp, role = "button") {
+/** Presses a control once it is there and enabled. A tab is a button on iOS, and a tab on Android. */
+export async function press(name: string | RegExp, role: string | RegExp = /^(button|tab)$/) {
   fireEvent.press(await waitFor(() => screen.getByRole(role, { name, disabled: false })));
 }
 
