@@ -81,11 +81,12 @@ test("three browsers talk in a group, where a block hides two from each other an
   ]);
   await matchUp(ana, cleo, eventId);
   const [anas, bens, cleos] = await Promise.all([
-    phoneOf(server, ana, `events/${eventId}/new-group`),
+    phoneOf(server, ana, `events/${eventId}`),
     phoneOf(server, ben, "matches"),
     phoneOf(server, cleo, "matches"),
   ]);
 
+  await button(anas, "Create group chat").click();
   await anas.getByRole("checkbox", { name: /^Ben/ }).click();
   await button(anas, "Create group").click();
   await expect(words(anas, "Choose 2 to 9 people.")).toBeVisible();

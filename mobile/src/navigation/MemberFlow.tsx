@@ -13,6 +13,7 @@ import { PeopleScreen } from "../features/matching/screens/PeopleScreen";
 import { PersonScreen } from "../features/matching/screens/PersonScreen";
 import { ReviewScreen } from "../features/moderation/screens/ReviewScreen";
 import { usePush } from "../features/notifications/hooks/usePush";
+import { useReminders } from "../features/notifications/hooks/useReminders";
 import { EditProfileScreen } from "../features/profile/screens/EditProfileScreen";
 import { ReportScreen } from "../features/safety/screens/ReportScreen";
 import { DeleteAccountScreen } from "../features/settings/screens/DeleteAccountScreen";
@@ -26,6 +27,7 @@ export function MemberFlow(): ReactElement {
   useLiveEvents();
   useLiveChats();
   usePush();
+  useReminders();
   return (
     <>
       <Stack.Navigator screenOptions={stackOptions}>

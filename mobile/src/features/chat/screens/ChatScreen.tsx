@@ -11,6 +11,7 @@ import { Touchable } from "../../../components/ui/Touchable";
 import { size } from "../../../constants/tokens";
 import type { ScreenProps } from "../../../navigation/types";
 import { failedWith } from "../../../services/api/apiError";
+import { shortDate } from "../../events/services/eventTimes";
 import { useUnmatch } from "../../matching/hooks/useUnmatch";
 import { tellAFriend } from "../../matching/services/tellAFriend";
 import { useSafetyActions } from "../../safety/hooks/useSafetyActions";
@@ -103,7 +104,7 @@ function OpenChat({ chat, leave, endings }: Props): ReactElement {
     <Page
       scroll={false}
       title={chat.name}
-      subtitle={event.title}
+      subtitle={`${event.title} · ${shortDate(event)}`}
       leading={
         who ? (
           <Touchable aria-label={person ? `${chat.name}'s profile` : "Group members"} onPress={who.onPress}>

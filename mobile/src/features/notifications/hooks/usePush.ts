@@ -23,10 +23,15 @@ function open({ conversationId, eventId }: NotificationTarget): void {
   else if (eventId) navigationRef.navigate("Event", { eventId });
 }
 
+/** True once the member has answered the phone's prompt and the server has the token. */
+export function useRegisteredForPush(): boolean {
+  // A query, so that it waits for the network and runs once for each member.
+  return useQuery({ queryKey: ["pushToken"], queryFn: registerForPush, staleTime: "static" }).isSuccess;
+}
+
 /** Registers for push, raises what arrives, and follows taps. */
 export function usePush(): void {
-  // A query, so that it waits for the network and runs once for each member.
-  useQuery({ queryKey: ["pushToken"], queryFn: registerForPush, staleTime: "static" });
+  useRegisteredForPush();
   useEffect(() => pushService.onReceive(raise), []);
   useEffect(() => onNotificationTap(open), []);
 }
