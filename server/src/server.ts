@@ -47,7 +47,9 @@ export async function startServer({
     services,
     port: (app.server.address() as AddressInfo).port,
     async stop() {
-      await Promise.all([app.close(), schedule?.stop()]);
+      // A proxy keeps its connection open after the last reply, which would hold up the close.
+      const closing = setInterval(() => app.server.closeIdleConnections(), 100);
+      await Promise.all([app.close(), schedule?.stop()]).finally(() => clearInterval(closing));
       await services.hub.close();
       await services.db.close();
     },

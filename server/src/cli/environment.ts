@@ -1,4 +1,3 @@
-import { isIP } from "node:net";
 import { resolve } from "node:path";
 import { emailAddress } from "@meetup/contract";
 import * as z from "zod";
@@ -12,6 +11,9 @@ const PORT = need("a port number from 0 to 65535");
 const SECRET = need("32 or more random characters (openssl rand -base64 32), and never change it");
 const SENDER = need('a sender, like "Event Meetup <hello@example.org>"');
 const CONTACT = need("the address at which members reach you");
+
+// A range of length 0 would believe everyone.
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith("/0"));
 
 /** What `demo` and `serve` both read. */
 export const commonVariables = z.object({
@@ -28,7 +30,7 @@ export const commonVariables = z.object({
     .default("")
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
     .refine(
-      (list) => list.every((range) => isIP(range.replace(/\/\d+$/, ""))),
+      (list) => list.every((range) => addressOrRange.safeParse(range).success),
       need("addresses or ranges, like 127.0.0.1,10.0.0.0/8"),
     ),
   LOG_LEVEL: z

@@ -35,7 +35,13 @@ export async function launch(
       scheduled: true,
     });
   } catch (error) {
-    const { syscall, code } = error as NodeJS.ErrnoException;
+    const { syscall, code, message } = error as NodeJS.ErrnoException;
+    // The migration runner passes on only the text of PostgreSQL's error.
+    if (/permission denied for (schema|database)/.test(message)) {
+      throw new CommandFailure(
+        "The user in DATABASE_URL may not create tables. Give it the database: ALTER DATABASE name OWNER TO user.",
+      );
+    }
     if (syscall !== "listen" && syscall !== "getaddrinfo") throw error;
     throw new CommandFailure(
       `Could not listen on ${env.HOST}:${env.PORT} (${code}). Stop what uses it, or set PORT or HOST.`,

@@ -1,4 +1,5 @@
 import { productFeatures } from "../features";
+import { isOutage } from "../infrastructure/database";
 import { createLog } from "../infrastructure/log";
 import { smtpMailer } from "../infrastructure/mail";
 import { connectDatabase } from "./database";
@@ -8,8 +9,14 @@ import { launch, runUntilSignal } from "./launch";
 export async function serve(): Promise<void> {
   const env = readEnvironment(serveVariables);
   const log = createLog(env.LOG_LEVEL ?? "info");
-  const server = await launch(env, {
-    db: await connectDatabase(env.DATABASE_URL, log),
+  const db = await connectDatabase(env.DATABASE_URL, log);
+  // pg-boss does not await its note that a job has ended, so an outage at that moment would end the process.
+  process.on("unhandledRejection", (err) => {
+    if (!isOutage(err) && !db.pool.ending) throw err;
+    log.warn({ err }, "could not record the end of a job");
+  });
+  const starting = launch(env, {
+    db,
     sendMail: smtpMailer(env.SMTP_URL, env.MAIL_FROM, log),
     log,
     secretKey: env.SECRET_KEY,
@@ -18,6 +25,7 @@ export async function serve(): Promise<void> {
     contactEmail: env.CONTACT_EMAIL,
     demo: false,
   });
-  await runUntilSignal(server.stop);
+  // Requests arrive before the schedule has started, so signals are heard from now on.
+  await Promise.all([starting, runUntilSignal(async () => (await starting).stop())]);
   log.info("stopped");
 }

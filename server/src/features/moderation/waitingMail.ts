@@ -1,4 +1,4 @@
-import { sql } from "../../infrastructure/database";
+import { sql, type Queries } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
 import { DAY, MINUTE, shifted } from "../../infrastructure/time";
 import { isWaitingFor } from "./queue";
@@ -6,7 +6,15 @@ import { isWaitingFor } from "./queue";
 const QUIET_AFTER_MAIL_MS = 15 * MINUTE;
 
 /** Tells each moderator of new reports, at most every 15 minutes, and of old ones once a day. */
-export async function mailModerators({ db, clock, sendMail, settings }: Services): Promise<void> {
+export function mailModerators(services: Services): Promise<void> {
+  // Two servers' runs may overlap, and only one may send.
+  return services.db.transaction(async (tx) => {
+    const turn = await tx.maybe(sql`SELECT WHERE pg_try_advisory_xact_lock(hashtext('moderator mail'))`);
+    if (turn) await mailThoseDue(tx, services);
+  });
+}
+
+async function mailThoseDue(db: Queries, { clock, sendMail, settings }: Services): Promise<void> {
   const now = clock();
   const due = await db.many<{ id: string; email: string; waiting: number }>(sql`
     SELECT u.id, u.email, count(*) AS waiting

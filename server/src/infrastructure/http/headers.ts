@@ -1,7 +1,5 @@
-import type { FastifyInstance } from "fastify";
-
 /** The same on every reply, so they are built once. */
-export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): void {
+export function securityHeaders(publicUrl: string): Record<string, string> {
   const policy = [
     "default-src 'none'",
     "script-src 'self'",
@@ -14,7 +12,7 @@ export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): voi
     "form-action 'self'",
     "frame-ancestors 'none'",
   ];
-  const headers = {
+  return {
     "content-security-policy": policy.join("; "),
     "x-content-type-options": "nosniff",
     "referrer-policy": "no-referrer",
@@ -24,8 +22,4 @@ export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): voi
     "cache-control": "no-store",
     ...(publicUrl.startsWith("https:") && { "strict-transport-security": "max-age=31536000" }),
   };
-  app.addHook("onRequest", (_request, reply, done) => {
-    reply.headers(headers);
-    done();
-  });
 }

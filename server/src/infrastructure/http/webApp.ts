@@ -15,6 +15,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
   app.get<{ Params: { "*": string } }>("/app/*", ({ params }, reply) => {
     const path = params["*"];
     if (!/\.\w+$/.test(path)) return reply.sendFile("index.html");
+    reply.header("vary", "accept-encoding");
     return reply.sendFile(path, HASHED_NAME.test(path) ? { maxAge: "1y", immutable: true } : {});
   });
 }
