@@ -49,7 +49,7 @@ export async function startCluster({ durable = false } = {}) {
     start,
     crash,
     async stop() {
-      await crash();
+      await crash().catch(() => undefined); // It may be down already.
       await rm(folder, { recursive: true, force: true });
     },
   };

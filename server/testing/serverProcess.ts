@@ -30,6 +30,8 @@ export async function startServerProcess(env: Record<string, string>, { built = 
   });
   const exited = once(child, "exit");
   const lines = createInterface({ input: child.stdout });
+  const logLines: string[] = [];
+  lines.on("line", (line) => logLines.push(line));
   await new Promise<void>((resolve, reject) => {
     lines.on("line", (line) => line.includes("Server listening") && resolve());
     void exited.then(() => reject(new Error("The server exited before it listened.")));
@@ -39,6 +41,8 @@ export async function startServerProcess(env: Record<string, string>, { built = 
     port,
     pid: child.pid!,
     lines,
+    logLines,
+    exited,
     /** Resolves to the exit code. */
     async stop(signal: NodeJS.Signals = "SIGTERM") {
       child.kill(signal);
