@@ -43,6 +43,9 @@ export const typeScale = {
   label: { fontSize: 13, lineHeight: 18, fontWeight: "600" },
 } as const satisfies Record<string, TextStyle>;
 
+/** How far the system's text size may enlarge a header or a toggle, whose line has no room to wrap. */
+export const tightTextScale = 1.4;
+
 export const outline = { borderWidth: 1, borderColor: palette.border } as const;
 
 /** The gradient of an event with no picture, by category. */

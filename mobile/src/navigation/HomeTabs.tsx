@@ -37,6 +37,7 @@ export function HomeTabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelStyle: { ...typeScale.meta, fontFamily: "System" },

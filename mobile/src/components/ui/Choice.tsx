@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { outline, palette, radius, size, space } from "../../constants/tokens";
+import { outline, palette, radius, size, space, tightTextScale } from "../../constants/tokens";
 import { Copy } from "./Copy";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
@@ -13,7 +13,13 @@ export function ChoiceFace({ label, chosen, icon, trailingIcon, wide }: FaceProp
   return (
     <View style={[styles.face, wide && styles.wideFace, chosen && styles.chosen]}>
       {icon && <Icon name={icon} tone={tone} size={size.smallIcon} />}
-      <Copy variant={wide ? "strong" : "label"} tone={tone} numberOfLines={1} style={styles.label}>
+      <Copy
+        variant={wide ? "strong" : "label"}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={wide ? tightTextScale : undefined}
+        style={styles.label}
+      >
         {label}
       </Copy>
       {trailingIcon && <Icon name={trailingIcon} tone={tone} size={size.smallIcon} />}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { palette, size, space } from "../../constants/tokens";
+import { palette, size, space, tightTextScale } from "../../constants/tokens";
 import { Copy } from "./Copy";
 import { IconButton } from "./IconButton";
 
@@ -26,7 +26,13 @@ export function PageHeader({ title, subtitle, root, leading, actions }: PageHead
       {!root && <BackButton />}
       {leading}
       <View style={[styles.titles, leading ? styles.afterLeading : null]}>
-        <Copy role="heading" aria-level={1} variant={root ? "title" : "cardTitle"} numberOfLines={root ? 2 : 1}>
+        <Copy
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={tightTextScale}
+          variant={root ? "title" : "cardTitle"}
+          numberOfLines={root ? 2 : 1}
+        >
           {title}
         </Copy>
         {subtitle ? (

@@ -42,7 +42,7 @@ export function PersonFacts({ person, kind }: { person: Person; kind?: InterestK
 
 const styles = StyleSheet.create({
   facts: { gap: space.small, padding: space.card },
-  headline: { flexDirection: "row", alignItems: "center", gap: space.small },
-  name: { flex: 1 },
+  headline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.small },
+  name: { flexGrow: 1, maxWidth: "100%" },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
 });
