@@ -1,5 +1,6 @@
 import { mkdir } from "node:fs/promises";
 import type * as z from "zod";
+import { isOutage } from "../infrastructure/database";
 import type { Settings } from "../infrastructure/services";
 import { startServer, type RunningServer, type ServerParts } from "../server";
 import type { commonVariables } from "./environment";
@@ -25,6 +26,11 @@ export async function launch(
   };
   if (env.SOURCES_FILE) await readSources(env.SOURCES_FILE);
   await prepareDataDir(env.DATA_DIR);
+  // pg-boss does not await its note that a job has ended, so an outage at that moment would end the process.
+  process.on("unhandledRejection", (err) => {
+    if (!isOutage(err) && !parts.db.pool.ending) throw err;
+    parts.log.warn({ err }, "could not record the end of a job");
+  });
   try {
     return await startServer({
       ...parts,

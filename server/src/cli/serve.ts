@@ -1,5 +1,4 @@
 import { productFeatures } from "../features";
-import { isOutage } from "../infrastructure/database";
 import { createLog } from "../infrastructure/log";
 import { smtpMailer } from "../infrastructure/mail";
 import { connectDatabase } from "./database";
@@ -10,11 +9,6 @@ export async function serve(): Promise<void> {
   const env = readEnvironment(serveVariables);
   const log = createLog(env.LOG_LEVEL ?? "info");
   const db = await connectDatabase(env.DATABASE_URL, log);
-  // pg-boss does not await its note that a job has ended, so an outage at that moment would end the process.
-  process.on("unhandledRejection", (err) => {
-    if (!isOutage(err) && !db.pool.ending) throw err;
-    log.warn({ err }, "could not record the end of a job");
-  });
   const starting = launch(env, {
     db,
     sendMail: smtpMailer(env.SMTP_URL, env.MAIL_FROM, log),

@@ -10,20 +10,26 @@ import { messageJson } from "./history";
 const viewer = sql`seat.user_id`;
 const other = sql`other.user_id`;
 
-/** The contract's `Conversation` for `seat` and `c`. No part reads more than a page of messages. */
+type Derived = Pick<Conversation, "name" | "memberCount" | "readOnly">;
+type Stored<Whole> = Omit<Whole, keyof Derived> & { name: string | null };
+
+function derive({ type, name, person, memberIds }: Stored<Conversation>): Derived {
+  return {
+    name: name ?? person?.displayName ?? DELETED_USER,
+    memberCount: memberIds.length,
+    readOnly: type === "direct" && !person,
+  };
+}
+
+/** A stored conversation for `seat` and `c`. No part reads more than a page of messages. */
 function conversationColumns(now: Date): Sql {
   return sql`
-    c.id, c.type, c.match_id AS "matchId", c.event_id AS "eventId", ${eventBriefJson(sql`c.event_id`)} AS event,
-    coalesce(
-      c.name, (SELECT display_name FROM profiles WHERE user_id = (SELECT ${other} FROM ${otherSeats(viewer)})),
-      ${DELETED_USER}) AS name,
+    c.id, c.type, c.name, c.match_id AS "matchId", c.event_id AS "eventId", ${eventBriefJson(sql`c.event_id`)} AS event,
     (SELECT ${personJson(viewer, other, now)} FROM ${otherSeats(viewer)} AND c.type = 'direct') AS person,
     c.created_by AS "createdBy",
     ARRAY(
       SELECT ${viewer} UNION ALL SELECT ${other} FROM ${otherSeats(viewer)} AND ${maySee(viewer, other)}
       ORDER BY 1) AS "memberIds",
-    1 + (SELECT count(*) FROM ${otherSeats(viewer)} AND ${maySee(viewer, other)}) AS "memberCount",
-    c.type = 'direct' AND NOT EXISTS (SELECT FROM ${otherSeats(viewer)}) AS "readOnly",
     (SELECT ${messageJson()} FROM ${visibleMessages()} ORDER BY m.position DESC LIMIT 1) AS "lastMessage",
     (SELECT count(*) FROM (
       SELECT FROM ${unreadMessages()} ORDER BY m.position LIMIT ${bounds.unreadCounted}) unread) AS "unreadCount"`;
@@ -38,12 +44,13 @@ export async function listConversations(
 ): Promise<Listing<Conversation>> {
   const place = openCursor<Place>(keyedHash, "chats", cursor);
   const older = place ? sql`AND (c.last_activity_at, c.id) < (${place[0]}::timestamptz, ${place[1]}::uuid)` : empty;
-  const rows = await db.many<Conversation & { activeAt: string }>(sql`
+  // The subquery hides the id from the planner, which then reuses one plan: planning costs as much as running.
+  const rows = await db.many<Stored<Conversation> & { activeAt: string }>(sql`
     SELECT ${conversationColumns(clock())}, c.last_activity_at AS "activeAt"
     FROM conversation_members seat JOIN conversations c ON c.id = seat.conversation_id
-    WHERE seat.user_id = ${userId} AND ${isReadable()} ${older}
+    WHERE seat.user_id = (SELECT ${userId}::uuid) AND ${isReadable()} ${older}
     ORDER BY c.last_activity_at DESC, c.id DESC LIMIT ${bounds.chatsPerPage + 1}`);
-  const items = rows.slice(0, bounds.chatsPerPage);
+  const items = rows.slice(0, bounds.chatsPerPage).map((row) => ({ ...row, ...derive(row) }));
   const last = rows.length > items.length ? items.at(-1) : undefined;
   return { items, nextCursor: last ? sealCursor(keyedHash, "chats", [last.activeAt, last.id]) : null };
 }
@@ -55,7 +62,7 @@ export async function readConversation(
   now: Date,
 ): Promise<FullConversation> {
   await requireReadable(db, userId, conversationId);
-  const conversation = await db.maybe<FullConversation>(sql`
+  const conversation = await db.maybe<Stored<FullConversation>>(sql`
     SELECT ${conversationColumns(now)},
       to_json(ARRAY(
         SELECT ${personJson(viewer, other, now)} FROM ${otherSeats(viewer)} AND ${maySee(viewer, other)}
@@ -66,5 +73,5 @@ export async function readConversation(
         ORDER BY display_name) AS "blockedNames"
     FROM ${seatOf(userId, conversationId)} AND ${isReadable()}`);
   if (!conversation) throw chatClosed();
-  return conversation;
+  return { ...conversation, ...derive(conversation) };
 }
