@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { onSessionEnd } from "./session";
 
 type Question = {
   title: string;
@@ -22,3 +23,5 @@ export function ask(question: Question): Promise<boolean> {
     useQuestion.setState({ ...question, answer }, true);
   });
 }
+
+onSessionEnd(() => useQuestion.getState()?.answer(false));

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { onSessionEnd } from "./session";
 
 type ShownToast = { text: string; retry?: () => void };
 
@@ -11,3 +12,6 @@ export function showToast(text: string, retry?: () => void): void {
 export function hideToast(): void {
   useToast.setState(null, true);
 }
+
+// One with a Retry never times out, and may name a person.
+onSessionEnd(hideToast);
