@@ -50,3 +50,35 @@ test("a cold start with no server opens events, own events and chats read-only, 
   await checkbox(page, "Interested").click();
   await expect(checkbox(page, "Interested")).toBeChecked();
 });
+
+test("a list with nothing cached says that it failed or is offline, and then loads", async () => {
+  const server = await testServer();
+  const { ana } = await addPair(server);
+  await ana.call(routes.saveLocation, { body: { mode: "city", cityId: "berlin" } });
+  const lists = (url: URL) =>
+    !url.pathname.startsWith("/app/") && /\/(events|conversations|matches)/.test(url.pathname);
+  let failing = true;
+  const page = await openPhone(server, {
+    as: ana,
+    prepare: (page) => page.route(lists, (route) => (failing ? route.fulfill({ status: 500 }) : route.continue())),
+  });
+
+  await expect(button(page, "Try again")).toBeVisible();
+  await inspect(page, "events-failed");
+  await page.getByRole("tab", { name: "Matches" }).click();
+  await expect(button(page, "Try again")).toBeVisible();
+  await inspect(page, "inbox-failed");
+  failing = false;
+  await button(page, "Try again").click();
+  await expect(button(page, /^Ben/)).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(words(page, /^Offline/)).toBeVisible();
+  await inspect(page, "inbox-offline");
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await button(page, /^Blocked/).click();
+  await expect(words(page, "No connection")).toBeVisible();
+  await inspect(page, "blocked-offline");
+  await page.context().setOffline(false);
+  await expect(words(page, "Nobody is blocked")).toBeVisible();
+});

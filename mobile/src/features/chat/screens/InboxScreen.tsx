@@ -29,7 +29,9 @@ export function InboxScreen({ navigation }: ScreenProps<"Inbox">): ReactElement 
   const open = (conversationId: string): void => navigation.navigate("Chat", { conversationId });
 
   function content(): ReactElement {
-    if (!chats.data) return <NotLoaded query={chats} />;
+    // The two usually fail together, so one "Try again" asks for both.
+    const refetch = (): unknown => Promise.all([chats.refetch(), matches.refetch()]);
+    if (!chats.data) return <NotLoaded query={{ ...chats, refetch }} />;
     if (!matches.data) return <NotLoaded query={matches} />;
     const begun = chats.data.filter(({ type, lastMessage }) => type === "direct" && lastMessage);
     const groups = chats.data.filter(({ type }) => type === "group");
