@@ -9,17 +9,18 @@ type Props = { photo?: string; size?: number; icon?: IconName };
 // The small copy's short side is about 180 pixels: enough for this many points on a 3× screen.
 const SMALL_COPY_POINTS = 64;
 
-/** A round photo, or an icon where there is none. */
+/** A round photo. The icon shows where there is none, or until it has loaded. */
 export function Portrait({ photo, size = sizes.touch, icon = "person" }: Props): ReactElement {
-  const circle = { width: size, height: size, borderRadius: radius.round };
-  if (photo) return <Picture path={`${photo}?size=${size > SMALL_COPY_POINTS ? "medium" : "small"}`} style={circle} />;
+  const copy = size > SMALL_COPY_POINTS ? "medium" : "small";
   return (
-    <View style={[styles.blank, circle]}>
+    <View style={[styles.circle, { width: size, height: size }]}>
       <Icon name={icon} tone="primary" size={size / 2} />
+      {photo ? <Picture path={`${photo}?size=${copy}`} style={[StyleSheet.absoluteFill, styles.photo]} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  blank: { alignItems: "center", justifyContent: "center", backgroundColor: palette.tint },
+  circle: { alignItems: "center", justifyContent: "center", borderRadius: radius.round, backgroundColor: palette.tint },
+  photo: { borderRadius: radius.round, backgroundColor: "transparent" },
 });
