@@ -1,7 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient, type DehydratedState, type InfiniteData } from "@tanstack/react-query";
-import type { PersistedClient, PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
+import {
+  persistQueryClientSave,
+  type PersistedClient,
+  type PersistQueryClientOptions,
+} from "@tanstack/react-query-persist-client";
 import { version } from "../../../package.json";
 import { isRetryable } from "./api/apiError";
 import { onSessionEnd } from "./session";
@@ -64,5 +68,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
 
 onSessionEnd(() => {
   queryClient.clear();
+  // Writes are throttled. This replaces one that is still waiting, which would put the data back.
+  void persistQueryClientSave({ queryClient, ...persistOptions });
   return persister.removeClient();
 });

@@ -1,5 +1,6 @@
 import { routes } from "@meetup/contract";
 import { api } from "../../../services/api/client";
+import { queryClient } from "../../../services/queryCache";
 import { endSession, keepTokens, useSession } from "../../../services/session";
 
 export async function requestCode(email: string): Promise<void> {
@@ -7,7 +8,10 @@ export async function requestCode(email: string): Promise<void> {
 }
 
 export async function verifyCode(body: { email: string; code: string }): Promise<void> {
-  await keepTokens(await api(routes.verifyCode, { body }));
+  const tokens = await api(routes.verifyCode, { body });
+  // A phone restored from a backup has an earlier member's cache without their tokens.
+  queryClient.clear();
+  await keepTokens(tokens);
 }
 
 /** Works offline too: the phone forgets the tokens whether or not the server hears of it. */
