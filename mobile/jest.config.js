@@ -18,4 +18,5 @@ module.exports = {
   globalSetup: "<rootDir>/testing/globalSetup.js",
   globalTeardown: "<rootDir>/testing/globalTeardown.js",
   testTimeout: 180_000,
+  maxWorkers: 2,
 };
