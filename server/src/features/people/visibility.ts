@@ -17,10 +17,12 @@ export function notBlocked(one: Who, other: Who): Sql {
 
 /** The rule behind every list, photo and socket event: no block either way, and the other is in good standing. */
 export function maySee(viewer: Who, other: Who): Sql {
+  // OFFSET keeps it a look-up by key. Under an OR, the planner would otherwise hash every member.
   return sql`(
     EXISTS (
       SELECT FROM users seen JOIN profiles seen_profile ON seen_profile.user_id = seen.id
-      WHERE seen.id = ${other} AND seen.status = 'active' AND NOT seen.under_review AND seen_profile.photo_ids <> '{}')
+      WHERE seen.id = ${other} AND seen.status = 'active' AND NOT seen.under_review AND seen_profile.photo_ids <> '{}'
+      OFFSET 0)
     AND ${notBlocked(viewer, other)})`;
 }
 
