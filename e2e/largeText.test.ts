@@ -1,28 +1,9 @@
 import { routes } from "@meetup/contract";
-import type { Page } from "@playwright/test";
 import { test } from "vitest";
 import { typeScale } from "../mobile/src/constants/tokens";
 import { decide, mark } from "../server/testing/matching";
 import { button, expect, field, heading, inspect, openPhone, testServer, words } from "./testing";
-
-const SCALE = 2;
-
-/** As a phone's text size setting does: words grow, and icons and boxes do not. */
-function enlargeText(page: Page) {
-  const grown = ({ fontSize, lineHeight }: { fontSize: number; lineHeight: number }) =>
-    `{ font-size: ${fontSize * SCALE}px !important; line-height: ${lineHeight * SCALE}px !important }`;
-  const rules = Object.values(typeScale).map(
-    (type) => `[style*="font-size: ${type.fontSize}px"]:not([style*="ionicons"], [role=tab] *) ${grown(type)}`,
-  );
-  return page.addInitScript(
-    (css) => {
-      const sheet = new CSSStyleSheet();
-      sheet.replaceSync(css);
-      document.adoptedStyleSheets = [sheet];
-    },
-    [...rules, `input, textarea ${grown(typeScale.body)}`].join("\n"),
-  );
-}
+import { enlargeText, TEXT_SCALE } from "./testing/largeText";
 
 test("at twice the text size, a member gets from the list to a match and a message", async () => {
   const server = await testServer();
@@ -34,7 +15,7 @@ test("at twice the text size, a member gets from the list to a match and a messa
   await mark(ben, eventId);
   const page = await openPhone(server, { as: ada, prepare: enlargeText });
 
-  await expect(heading(page, "Events")).toHaveCSS("font-size", `${typeScale.title.fontSize * SCALE}px`);
+  await expect(heading(page, "Events")).toHaveCSS("font-size", `${typeScale.title.fontSize * TEXT_SCALE}px`);
   await expect(button(page, /Late Night Jazz/)).toBeVisible();
   await inspect(page, "large-events");
   await button(page, /Late Night Jazz/).click();

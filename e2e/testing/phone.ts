@@ -10,6 +10,7 @@ import {
 import { afterAll, onTestFailed, onTestFinished } from "vitest";
 import { findChromium } from "../../scripts/programs.mjs";
 import { packagePath } from "../../server/src/infrastructure/paths";
+import { enlargeText } from "./largeText";
 
 export const expect = playwrightExpect.configure({ timeout: 20_000 });
 
@@ -60,6 +61,7 @@ export async function openPhone(server: { url: string }, { as, path = "", prepar
     expect(faults).toEqual([]);
   });
   onTestFailed(() => console.error(`The screen was:\n${lastSight}`));
+  if (process.env.LARGE_TEXT) await enlargeText(page);
   await prepare?.(page);
   await page.goto(`${server.url}/app/${path}`);
   return page;

@@ -1,4 +1,6 @@
 import { execFile } from "node:child_process";
+import { Readable } from "node:stream";
+import { createGzip } from "node:zlib";
 import { expect, test } from "vitest";
 import { cliArguments } from "../../testing/serverProcess";
 import { loopbackServer, scratchFile } from "../../testing/sources";
@@ -28,7 +30,7 @@ function preview(target: string, ...more: string[]) {
     ...more,
   ];
   return new Promise<{ code: unknown; stdout: string; stderr: string }>((resolve) => {
-    execFile(process.execPath, args, { env: {} }, (error, stdout, stderr) =>
+    execFile(process.execPath, args, { env: { NODE_OPTIONS: "--max-old-space-size=192" } }, (error, stdout, stderr) =>
       resolve({ code: error?.code ?? 0, stdout, stderr }),
     );
   });
@@ -47,6 +49,15 @@ test("prints an address's events as JSON", async () => {
     events: [{ title: "Jazz Night", startsAt: "2030-06-07T18:00:00.000Z", status: "cancelled", approximate: true }],
     skipped: [{ title: "Parking: Jazz Night", reason: "It is parking, not an event." }],
   });
+});
+
+test("a feed that unpacks without end is refused at its limit, under the memory cap", async () => {
+  const blanks = Buffer.alloc(1 << 20, " ");
+  const url = await loopbackServer((_, response) => {
+    const endless = new Readable({ read: () => endless.push(blanks) });
+    endless.pipe(createGzip()).pipe(response.writeHead(200, { "content-encoding": "gzip" }));
+  });
+  expect(await preview(url)).toMatchObject({ code: 1, stderr: expect.stringContaining("limit of 50 MB") });
 });
 
 test("fails with the cause and no stack", async () => {
