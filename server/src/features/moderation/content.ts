@@ -4,6 +4,7 @@ import { refuseField } from "../../infrastructure/refusal";
 import { refreshChatsWith } from "../chat";
 import { REMOVED_MESSAGE } from "./queue";
 import { accountChanged } from "./standing";
+import { lockMembers } from "../people";
 
 const REPLACEMENT_NAME = "Member";
 
@@ -14,7 +15,7 @@ async function profileChanged(tx: Queries, userId: string): Promise<Delivery[]> 
 /** Without its last photo, a profile fails `maySee` until its member adds one. */
 export async function removePhoto(tx: Queries, userId: string, photoId: string): Promise<Delivery[]> {
   // The lock that a profile save takes, so that a save cannot put the photo back.
-  await tx.run(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+  await lockMembers(tx, [userId]);
   const removed = await tx.run(sql`UPDATE photos SET user_id = NULL WHERE id = ${photoId} AND user_id = ${userId}`);
   if (!removed) throw refuseField("photoId", "This member no longer has that photo.", "not_found");
   await tx.run(sql`UPDATE profiles SET photo_ids = array_remove(photo_ids, ${photoId}) WHERE user_id = ${userId}`);

@@ -3,6 +3,7 @@ import type * as z from "zod";
 import { sql, type Queries } from "../../infrastructure/database";
 import { refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
+import { lockMembers } from "../people";
 
 const TAG_BITS = new Map(allTags.map(({ id }, place) => [id, 1n << BigInt(place)]));
 
@@ -32,7 +33,7 @@ export function saveProfile(
 ): Promise<OwnProfile> {
   return db.transaction(async (tx) => {
     // Saves from two devices take turns, so that neither discards a photo that the other keeps.
-    await tx.run(sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+    await lockMembers(tx, [userId]);
     const owned = await tx.run(
       sql`UPDATE photos SET in_profile = true WHERE user_id = ${userId} AND id = ANY (${input.photoIds})`,
     );
