@@ -8,8 +8,12 @@ function project(platform) {
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/testing/startServer.js"],
     setupFilesAfterEnv: ["<rootDir>/testing/nativeParts.js"],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace("(?!(", "(?!(@shopify|")),
-    // axios's Node build, so that screens reach the real server.
-    moduleNameMapper: { "^axios$": require.resolve("axios") },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      "^@testing/(.*)$": "<rootDir>/testing/$1",
+      // axios's Node build, so that screens reach the real server.
+      "^axios$": require.resolve("axios"),
+    },
   };
 }
 

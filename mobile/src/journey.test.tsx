@@ -2,7 +2,7 @@ import { routes } from "@meetup/contract";
 import { screen } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import NodeFormData from "form-data";
-import { launchApp, press, server, type } from "../testing";
+import { launchApp, press, server, type } from "@testing/index";
 
 // A sheet closes when its slide ends, and nothing is laid out or slides here.
 jest.mock("@gorhom/bottom-sheet", () => {

@@ -1,7 +1,7 @@
 import { routes, type Match, type ServerFrame } from "@meetup/contract";
 import { waitFor } from "@testing-library/react-native";
-import type { OpenLine } from "../src/services/socket/line";
-import { openWebSocketLine } from "../src/services/socket/webSocketLine";
+import type { OpenLine } from "@/services/socket/line";
+import { openWebSocketLine } from "@/services/socket/webSocketLine";
 import { server, type Member } from ".";
 
 /** A member who is through onboarding. */

@@ -1,9 +1,9 @@
 import { fillPath, type Route, type Tokens } from "@meetup/contract";
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import axios from "axios";
-import { App } from "../src/App";
-import { storeTokens } from "../src/services/device/tokenStore";
-import { endSession, useSession } from "../src/services/session";
+import { App } from "@/App";
+import { storeTokens } from "@/services/device/tokenStore";
+import { endSession, useSession } from "@/services/session";
 import { control } from "./control";
 
 configure({ asyncUtilTimeout: 30_000 });

@@ -1,7 +1,7 @@
 import type { FieldErrors } from "@meetup/contract";
 import { useMutation } from "@tanstack/react-query";
-import { ApiError, failedWith, isRetryable } from "../services/api/apiError";
-import { hideToast, showToast, useToast } from "../services/toasts";
+import { ApiError, failedWith, isRetryable } from "@/services/api/apiError";
+import { hideToast, showToast, useToast } from "@/services/toasts";
 import { useOnline } from "./useOnline";
 
 export type Action<Input> = {

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { ask } from "../services/questions";
+import { ask } from "@/services/questions";
 
 /** Asks before the member leaves a screen on which they have typed something unsaved. */
 export function useLeaveGuard(unsaved: boolean): void {

@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { palette } from "../constants/tokens";
-import { useStage } from "../features/account/hooks/useStage";
-import { StartingScreen } from "../features/account/screens/StartingScreen";
+import { palette } from "@/constants/tokens";
+import { useStage } from "@/features/account/hooks/useStage";
+import { StartingScreen } from "@/features/account/screens/StartingScreen";
 import { linking, navigationRef } from "./linking";
 import { MemberFlow } from "./MemberFlow";
 import { OnboardingFlow } from "./OnboardingFlow";

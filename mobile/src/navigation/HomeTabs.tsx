@@ -2,10 +2,10 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@reac
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Icon } from "../components/ui/Icon";
-import { palette, size, typeScale } from "../constants/tokens";
-import { useUnreadChatCount } from "../features/chat/hooks/useChats";
-import { StandingNotices } from "../features/safety/components/StandingNotices";
+import { Icon } from "@/components/ui/Icon";
+import { palette, size, typeScale } from "@/constants/tokens";
+import { useUnreadChatCount } from "@/features/chat/hooks/useChats";
+import { StandingNotices } from "@/features/safety/components/StandingNotices";
 import { EventsTab } from "./tabs/EventsTab";
 import { MatchesTab } from "./tabs/MatchesTab";
 import { SettingsTab } from "./tabs/SettingsTab";

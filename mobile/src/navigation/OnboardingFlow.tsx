@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { AgeScreen } from "../features/account/screens/AgeScreen";
-import { CityPickerScreen } from "../features/location/screens/CityPickerScreen";
-import { LocationPromptScreen } from "../features/location/screens/LocationPromptScreen";
-import { ProfileSetupScreen } from "../features/profile/screens/ProfileSetupScreen";
+import { AgeScreen } from "@/features/account/screens/AgeScreen";
+import { CityPickerScreen } from "@/features/location/screens/CityPickerScreen";
+import { LocationPromptScreen } from "@/features/location/screens/LocationPromptScreen";
+import { ProfileSetupScreen } from "@/features/profile/screens/ProfileSetupScreen";
 import { Stack, stackOptions } from "./stack";
 
 export function OnboardingFlow({ step }: { step: "age" | "profile" | "location" }): ReactElement {

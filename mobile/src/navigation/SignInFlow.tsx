@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { CodeScreen } from "../features/auth/screens/CodeScreen";
-import { EmailScreen } from "../features/auth/screens/EmailScreen";
-import { RefusedScreen } from "../features/auth/screens/RefusedScreen";
-import { WelcomeScreen } from "../features/auth/screens/WelcomeScreen";
-import { useSession } from "../services/session";
+import { CodeScreen } from "@/features/auth/screens/CodeScreen";
+import { EmailScreen } from "@/features/auth/screens/EmailScreen";
+import { RefusedScreen } from "@/features/auth/screens/RefusedScreen";
+import { WelcomeScreen } from "@/features/auth/screens/WelcomeScreen";
+import { useSession } from "@/services/session";
 import { Stack, stackOptions } from "./stack";
 
 export function SignInFlow(): ReactElement {

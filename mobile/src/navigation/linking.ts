@@ -1,8 +1,8 @@
 import { createNavigationContainerRef, type LinkingOptions } from "@react-navigation/native";
 import * as Linking from "expo-linking";
-import { serverUrl } from "../services/api/serverUrl";
-import { forgetOpenedLink } from "../services/device/links";
-import { onSessionEnd } from "../services/session";
+import { serverUrl } from "@/services/api/serverUrl";
+import { forgetOpenedLink } from "@/services/device/links";
+import { onSessionEnd } from "@/services/session";
 import type { ScreenParams } from "./types";
 
 /** For navigating from outside a screen, as a tapped notification does. */

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { palette } from "../constants/tokens";
+import { palette } from "@/constants/tokens";
 import type { ScreenParams } from "./types";
 
 export const Stack = createNativeStackNavigator<ScreenParams>();

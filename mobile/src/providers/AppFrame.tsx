@@ -4,14 +4,14 @@ import { useEffect, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import { CrashBoundary } from "../components/feedback/CrashBoundary";
-import { Dialog } from "../components/feedback/Dialog";
-import { OfflineBar } from "../components/feedback/OfflineBar";
-import { Toast } from "../components/feedback/Toast";
-import { palette, size } from "../constants/tokens";
-import { watchConnection } from "../services/connection";
-import { persistOptions, queryClient } from "../services/queryCache";
-import { restoreSession } from "../services/session";
+import { CrashBoundary } from "@/components/feedback/CrashBoundary";
+import { Dialog } from "@/components/feedback/Dialog";
+import { OfflineBar } from "@/components/feedback/OfflineBar";
+import { Toast } from "@/components/feedback/Toast";
+import { palette, size } from "@/constants/tokens";
+import { watchConnection } from "@/services/connection";
+import { persistOptions, queryClient } from "@/services/queryCache";
+import { restoreSession } from "@/services/session";
 import { AboveKeyboard } from "./AboveKeyboard";
 
 /** What surrounds every screen. On a wide window the app keeps to one phone-sized column. */

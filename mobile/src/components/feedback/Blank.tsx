@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { space } from "../../constants/tokens";
-import { Copy } from "../ui/Copy";
-import type { IconName } from "../ui/Icon";
-import { Portrait } from "../ui/Portrait";
+import { space } from "@/constants/tokens";
+import { Copy } from "@/components/ui/Copy";
+import type { IconName } from "@/components/ui/Icon";
+import { Portrait } from "@/components/ui/Portrait";
 
 type Props = { icon: IconName; title: string; text?: string; children?: ReactNode };
 

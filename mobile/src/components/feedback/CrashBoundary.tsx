@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from "react";
-import { reportCrash } from "../../services/device/crashReports";
-import { queryClient } from "../../services/queryCache";
-import { Button } from "../ui/Button";
+import { reportCrash } from "@/services/device/crashReports";
+import { queryClient } from "@/services/queryCache";
+import { Button } from "@/components/ui/Button";
 import { Blank } from "./Blank";
 
 export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {

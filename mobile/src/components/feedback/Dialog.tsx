@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { Modal, ScrollView, StyleSheet } from "react-native";
-import { palette, size, space } from "../../constants/tokens";
-import { useQuestion } from "../../services/questions";
-import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
-import { Copy } from "../ui/Copy";
+import { palette, size, space } from "@/constants/tokens";
+import { useQuestion } from "@/services/questions";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Copy } from "@/components/ui/Copy";
 
 /** Shows what `ask` asks. `Alert` does nothing in a browser. */
 export function Dialog(): ReactElement | null {

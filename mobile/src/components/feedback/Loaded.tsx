@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { Button } from "../ui/Button";
+import { Button } from "@/components/ui/Button";
 import { Blank } from "./Blank";
 import { Waiting } from "./Waiting";
 

@@ -2,10 +2,10 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { palette, size, space } from "../../constants/tokens";
-import { useOnline } from "../../hooks/useOnline";
-import { Copy } from "../ui/Copy";
-import { Icon } from "../ui/Icon";
+import { palette, size, space } from "@/constants/tokens";
+import { useOnline } from "@/hooks/useOnline";
+import { Copy } from "@/components/ui/Copy";
+import { Icon } from "@/components/ui/Icon";
 
 /** Fills the status bar's area for every screen, and grows into the dark bar when offline. */
 export function OfflineBar(): ReactElement {

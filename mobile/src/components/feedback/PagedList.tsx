@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import type { PagedQuery } from "../../hooks/usePagedQuery";
-import { Button } from "../ui/Button";
+import type { PagedQuery } from "@/hooks/usePagedQuery";
+import { Button } from "@/components/ui/Button";
 import { Loaded } from "./Loaded";
 
 type Props<Item> = { query: PagedQuery<Item>; empty: ReactElement; children: (item: Item) => ReactElement };

@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { palette, radius, size, space } from "../../constants/tokens";
-import { hideToast, useToast } from "../../services/toasts";
-import { Copy } from "../ui/Copy";
-import { IconButton } from "../ui/IconButton";
-import { Touchable } from "../ui/Touchable";
+import { palette, radius, size, space } from "@/constants/tokens";
+import { hideToast, useToast } from "@/services/toasts";
+import { Copy } from "@/components/ui/Copy";
+import { IconButton } from "@/components/ui/IconButton";
+import { Touchable } from "@/components/ui/Touchable";
 
 const SHOWN_MS = 5000;
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { palette, space } from "../../constants/tokens";
+import { palette, space } from "@/constants/tokens";
 
 export function Waiting(): ReactElement {
   return (

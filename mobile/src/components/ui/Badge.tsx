@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { palette, radius, space } from "../../constants/tokens";
+import { palette, radius, space } from "@/constants/tokens";
 import { Copy } from "./Copy";
 
 const COLOURS = {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { outline, palette, radius, space } from "../../constants/tokens";
+import { outline, palette, radius, space } from "@/constants/tokens";
 import { Touchable } from "./Touchable";
 
 type Props = ViewProps & { onPress?: () => void };

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { outline, palette, radius, size, space, tightTextScale } from "../../constants/tokens";
+import { outline, palette, radius, size, space, tightTextScale } from "@/constants/tokens";
 import { Copy } from "./Copy";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";

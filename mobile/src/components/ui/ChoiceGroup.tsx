@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { space } from "../../constants/tokens";
+import { space } from "@/constants/tokens";
 import { Choice } from "./Choice";
 import { Labelled } from "./Labelled";
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
-import { palette, typeScale, type Tone } from "../../constants/tokens";
+import { palette, typeScale, type Tone } from "@/constants/tokens";
 
 type Props = TextProps & { variant?: keyof typeof typeScale; tone?: Tone; centered?: boolean };
 

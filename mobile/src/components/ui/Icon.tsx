@@ -1,6 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
-import { palette, size as sizes, type Tone } from "../../constants/tokens";
+import { palette, size as sizes, type Tone } from "@/constants/tokens";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { space } from "../../constants/tokens";
+import { space } from "@/constants/tokens";
 import { Copy } from "./Copy";
 
 type Props = { label?: string; hint?: string; error?: string; style?: StyleProp<ViewStyle>; children: ReactNode };

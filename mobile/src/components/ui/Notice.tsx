@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { palette, radius, space } from "../../constants/tokens";
+import { palette, radius, space } from "@/constants/tokens";
 import { Copy } from "./Copy";
 import { Icon, type IconName } from "./Icon";
 

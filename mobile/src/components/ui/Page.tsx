@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { palette, space } from "../../constants/tokens";
+import { palette, space } from "@/constants/tokens";
 import { PageHeader, type PageHeaderProps } from "./PageHeader";
 
 type Props = Partial<PageHeaderProps> & {

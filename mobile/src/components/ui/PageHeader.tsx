@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { palette, size, space, tightTextScale } from "../../constants/tokens";
+import { palette, size, space, tightTextScale } from "@/constants/tokens";
 import { Copy } from "./Copy";
 import { IconButton } from "./IconButton";
 

@@ -1,8 +1,8 @@
 import { Image, type ImageProps } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { palette } from "../../constants/tokens";
-import { usePictureSource } from "../../services/device/pictures";
+import { palette } from "@/constants/tokens";
+import { usePictureSource } from "@/services/device/pictures";
 
 type Props = Omit<ImageProps, "source"> & {
   /** As the API gives it, such as `/photos/<id>?size=small`. */

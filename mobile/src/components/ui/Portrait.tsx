@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { palette, radius, size as sizes } from "../../constants/tokens";
+import { palette, radius, size as sizes } from "@/constants/tokens";
 import { Icon, type IconName } from "./Icon";
 import { Picture } from "./Picture";
 

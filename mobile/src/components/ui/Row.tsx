@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { size, space } from "../../constants/tokens";
+import { size, space } from "@/constants/tokens";
 import { Copy } from "./Copy";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { space } from "../../constants/tokens";
+import { space } from "@/constants/tokens";
 import { Card } from "./Card";
 import { Copy } from "./Copy";
 

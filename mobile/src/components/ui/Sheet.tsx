@@ -7,7 +7,7 @@ import {
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { BackHandler, Keyboard, StyleSheet, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { palette, radius, size, space } from "../../constants/tokens";
+import { palette, radius, size, space } from "@/constants/tokens";
 import { Copy } from "./Copy";
 import { IconButton } from "./IconButton";
 

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from "react";
 import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
-import { outline, palette, radius, size, space, typeScale } from "../../constants/tokens";
+import { outline, palette, radius, size, space, typeScale } from "@/constants/tokens";
 import { Labelled } from "./Labelled";
 
 type Props = TextInputProps & {

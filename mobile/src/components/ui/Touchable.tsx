@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
-import { opacity } from "../../constants/tokens";
+import { opacity } from "@/constants/tokens";
 
 export type TouchableProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
 

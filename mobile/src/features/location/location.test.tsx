@@ -3,7 +3,7 @@ import { focusManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import * as Location from "expo-location";
-import { launchApp, press, server, type, type Member } from "../../../testing";
+import { launchApp, press, server, type, type Member } from "@testing/index";
 
 jest.mock("expo-location", () => ({
   Accuracy: { Low: 2 },

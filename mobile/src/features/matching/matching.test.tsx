@@ -4,8 +4,8 @@ import * as Haptics from "expo-haptics";
 import * as Linking from "expo-linking";
 import { Share } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { launchApp, press, server } from "../../../testing";
-import { addReadyMember } from "../../../testing/chats";
+import { launchApp, press, server } from "@testing/index";
+import { addReadyMember } from "@testing/chats";
 
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),

@@ -1,9 +1,9 @@
 import { routes } from "@meetup/contract";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
-import { launchApp, press, server, type, type Member } from "../../../testing";
-import { addReadyMember, connectPeer, matchUp } from "../../../testing/chats";
-import { notificationCentre as centre } from "../../../testing/notificationCentre";
+import { launchApp, press, server, type, type Member } from "@testing/index";
+import { addReadyMember, connectPeer, matchUp } from "@testing/chats";
+import { notificationCentre as centre } from "@testing/notificationCentre";
 
 type Request = { content: { title: string; body: string } };
 

@@ -1,9 +1,9 @@
 import { routes, type ListedEvent } from "@meetup/contract";
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { launchApp, press, server } from "../../../testing";
-import { addReadyMember } from "../../../testing/chats";
-import { control } from "../../../testing/control";
-import { notificationCentre as centre } from "../../../testing/notificationCentre";
+import { launchApp, press, server } from "@testing/index";
+import { addReadyMember } from "@testing/chats";
+import { control } from "@testing/control";
+import { notificationCentre as centre } from "@testing/notificationCentre";
 import { planReminders } from "./services/reminders";
 
 type Request = { content: { title: string }; trigger: { date: Date } };

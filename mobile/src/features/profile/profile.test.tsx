@@ -2,7 +2,7 @@ import { routes } from "@meetup/contract";
 import { screen, waitFor } from "@testing-library/react-native";
 import * as ImagePicker from "expo-image-picker";
 import * as Linking from "expo-linking";
-import { launchApp, press, server } from "../../../testing";
+import { launchApp, press, server } from "@testing/index";
 
 jest.mock("expo-image-picker");
 

@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import * as Linking from "expo-linking";
 import { shareAsync } from "expo-sharing";
-import { launchApp, press, server, type } from "../../../testing";
+import { launchApp, press, server, type } from "@testing/index";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { EventsScreen } from "../../features/events/screens/EventsScreen";
-import { OwnEventsScreen } from "../../features/events/screens/OwnEventsScreen";
-import { Stack, stackOptions } from "../stack";
+import { EventsScreen } from "@/features/events/screens/EventsScreen";
+import { OwnEventsScreen } from "@/features/events/screens/OwnEventsScreen";
+import { Stack, stackOptions } from "@/navigation/stack";
 
 export function EventsTab(): ReactElement {
   return (

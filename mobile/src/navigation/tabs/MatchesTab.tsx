@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { InboxScreen } from "../../features/chat/screens/InboxScreen";
-import { Stack, stackOptions } from "../stack";
+import { InboxScreen } from "@/features/chat/screens/InboxScreen";
+import { Stack, stackOptions } from "@/navigation/stack";
 
 export function MatchesTab(): ReactElement {
   return (

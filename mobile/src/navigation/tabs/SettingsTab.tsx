@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { LocationModeScreen } from "../../features/location/screens/LocationModeScreen";
-import { QueueScreen } from "../../features/moderation/screens/QueueScreen";
-import { RestrictionsScreen } from "../../features/moderation/screens/RestrictionsScreen";
-import { BlockedScreen } from "../../features/safety/screens/BlockedScreen";
-import { PastMatchesScreen } from "../../features/safety/screens/PastMatchesScreen";
-import { SafetyTipsScreen } from "../../features/safety/screens/SafetyTipsScreen";
-import { SettingsHomeScreen } from "../../features/settings/screens/SettingsHomeScreen";
-import { Stack, stackOptions } from "../stack";
+import { LocationModeScreen } from "@/features/location/screens/LocationModeScreen";
+import { QueueScreen } from "@/features/moderation/screens/QueueScreen";
+import { RestrictionsScreen } from "@/features/moderation/screens/RestrictionsScreen";
+import { BlockedScreen } from "@/features/safety/screens/BlockedScreen";
+import { PastMatchesScreen } from "@/features/safety/screens/PastMatchesScreen";
+import { SafetyTipsScreen } from "@/features/safety/screens/SafetyTipsScreen";
+import { SettingsHomeScreen } from "@/features/settings/screens/SettingsHomeScreen";
+import { Stack, stackOptions } from "@/navigation/stack";
 
 export function SettingsTab(): ReactElement {
   return (

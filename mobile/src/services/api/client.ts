@@ -9,7 +9,7 @@ import {
 } from "@meetup/contract";
 import { onlineManager } from "@tanstack/react-query";
 import type { AxiosRequestConfig } from "axios";
-import { endSession, keepTokens, useSession } from "../session";
+import { endSession, keepTokens, useSession } from "@/services/session";
 import { ApiError, failedWith, toApiError } from "./apiError";
 import { http } from "./http";
 

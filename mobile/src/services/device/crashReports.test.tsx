@@ -1,8 +1,8 @@
 // The library's JavaScript is real. Only its native half is a stand-in, which records what would leave the phone.
 import { render, screen, waitFor } from "@testing-library/react-native";
 import { Text, TurboModuleRegistry } from "react-native";
-import { press } from "../../../testing";
-import { CrashBoundary } from "../../components/feedback/CrashBoundary";
+import { press } from "@testing/index";
+import { CrashBoundary } from "@/components/feedback/CrashBoundary";
 import { startCrashReports } from "./crashReports";
 
 const SECRET = "ada@example.org wrote:\n    at Rosa's flat:20:30";

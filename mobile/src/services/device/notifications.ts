@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import { onSessionEnd } from "../session";
+import { onSessionEnd } from "@/services/session";
 import type { LocalNotification, NotificationTarget, Reminder } from "./notificationTypes";
 
 const channelId = "default";

@@ -1,4 +1,4 @@
-import { showToast, useToast } from "../toasts";
+import { showToast, useToast } from "@/services/toasts";
 import type * as Phone from "./notifications";
 
 // A page hears pushes only while it is open, so it shows them itself. It cannot schedule reminders.

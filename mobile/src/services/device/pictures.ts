@@ -1,7 +1,7 @@
 import { Image, type ImageSource } from "expo-image";
 import { useMemo } from "react";
-import { serverUrl } from "../api/serverUrl";
-import { onSessionEnd, useSession } from "../session";
+import { serverUrl } from "@/services/api/serverUrl";
+import { onSessionEnd, useSession } from "@/services/session";
 
 function bearer(token: string | undefined): Record<string, string> {
   return { Authorization: `Bearer ${token}` };

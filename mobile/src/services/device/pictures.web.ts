@@ -1,7 +1,7 @@
 import { queryOptions, useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import type { ImageSource } from "expo-image";
-import { sendSignedIn } from "../api/client";
-import { queryClient } from "../queryCache";
+import { sendSignedIn } from "@/services/api/client";
+import { queryClient } from "@/services/queryCache";
 
 const KEY = "picture";
 

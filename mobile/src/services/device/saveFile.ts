@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { onSessionEnd } from "../session";
+import { onSessionEnd } from "@/services/session";
 
 const folder = (): Directory => new Directory(Paths.cache, "shared");
 

@@ -1,4 +1,4 @@
-import { showToast } from "../toasts";
+import { showToast } from "@/services/toasts";
 
 /** A browser with no share sheet copies `fallback`. */
 async function share(data: ShareData, what: "Link" | "Message", fallback: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { ServerEventData } from "@meetup/contract";
-import { askToNotify } from "../device/notifications";
-import { onServerEvent } from "../socket/memberSocket";
+import { askToNotify } from "@/services/device/notifications";
+import { onServerEvent } from "@/services/socket/memberSocket";
 
 export type Push = ServerEventData<"push">;
 

@@ -1,6 +1,6 @@
 import { routes, serverEvents, type Match } from "@meetup/contract";
-import { server } from "../../../testing";
-import { connectPeer, matchUp } from "../../../testing/chats";
+import { server } from "@testing/index";
+import { connectPeer, matchUp } from "@testing/chats";
 import { createMemoryServer } from "./memoryLine";
 import { openWebSocketLine } from "./webSocketLine";
 

@@ -1,7 +1,7 @@
 import { routes, type AppFrame } from "@meetup/contract";
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { api } from "../api/client";
-import { onSessionEnd, useSession } from "../session";
+import { api } from "@/services/api/client";
+import { onSessionEnd, useSession } from "@/services/session";
 import { keepSocketOpen, type SocketEvent, type SteadySocket } from "./steadySocket";
 import { openWebSocketLine } from "./webSocketLine";
 

@@ -1,5 +1,5 @@
 import { SOCKET_PATH, type ServerFrame } from "@meetup/contract";
-import { serverUrl } from "../api/serverUrl";
+import { serverUrl } from "@/services/api/serverUrl";
 import { dial } from "./dial";
 import type { OpenLine } from "./line";
 

@@ -1,8 +1,8 @@
 import { useRef, type ReactElement } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
-import { Labelled } from "../../../components/ui/Labelled";
-import { TextField } from "../../../components/ui/TextField";
-import { space } from "../../../constants/tokens";
+import { Labelled } from "@/components/ui/Labelled";
+import { TextField } from "@/components/ui/TextField";
+import { space } from "@/constants/tokens";
 
 export type DateParts = { day: string; month: string; year: string };
 

@@ -1,9 +1,9 @@
 import type { Account } from "@meetup/contract";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
-import { keptOffline } from "../../../services/queryCache";
-import { useSession } from "../../../services/session";
-import { accountKey, fetchAccount } from "../services/account.service";
+import { keptOffline } from "@/services/queryCache";
+import { useSession } from "@/services/session";
+import { accountKey, fetchAccount } from "@/features/account/services/account.service";
 
 export function useAccountQuery(): UseQueryResult<Account> {
   const signedIn = useSession(({ tokens }) => Boolean(tokens));

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
-import { useServerEvent } from "../../../hooks/useServerEvent";
-import { queryClient } from "../../../services/queryCache";
-import { connectMember } from "../../../services/socket/memberSocket";
-import { accountKey } from "../services/account.service";
+import { useServerEvent } from "@/hooks/useServerEvent";
+import { queryClient } from "@/services/queryCache";
+import { connectMember } from "@/services/socket/memberSocket";
+import { accountKey } from "@/features/account/services/account.service";
 
 function refetchAccount(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: accountKey });

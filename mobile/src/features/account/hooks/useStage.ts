@@ -1,4 +1,4 @@
-import { useSession } from "../../../services/session";
+import { useSession } from "@/services/session";
 import { useAccountQuery } from "./useAccount";
 
 export type Stage = "starting" | "signedOut" | "age" | "profile" | "location" | "ready";

@@ -1,17 +1,17 @@
 import { ageOn, fieldErrors, routes, type FieldErrors } from "@meetup/contract";
 import dayjs from "dayjs";
 import { useState, type ReactElement } from "react";
-import { Button } from "../../../components/ui/Button";
-import { CheckRow } from "../../../components/ui/CheckRow";
-import { Copy } from "../../../components/ui/Copy";
-import { Labelled } from "../../../components/ui/Labelled";
-import { Page } from "../../../components/ui/Page";
-import { useAction } from "../../../hooks/useAction";
-import { ask } from "../../../services/questions";
-import { PageLinks } from "../../auth/components/PageLinks";
-import { signOut } from "../../auth/services/signIn.service";
-import { BirthDateFields, type DateParts } from "../components/BirthDateFields";
-import { confirmAge } from "../services/account.service";
+import { Button } from "@/components/ui/Button";
+import { CheckRow } from "@/components/ui/CheckRow";
+import { Copy } from "@/components/ui/Copy";
+import { Labelled } from "@/components/ui/Labelled";
+import { Page } from "@/components/ui/Page";
+import { useAction } from "@/hooks/useAction";
+import { ask } from "@/services/questions";
+import { PageLinks } from "@/features/auth/components/PageLinks";
+import { signOut } from "@/features/auth/services/signIn.service";
+import { BirthDateFields, type DateParts } from "@/features/account/components/BirthDateFields";
+import { confirmAge } from "@/features/account/services/account.service";
 
 export function AgeScreen(): ReactElement {
   const [parts, setParts] = useState<DateParts>({ day: "", month: "", year: "" });

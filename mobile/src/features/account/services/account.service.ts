@@ -1,6 +1,6 @@
 import { routes, type Account } from "@meetup/contract";
-import { api } from "../../../services/api/client";
-import { queryClient } from "../../../services/queryCache";
+import { api } from "@/services/api/client";
+import { queryClient } from "@/services/queryCache";
 
 export const accountKey = ["account"] as const;
 

@@ -1,9 +1,9 @@
 import { publicPages } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { serverUrl } from "../../../services/api/serverUrl";
-import { openOutside } from "../../../services/device/links";
+import { Button } from "@/components/ui/Button";
+import { serverUrl } from "@/services/api/serverUrl";
+import { openOutside } from "@/services/device/links";
 
 const { terms, privacy, contact, deleteAccount } = publicPages;
 const PAGES = { Terms: terms, Privacy: privacy, Contact: contact, "Delete account": deleteAccount };

@@ -1,15 +1,15 @@
 import { bounds, signInCode } from "@meetup/contract";
 import { useState, type ReactElement } from "react";
-import { Button } from "../../../components/ui/Button";
-import { Copy } from "../../../components/ui/Copy";
-import { Notice } from "../../../components/ui/Notice";
-import { Page } from "../../../components/ui/Page";
-import { TextField } from "../../../components/ui/TextField";
-import { useAction } from "../../../hooks/useAction";
-import type { ScreenProps } from "../../../navigation/types";
-import { showToast } from "../../../services/toasts";
-import { useIsDemo } from "../hooks/useIsDemo";
-import { requestCode, verifyCode } from "../services/signIn.service";
+import { Button } from "@/components/ui/Button";
+import { Copy } from "@/components/ui/Copy";
+import { Notice } from "@/components/ui/Notice";
+import { Page } from "@/components/ui/Page";
+import { TextField } from "@/components/ui/TextField";
+import { useAction } from "@/hooks/useAction";
+import type { ScreenProps } from "@/navigation/types";
+import { showToast } from "@/services/toasts";
+import { useIsDemo } from "@/features/auth/hooks/useIsDemo";
+import { requestCode, verifyCode } from "@/features/auth/services/signIn.service";
 
 export function CodeScreen({ route }: ScreenProps<"Code">): ReactElement {
   const { email } = route.params;

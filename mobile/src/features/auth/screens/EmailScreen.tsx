@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
-import { Button } from "../../../components/ui/Button";
-import { Copy } from "../../../components/ui/Copy";
-import { Notice } from "../../../components/ui/Notice";
-import { Page } from "../../../components/ui/Page";
-import { TextField } from "../../../components/ui/TextField";
-import { useAction } from "../../../hooks/useAction";
-import type { ScreenProps } from "../../../navigation/types";
-import { useIsDemo } from "../hooks/useIsDemo";
-import { requestCode } from "../services/signIn.service";
+import { Button } from "@/components/ui/Button";
+import { Copy } from "@/components/ui/Copy";
+import { Notice } from "@/components/ui/Notice";
+import { Page } from "@/components/ui/Page";
+import { TextField } from "@/components/ui/TextField";
+import { useAction } from "@/hooks/useAction";
+import type { ScreenProps } from "@/navigation/types";
+import { useIsDemo } from "@/features/auth/hooks/useIsDemo";
+import { requestCode } from "@/features/auth/services/signIn.service";
 
 export function EmailScreen({ navigation, route }: ScreenProps<"Email">): ReactElement {
   const [email, setEmail] = useState("");

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { Blank } from "../../../components/feedback/Blank";
-import { Button } from "../../../components/ui/Button";
-import { Page } from "../../../components/ui/Page";
-import { PageLinks } from "../components/PageLinks";
-import { signOut } from "../services/signIn.service";
+import { Blank } from "@/components/feedback/Blank";
+import { Button } from "@/components/ui/Button";
+import { Page } from "@/components/ui/Page";
+import { PageLinks } from "@/features/auth/components/PageLinks";
+import { signOut } from "@/features/auth/services/signIn.service";
 
 const WORDS = {
   underage: {

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { Copy } from "../../../components/ui/Copy";
-import { Icon, type IconName } from "../../../components/ui/Icon";
-import { Notice } from "../../../components/ui/Notice";
-import { Page } from "../../../components/ui/Page";
-import { Portrait } from "../../../components/ui/Portrait";
-import { palette, radius, space } from "../../../constants/tokens";
-import type { ScreenProps } from "../../../navigation/types";
-import { useSession, type SessionEnd } from "../../../services/session";
-import { PageLinks } from "../components/PageLinks";
+import { Button } from "@/components/ui/Button";
+import { Copy } from "@/components/ui/Copy";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Notice } from "@/components/ui/Notice";
+import { Page } from "@/components/ui/Page";
+import { Portrait } from "@/components/ui/Portrait";
+import { palette, radius, space } from "@/constants/tokens";
+import type { ScreenProps } from "@/navigation/types";
+import { useSession, type SessionEnd } from "@/services/session";
+import { PageLinks } from "@/features/auth/components/PageLinks";
 
 const STEPS: { icon: IconName; title: string; text: string }[] = [
   { icon: "calendar", title: "Find an event", text: "Near you, or in a city you choose." },

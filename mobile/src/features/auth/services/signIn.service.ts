@@ -1,7 +1,7 @@
 import { routes } from "@meetup/contract";
-import { api } from "../../../services/api/client";
-import { queryClient } from "../../../services/queryCache";
-import { endSession, keepTokens, useSession } from "../../../services/session";
+import { api } from "@/services/api/client";
+import { queryClient } from "@/services/queryCache";
+import { endSession, keepTokens, useSession } from "@/services/session";
 
 export async function requestCode(email: string): Promise<void> {
   await api(routes.requestCode, { body: { email } });

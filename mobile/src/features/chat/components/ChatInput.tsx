@@ -1,11 +1,11 @@
 import { messageText } from "@meetup/contract";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { TextField } from "../../../components/ui/TextField";
-import { size, space } from "../../../constants/tokens";
-import { useOnline } from "../../../hooks/useOnline";
-import { saveDraft, sendDraft, useOutbox } from "../services/outbox";
+import { Button } from "@/components/ui/Button";
+import { TextField } from "@/components/ui/TextField";
+import { size, space } from "@/constants/tokens";
+import { useOnline } from "@/hooks/useOnline";
+import { saveDraft, sendDraft, useOutbox } from "@/features/chat/services/outbox";
 import { growingInput } from "./growingInput";
 
 export function ChatInput({ conversationId }: { conversationId: string }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Copy } from "../../../components/ui/Copy";
-import { palette, radius, space } from "../../../constants/tokens";
+import { Copy } from "@/components/ui/Copy";
+import { palette, radius, space } from "@/constants/tokens";
 
 type Props = {
   text: string;

@@ -1,10 +1,10 @@
 import type { FullConversation } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import type { MenuItem } from "../../../components/ui/MenuButton";
-import { Notice } from "../../../components/ui/Notice";
-import { space } from "../../../constants/tokens";
+import { Button } from "@/components/ui/Button";
+import type { MenuItem } from "@/components/ui/MenuButton";
+import { Notice } from "@/components/ui/Notice";
+import { space } from "@/constants/tokens";
 
 /** What stays above the messages: a cancellation, and a blocked member in this group. */
 export function ChatNotices({ chat, leave }: { chat: FullConversation; leave: MenuItem }): ReactElement | null {

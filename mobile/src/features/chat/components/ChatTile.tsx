@@ -1,11 +1,11 @@
 import type { Conversation } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "../../../components/ui/Badge";
-import { Card } from "../../../components/ui/Card";
-import { Copy } from "../../../components/ui/Copy";
-import { Portrait } from "../../../components/ui/Portrait";
-import { memberCountLabel, previewOf, unreadLabel } from "../services/wording";
+import { Badge } from "@/components/ui/Badge";
+import { Card } from "@/components/ui/Card";
+import { Copy } from "@/components/ui/Copy";
+import { Portrait } from "@/components/ui/Portrait";
+import { memberCountLabel, previewOf, unreadLabel } from "@/features/chat/services/wording";
 
 export function ChatPortrait({ chat, size }: { chat: Conversation; size?: number }): ReactElement {
   return <Portrait photo={chat.person?.photos[0]} icon={chat.type === "group" ? "people" : "person"} size={size} />;

@@ -1,9 +1,9 @@
 import type { Person } from "@meetup/contract";
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Card } from "../../../components/ui/Card";
-import { Copy } from "../../../components/ui/Copy";
-import { Portrait } from "../../../components/ui/Portrait";
+import { Card } from "@/components/ui/Card";
+import { Copy } from "@/components/ui/Copy";
+import { Portrait } from "@/components/ui/Portrait";
 
 type Props = ComponentProps<typeof Card> & { person: Person };
 

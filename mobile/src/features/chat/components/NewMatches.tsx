@@ -1,10 +1,10 @@
 import type { Match } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import { Copy } from "../../../components/ui/Copy";
-import { Portrait } from "../../../components/ui/Portrait";
-import { Touchable } from "../../../components/ui/Touchable";
-import { space } from "../../../constants/tokens";
+import { Copy } from "@/components/ui/Copy";
+import { Portrait } from "@/components/ui/Portrait";
+import { Touchable } from "@/components/ui/Touchable";
+import { space } from "@/constants/tokens";
 
 const PORTRAIT = 64;
 

@@ -1,8 +1,8 @@
 import type { Conversation, FullConversation, Person } from "@meetup/contract";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { keptOffline } from "../../../services/queryCache";
-import { chatKeys } from "../services/chatKeys";
-import { fetchChat, fetchChats, fetchGroupCandidates, listedChats } from "../services/chats.service";
+import { keptOffline } from "@/services/queryCache";
+import { chatKeys } from "@/features/chat/services/chatKeys";
+import { fetchChat, fetchChats, fetchGroupCandidates, listedChats } from "@/features/chat/services/chats.service";
 
 export function useChats(): UseQueryResult<Conversation[]> {
   return useQuery({ queryKey: chatKeys.list, queryFn: fetchChats, ...keptOffline });

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import type { MenuItem } from "../../../components/ui/MenuButton";
-import { useAction } from "../../../hooks/useAction";
-import type { ScreenProps } from "../../../navigation/types";
-import { ask } from "../../../services/questions";
-import { leaveGroup } from "../services/chats.service";
+import type { MenuItem } from "@/components/ui/MenuButton";
+import { useAction } from "@/hooks/useAction";
+import type { ScreenProps } from "@/navigation/types";
+import { ask } from "@/services/questions";
+import { leaveGroup } from "@/features/chat/services/chats.service";
 
 /** The "Leave" row of a menu. It asks first. */
 export function useLeaveGroup(conversationId: string): MenuItem {

@@ -1,11 +1,11 @@
-import { useServerEvent } from "../../../hooks/useServerEvent";
-import { queryClient } from "../../../services/queryCache";
-import { useAccount } from "../../account/hooks/useAccount";
-import { forgetMatches, matchKeys } from "../../matching/services/matches.service";
-import { chatKeys } from "../services/chatKeys";
-import { forgetChat, noteMessage, refetchChats } from "../services/chats.service";
-import { markFailed, resendWaiting } from "../services/outbox";
-import { catchUpOpenChats, receiveMessage } from "../services/transcript";
+import { useServerEvent } from "@/hooks/useServerEvent";
+import { queryClient } from "@/services/queryCache";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { forgetMatches, matchKeys } from "@/features/matching/services/matches.service";
+import { chatKeys } from "@/features/chat/services/chatKeys";
+import { forgetChat, noteMessage, refetchChats } from "@/features/chat/services/chats.service";
+import { markFailed, resendWaiting } from "@/features/chat/services/outbox";
+import { catchUpOpenChats, receiveMessage } from "@/features/chat/services/transcript";
 
 function refetchTab(): void {
   void refetchChats();

@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { focusManager, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect, useSyncExternalStore } from "react";
-import { useOnline } from "../../../hooks/useOnline";
-import { keptOffline } from "../../../services/queryCache";
-import { markRead } from "../services/chats.service";
-import { transcriptQuery, type Transcript } from "../services/transcript";
+import { useOnline } from "@/hooks/useOnline";
+import { keptOffline } from "@/services/queryCache";
+import { markRead } from "@/features/chat/services/chats.service";
+import { transcriptQuery, type Transcript } from "@/features/chat/services/transcript";
 
 const watchForeground = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
 

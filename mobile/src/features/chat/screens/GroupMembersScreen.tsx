@@ -1,15 +1,15 @@
 import type { Person } from "@meetup/contract";
 import type { ReactElement } from "react";
-import { Blank } from "../../../components/feedback/Blank";
-import { NotLoaded } from "../../../components/feedback/Loaded";
-import { Button } from "../../../components/ui/Button";
-import { MenuButton, type MenuItem } from "../../../components/ui/MenuButton";
-import { Page } from "../../../components/ui/Page";
-import type { ScreenProps } from "../../../navigation/types";
-import { useSafetyActions } from "../../safety/hooks/useSafetyActions";
-import { MemberLine } from "../components/MemberLine";
-import { useChat } from "../hooks/useChats";
-import { useLeaveGroup } from "../hooks/useLeaveGroup";
+import { Blank } from "@/components/feedback/Blank";
+import { NotLoaded } from "@/components/feedback/Loaded";
+import { Button } from "@/components/ui/Button";
+import { MenuButton, type MenuItem } from "@/components/ui/MenuButton";
+import { Page } from "@/components/ui/Page";
+import type { ScreenProps } from "@/navigation/types";
+import { useSafetyActions } from "@/features/safety/hooks/useSafetyActions";
+import { MemberLine } from "@/features/chat/components/MemberLine";
+import { useChat } from "@/features/chat/hooks/useChats";
+import { useLeaveGroup } from "@/features/chat/hooks/useLeaveGroup";
 
 export function GroupMembersScreen({ navigation, route: { params } }: ScreenProps<"GroupMembers">): ReactElement {
   const { conversationId } = params;

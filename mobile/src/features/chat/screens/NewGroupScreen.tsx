@@ -1,20 +1,20 @@
 import { bounds, type Person } from "@meetup/contract";
 import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Blank } from "../../../components/feedback/Blank";
-import { Loaded } from "../../../components/feedback/Loaded";
-import { Button } from "../../../components/ui/Button";
-import { Icon } from "../../../components/ui/Icon";
-import { Labelled } from "../../../components/ui/Labelled";
-import { Page } from "../../../components/ui/Page";
-import { TextField } from "../../../components/ui/TextField";
-import { space } from "../../../constants/tokens";
-import { useAction } from "../../../hooks/useAction";
-import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
-import type { ScreenProps } from "../../../navigation/types";
-import { MemberLine } from "../components/MemberLine";
-import { useGroupCandidates } from "../hooks/useChats";
-import { createGroup } from "../services/chats.service";
+import { Blank } from "@/components/feedback/Blank";
+import { Loaded } from "@/components/feedback/Loaded";
+import { Button } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { Labelled } from "@/components/ui/Labelled";
+import { Page } from "@/components/ui/Page";
+import { TextField } from "@/components/ui/TextField";
+import { space } from "@/constants/tokens";
+import { useAction } from "@/hooks/useAction";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import type { ScreenProps } from "@/navigation/types";
+import { MemberLine } from "@/features/chat/components/MemberLine";
+import { useGroupCandidates } from "@/features/chat/hooks/useChats";
+import { createGroup } from "@/features/chat/services/chats.service";
 
 const { min, max } = bounds.groupOthers;
 

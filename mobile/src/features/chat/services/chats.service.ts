@@ -6,9 +6,9 @@ import {
   type Person,
   type RouteInput,
 } from "@meetup/contract";
-import { allPages } from "../../../services/api/allPages";
-import { api } from "../../../services/api/client";
-import { queryClient } from "../../../services/queryCache";
+import { allPages } from "@/services/api/allPages";
+import { api } from "@/services/api/client";
+import { queryClient } from "@/services/queryCache";
 import { chatKeys } from "./chatKeys";
 import { discardUnsent } from "./outbox";
 

@@ -2,8 +2,8 @@ import { bounds, type Message } from "@meetup/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { onSessionEnd } from "../../../services/session";
-import { sendFrame } from "../../../services/socket/memberSocket";
+import { onSessionEnd } from "@/services/session";
+import { sendFrame } from "@/services/socket/memberSocket";
 
 /** A message that the server has not confirmed. It is on its way unless it has a `failure`. */
 export type Unsent = { clientId: string; conversationId: string; text: string; failure?: string };

@@ -1,8 +1,8 @@
 import { routes, type Message } from "@meetup/contract";
 import type { QueryKey } from "@tanstack/react-query";
-import { allPages } from "../../../services/api/allPages";
-import { api } from "../../../services/api/client";
-import { queryClient } from "../../../services/queryCache";
+import { allPages } from "@/services/api/allPages";
+import { api } from "@/services/api/client";
+import { queryClient } from "@/services/queryCache";
 import { chatKeys } from "./chatKeys";
 import { confirmSent } from "./outbox";
 

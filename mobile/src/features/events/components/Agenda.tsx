@@ -3,11 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { SectionHeading } from "../../../components/ui/Section";
-import { space } from "../../../constants/tokens";
-import { useOnline } from "../../../hooks/useOnline";
-import { useNow } from "../hooks/useNow";
-import { underDayHeadings } from "../services/eventTimes";
+import { SectionHeading } from "@/components/ui/Section";
+import { space } from "@/constants/tokens";
+import { useOnline } from "@/hooks/useOnline";
+import { useNow } from "@/features/events/hooks/useNow";
+import { underDayHeadings } from "@/features/events/services/eventTimes";
 import { EventTile } from "./EventTile";
 
 type Props = {

@@ -1,8 +1,8 @@
 import type { FormerPlan } from "@meetup/contract";
 import type { ReactElement } from "react";
-import { Notice } from "../../../components/ui/Notice";
-import type { KnownEvent } from "../services/events.service";
-import { longStart } from "../services/eventTimes";
+import { Notice } from "@/components/ui/Notice";
+import type { KnownEvent } from "@/features/events/services/events.service";
+import { longStart } from "@/features/events/services/eventTimes";
 
 function placeOf({ venueName, addressText }: FormerPlan): string {
   return [venueName, addressText].filter(Boolean).join(", ");

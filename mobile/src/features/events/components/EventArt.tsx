@@ -2,10 +2,10 @@ import type { ListedEvent } from "@meetup/contract";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Icon } from "../../../components/ui/Icon";
-import { Picture } from "../../../components/ui/Picture";
-import { artwork, radius, size } from "../../../constants/tokens";
-import { CATEGORIES } from "../services/filters";
+import { Icon } from "@/components/ui/Icon";
+import { Picture } from "@/components/ui/Picture";
+import { artwork, radius, size } from "@/constants/tokens";
+import { CATEGORIES } from "@/features/events/services/filters";
 
 /** The category's artwork lies under the picture, so it also shows while that loads, or if it fails. */
 export function EventArt({

@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { Copy } from "../../../components/ui/Copy";
-import { Icon, type IconName } from "../../../components/ui/Icon";
-import { Notice } from "../../../components/ui/Notice";
-import { Touchable } from "../../../components/ui/Touchable";
-import { size, space } from "../../../constants/tokens";
-import { useOnline } from "../../../hooks/useOnline";
-import { useNow } from "../hooks/useNow";
-import type { KnownEvent } from "../services/events.service";
-import { longStart, timeAgo } from "../services/eventTimes";
-import { addToCalendar, isWebLink, openInMaps, openOfficialPage } from "../services/outsideLinks";
-import { dotted, howFar } from "../services/wording";
+import { Button } from "@/components/ui/Button";
+import { Copy } from "@/components/ui/Copy";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Notice } from "@/components/ui/Notice";
+import { Touchable } from "@/components/ui/Touchable";
+import { size, space } from "@/constants/tokens";
+import { useOnline } from "@/hooks/useOnline";
+import { useNow } from "@/features/events/hooks/useNow";
+import type { KnownEvent } from "@/features/events/services/events.service";
+import { longStart, timeAgo } from "@/features/events/services/eventTimes";
+import { addToCalendar, isWebLink, openInMaps, openOfficialPage } from "@/features/events/services/outsideLinks";
+import { dotted, howFar } from "@/features/events/services/wording";
 
 type FactProps = { icon: IconName; value: string; detail: string; action?: { label: string; run: () => void } };
 

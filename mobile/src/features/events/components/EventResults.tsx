@@ -1,12 +1,12 @@
 import type { LocationSetting } from "@meetup/contract";
 import type { ReactElement } from "react";
-import { Loaded } from "../../../components/feedback/Loaded";
-import { Waiting } from "../../../components/feedback/Waiting";
-import { Button } from "../../../components/ui/Button";
-import { Copy } from "../../../components/ui/Copy";
-import { useOnline } from "../../../hooks/useOnline";
-import { useEventList } from "../hooks/useEvents";
-import type { Filters } from "../hooks/useFilters";
+import { Loaded } from "@/components/feedback/Loaded";
+import { Waiting } from "@/components/feedback/Waiting";
+import { Button } from "@/components/ui/Button";
+import { Copy } from "@/components/ui/Copy";
+import { useOnline } from "@/hooks/useOnline";
+import { useEventList } from "@/features/events/hooks/useEvents";
+import type { Filters } from "@/features/events/hooks/useFilters";
 import { Agenda } from "./Agenda";
 import { NoEvents } from "./NoEvents";
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "../../../components/ui/Badge";
-import { Card } from "../../../components/ui/Card";
-import { Copy } from "../../../components/ui/Copy";
-import { Icon } from "../../../components/ui/Icon";
-import { size, space } from "../../../constants/tokens";
-import type { KnownEvent } from "../services/events.service";
-import { isOver, shortStart } from "../services/eventTimes";
-import { howFar, INTEREST_LABELS } from "../services/wording";
+import { Badge } from "@/components/ui/Badge";
+import { Card } from "@/components/ui/Card";
+import { Copy } from "@/components/ui/Copy";
+import { Icon } from "@/components/ui/Icon";
+import { size, space } from "@/constants/tokens";
+import type { KnownEvent } from "@/features/events/services/events.service";
+import { isOver, shortStart } from "@/features/events/services/eventTimes";
+import { howFar, INTEREST_LABELS } from "@/features/events/services/wording";
 import { EventArt } from "./EventArt";
 
 function newsOf(event: KnownEvent, now: number): ReactElement | undefined {

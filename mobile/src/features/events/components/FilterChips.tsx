@@ -1,11 +1,11 @@
 import { dateRange } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Choice } from "../../../components/ui/Choice";
-import { space } from "../../../constants/tokens";
-import { useOnline } from "../../../hooks/useOnline";
-import type { Filters } from "../hooks/useFilters";
-import { CATEGORIES, RANGE_LABELS } from "../services/filters";
+import { Choice } from "@/components/ui/Choice";
+import { space } from "@/constants/tokens";
+import { useOnline } from "@/hooks/useOnline";
+import type { Filters } from "@/features/events/hooks/useFilters";
+import { CATEGORIES, RANGE_LABELS } from "@/features/events/services/filters";
 
 type Props = { filters: Filters; onApply: (filters: Filters) => void; onOpenSheet: () => void };
 

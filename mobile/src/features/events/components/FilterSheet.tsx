@@ -1,13 +1,13 @@
 import { bounds, category, dateRange } from "@meetup/contract";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { ChoiceGroup } from "../../../components/ui/ChoiceGroup";
-import { Sheet } from "../../../components/ui/Sheet";
-import { SwitchRow } from "../../../components/ui/SwitchRow";
-import { space } from "../../../constants/tokens";
-import type { Filters } from "../hooks/useFilters";
-import { CATEGORIES, RANGE_LABELS } from "../services/filters";
+import { Button } from "@/components/ui/Button";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
+import { Sheet } from "@/components/ui/Sheet";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { space } from "@/constants/tokens";
+import type { Filters } from "@/features/events/hooks/useFilters";
+import { CATEGORIES, RANGE_LABELS } from "@/features/events/services/filters";
 import { RadiusField } from "./RadiusField";
 
 const RANGE_OPTIONS = [

@@ -1,9 +1,9 @@
 import type { Interest, InterestKind } from "@meetup/contract";
 import { useState, type ReactElement } from "react";
-import { Button } from "../../../components/ui/Button";
-import { Copy } from "../../../components/ui/Copy";
-import { Sheet } from "../../../components/ui/Sheet";
-import { INTEREST_LABELS } from "../services/wording";
+import { Button } from "@/components/ui/Button";
+import { Copy } from "@/components/ui/Copy";
+import { Sheet } from "@/components/ui/Sheet";
+import { INTEREST_LABELS } from "@/features/events/services/wording";
 import { HideSwitch } from "./HideSwitch";
 
 type Props = { kind: InterestKind; onClosed: (agreed: Interest | undefined) => void };

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { SwitchRow } from "../../../components/ui/SwitchRow";
+import { SwitchRow } from "@/components/ui/SwitchRow";
 
 type Props = { value: boolean; disabled?: boolean; onChange: (hidden: boolean) => void };
 

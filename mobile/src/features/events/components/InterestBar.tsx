@@ -2,12 +2,12 @@ import { interestKind, type Interest, type InterestKind, type ListedEvent } from
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { Choice } from "../../../components/ui/Choice";
-import { space } from "../../../constants/tokens";
-import type { Action } from "../../../hooks/useAction";
-import { useOwnEvents } from "../hooks/useEvents";
-import { INTEREST_LABELS } from "../services/wording";
+import { Button } from "@/components/ui/Button";
+import { Choice } from "@/components/ui/Choice";
+import { space } from "@/constants/tokens";
+import type { Action } from "@/hooks/useAction";
+import { useOwnEvents } from "@/features/events/hooks/useEvents";
+import { INTEREST_LABELS } from "@/features/events/services/wording";
 import { FirstMarkSheet } from "./FirstMarkSheet";
 
 type Props = { event: ListedEvent; mark: Action<Interest | null> };

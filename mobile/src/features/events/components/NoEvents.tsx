@@ -1,15 +1,15 @@
 import type { LocationSetting } from "@meetup/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Blank } from "../../../components/feedback/Blank";
-import { Waiting } from "../../../components/feedback/Waiting";
-import { Button } from "../../../components/ui/Button";
-import { useAction } from "../../../hooks/useAction";
-import { chooseCity } from "../../location/services/location.service";
-import { useSuggestions } from "../hooks/useEvents";
-import type { Filters } from "../hooks/useFilters";
-import { refetchEvents } from "../services/events.service";
-import { kilometres, suggestionLabel, whyEmpty } from "../services/wording";
+import { Blank } from "@/components/feedback/Blank";
+import { Waiting } from "@/components/feedback/Waiting";
+import { Button } from "@/components/ui/Button";
+import { useAction } from "@/hooks/useAction";
+import { chooseCity } from "@/features/location/services/location.service";
+import { useSuggestions } from "@/features/events/hooks/useEvents";
+import type { Filters } from "@/features/events/hooks/useFilters";
+import { refetchEvents } from "@/features/events/services/events.service";
+import { kilometres, suggestionLabel, whyEmpty } from "@/features/events/services/wording";
 
 type Props = { location: LocationSetting; filters: Filters; onApply: (filters: Filters) => void };
 

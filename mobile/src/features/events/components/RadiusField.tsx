@@ -2,9 +2,9 @@ import { bounds } from "@meetup/contract";
 import Slider from "@react-native-community/slider";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { IconButton } from "../../../components/ui/IconButton";
-import { Labelled } from "../../../components/ui/Labelled";
-import { palette, size } from "../../../constants/tokens";
+import { IconButton } from "@/components/ui/IconButton";
+import { Labelled } from "@/components/ui/Labelled";
+import { palette, size } from "@/constants/tokens";
 
 const STEP_KM = 5;
 const { min, max } = bounds.radiusKm;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { IconButton } from "../../../components/ui/IconButton";
-import { useAction } from "../../../hooks/useAction";
-import { refetchEvents } from "../services/events.service";
+import { IconButton } from "@/components/ui/IconButton";
+import { useAction } from "@/hooks/useAction";
+import { refetchEvents } from "@/features/events/services/events.service";
 
 /** Pull to refresh does nothing in a browser. */
 export function RefreshButton(): ReactElement {

@@ -1,13 +1,13 @@
 import type { EventFilters, EventSuggestions, FullEvent, ListedEvent, LocationSetting } from "@meetup/contract";
 import { useInfiniteQuery, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
-import type { PagedQuery } from "../../../hooks/usePagedQuery";
-import { useServerEvent } from "../../../hooks/useServerEvent";
-import { failedWith } from "../../../services/api/apiError";
-import { keptOffline } from "../../../services/queryCache";
-import { eventKeys } from "../services/eventKeys";
-import { fetchEvent, fetchEventPage, fetchOwnEvents, fetchSuggestions } from "../services/events.service";
-import { forgetOtherLists, listedCopy, refetchEvents, type KnownEvent } from "../services/events.service";
+import type { PagedQuery } from "@/hooks/usePagedQuery";
+import { useServerEvent } from "@/hooks/useServerEvent";
+import { failedWith } from "@/services/api/apiError";
+import { keptOffline } from "@/services/queryCache";
+import { eventKeys } from "@/features/events/services/eventKeys";
+import { fetchEvent, fetchEventPage, fetchOwnEvents, fetchSuggestions } from "@/features/events/services/events.service";
+import { forgetOtherLists, listedCopy, refetchEvents, type KnownEvent } from "@/features/events/services/events.service";
 
 export function useEventList(location: LocationSetting, filters: EventFilters): PagedQuery<ListedEvent> {
   const list = useInfiniteQuery({

@@ -1,9 +1,9 @@
 import type { EventFilters, LocationSetting } from "@meetup/contract";
 import { useState } from "react";
-import { useAction } from "../../../hooks/useAction";
-import { useSettled } from "../../../hooks/useSettled";
-import { saveRadius } from "../../location/services/location.service";
-import { useKeptFilters } from "../services/filters";
+import { useAction } from "@/hooks/useAction";
+import { useSettled } from "@/hooks/useSettled";
+import { saveRadius } from "@/features/location/services/location.service";
+import { useKeptFilters } from "@/features/events/services/filters";
 
 export type Filters = EventFilters & { radiusKm: number };
 

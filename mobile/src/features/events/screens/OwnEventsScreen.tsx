@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { Blank } from "../../../components/feedback/Blank";
-import { Loaded } from "../../../components/feedback/Loaded";
-import { Button } from "../../../components/ui/Button";
-import { Page } from "../../../components/ui/Page";
-import type { ScreenProps } from "../../../navigation/types";
-import { Agenda } from "../components/Agenda";
-import { RefreshButton } from "../components/RefreshButton";
-import { useOwnEvents } from "../hooks/useEvents";
+import { Blank } from "@/components/feedback/Blank";
+import { Loaded } from "@/components/feedback/Loaded";
+import { Button } from "@/components/ui/Button";
+import { Page } from "@/components/ui/Page";
+import type { ScreenProps } from "@/navigation/types";
+import { Agenda } from "@/features/events/components/Agenda";
+import { RefreshButton } from "@/features/events/components/RefreshButton";
+import { useOwnEvents } from "@/features/events/hooks/useEvents";
 
 export function OwnEventsScreen({ navigation }: ScreenProps<"OwnEvents">): ReactElement {
   const own = useOwnEvents();

@@ -1,9 +1,9 @@
 import { routes } from "@meetup/contract";
 import type { EventFilters, EventSuggestions, FullEvent, Interest, ListedEvent, Listing } from "@meetup/contract";
 import type { InfiniteData } from "@tanstack/react-query";
-import { allPages } from "../../../services/api/allPages";
-import { api } from "../../../services/api/client";
-import { queryClient } from "../../../services/queryCache";
+import { allPages } from "@/services/api/allPages";
+import { api } from "@/services/api/client";
+import { queryClient } from "@/services/queryCache";
 import { eventKeys } from "./eventKeys";
 
 type Pages = InfiniteData<Listing<ListedEvent>>;

@@ -1,6 +1,6 @@
 import type { Category, DateRange, EventFilters } from "@meetup/contract";
-import type { IconName } from "../../../components/ui/Icon";
-import { remembered } from "../../../services/remembered";
+import type { IconName } from "@/components/ui/Icon";
+import { remembered } from "@/services/remembered";
 
 export type KeptFilters = Pick<EventFilters, "range" | "category" | "withPeople">;
 

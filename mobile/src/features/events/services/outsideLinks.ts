@@ -1,8 +1,8 @@
 import type { ListedEvent } from "@meetup/contract";
-import { serverUrl } from "../../../services/api/serverUrl";
-import { openOutside } from "../../../services/device/links";
-import { mapsLink } from "../../../services/device/maps";
-import { showToast } from "../../../services/toasts";
+import { serverUrl } from "@/services/api/serverUrl";
+import { openOutside } from "@/services/device/links";
+import { mapsLink } from "@/services/device/maps";
+import { showToast } from "@/services/toasts";
 
 function open(url: string, what: string): void {
   openOutside(url).catch(() => showToast(`This phone has no app that opens ${what}.`));

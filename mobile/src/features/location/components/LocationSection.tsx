@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Row } from "../../../components/ui/Row";
-import { Section } from "../../../components/ui/Section";
-import { useAccount } from "../../account/hooks/useAccount";
-import { MODES } from "../services/wording";
+import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { MODES } from "@/features/location/services/wording";
 
 export function LocationSection(): ReactElement {
   const navigation = useNavigation();

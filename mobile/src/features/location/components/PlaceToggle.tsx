@@ -2,11 +2,11 @@ import type { LocationSetting } from "@meetup/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Choice } from "../../../components/ui/Choice";
-import { space } from "../../../constants/tokens";
-import { useAction } from "../../../hooks/useAction";
-import { ask } from "../../../services/questions";
-import { switchAwayFromDevice, switchToDevice } from "../services/location.service";
+import { Choice } from "@/components/ui/Choice";
+import { space } from "@/constants/tokens";
+import { useAction } from "@/hooks/useAction";
+import { ask } from "@/services/questions";
+import { switchAwayFromDevice, switchToDevice } from "@/features/location/services/location.service";
 
 const LEAVE_OFF = {
   title: "Turn location on?",

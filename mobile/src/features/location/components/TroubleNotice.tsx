@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { Notice } from "../../../components/ui/Notice";
-import { space } from "../../../constants/tokens";
-import { useAction } from "../../../hooks/useAction";
-import { openAppSettings } from "../../../services/device/links";
-import { dismissTrouble, switchToDevice, useLocationTrouble } from "../services/location.service";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { space } from "@/constants/tokens";
+import { useAction } from "@/hooks/useAction";
+import { openAppSettings } from "@/services/device/links";
+import { dismissTrouble, switchToDevice, useLocationTrouble } from "@/features/location/services/location.service";
 
 const WHERE_TO_ALLOW = openAppSettings ? "in Settings" : "in your browser’s settings for this site";
 

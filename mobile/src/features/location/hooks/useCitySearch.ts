@@ -1,7 +1,7 @@
 import type { City } from "@meetup/contract";
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useSettled } from "../../../hooks/useSettled";
-import { findCities } from "../services/cities.service";
+import { useSettled } from "@/hooks/useSettled";
+import { findCities } from "@/features/location/services/cities.service";
 
 export function useCitySearch(typed: string): UseQueryResult<City[]> {
   const q = useSettled(typed.trim());

@@ -1,9 +1,9 @@
 import { focusManager } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
-import { useOnline } from "../../../hooks/useOnline";
-import { navigationRef } from "../../../navigation/linking";
-import { useAccount } from "../../account/hooks/useAccount";
-import { refreshPosition } from "../services/location.service";
+import { useOnline } from "@/hooks/useOnline";
+import { navigationRef } from "@/navigation/linking";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { refreshPosition } from "@/features/location/services/location.service";
 
 /** Refreshes the position at the start, on each return to the app, and when the connection comes back. */
 export function useFreshPosition(): void {

@@ -1,20 +1,20 @@
 import { bounds, type City } from "@meetup/contract";
 import { useState, type ReactElement } from "react";
-import { Blank } from "../../../components/feedback/Blank";
-import { Loaded } from "../../../components/feedback/Loaded";
-import { Copy } from "../../../components/ui/Copy";
-import { Icon } from "../../../components/ui/Icon";
-import { Page } from "../../../components/ui/Page";
-import { Row } from "../../../components/ui/Row";
-import { SearchField } from "../../../components/ui/SearchField";
-import { Section } from "../../../components/ui/Section";
-import { useAction } from "../../../hooks/useAction";
-import type { ScreenProps } from "../../../navigation/types";
-import { useAccount } from "../../account/hooks/useAccount";
-import { TroubleNotice } from "../components/TroubleNotice";
-import { useCitySearch } from "../hooks/useCitySearch";
-import { useRecentCities, whereabouts } from "../services/cities.service";
-import { chooseCity } from "../services/location.service";
+import { Blank } from "@/components/feedback/Blank";
+import { Loaded } from "@/components/feedback/Loaded";
+import { Copy } from "@/components/ui/Copy";
+import { Icon } from "@/components/ui/Icon";
+import { Page } from "@/components/ui/Page";
+import { Row } from "@/components/ui/Row";
+import { SearchField } from "@/components/ui/SearchField";
+import { Section } from "@/components/ui/Section";
+import { useAction } from "@/hooks/useAction";
+import type { ScreenProps } from "@/navigation/types";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { TroubleNotice } from "@/features/location/components/TroubleNotice";
+import { useCitySearch } from "@/features/location/hooks/useCitySearch";
+import { useRecentCities, whereabouts } from "@/features/location/services/cities.service";
+import { chooseCity } from "@/features/location/services/location.service";
 
 export function CityPickerScreen({ navigation }: ScreenProps<"CityPicker">): ReactElement {
   const { location } = useAccount();

@@ -1,17 +1,17 @@
 import { locationMode } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Icon } from "../../../components/ui/Icon";
-import { Notice } from "../../../components/ui/Notice";
-import { Page } from "../../../components/ui/Page";
-import { Row } from "../../../components/ui/Row";
-import { Section } from "../../../components/ui/Section";
-import { useAction } from "../../../hooks/useAction";
-import type { ScreenProps } from "../../../navigation/types";
-import { useAccount } from "../../account/hooks/useAccount";
-import { TroubleNotice } from "../components/TroubleNotice";
-import { switchAwayFromDevice, switchToDevice } from "../services/location.service";
-import { MODES, whatIsStored } from "../services/wording";
+import { Icon } from "@/components/ui/Icon";
+import { Notice } from "@/components/ui/Notice";
+import { Page } from "@/components/ui/Page";
+import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
+import { useAction } from "@/hooks/useAction";
+import type { ScreenProps } from "@/navigation/types";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { TroubleNotice } from "@/features/location/components/TroubleNotice";
+import { switchAwayFromDevice, switchToDevice } from "@/features/location/services/location.service";
+import { MODES, whatIsStored } from "@/features/location/services/wording";
 
 export function LocationModeScreen({ navigation }: ScreenProps<"LocationMode">): ReactElement {
   const { location } = useAccount();

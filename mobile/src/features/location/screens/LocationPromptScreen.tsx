@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { Blank } from "../../../components/feedback/Blank";
-import { Button } from "../../../components/ui/Button";
-import { Notice } from "../../../components/ui/Notice";
-import { Page } from "../../../components/ui/Page";
-import { useAction } from "../../../hooks/useAction";
-import type { ScreenProps } from "../../../navigation/types";
-import { TroubleNotice } from "../components/TroubleNotice";
-import { switchAwayFromDevice, switchToDevice } from "../services/location.service";
+import { Blank } from "@/components/feedback/Blank";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { Page } from "@/components/ui/Page";
+import { useAction } from "@/hooks/useAction";
+import type { ScreenProps } from "@/navigation/types";
+import { TroubleNotice } from "@/features/location/components/TroubleNotice";
+import { switchAwayFromDevice, switchToDevice } from "@/features/location/services/location.service";
 
 export function LocationPromptScreen({ navigation }: ScreenProps<"LocationPrompt">): ReactElement {
   const pickCity = (): void => navigation.navigate("CityPicker");

@@ -1,6 +1,6 @@
 import { routes, type City } from "@meetup/contract";
-import { api } from "../../../services/api/client";
-import { remembered } from "../../../services/remembered";
+import { api } from "@/services/api/client";
+import { remembered } from "@/services/remembered";
 
 const RECENT_KEPT = 5;
 

@@ -1,15 +1,15 @@
 import { routes, type Account, type City, type LocationSetting, type RouteInput } from "@meetup/contract";
 import { create } from "zustand";
-import { api } from "../../../services/api/client";
+import { api } from "@/services/api/client";
 import {
   askForPosition,
   locationServicesAreOn,
   mayReadPosition,
   readPosition,
-} from "../../../services/device/position";
-import { queryClient } from "../../../services/queryCache";
-import { onSessionEnd } from "../../../services/session";
-import { accountKey, fetchAccount, updateAccount } from "../../account/services/account.service";
+} from "@/services/device/position";
+import { queryClient } from "@/services/queryCache";
+import { onSessionEnd } from "@/services/session";
+import { accountKey, fetchAccount, updateAccount } from "@/features/account/services/account.service";
 import { rememberCity } from "./cities.service";
 
 export type LocationTrouble = "denied" | "blocked" | "revoked" | "servicesOff" | "noFix";

@@ -2,11 +2,11 @@ import type { ListedEvent } from "@meetup/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { SectionHeading } from "../../../components/ui/Section";
-import { space } from "../../../constants/tokens";
-import { EventTile } from "../../events/components/EventTile";
-import { useNow } from "../../events/hooks/useNow";
-import { useBusierEvents } from "../hooks/useBusierEvents";
+import { SectionHeading } from "@/components/ui/Section";
+import { space } from "@/constants/tokens";
+import { EventTile } from "@/features/events/components/EventTile";
+import { useNow } from "@/features/events/hooks/useNow";
+import { useBusierEvents } from "@/features/matching/hooks/useBusierEvents";
 
 export function BusierEvents({ than }: { than: ListedEvent | undefined }): ReactElement | null {
   const navigation = useNavigation();

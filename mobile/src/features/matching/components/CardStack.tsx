@@ -1,9 +1,9 @@
 import type { Card, Decision } from "@meetup/contract";
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { IconButton } from "../../../components/ui/IconButton";
-import { outline, radius, size, space } from "../../../constants/tokens";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { outline, radius, size, space } from "@/constants/tokens";
 import { PersonCard } from "./PersonCard";
 
 type Props = {

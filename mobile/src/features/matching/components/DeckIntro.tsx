@@ -1,9 +1,9 @@
 import { bounds } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { IconButton } from "../../../components/ui/IconButton";
-import { Notice } from "../../../components/ui/Notice";
-import { palette, radius } from "../../../constants/tokens";
+import { IconButton } from "@/components/ui/IconButton";
+import { Notice } from "@/components/ui/Notice";
+import { palette, radius } from "@/constants/tokens";
 
 export function DeckIntro({ onDismiss }: { onDismiss: () => void }): ReactElement {
   return (

@@ -2,11 +2,11 @@ import type { ListedEvent } from "@meetup/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { Blank } from "../../../components/feedback/Blank";
-import { NotLoaded } from "../../../components/feedback/Loaded";
-import { Button } from "../../../components/ui/Button";
-import { useOnline } from "../../../hooks/useOnline";
-import type { Deck, DeckState } from "../services/deck";
+import { Blank } from "@/components/feedback/Blank";
+import { NotLoaded } from "@/components/feedback/Loaded";
+import { Button } from "@/components/ui/Button";
+import { useOnline } from "@/hooks/useOnline";
+import type { Deck, DeckState } from "@/features/matching/services/deck";
 import { BusierEvents } from "./BusierEvents";
 
 const REASONS = {

@@ -3,10 +3,10 @@ import { useCallback, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useReducedMotion, type SharedValue } from "react-native-reanimated";
-import { Copy } from "../../../components/ui/Copy";
-import { Icon } from "../../../components/ui/Icon";
-import { outline, palette, radius, space } from "../../../constants/tokens";
-import { DECIDING_POINTS, useFling } from "../hooks/useFling";
+import { Copy } from "@/components/ui/Copy";
+import { Icon } from "@/components/ui/Icon";
+import { outline, palette, radius, space } from "@/constants/tokens";
+import { DECIDING_POINTS, useFling } from "@/features/matching/hooks/useFling";
 import { PersonFacts } from "./PersonFacts";
 import { PhotoPager } from "./PhotoPager";
 

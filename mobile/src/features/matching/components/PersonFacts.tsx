@@ -1,10 +1,10 @@
 import { tagLabel, type InterestKind, type Person } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "../../../components/ui/Badge";
-import { ChoiceFace } from "../../../components/ui/Choice";
-import { Copy } from "../../../components/ui/Copy";
-import { space } from "../../../constants/tokens";
+import { Badge } from "@/components/ui/Badge";
+import { ChoiceFace } from "@/components/ui/Choice";
+import { Copy } from "@/components/ui/Copy";
+import { space } from "@/constants/tokens";
 
 function sharedLine(count: number): string {
   if (count === 0) return "Interests";

@@ -1,9 +1,9 @@
 import type { Person } from "@meetup/contract";
 import { useEffect, useState, type ReactElement } from "react";
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { Picture } from "../../../components/ui/Picture";
-import { opacity, palette, radius, space } from "../../../constants/tokens";
-import { prefetchPicture } from "../../../services/device/pictures";
+import { Picture } from "@/components/ui/Picture";
+import { opacity, palette, radius, space } from "@/constants/tokens";
+import { prefetchPicture } from "@/services/device/pictures";
 
 type Props = {
   person: Person;

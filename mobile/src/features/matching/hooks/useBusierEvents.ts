@@ -1,8 +1,8 @@
 import type { ListedEvent } from "@meetup/contract";
 import { useQuery } from "@tanstack/react-query";
-import { useAccount } from "../../account/hooks/useAccount";
-import { eventKeys } from "../../events/services/eventKeys";
-import { fetchEventPage } from "../../events/services/events.service";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { eventKeys } from "@/features/events/services/eventKeys";
+import { fetchEventPage } from "@/features/events/services/events.service";
 
 const OFFERED = 3;
 

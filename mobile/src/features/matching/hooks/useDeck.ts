@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
-import { useOnline } from "../../../hooks/useOnline";
-import { useServerEvent } from "../../../hooks/useServerEvent";
-import { prefetchPicture } from "../../../services/device/pictures";
-import { createDeck, openDecks, type Deck, type DeckState } from "../services/deck";
+import { useOnline } from "@/hooks/useOnline";
+import { useServerEvent } from "@/hooks/useServerEvent";
+import { prefetchPicture } from "@/services/device/pictures";
+import { createDeck, openDecks, type Deck, type DeckState } from "@/features/matching/services/deck";
 
 const PHOTOS_AHEAD = 5;
 

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useEffect, useState } from "react";
-import { onSessionEnd } from "../../../services/session";
+import { onSessionEnd } from "@/services/session";
 
 const KEY = "deckExplained";
 

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import { useSharedValue, withSpring, withTiming, type SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { size } from "../../../constants/tokens";
+import { size } from "@/constants/tokens";
 
 /** How far a card must go to count. A flick counts from where it would be a moment later. */
 export const DECIDING_POINTS = 110;

@@ -1,7 +1,7 @@
 import type { Match, Person } from "@meetup/contract";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { keptOffline } from "../../../services/queryCache";
-import { fetchMatches, fetchPerson, matchKeys } from "../services/matches.service";
+import { keptOffline } from "@/services/queryCache";
+import { fetchMatches, fetchPerson, matchKeys } from "@/features/matching/services/matches.service";
 
 /** The active matches, newest first. */
 export function useMatches(): UseQueryResult<Match[]> {

@@ -2,11 +2,11 @@ import type { Match } from "@meetup/contract";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { Keyboard } from "react-native";
-import { useServerEvent } from "../../../hooks/useServerEvent";
-import { buzzForSuccess } from "../../../services/device/haptics";
-import { useQuestion } from "../../../services/questions";
-import { fetchMatches, matchKeys } from "../services/matches.service";
-import { announceMatches, recordShown, useMatchNews, withdrawNews } from "../services/matchNews";
+import { useServerEvent } from "@/hooks/useServerEvent";
+import { buzzForSuccess } from "@/services/device/haptics";
+import { useQuestion } from "@/services/questions";
+import { fetchMatches, matchKeys } from "@/features/matching/services/matches.service";
+import { announceMatches, recordShown, useMatchNews, withdrawNews } from "@/features/matching/services/matchNews";
 
 /** The match that the modal should show now: one just made, or one made while the member was away. */
 export function useNewMatch(): Match | undefined {

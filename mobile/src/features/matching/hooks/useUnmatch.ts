@@ -1,9 +1,9 @@
 import type { Person } from "@meetup/contract";
-import type { MenuItem } from "../../../components/ui/MenuButton";
-import { useAction } from "../../../hooks/useAction";
-import { ask } from "../../../services/questions";
-import { askToBlock, useBlock } from "../../safety/hooks/useBlock";
-import { endMatch } from "../services/matches.service";
+import type { MenuItem } from "@/components/ui/MenuButton";
+import { useAction } from "@/hooks/useAction";
+import { ask } from "@/services/questions";
+import { askToBlock, useBlock } from "@/features/safety/hooks/useBlock";
+import { endMatch } from "@/features/matching/services/matches.service";
 
 type Ending = { matchId: string; person: Pick<Person, "id" | "displayName"> };
 

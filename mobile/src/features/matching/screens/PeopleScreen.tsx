@@ -1,22 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Blank } from "../../../components/feedback/Blank";
-import { Button } from "../../../components/ui/Button";
-import { MenuButton } from "../../../components/ui/MenuButton";
-import { Page } from "../../../components/ui/Page";
-import { space } from "../../../constants/tokens";
-import { useOnline } from "../../../hooks/useOnline";
-import type { ScreenProps } from "../../../navigation/types";
-import { useAccount } from "../../account/hooks/useAccount";
-import { useEvent } from "../../events/hooks/useEvents";
-import { shortDate } from "../../events/services/eventTimes";
-import { useSafetyActions } from "../../safety/hooks/useSafetyActions";
-import { CardStack } from "../components/CardStack";
-import { DeckIntro } from "../components/DeckIntro";
-import { NoCards } from "../components/NoCards";
-import { useDeck } from "../hooks/useDeck";
-import { useDeckIntro } from "../hooks/useDeckIntro";
+import { Blank } from "@/components/feedback/Blank";
+import { Button } from "@/components/ui/Button";
+import { MenuButton } from "@/components/ui/MenuButton";
+import { Page } from "@/components/ui/Page";
+import { space } from "@/constants/tokens";
+import { useOnline } from "@/hooks/useOnline";
+import type { ScreenProps } from "@/navigation/types";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { useEvent } from "@/features/events/hooks/useEvents";
+import { shortDate } from "@/features/events/services/eventTimes";
+import { useSafetyActions } from "@/features/safety/hooks/useSafetyActions";
+import { CardStack } from "@/features/matching/components/CardStack";
+import { DeckIntro } from "@/features/matching/components/DeckIntro";
+import { NoCards } from "@/features/matching/components/NoCards";
+import { useDeck } from "@/features/matching/hooks/useDeck";
+import { useDeckIntro } from "@/features/matching/hooks/useDeckIntro";
 
 function PeopleGoing({ eventId }: { eventId: string }): ReactElement {
   const navigation = useNavigation();

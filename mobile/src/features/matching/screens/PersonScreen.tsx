@@ -1,18 +1,18 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Blank } from "../../../components/feedback/Blank";
-import { NotLoaded } from "../../../components/feedback/Loaded";
-import { Card } from "../../../components/ui/Card";
-import { MenuButton, type MenuItem } from "../../../components/ui/MenuButton";
-import { Page } from "../../../components/ui/Page";
-import type { ScreenProps } from "../../../navigation/types";
-import { failedWith } from "../../../services/api/apiError";
-import { useSafetyActions } from "../../safety/hooks/useSafetyActions";
-import { PersonFacts } from "../components/PersonFacts";
-import { PhotoPager } from "../components/PhotoPager";
-import { useMatches, usePerson } from "../hooks/useMatches";
-import { useUnmatch } from "../hooks/useUnmatch";
-import { tellAFriend } from "../services/tellAFriend";
+import { Blank } from "@/components/feedback/Blank";
+import { NotLoaded } from "@/components/feedback/Loaded";
+import { Card } from "@/components/ui/Card";
+import { MenuButton, type MenuItem } from "@/components/ui/MenuButton";
+import { Page } from "@/components/ui/Page";
+import type { ScreenProps } from "@/navigation/types";
+import { failedWith } from "@/services/api/apiError";
+import { useSafetyActions } from "@/features/safety/hooks/useSafetyActions";
+import { PersonFacts } from "@/features/matching/components/PersonFacts";
+import { PhotoPager } from "@/features/matching/components/PhotoPager";
+import { useMatches, usePerson } from "@/features/matching/hooks/useMatches";
+import { useUnmatch } from "@/features/matching/hooks/useUnmatch";
+import { tellAFriend } from "@/features/matching/services/tellAFriend";
 
 export function PersonScreen({ navigation, route: { params } }: ScreenProps<"Person">): ReactElement {
   const query = usePerson(params.userId);

@@ -1,8 +1,8 @@
 import { routes, type Card, type Decision, type EmptyReason } from "@meetup/contract";
 import { createStore, type StoreApi } from "zustand";
-import { failedWith, isRetryable } from "../../../services/api/apiError";
-import { api } from "../../../services/api/client";
-import { hideToast, showToast, useToast } from "../../../services/toasts";
+import { failedWith, isRetryable } from "@/services/api/apiError";
+import { api } from "@/services/api/client";
+import { hideToast, showToast, useToast } from "@/services/toasts";
 import { announceMatches } from "./matchNews";
 import { lineAnswered, sendInLine } from "./swipeLine";
 

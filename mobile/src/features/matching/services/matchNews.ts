@@ -1,8 +1,8 @@
 import { routes, type Match } from "@meetup/contract";
 import { create } from "zustand";
-import { api } from "../../../services/api/client";
-import { queryClient } from "../../../services/queryCache";
-import { onSessionEnd } from "../../../services/session";
+import { api } from "@/services/api/client";
+import { queryClient } from "@/services/queryCache";
+import { onSessionEnd } from "@/services/session";
 import { matchKeys } from "./matches.service";
 
 /** The matches that wait for the modal, and those it has shown: one match can arrive by reply, socket and fetch. */

@@ -1,7 +1,7 @@
 import { routes, type Match, type Person } from "@meetup/contract";
-import { allPages } from "../../../services/api/allPages";
-import { api } from "../../../services/api/client";
-import { queryClient } from "../../../services/queryCache";
+import { allPages } from "@/services/api/allPages";
+import { api } from "@/services/api/client";
+import { queryClient } from "@/services/queryCache";
 
 export const matchKeys = {
   all: ["matches"],

@@ -1,4 +1,4 @@
-import { onSessionEnd } from "../../../services/session";
+import { onSessionEnd } from "@/services/session";
 
 // One line for all decks, which outlives their screens: the server must hear a pass before its undo.
 let line: Promise<unknown> = Promise.resolve();

@@ -1,7 +1,7 @@
 import type { EventBrief, Person } from "@meetup/contract";
-import type { MenuItem } from "../../../components/ui/MenuButton";
-import { shareText } from "../../../services/device/shareLink";
-import { longStart } from "../../events/services/eventTimes";
+import type { MenuItem } from "@/components/ui/MenuButton";
+import { shareText } from "@/services/device/shareLink";
+import { longStart } from "@/features/events/services/eventTimes";
 
 /** The row, or button, that opens the share sheet with whom the member is meeting, when and where. */
 export function tellAFriend({ person, event }: { person: Person; event: EventBrief }): MenuItem {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Copy } from "../../../components/ui/Copy";
-import { IconButton } from "../../../components/ui/IconButton";
-import { space } from "../../../constants/tokens";
+import { Copy } from "@/components/ui/Copy";
+import { IconButton } from "@/components/ui/IconButton";
+import { space } from "@/constants/tokens";
 
 type Props = {
   caption: string;

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Row } from "../../../components/ui/Row";
-import { Section } from "../../../components/ui/Section";
+import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
 
 export function ModerationSection(): ReactElement {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import type { EvidenceMessage, QueuedReport } from "@meetup/contract";
 import type { ReactElement } from "react";
-import { Section } from "../../../components/ui/Section";
-import { dayOf, momentOf, reasonLabels } from "../../safety/services/wording";
-import type { Decision } from "../hooks/useDecision";
+import { Section } from "@/components/ui/Section";
+import { dayOf, momentOf, reasonLabels } from "@/features/safety/services/wording";
+import type { Decision } from "@/features/moderation/hooks/useDecision";
 import { Exhibit } from "./Exhibit";
 import { statusLabels } from "./ReportSummary";
 

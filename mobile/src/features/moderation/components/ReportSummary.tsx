@@ -1,12 +1,12 @@
 import { DELETED_USER, type QueuedReport } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Badge } from "../../../components/ui/Badge";
-import { Card } from "../../../components/ui/Card";
-import { Copy } from "../../../components/ui/Copy";
-import { Portrait } from "../../../components/ui/Portrait";
-import { space } from "../../../constants/tokens";
-import { momentOf, reasonLabels } from "../../safety/services/wording";
+import { Badge } from "@/components/ui/Badge";
+import { Card } from "@/components/ui/Card";
+import { Copy } from "@/components/ui/Copy";
+import { Portrait } from "@/components/ui/Portrait";
+import { space } from "@/constants/tokens";
+import { momentOf, reasonLabels } from "@/features/safety/services/wording";
 
 export const statusLabels = { open: "Open", dismissed: "Dismissed", actioned: "Actioned" } as const;
 

@@ -1,11 +1,11 @@
 import type { ReportedMember } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { Picture } from "../../../components/ui/Picture";
-import { Section } from "../../../components/ui/Section";
-import { radius, space } from "../../../constants/tokens";
-import type { Decision } from "../hooks/useDecision";
+import { Button } from "@/components/ui/Button";
+import { Picture } from "@/components/ui/Picture";
+import { Section } from "@/components/ui/Section";
+import { radius, space } from "@/constants/tokens";
+import type { Decision } from "@/features/moderation/hooks/useDecision";
 import { Exhibit } from "./Exhibit";
 
 export function ReportedProfile({ member, decide, disabled }: { member: ReportedMember } & Decision): ReactElement {

@@ -1,8 +1,8 @@
 import type { ModeratorAction } from "@meetup/contract";
-import { useAction } from "../../../hooks/useAction";
-import { ask } from "../../../services/questions";
-import { showToast } from "../../../services/toasts";
-import { actOnReport } from "../services/moderation.service";
+import { useAction } from "@/hooks/useAction";
+import { ask } from "@/services/questions";
+import { showToast } from "@/services/toasts";
+import { actOnReport } from "@/features/moderation/services/moderation.service";
 
 type Words = { title: string; text: string; yes: string; done: string };
 

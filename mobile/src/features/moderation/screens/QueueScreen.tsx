@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { Blank } from "../../../components/feedback/Blank";
-import { PagedList } from "../../../components/feedback/PagedList";
-import { IconButton } from "../../../components/ui/IconButton";
-import { Page } from "../../../components/ui/Page";
-import type { ScreenProps } from "../../../navigation/types";
-import { ReportSummary } from "../components/ReportSummary";
-import { useQueue } from "../hooks/useModeration";
+import { Blank } from "@/components/feedback/Blank";
+import { PagedList } from "@/components/feedback/PagedList";
+import { IconButton } from "@/components/ui/IconButton";
+import { Page } from "@/components/ui/Page";
+import type { ScreenProps } from "@/navigation/types";
+import { ReportSummary } from "@/features/moderation/components/ReportSummary";
+import { useQueue } from "@/features/moderation/hooks/useModeration";
 
 export function QueueScreen({ navigation }: ScreenProps<"Queue">): ReactElement {
   const queue = useQueue();

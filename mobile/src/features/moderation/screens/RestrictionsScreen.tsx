@@ -1,14 +1,14 @@
 import type { Restriction } from "@meetup/contract";
 import type { ReactElement } from "react";
-import { Blank } from "../../../components/feedback/Blank";
-import { PagedList } from "../../../components/feedback/PagedList";
-import { Page } from "../../../components/ui/Page";
-import { useAction } from "../../../hooks/useAction";
-import { ask } from "../../../services/questions";
-import { UndoCard } from "../../safety/components/UndoCard";
-import { dayOf, reasonLabels } from "../../safety/services/wording";
-import { useRestrictions } from "../hooks/useModeration";
-import { liftRestriction } from "../services/moderation.service";
+import { Blank } from "@/components/feedback/Blank";
+import { PagedList } from "@/components/feedback/PagedList";
+import { Page } from "@/components/ui/Page";
+import { useAction } from "@/hooks/useAction";
+import { ask } from "@/services/questions";
+import { UndoCard } from "@/features/safety/components/UndoCard";
+import { dayOf, reasonLabels } from "@/features/safety/services/wording";
+import { useRestrictions } from "@/features/moderation/hooks/useModeration";
+import { liftRestriction } from "@/features/moderation/services/moderation.service";
 
 const WORDS = {
   hide: { state: "Hidden", verb: "Unhide", text: "Others will see them again, unless an underage report is open." },

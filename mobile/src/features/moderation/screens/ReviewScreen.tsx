@@ -1,17 +1,17 @@
 import type { QueuedReport } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Loaded } from "../../../components/feedback/Loaded";
-import { Button } from "../../../components/ui/Button";
-import { Notice } from "../../../components/ui/Notice";
-import { Page } from "../../../components/ui/Page";
-import { space } from "../../../constants/tokens";
-import type { ScreenProps } from "../../../navigation/types";
-import { ReportedProfile } from "../components/ReportedProfile";
-import { EarlierReports, EvidenceList } from "../components/ReportHistory";
-import { ReportSummary } from "../components/ReportSummary";
-import { useDecision, type Decision } from "../hooks/useDecision";
-import { useQueuedReport } from "../hooks/useModeration";
+import { Loaded } from "@/components/feedback/Loaded";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { Page } from "@/components/ui/Page";
+import { space } from "@/constants/tokens";
+import type { ScreenProps } from "@/navigation/types";
+import { ReportedProfile } from "@/features/moderation/components/ReportedProfile";
+import { EarlierReports, EvidenceList } from "@/features/moderation/components/ReportHistory";
+import { ReportSummary } from "@/features/moderation/components/ReportSummary";
+import { useDecision, type Decision } from "@/features/moderation/hooks/useDecision";
+import { useQueuedReport } from "@/features/moderation/hooks/useModeration";
 
 function Verdicts({ report, decide, disabled }: { report: QueuedReport } & Decision): ReactElement {
   const open = report.status === "open";

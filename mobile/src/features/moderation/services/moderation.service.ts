@@ -1,6 +1,6 @@
 import { routes, type Listing, type ModeratorAction, type QueuedReport, type Restriction } from "@meetup/contract";
-import { api } from "../../../services/api/client";
-import { queryClient } from "../../../services/queryCache";
+import { api } from "@/services/api/client";
+import { queryClient } from "@/services/queryCache";
 
 export const moderationKeys = {
   all: ["moderation"],

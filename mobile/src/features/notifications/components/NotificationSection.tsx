@@ -1,14 +1,14 @@
 import type { PushKind } from "@meetup/contract";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { Row } from "../../../components/ui/Row";
-import { Section } from "../../../components/ui/Section";
-import { SwitchRow } from "../../../components/ui/SwitchRow";
-import { useAction } from "../../../hooks/useAction";
-import { openAppSettings } from "../../../services/device/links";
-import { notificationsBlocked } from "../../../services/device/notifications";
-import { useAccount } from "../../account/hooks/useAccount";
-import { saveToggles } from "../services/notifications.service";
+import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useAction } from "@/hooks/useAction";
+import { openAppSettings } from "@/services/device/links";
+import { notificationsBlocked } from "@/services/device/notifications";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { saveToggles } from "@/features/notifications/services/notifications.service";
 
 const TOGGLES: { kind: PushKind; label: string; detail?: string }[] = [
   { kind: "match", label: "New match" },

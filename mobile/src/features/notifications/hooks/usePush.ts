@@ -1,11 +1,11 @@
 import { focusManager, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { navigationRef } from "../../../navigation/linking";
-import { reportCrash } from "../../../services/device/crashReports";
-import { onNotificationTap, showNotification } from "../../../services/device/notifications";
-import type { NotificationTarget } from "../../../services/device/notificationTypes";
-import { pushService, type Push } from "../../../services/push/pushService";
-import { registerForPush } from "../services/notifications.service";
+import { navigationRef } from "@/navigation/linking";
+import { reportCrash } from "@/services/device/crashReports";
+import { onNotificationTap, showNotification } from "@/services/device/notifications";
+import type { NotificationTarget } from "@/services/device/notificationTypes";
+import { pushService, type Push } from "@/services/push/pushService";
+import { registerForPush } from "@/features/notifications/services/notifications.service";
 
 function isLookingAt({ conversationId, eventId }: NotificationTarget): boolean {
   const route = focusManager.isFocused() ? navigationRef.getCurrentRoute() : undefined;

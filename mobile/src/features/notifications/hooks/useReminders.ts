@@ -1,9 +1,9 @@
 import { useEffect } from "react";
-import { reportCrash } from "../../../services/device/crashReports";
-import { replaceReminders } from "../../../services/device/notifications";
-import { useAccount } from "../../account/hooks/useAccount";
-import { useOwnEvents } from "../../events/hooks/useEvents";
-import { planReminders } from "../services/reminders";
+import { reportCrash } from "@/services/device/crashReports";
+import { replaceReminders } from "@/services/device/notifications";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { useOwnEvents } from "@/features/events/hooks/useEvents";
+import { planReminders } from "@/features/notifications/services/reminders";
 import { useRegisteredForPush } from "./usePush";
 
 /** Keeps the phone's reminders true to the member's events and their toggle. */

@@ -1,7 +1,7 @@
 import { routes, type NotificationToggles } from "@meetup/contract";
-import { api } from "../../../services/api/client";
-import { pushService } from "../../../services/push/pushService";
-import { updateAccount } from "../../account/services/account.service";
+import { api } from "@/services/api/client";
+import { pushService } from "@/services/push/pushService";
+import { updateAccount } from "@/features/account/services/account.service";
 
 export async function registerForPush(): Promise<string> {
   const pushToken = await pushService.register();

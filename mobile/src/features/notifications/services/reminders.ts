@@ -1,6 +1,6 @@
 import type { ListedEvent } from "@meetup/contract";
 import dayjs from "dayjs";
-import type { Reminder } from "../../../services/device/notificationTypes";
+import type { Reminder } from "@/services/device/notificationTypes";
 
 // iOS keeps only 64 scheduled notifications.
 const MOST_REMINDERS = 60;

@@ -1,13 +1,13 @@
 import { bounds, photoUrl } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { Badge } from "../../../components/ui/Badge";
-import { Copy } from "../../../components/ui/Copy";
-import { Icon } from "../../../components/ui/Icon";
-import { Picture } from "../../../components/ui/Picture";
-import { Touchable } from "../../../components/ui/Touchable";
-import { outline, palette, radius, size, space } from "../../../constants/tokens";
-import type { Action } from "../../../hooks/useAction";
+import { Badge } from "@/components/ui/Badge";
+import { Copy } from "@/components/ui/Copy";
+import { Icon } from "@/components/ui/Icon";
+import { Picture } from "@/components/ui/Picture";
+import { Touchable } from "@/components/ui/Touchable";
+import { outline, palette, radius, size, space } from "@/constants/tokens";
+import type { Action } from "@/hooks/useAction";
 
 type Props = { photoIds: string[]; add: Action<void>; onChange: (photoIds: string[]) => void };
 

@@ -1,13 +1,13 @@
 import { allTags, bounds, codePoints, type Gender, type ShowMe } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { ChoiceGroup, type Option } from "../../../components/ui/ChoiceGroup";
-import { Labelled } from "../../../components/ui/Labelled";
-import { SwitchRow } from "../../../components/ui/SwitchRow";
-import { TextField } from "../../../components/ui/TextField";
-import { space } from "../../../constants/tokens";
-import type { ProfileFormState } from "../hooks/useProfileForm";
+import { Button } from "@/components/ui/Button";
+import { ChoiceGroup, type Option } from "@/components/ui/ChoiceGroup";
+import { Labelled } from "@/components/ui/Labelled";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { TextField } from "@/components/ui/TextField";
+import { space } from "@/constants/tokens";
+import type { ProfileFormState } from "@/features/profile/hooks/useProfileForm";
 import { PhotoGrid } from "./PhotoGrid";
 
 const TAGS = allTags.map(({ id, label }) => ({ value: id, label }));

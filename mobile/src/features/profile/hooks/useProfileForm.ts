@@ -1,12 +1,12 @@
 import { bounds, profileInput, type FieldErrors } from "@meetup/contract";
 import { useState } from "react";
-import { useAction, type Action } from "../../../hooks/useAction";
-import { openAppSettings } from "../../../services/device/links";
-import { pickPictures, type LibraryPicture } from "../../../services/device/photoLibrary";
-import { ask } from "../../../services/questions";
-import { showToast } from "../../../services/toasts";
-import { useAccount } from "../../account/hooks/useAccount";
-import { draftOf, saveProfile, uploadPhoto, type ProfileDraft } from "../services/profile.service";
+import { useAction, type Action } from "@/hooks/useAction";
+import { openAppSettings } from "@/services/device/links";
+import { pickPictures, type LibraryPicture } from "@/services/device/photoLibrary";
+import { ask } from "@/services/questions";
+import { showToast } from "@/services/toasts";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { draftOf, saveProfile, uploadPhoto, type ProfileDraft } from "@/features/profile/services/profile.service";
 
 export type ProfileFormState = {
   draft: ProfileDraft;

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from "react";
-import { Page } from "../../../components/ui/Page";
-import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
-import type { ScreenProps } from "../../../navigation/types";
-import { ProfileForm, SaveProfileButton } from "../components/ProfileForm";
-import { useProfileForm } from "../hooks/useProfileForm";
+import { Page } from "@/components/ui/Page";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import type { ScreenProps } from "@/navigation/types";
+import { ProfileForm, SaveProfileButton } from "@/features/profile/components/ProfileForm";
+import { useProfileForm } from "@/features/profile/hooks/useProfileForm";
 
 export function EditProfileScreen({ navigation }: ScreenProps<"EditProfile">): ReactElement {
   const form = useProfileForm();

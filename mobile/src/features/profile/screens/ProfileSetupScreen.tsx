@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { Button } from "../../../components/ui/Button";
-import { Page } from "../../../components/ui/Page";
-import { signOut } from "../../auth/services/signIn.service";
-import { ProfileForm, SaveProfileButton } from "../components/ProfileForm";
-import { useProfileForm } from "../hooks/useProfileForm";
+import { Button } from "@/components/ui/Button";
+import { Page } from "@/components/ui/Page";
+import { signOut } from "@/features/auth/services/signIn.service";
+import { ProfileForm, SaveProfileButton } from "@/features/profile/components/ProfileForm";
+import { useProfileForm } from "@/features/profile/hooks/useProfileForm";
 
 export function ProfileSetupScreen(): ReactElement {
   const form = useProfileForm();

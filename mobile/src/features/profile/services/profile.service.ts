@@ -1,9 +1,9 @@
 import { routes, type Gender, type OwnProfile, type ShowMe } from "@meetup/contract";
-import { api, sendSignedIn } from "../../../services/api/client";
-import { jpegPart } from "../../../services/device/formFile";
-import { asSmallJpeg, type LibraryPicture } from "../../../services/device/photoLibrary";
-import { queryClient } from "../../../services/queryCache";
-import { updateAccount } from "../../account/services/account.service";
+import { api, sendSignedIn } from "@/services/api/client";
+import { jpegPart } from "@/services/device/formFile";
+import { asSmallJpeg, type LibraryPicture } from "@/services/device/photoLibrary";
+import { queryClient } from "@/services/queryCache";
+import { updateAccount } from "@/features/account/services/account.service";
 
 /** The profile as the form holds it, with the ages still as typed. */
 export type ProfileDraft = {

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Blank } from "../../../components/feedback/Blank";
-import { Button } from "../../../components/ui/Button";
-import { Page } from "../../../components/ui/Page";
-import { useBlock, WHAT_A_BLOCK_DOES, type Someone } from "../hooks/useBlock";
+import { Blank } from "@/components/feedback/Blank";
+import { Button } from "@/components/ui/Button";
+import { Page } from "@/components/ui/Page";
+import { useBlock, WHAT_A_BLOCK_DOES, type Someone } from "@/features/safety/hooks/useBlock";
 
 export function ReportSent({ person }: { person: Someone }): ReactElement {
   const navigation = useNavigation();

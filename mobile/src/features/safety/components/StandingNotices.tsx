@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { Notice } from "../../../components/ui/Notice";
-import { space } from "../../../constants/tokens";
-import { useAccount } from "../../account/hooks/useAccount";
-import { useWarningDialog } from "../hooks/useWarningDialog";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { space } from "@/constants/tokens";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { useWarningDialog } from "@/features/safety/hooks/useWarningDialog";
 
 /** What moderators have done to the member's account, above every tab. */
 export function StandingNotices(): ReactElement | null {

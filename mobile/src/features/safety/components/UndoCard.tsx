@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { Card } from "../../../components/ui/Card";
-import { RowWords } from "../../../components/ui/Row";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { RowWords } from "@/components/ui/Row";
 
 type Props = { name: string; detail?: string; verb: string; disabled: boolean; onUndo: () => void };
 

@@ -1,7 +1,7 @@
-import { useAction, type Action } from "../../../hooks/useAction";
-import { ask } from "../../../services/questions";
-import { showToast } from "../../../services/toasts";
-import { blockMember } from "../services/safety.service";
+import { useAction, type Action } from "@/hooks/useAction";
+import { ask } from "@/services/questions";
+import { showToast } from "@/services/toasts";
+import { blockMember } from "@/features/safety/services/safety.service";
 
 export type Someone = { id: string; displayName: string };
 

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { MenuItem } from "../../../components/ui/MenuButton";
+import type { MenuItem } from "@/components/ui/MenuButton";
 import { askToBlock, useBlock, type Someone } from "./useBlock";
 
 type Options = {

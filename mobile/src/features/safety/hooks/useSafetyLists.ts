@@ -1,6 +1,6 @@
 import type { BlockedMember, PastMatch } from "@meetup/contract";
-import { usePagedQuery, type PagedQuery } from "../../../hooks/usePagedQuery";
-import { blocksKey, fetchBlocks, fetchPastMatches, pastMatchesKey } from "../services/safety.service";
+import { usePagedQuery, type PagedQuery } from "@/hooks/usePagedQuery";
+import { blocksKey, fetchBlocks, fetchPastMatches, pastMatchesKey } from "@/features/safety/services/safety.service";
 
 export function useBlockedMembers(): PagedQuery<BlockedMember> {
   return usePagedQuery(blocksKey, fetchBlocks);

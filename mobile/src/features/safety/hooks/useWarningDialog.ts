@@ -1,9 +1,9 @@
 import type { Warning } from "@meetup/contract";
 import { useEffect } from "react";
-import { useAction } from "../../../hooks/useAction";
-import { ask, useQuestion } from "../../../services/questions";
-import { acknowledgeWarning } from "../services/safety.service";
-import { reasonLabels } from "../services/wording";
+import { useAction } from "@/hooks/useAction";
+import { ask, useQuestion } from "@/services/questions";
+import { acknowledgeWarning } from "@/features/safety/services/safety.service";
+import { reasonLabels } from "@/features/safety/services/wording";
 
 async function showWarning({ id, reason }: Warning): Promise<void> {
   const about = reason === "other" ? "" : ` (${reasonLabels[reason].toLowerCase()})`;

@@ -1,13 +1,13 @@
 import type { BlockedMember } from "@meetup/contract";
 import type { ReactElement } from "react";
-import { Blank } from "../../../components/feedback/Blank";
-import { PagedList } from "../../../components/feedback/PagedList";
-import { Page } from "../../../components/ui/Page";
-import { useAction } from "../../../hooks/useAction";
-import { ask } from "../../../services/questions";
-import { UndoCard } from "../components/UndoCard";
-import { useBlockedMembers } from "../hooks/useSafetyLists";
-import { unblockMember } from "../services/safety.service";
+import { Blank } from "@/components/feedback/Blank";
+import { PagedList } from "@/components/feedback/PagedList";
+import { Page } from "@/components/ui/Page";
+import { useAction } from "@/hooks/useAction";
+import { ask } from "@/services/questions";
+import { UndoCard } from "@/features/safety/components/UndoCard";
+import { useBlockedMembers } from "@/features/safety/hooks/useSafetyLists";
+import { unblockMember } from "@/features/safety/services/safety.service";
 
 export function BlockedScreen(): ReactElement {
   const blocked = useBlockedMembers();

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
-import { Blank } from "../../../components/feedback/Blank";
-import { PagedList } from "../../../components/feedback/PagedList";
-import { Copy } from "../../../components/ui/Copy";
-import { Page } from "../../../components/ui/Page";
-import { Row } from "../../../components/ui/Row";
-import { Section } from "../../../components/ui/Section";
-import type { ScreenProps } from "../../../navigation/types";
-import { usePastMatches } from "../hooks/useSafetyLists";
-import { dayOf } from "../services/wording";
+import { Blank } from "@/components/feedback/Blank";
+import { PagedList } from "@/components/feedback/PagedList";
+import { Copy } from "@/components/ui/Copy";
+import { Page } from "@/components/ui/Page";
+import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
+import type { ScreenProps } from "@/navigation/types";
+import { usePastMatches } from "@/features/safety/hooks/useSafetyLists";
+import { dayOf } from "@/features/safety/services/wording";
 
 export function PastMatchesScreen({ navigation }: ScreenProps<"PastMatches">): ReactElement {
   const pastMatches = usePastMatches();

@@ -1,19 +1,19 @@
 import { bounds, codePoints, reportReason, routes, type ReportReason } from "@meetup/contract";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { Button } from "../../../components/ui/Button";
-import { CheckRow } from "../../../components/ui/CheckRow";
-import { Labelled } from "../../../components/ui/Labelled";
-import { Notice } from "../../../components/ui/Notice";
-import { Page } from "../../../components/ui/Page";
-import { Section } from "../../../components/ui/Section";
-import { TextField } from "../../../components/ui/TextField";
-import { useAction } from "../../../hooks/useAction";
-import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
-import type { ScreenProps } from "../../../navigation/types";
-import { ReportSent } from "../components/ReportSent";
-import { sendReport } from "../services/safety.service";
-import { reasonLabels } from "../services/wording";
+import { Button } from "@/components/ui/Button";
+import { CheckRow } from "@/components/ui/CheckRow";
+import { Labelled } from "@/components/ui/Labelled";
+import { Notice } from "@/components/ui/Notice";
+import { Page } from "@/components/ui/Page";
+import { Section } from "@/components/ui/Section";
+import { TextField } from "@/components/ui/TextField";
+import { useAction } from "@/hooks/useAction";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import type { ScreenProps } from "@/navigation/types";
+import { ReportSent } from "@/features/safety/components/ReportSent";
+import { sendReport } from "@/features/safety/services/safety.service";
+import { reasonLabels } from "@/features/safety/services/wording";
 
 const QUESTION = "What is wrong?";
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card } from "../../../components/ui/Card";
-import { Copy } from "../../../components/ui/Copy";
-import { Icon, type IconName } from "../../../components/ui/Icon";
-import { Notice } from "../../../components/ui/Notice";
-import { Page } from "../../../components/ui/Page";
+import { Card } from "@/components/ui/Card";
+import { Copy } from "@/components/ui/Copy";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Notice } from "@/components/ui/Notice";
+import { Page } from "@/components/ui/Page";
 
 const TIPS: [IconName, string, string][] = [
   ["people-outline", "Meet in public", "Meet at the venue, and stay where there are other people. We do not check who members are."],

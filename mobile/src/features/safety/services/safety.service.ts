@@ -1,8 +1,8 @@
 import { routes, type BlockedMember, type Listing, type PastMatch, type RouteInput } from "@meetup/contract";
-import { api } from "../../../services/api/client";
-import { queryClient } from "../../../services/queryCache";
-import { accountKey } from "../../account/services/account.service";
-import { dropFromDecks } from "../../matching/services/deck";
+import { api } from "@/services/api/client";
+import { queryClient } from "@/services/queryCache";
+import { accountKey } from "@/features/account/services/account.service";
+import { dropFromDecks } from "@/features/matching/services/deck";
 
 export const blocksKey = ["blocks"] as const;
 export const pastMatchesKey = ["pastMatches"] as const;

@@ -1,11 +1,11 @@
 import { publicPages } from "@meetup/contract";
 import type { ReactElement } from "react";
-import { Icon } from "../../../components/ui/Icon";
-import { Row } from "../../../components/ui/Row";
-import { Section } from "../../../components/ui/Section";
-import { size } from "../../../constants/tokens";
-import { serverUrl } from "../../../services/api/serverUrl";
-import { openOutside } from "../../../services/device/links";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
+import { size } from "@/constants/tokens";
+import { serverUrl } from "@/services/api/serverUrl";
+import { openOutside } from "@/services/device/links";
 
 const { terms, privacy, childSafety, contact } = publicPages;
 

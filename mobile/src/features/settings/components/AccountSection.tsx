@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Row } from "../../../components/ui/Row";
-import { Section } from "../../../components/ui/Section";
-import { useAction } from "../../../hooks/useAction";
-import { signOut } from "../../auth/services/signIn.service";
-import { downloadOwnData } from "../services/ownData.service";
+import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
+import { useAction } from "@/hooks/useAction";
+import { signOut } from "@/features/auth/services/signIn.service";
+import { downloadOwnData } from "@/features/settings/services/ownData.service";
 
 export function AccountSection({ email }: { email: string }): ReactElement {
   const navigation = useNavigation();

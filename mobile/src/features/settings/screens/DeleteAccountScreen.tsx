@@ -1,12 +1,12 @@
 import { bounds, DELETED_USER, DELETION_WORD, deletionWord } from "@meetup/contract";
 import { useState, type ReactElement } from "react";
-import { Button } from "../../../components/ui/Button";
-import { Copy } from "../../../components/ui/Copy";
-import { Notice } from "../../../components/ui/Notice";
-import { Page } from "../../../components/ui/Page";
-import { TextField } from "../../../components/ui/TextField";
-import { useAction } from "../../../hooks/useAction";
-import { deleteOwnAccount } from "../services/ownData.service";
+import { Button } from "@/components/ui/Button";
+import { Copy } from "@/components/ui/Copy";
+import { Notice } from "@/components/ui/Notice";
+import { Page } from "@/components/ui/Page";
+import { TextField } from "@/components/ui/TextField";
+import { useAction } from "@/hooks/useAction";
+import { deleteOwnAccount } from "@/features/settings/services/ownData.service";
 
 export function DeleteAccountScreen(): ReactElement {
   const [typed, setTyped] = useState("");

@@ -1,19 +1,19 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card } from "../../../components/ui/Card";
-import { Copy } from "../../../components/ui/Copy";
-import { Icon } from "../../../components/ui/Icon";
-import { Page } from "../../../components/ui/Page";
-import { Portrait } from "../../../components/ui/Portrait";
-import { size } from "../../../constants/tokens";
-import type { ScreenProps } from "../../../navigation/types";
-import { useAccount } from "../../account/hooks/useAccount";
-import { LocationSection } from "../../location/components/LocationSection";
-import { ModerationSection } from "../../moderation/components/ModerationSection";
-import { NotificationSection } from "../../notifications/components/NotificationSection";
-import { SafetySection } from "../../safety/components/SafetySection";
-import { AboutSection } from "../components/AboutSection";
-import { AccountSection } from "../components/AccountSection";
+import { Card } from "@/components/ui/Card";
+import { Copy } from "@/components/ui/Copy";
+import { Icon } from "@/components/ui/Icon";
+import { Page } from "@/components/ui/Page";
+import { Portrait } from "@/components/ui/Portrait";
+import { size } from "@/constants/tokens";
+import type { ScreenProps } from "@/navigation/types";
+import { useAccount } from "@/features/account/hooks/useAccount";
+import { LocationSection } from "@/features/location/components/LocationSection";
+import { ModerationSection } from "@/features/moderation/components/ModerationSection";
+import { NotificationSection } from "@/features/notifications/components/NotificationSection";
+import { SafetySection } from "@/features/safety/components/SafetySection";
+import { AboutSection } from "@/features/settings/components/AboutSection";
+import { AccountSection } from "@/features/settings/components/AccountSection";
 
 export function SettingsHomeScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
   const { email, role, profile } = useAccount();

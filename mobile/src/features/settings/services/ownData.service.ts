@@ -1,7 +1,7 @@
 import { routes } from "@meetup/contract";
-import { api } from "../../../services/api/client";
-import { saveFile } from "../../../services/device/saveFile";
-import { endSession } from "../../../services/session";
+import { api } from "@/services/api/client";
+import { saveFile } from "@/services/device/saveFile";
+import { endSession } from "@/services/session";
 
 export async function downloadOwnData(): Promise<void> {
   const data = await api(routes.exportAccount);
