@@ -61,7 +61,7 @@ export async function audit(site: Site, db: Database, town: Town, phones: Phone[
   compare(
     "imported events",
     [...site.steady.titles, ...site.stalled.titles],
-    await keys(sql`SELECT title AS key FROM events WHERE held_by <> '{}'`),
+    await keys(sql`SELECT title AS key FROM events WHERE source_ids <> '{}'`),
   );
   compare(
     "mails to absent members",

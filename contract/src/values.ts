@@ -38,7 +38,7 @@ export function listOf<Item extends z.ZodType>(
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 
-export type Listing<Item> = { items: Item[]; nextCursor: string | null };
+export type Paged<Item> = { items: Item[]; nextCursor: string | null };
 
 export function allDifferent(values: readonly string[]): boolean {
   return new Set(values).size === values.length;

@@ -5,10 +5,11 @@ import type { AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { onTestFinished } from "vitest";
+import { previewEvents, type Listing } from "../src/features/catalogue";
 import { sourceEntry } from "../src/features/importing/sources/entry";
 import type { RawRecord } from "../src/features/importing/sources/eventSource";
 import type { FeedReader } from "../src/features/importing/sources/feed";
-import { cleanRecords, type CleanEvent, type KnownVenue } from "../src/features/importing/translate";
+import { cleanRecords, type CleanContext, type CleanInput } from "../src/features/importing/translate";
 
 /** A Monday. Berlin leaves summer time on 27 October 2030. */
 export const now = new Date("2030-06-03T10:00:00Z");
@@ -18,25 +19,32 @@ export function entryWith(given: object = {}) {
   return sourceEntry.parse({ id: "club", type: "json", label: "Club", cityId: "berlin", ...where, ...given });
 }
 
+/** Records as `preview` shows them: cleaned and classified, with the held ones among the skipped. */
+export function previewed(input: CleanInput, context: CleanContext) {
+  const cleaned = cleanRecords(input, context);
+  const { events, held } = previewEvents(cleaned.events, context.entry);
+  return { ...cleaned, events, skipped: [...cleaned.skipped, ...held] };
+}
+
 /** Cleans records that are, unless they say otherwise, a jazz night on the Friday after `now`. */
-export function clean(records: Partial<RawRecord>[], settings: object = {}, knownVenues: KnownVenue[] = []) {
+export function clean(records: Partial<RawRecord>[], settings: object = {}) {
   const filled = records.map((given, index) => ({
     providerId: `r${index}`,
     title: "Jazz Night",
     start: "2030-06-07T20:00",
     ...given,
   }));
-  return cleanRecords({ records: filled }, { entry: entryWith(settings), now, knownVenues });
+  return previewed({ records: filled }, { entry: entryWith(settings), now });
 }
 
 export function readWith(reader: FeedReader, document: string | Buffer, settings: object = {}) {
   const context = { entry: entryWith(settings), now };
   const content = reader(Buffer.from(document), context);
-  return { ...content, ...cleanRecords({ ...content, baseUrl: context.entry.url }, context) };
+  return { ...content, ...previewed({ ...content, baseUrl: context.entry.url }, context) };
 }
 
 /** In UTC, to the minute, earliest first. */
-export function startsOf({ events }: { events: CleanEvent[] }) {
+export function startsOf({ events }: { events: Listing[] }) {
   return events.map(({ startsAt }) => new Date(startsAt).toISOString().slice(0, 16)).sort();
 }
 

@@ -1,4 +1,4 @@
-import type { Listing } from "@meetup/contract";
+import type { Paged } from "@meetup/contract";
 import { useInfiniteQuery, type QueryKey, type UseInfiniteQueryResult } from "@tanstack/react-query";
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
@@ -6,7 +6,7 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 /** An API list as one array, fetched afresh whenever a screen opens it. */
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
-  fetchPage: (cursor?: string) => Promise<Listing<Item>>,
+  fetchPage: (cursor?: string) => Promise<Paged<Item>>,
 ): PagedQuery<Item> {
   return useInfiniteQuery({
     queryKey,

@@ -1,7 +1,7 @@
 import type { ChangeCounts, Outcome, SourceReport } from "../features/importing/running/outcome";
 import type { SourceRun } from "../features/importing/running/sourceRuns";
 import { changeKinds } from "../features/importing/store/changes";
-import { fileUnder } from "../features/importing/translate/memo";
+import { fileUnder } from "../infrastructure/memo";
 
 // Enough to spot a mistake. `preview` lists every record.
 const EXAMPLES = 5;

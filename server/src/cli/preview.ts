@@ -1,10 +1,10 @@
 import { resolve } from "node:path";
+import { previewEvents, type PreviewedEvent } from "../features/catalogue";
 import { cityById } from "../features/cities";
 import { readSource } from "../features/importing/running/readSource";
 import { SourceFailure, type Skipped, type SourceEntry } from "../features/importing/sources";
 import { sourceEntry } from "../features/importing/sources/entry";
-import type { CleanEvent } from "../features/importing/translate";
-import { fileUnder } from "../features/importing/translate/memo";
+import { fileUnder } from "../infrastructure/memo";
 import { parseTime, writeTime } from "../features/importing/translate/times";
 import { MINUTE } from "../infrastructure/time";
 import { commonVariables, readEnvironment } from "./environment";
@@ -46,7 +46,7 @@ function presentTime(given: string | undefined): Date {
   return new Date(time.wallMs - (time.offsetMinutes ?? 0) * MINUTE);
 }
 
-function describeEvent(event: CleanEvent): string {
+function describeEvent(event: PreviewedEvent): string {
   const when = writeTime(event.startsAt + event.utcOffsetMinutes * MINUTE, event.hasTime)
     .slice(0, 16)
     .replace("T", " ");
@@ -73,22 +73,22 @@ function describeSkips(skipped: Skipped[]): string[] {
   );
 }
 
-function asJson({ startsAt, endsAt, ...event }: CleanEvent): object {
+function asJson({ startsAt, endsAt, ...event }: PreviewedEvent): object {
   return { ...event, startsAt: new Date(startsAt), endsAt: endsAt === null ? null : new Date(endsAt) };
 }
 
 export async function preview(target: string, options: PreviewOptions): Promise<void> {
   const { TICKETMASTER_API_KEY } = readEnvironment(commonVariables.pick({ TICKETMASTER_API_KEY: true }));
+  const entry = entryFor(target, options);
   const { cleaned, warnings } = await readSource({
-    entry: entryFor(target, options),
+    entry,
     now: presentTime(options.now),
     settings: { ticketmasterApiKey: TICKETMASTER_API_KEY },
-    knownVenues: [],
   }).catch((error: unknown) => {
     throw error instanceof SourceFailure ? new CommandFailure(error.message) : error;
   });
-  const events = cleaned?.events.toSorted((a, b) => a.startsAt - b.startsAt) ?? [];
-  const skipped = cleaned?.skipped ?? [];
+  const { events, held } = previewEvents(cleaned?.events.toSorted((a, b) => a.startsAt - b.startsAt) ?? [], entry);
+  const skipped = [...(cleaned?.skipped ?? []), ...held];
   for (const warning of warnings) console.error(`Warning: ${warning}`);
   if (options.json) return console.log(JSON.stringify({ events: events.map(asJson), skipped }, null, 2));
 

@@ -1,6 +1,6 @@
-import type { Listing } from "@meetup/contract";
+import type { Paged } from "@meetup/contract";
 
-export async function allPages<Item>(fetchPage: (cursor?: string) => Promise<Listing<Item>>): Promise<Item[]> {
+export async function allPages<Item>(fetchPage: (cursor?: string) => Promise<Paged<Item>>): Promise<Item[]> {
   const items: Item[] = [];
   let cursor: string | undefined;
   do {

@@ -1,8 +1,8 @@
-import { bounds, DELETED_USER, type Conversation, type FullConversation, type Listing } from "@meetup/contract";
+import { bounds, DELETED_USER, type Conversation, type FullConversation, type Paged } from "@meetup/contract";
 import { openCursor, sealCursor } from "../../infrastructure/cursors";
 import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
-import { eventBriefJson } from "../events";
+import { eventBriefJson } from "../catalogue";
 import { maySee, personJson } from "../people";
 import { chatClosed, isReadable, otherSeats, requireReadable, seatOf, unreadMessages, visibleMessages } from "./access";
 import { messageJson } from "./history";
@@ -41,7 +41,7 @@ export async function listConversations(
   { db, clock, keyedHash }: Services,
   userId: string,
   cursor?: string,
-): Promise<Listing<Conversation>> {
+): Promise<Paged<Conversation>> {
   const place = openCursor<Place>(keyedHash, "chats", cursor);
   const older = place ? sql`AND (c.last_activity_at, c.id) < (${place[0]}::timestamptz, ${place[1]}::uuid)` : empty;
   // The subquery hides the id from the planner, which then reuses one plan: planning costs as much as running.

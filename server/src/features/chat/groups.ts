@@ -1,9 +1,10 @@
-import type { EventStatus, Person } from "@meetup/contract";
+import type { Person } from "@meetup/contract";
 import { spend, type Allowance } from "../../infrastructure/allowances";
 import { sql, type Queries } from "../../infrastructure/database";
 import { Refusal, refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { DAY } from "../../infrastructure/time";
+import { pinEvent, requireOpenEvent } from "../catalogue";
 import { lockMembers, maySee, maySeeAtEvent, personJson } from "../people";
 import { accountHidden, noSuchChat, seatOf } from "./access";
 import { lockConversations, openConversation, seatsIn, toSeats, vacateSeats } from "./membership";
@@ -11,19 +12,16 @@ import { lockConversations, openConversation, seatsIn, toSeats, vacateSeats } fr
 const NEW_GROUPS: Allowance = { name: "groups", limit: 50, windowMs: DAY, message: "You can start 50 groups a day." };
 
 async function requireGoing(db: Queries, userId: string, eventId: string): Promise<void> {
-  const event = await db.maybe<{ status: EventStatus; going: boolean; shown: boolean }>(sql`
-    SELECT status, ${maySee(userId, userId)} AS shown,
-      EXISTS (SELECT FROM event_interests WHERE user_id = ${userId} AND event_id = e.id AND kind = 'going') AS going
-    FROM events e WHERE id = ${eventId} AND NOT taken_down`);
-  if (!event) throw new Refusal("not_found", "There is no such event.");
-  if (event.status === "cancelled") throw new Refusal("event_cancelled", "This event has been cancelled.");
-  if (event.status === "past") throw new Refusal("event_past", "This event is over.");
-  if (!event.going) throw new Refusal("interest_required", "Mark yourself as going to start a group.");
-  if (!event.shown) throw accountHidden();
+  const { going, shown } = await db.one<{ going: boolean; shown: boolean }>(sql`
+    SELECT ${maySee(userId, userId)} AS shown,
+      EXISTS (SELECT FROM event_interests WHERE user_id = ${userId} AND event_id = ${eventId} AND kind = 'going') AS going`);
+  if (!going) throw new Refusal("interest_required", "Mark yourself as going to start a group.");
+  if (!shown) throw accountHidden();
 }
 
 /** The member's matches who are going, less those who hide from them on this event. */
-export async function listGroupCandidates(db: Queries, userId: string, eventId: string, now: Date): Promise<Person[]> {
+export async function listGroupCandidates(db: Queries, userId: string, givenId: string, now: Date): Promise<Person[]> {
+  const eventId = await requireOpenEvent(db, givenId, now);
   await requireGoing(db, userId, eventId);
   const candidate = sql`matched.id`;
   const rows = await db.many<{ person: Person }>(sql`
@@ -51,16 +49,17 @@ async function findSameGroup(tx: Queries, userId: string, group: NewGroup): Prom
 }
 
 export async function createGroup({ db, hub, clock }: Services, userId: string, group: NewGroup): Promise<string> {
-  const { eventId, name, memberIds } = group;
+  const { name, memberIds } = group;
   const now = clock();
   const id = await db.transaction(async (tx) => {
     // A block or an unmatch then comes wholly before or after the group.
     await lockMembers(tx, [userId, ...memberIds]);
+    const eventId = await pinEvent(tx, group.eventId);
     const candidates = new Set((await listGroupCandidates(tx, userId, eventId, now)).map((person) => person.id));
     if (!memberIds.every((memberId) => candidates.has(memberId))) {
       throw refuseField("memberIds", "Everyone in a group must be your match and going to the event.", "forbidden");
     }
-    const sameId = await findSameGroup(tx, userId, group);
+    const sameId = await findSameGroup(tx, userId, { ...group, eventId });
     if (sameId) return sameId;
     await spend(tx, NEW_GROUPS, userId, now);
     return openConversation(tx, { type: "group", eventId, name, createdBy: userId }, memberIds, now);

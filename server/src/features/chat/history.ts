@@ -1,7 +1,7 @@
-import { bounds, DELETED_USER, id, type Listing, type Message } from "@meetup/contract";
+import { bounds, DELETED_USER, id, type Paged, type Message } from "@meetup/contract";
 import { sql, type Queries, type Sql } from "../../infrastructure/database";
 import { refuseField } from "../../infrastructure/refusal";
-import { isoInstant } from "../events";
+import { isoInstant } from "../../infrastructure/sqlJson";
 import { forgetAwayMail } from "../notifications";
 import { chatAwaits, requireReadable, visibleMessages } from "./access";
 
@@ -40,7 +40,7 @@ export async function listMessages(
   userId: string,
   conversationId: string,
   { cursor, ...given }: Range & { cursor?: string },
-): Promise<Listing<Message>> {
+): Promise<Paged<Message>> {
   const { after, before } = { ...given, ...parseCursor(cursor) };
   await requireReadable(db, userId, conversationId);
   const from = after ? await positionOf(db, conversationId, after, "after") : 0;

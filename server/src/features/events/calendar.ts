@@ -6,6 +6,7 @@ import { sameSecret, type KeyedHash } from "../../infrastructure/secrets";
 import type { Services } from "../../infrastructure/services";
 import { HOUR, utcDate } from "../../infrastructure/time";
 import { toWallClock } from "../../infrastructure/zones";
+import { eventMeantBy, noSuchEvent } from "../catalogue";
 import { EVENT_COLUMNS, type EventRow } from "./eventRows";
 
 // Calendars draw an event with no end as a sliver.
@@ -35,8 +36,8 @@ export async function calendarFile({ db, keyedHash, settings }: Services, id: st
     throw new Refusal("unauthenticated", "Open the event in the app to add it to a calendar.");
   }
   const event = await db.maybe<EventRow>(sql`
-    SELECT ${EVENT_COLUMNS} FROM events e LEFT JOIN event_interests mark ON false WHERE e.id = ${id} AND NOT e.taken_down`);
-  if (!event) throw new Refusal("not_found", "This event is no longer available.");
+    SELECT ${EVENT_COLUMNS} FROM events e LEFT JOIN event_interests mark ON false WHERE e.id = ${eventMeantBy(id)} AND NOT e.withdrawn`);
+  if (!event) throw noSuchEvent();
 
   const entry = new ICAL.Component("vevent");
   const properties = {

@@ -1,13 +1,13 @@
 import { eventImageUrl, type ListedEvent } from "@meetup/contract";
 import { sql, type Sql } from "../../infrastructure/database";
 import { distanceKm, type Point } from "../../infrastructure/geo";
-import { DAY, shifted } from "../../infrastructure/time";
 import { utcOffsetMinutes } from "../../infrastructure/zones";
+import { pastCutoff } from "../catalogue";
 import { cityById } from "../cities";
 
 /** Of `events e`. A fetch that finds nothing new is noted on the source alone, and counts for each event it holds. */
 export function lastSyncedAt(): Sql {
-  return sql`greatest(e.last_synced_at, (SELECT max(synced_at) FROM import_sources WHERE id = ANY (e.held_by)))`;
+  return sql`greatest(e.last_synced_at, (SELECT max(synced_at) FROM import_sources WHERE id = ANY (e.source_ids)))`;
 }
 
 /** Of `events e` and the viewer's own `event_interests mark`. */
@@ -16,17 +16,12 @@ export const EVENT_COLUMNS = sql`
   e.ends_at AS "endsAt", e.has_time AS "hasTime", e.time_zone AS "timeZone",
   e.utc_offset_minutes AS "utcOffsetMinutes", e.venue_name AS "venueName", e.address_text AS "addressText",
   e.lat, e.lng, e.approximate, e.city_id AS "cityId", e.image_url IS NOT NULL AS "hasImage",
-  e.official_url AS "officialUrl", e.status, e.listed AND NOT e.taken_down AS listed,
+  e.official_url AS "officialUrl", e.status, e.listed AND NOT e.withdrawn AS listed,
   e.interested_count AS "interestedCount", ${lastSyncedAt()} AS "lastSyncedAt",
   CASE WHEN mark.kind IS NOT NULL THEN json_build_object('kind', mark.kind, 'hidden', mark.hidden) END AS interest`;
 
 type Derived = "cityName" | "imageUrl" | "distanceKm" | "currentOffsetMinutes";
 export type EventRow = Omit<ListedEvent, Derived> & { hasImage: boolean };
-
-/** Events that began at or before this are past. */
-export function pastCutoff(now: Date): Date {
-  return shifted(now, -DAY);
-}
 
 export function describeEvent<Row extends EventRow>(row: Row, from: Point | null, now: Date): Row & ListedEvent {
   // The job that stores `past` runs only now and then.

@@ -4,14 +4,13 @@ import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import type { Services } from "../../infrastructure/services";
 import { calendarFile } from "./calendar";
-import { pastCutoff } from "./eventRows";
+import { pastCutoff } from "../catalogue";
 import { listEvents } from "./listEvents";
 import { listOwnEvents, readEvent } from "./readEvents";
 import { searchFor } from "./search";
 import { suggestEvents } from "./suggestions";
 
-export { lastSyncedAt, pastCutoff } from "./eventRows";
-export { eventBriefJson, isoInstant } from "./eventBrief";
+export { lastSyncedAt } from "./eventRows";
 
 async function forgetMovesOfPastEvents({ db, clock }: Services): Promise<void> {
   await db.run(

@@ -1,4 +1,4 @@
-import { bounds, type EventFilters, type ListedEvent, type Listing } from "@meetup/contract";
+import { bounds, type EventFilters, type ListedEvent, type Paged } from "@meetup/contract";
 import { openCursor, sealCursor } from "../../infrastructure/cursors";
 import { sql, type Sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
@@ -41,7 +41,7 @@ export async function readPage(
   { anchor, now }: Search,
   chosen: Sql,
   place?: Place,
-): Promise<Listing<ListedEvent>> {
+): Promise<Paged<ListedEvent>> {
   const rows = await db.many<EventRow & { sortedAt: string; snapshot: string }>(sql`
     SELECT ${EVENT_COLUMNS}, chosen.starts_at::text AS "sortedAt", (SELECT pg_current_snapshot()::text) AS snapshot
     FROM (${chosen}) chosen
@@ -61,7 +61,7 @@ export async function listEvents(
   services: Services,
   viewerId: string,
   { cursor, ...filters }: EventFilters & { cursor?: string },
-): Promise<Listing<ListedEvent>> {
+): Promise<Paged<ListedEvent>> {
   const place = openCursor<Place>(services.keyedHash, "events", cursor);
   const search = await searchFor(services.db, viewerId, filters, services.clock());
   const chosen = place ? answersAfter(search, place) : firstAnswers(search, FETCHED);

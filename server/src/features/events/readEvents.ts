@@ -1,13 +1,13 @@
-import { bounds, type FormerPlan, type FullEvent, type Listing } from "@meetup/contract";
+import { bounds, type FormerPlan, type FullEvent, type Paged } from "@meetup/contract";
 import { openCursor, sealCursor } from "../../infrastructure/cursors";
 import { empty, sql } from "../../infrastructure/database";
 import type { Point } from "../../infrastructure/geo";
-import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
+import { isoInstant } from "../../infrastructure/sqlJson";
+import { eventMeantBy, noSuchEvent, pastCutoff } from "../catalogue";
 import { anchorOf, readLocation } from "../location";
 import { calendarUrl } from "./calendar";
-import { isoInstant } from "./eventBrief";
-import { describeEvent, EVENT_COLUMNS, pastCutoff, type EventRow } from "./eventRows";
+import { describeEvent, EVENT_COLUMNS, type EventRow } from "./eventRows";
 
 type FullRow = EventRow & { movedFrom: FormerPlan | null };
 
@@ -34,21 +34,17 @@ export async function readEvent(services: Services, viewerId: string, eventId: s
     db.maybe<FullRow>(sql`
       SELECT ${EVENT_COLUMNS}, ${MOVED_FROM}
       FROM events e LEFT JOIN event_interests mark ON mark.event_id = e.id AND mark.user_id = ${viewerId}
-      WHERE e.id = ${eventId} AND (NOT e.taken_down OR mark.kind IS NOT NULL)`),
+      WHERE e.id = ${eventMeantBy(eventId)} AND (NOT e.withdrawn OR mark.kind IS NOT NULL)`),
     readLocation(db, viewerId),
   ]);
-  if (!row) throw new Refusal("not_found", "This event is no longer available.");
+  if (!row) throw noSuchEvent();
   return describeInFull(services, row, anchorOf(setting));
 }
 
 type OwnPlace = { cutoff: string; rank: string; id: string };
 
 /** Everything that the member marked: what is still to come or under way, soonest first, then the past, latest first. */
-export async function listOwnEvents(
-  services: Services,
-  viewerId: string,
-  cursor?: string,
-): Promise<Listing<FullEvent>> {
+export async function listOwnEvents(services: Services, viewerId: string, cursor?: string): Promise<Paged<FullEvent>> {
   const { db, keyedHash, clock } = services;
   const place = openCursor<OwnPlace>(keyedHash, "own events", cursor);
   const cutoff = place?.cutoff ?? pastCutoff(clock()).toISOString();

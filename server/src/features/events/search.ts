@@ -11,7 +11,7 @@ import { anchorOf, readLocation, type Anchor } from "../location";
 export const CELLS_PER_DEGREE = 4;
 
 /** The predicate of the `events_on_show` index. */
-export const ON_SHOW = sql`e.status = 'scheduled' AND e.listed AND NOT e.taken_down`;
+export const ON_SHOW = sql`e.on_list`;
 
 export type Search = { anchor: Anchor; now: Date; filters: EventFilters & { radiusKm: number } };
 

@@ -8,7 +8,7 @@ import { sql, type Sql } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { HOUR } from "../../infrastructure/time";
-import { pastCutoff } from "../events";
+import { eventMeantBy, pastCutoff } from "../catalogue";
 import { download } from "./fetching/download";
 
 const LONGEST_SIDE = 1024;
@@ -24,10 +24,10 @@ const underWay = new Map<string, Promise<Buffer>>();
 
 type Pictured = { id: string; url: string };
 
-function picturedEvents(ids: string[], now: Date): Sql {
+function picturedEvents(which: Sql, now: Date): Sql {
   return sql`
     SELECT id, image_url AS url FROM events
-    WHERE id = ANY (${ids}) AND image_url IS NOT NULL AND NOT taken_down AND starts_at > ${pastCutoff(now)}`;
+    WHERE ${which} AND image_url IS NOT NULL AND NOT withdrawn AND starts_at > ${pastCutoff(now)}`;
 }
 
 function folderIn(dataDir: string): string {
@@ -73,7 +73,7 @@ async function cachedImage({ settings, clock, log }: Services, event: Pictured, 
 }
 
 export async function readEventImage(services: Services, id: string): Promise<Buffer> {
-  const event = await services.db.maybe<Pictured>(picturedEvents([id], services.clock()));
+  const event = await services.db.maybe<Pictured>(picturedEvents(sql`id = ${eventMeantBy(id)}`, services.clock()));
   if (event) {
     const path = join(folderIn(services.settings.dataDir), fileName(event));
     const pending = underWay.get(path) ?? cachedImage(services, event, path).finally(() => underWay.delete(path));
@@ -90,7 +90,7 @@ export async function sweepEventImages({ db, clock, settings }: Services): Promi
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const files = await readdir(folder);
   const ids = files.flatMap((file) => eventId.safeParse(file.split(".")[0]).data ?? []);
-  const wanted = new Set((await db.many<Pictured>(picturedEvents(ids, clock()))).map(fileName));
+  const wanted = new Set((await db.many<Pictured>(picturedEvents(sql`id = ANY (${ids})`, clock()))).map(fileName));
   for (const file of files) {
     // A file that is still being written has a suffix after its final name.
     if (!wanted.has(file.split(".", 3).join("."))) await rm(join(folder, file), { force: true });

@@ -1,7 +1,6 @@
 import { routes } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
-import { followMergedEvents } from "./formerIds";
 import { readEventImage, sweepEventImages } from "./images";
 import { importDueSources, retireRemovedSources, stopperOf } from "./running/scheduled";
 import { NOTICE_JOB, sendNotices } from "./store/notices";
@@ -25,7 +24,6 @@ export const importingFeature: Feature = {
     { name: "retire-sources", cron: "23 * * * *", run: retireRemovedSources },
   ],
   extend(app, services) {
-    followMergedEvents(app, services.db);
     app.addHook("preClose", (done) => {
       stopperOf(services).abort();
       done();

@@ -4,7 +4,6 @@ import { endpoint } from "../../infrastructure/http/endpoint";
 import { markEvent, unmarkEvent } from "./marking";
 
 export { markEvent };
-export { closedReason, requireOpenEvent } from "./openEvent";
 
 export const interestsFeature: Feature = {
   endpoints: [

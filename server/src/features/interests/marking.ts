@@ -3,8 +3,8 @@ import { spend, type Allowance } from "../../infrastructure/allowances";
 import { sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
 import { DAY } from "../../infrastructure/time";
+import { pinEvent, requireOpenEvent } from "../catalogue";
 import { lockMembers } from "../people";
-import { noSuchEvent, requireOpenEvent } from "./openEvent";
 
 const NEW_MARKS: Allowance = {
   name: "marks",
@@ -17,13 +17,13 @@ const NEW_MARKS: Allowance = {
 export function markEvent(
   { db, clock }: Services,
   userId: string,
-  eventId: string,
+  givenId: string,
   { kind, hidden }: { kind: InterestKind; hidden?: boolean },
 ): Promise<Interest> {
   const now = clock();
   return db.transaction(async (tx) => {
     await lockMembers(tx, [userId]);
-    await requireOpenEvent(tx, eventId, now, { hold: true });
+    const eventId = await requireOpenEvent(tx, givenId, now, { pin: true });
     const changed = await tx.maybe<Interest>(sql`
       UPDATE event_interests SET kind = ${kind}, hidden = coalesce(${hidden}, hidden)
       WHERE user_id = ${userId} AND event_id = ${eventId}
@@ -38,10 +38,10 @@ export function markEvent(
 }
 
 /** Likes, passes and matches made on the event stay. */
-export function unmarkEvent({ db }: Services, userId: string, eventId: string): Promise<void> {
+export function unmarkEvent({ db }: Services, userId: string, givenId: string): Promise<void> {
   return db.transaction(async (tx) => {
     await lockMembers(tx, [userId]);
-    if (!(await tx.maybe(sql`SELECT FROM events WHERE id = ${eventId} FOR KEY SHARE`))) throw noSuchEvent();
+    const eventId = await pinEvent(tx, givenId);
     await tx.run(sql`DELETE FROM event_interests WHERE user_id = ${userId} AND event_id = ${eventId}`);
   });
 }

@@ -2,7 +2,7 @@ import { bounds, type Card, type DeckPage, type EmptyReason, type InterestKind, 
 import { raw, sql, type Queries, type Sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
 import { utcDate } from "../../infrastructure/time";
-import { closedReason } from "../interests";
+import { isOpen } from "../catalogue";
 import { notBlocked, personJson, preferencesFit, showsTo } from "../people";
 import { openProgress, sealProgress } from "./deckCursor";
 import { decidedOn, inDeck, ME, requireBrowsing, THEM } from "./eligibility";
@@ -27,7 +27,7 @@ function readWaiting(
       SELECT mine.*, ${progress.after}::float8 AS after, ${progress.early}::uuid[] AS early
       FROM event_interests mine JOIN events ON events.id = mine.event_id
       WHERE mine.user_id = ${viewerId} AND mine.event_id = ${eventId} AND mine.active AND mine.has_photo
-        AND ${closedReason(sql`events`, now)} IS NULL)
+        AND ${isOpen(sql`events`, now)})
     SELECT dealt.*, ${personJson(sql`me.user_id`, sql`dealt.id`, now)} AS person,
            (SELECT kind FROM event_interests WHERE user_id = dealt.id AND event_id = me.event_id)
     FROM me CROSS JOIN LATERAL (
@@ -59,11 +59,12 @@ async function whyEmpty(db: Queries, viewerId: string, eventId: string, now: Dat
 }
 
 export async function readDeck(
-  { db, clock, keyedHash }: Services,
+  services: Services,
   viewerId: string,
   eventId: string,
   cursor?: string,
 ): Promise<DeckPage> {
+  const { db, clock, keyedHash } = services;
   const now = clock();
   const secret = (purpose: string): Buffer => Buffer.from(keyedHash(purpose, `${viewerId} ${eventId}`), "base64url");
   const [seed, cursorKey] = [secret("deck-order"), secret("deck-cursor")];
@@ -74,7 +75,8 @@ export async function readDeck(
   const table = { inTurn: pile("inTurn"), admirers: pile("admirers"), stillEarly: pile("stillEarly") };
   const { ids, next } = dealPage(table, progress, seed, utcDate(now));
   if (ids.length === 0) {
-    await requireBrowsing(db, viewerId, eventId, now);
+    const meantId = await requireBrowsing(db, viewerId, eventId, now);
+    if (meantId !== eventId) return readDeck(services, viewerId, meantId);
     return { items: [], nextCursor: null, emptyReason: cursor ? null : await whyEmpty(db, viewerId, eventId, now) };
   }
   const cards = new Map(rows.map(({ id, person, kind }): [string, Card] => [id, { ...person, kind }]));

@@ -2,7 +2,7 @@ import { bounds } from "@meetup/contract";
 import { sql, type Queries, type Sql } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import { DAY, shifted } from "../../infrastructure/time";
-import { requireOpenEvent } from "../interests";
+import { requireOpenEvent } from "../catalogue";
 import { blockedWith, preferencesFit, showsTo } from "../people";
 
 // These conditions are on two `event_interests` rows of one event: the viewer's `me` and a candidate's `them`.
@@ -33,18 +33,22 @@ export function inDeck(now: Date): Sql {
   return sql`(${preferencesFit(ME, THEM, now)} AND ${showsTo(ME, THEM, now)} AND them.user_id NOT IN (${ruledOut(now)}))`;
 }
 
-/** Someone whom others cannot see does not browse them either, and so cannot complete a match. */
+/**
+ * Resolves to the event that the id means. Someone whom others cannot see does not browse them either, and so cannot
+ * complete a match.
+ */
 export async function requireBrowsing(
   db: Queries,
   viewerId: string,
-  eventId: string,
+  givenId: string,
   now: Date,
-  { hold = false } = {},
-): Promise<void> {
-  await requireOpenEvent(db, eventId, now, { hold });
+  { pin = false } = {},
+): Promise<string> {
+  const eventId = await requireOpenEvent(db, givenId, now, { pin });
   const mark = await db.maybe<{ active: boolean; hasPhoto: boolean }>(sql`
     SELECT active, has_photo AS "hasPhoto" FROM event_interests WHERE user_id = ${viewerId} AND event_id = ${eventId}`);
   if (!mark) throw new Refusal("interest_required", "Mark this event as Interested or Going to see who else is.");
   if (!mark.active) throw new Refusal("forbidden", "People going is paused while your account is under review.");
   if (!mark.hasPhoto) throw new Refusal("forbidden", "Add a photo to your profile to see who is going.");
+  return eventId;
 }

@@ -1,10 +1,10 @@
-import { bounds, id as idSchema, type Listing, type Match } from "@meetup/contract";
+import { bounds, id as idSchema, type Paged, type Match } from "@meetup/contract";
 import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
 import type { Delivery } from "../../infrastructure/hub";
 import { refuseField, Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { closeDirectConversation } from "../chat";
-import { eventBriefJson } from "../events";
+import { eventBriefJson } from "../catalogue";
 import { lockMembers, maySee, personJson } from "../people";
 
 /** The active matches that fit `condition` (on `m`), as one of their two members sees them. */
@@ -35,7 +35,7 @@ export async function listMatches(
   { db, clock }: Services,
   viewerId: string,
   { cursor, unseen }: { cursor?: string; unseen?: boolean },
-): Promise<Listing<Match>> {
+): Promise<Paged<Match>> {
   if (cursor && !idSchema.safeParse(cursor).success) throw refuseField("cursor", "This cursor is not from this list.");
   const older = cursor
     ? sql`AND (m.created_at, m.id) < (SELECT m.created_at, m.id FROM matches m WHERE m.id = ${cursor} AND ${involving(viewerId)})`

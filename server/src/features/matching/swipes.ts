@@ -56,7 +56,7 @@ async function createMatch(tx: Queries, { fromUserId, toUserId, eventId }: Swipe
 export async function swipe(
   services: Services,
   fromUserId: string,
-  eventId: string,
+  givenEventId: string,
   { toUserId, decision, correction }: SwipeInput,
 ): Promise<{ match: Match | null }> {
   const { db, clock, hub, throttle } = services;
@@ -64,10 +64,10 @@ export async function swipe(
   throttle(SWIPES, fromUserId, now);
   if (toUserId === fromUserId) throw refuseField("toUserId", "You cannot like or pass yourself.");
 
-  const made: Swipe = { fromUserId, toUserId, eventId, decision };
   const { match, theirMatch } = await db.transaction(async (tx): Promise<{ match?: Match; theirMatch?: Match }> => {
     await lockPair(tx, fromUserId, toUserId);
-    await requireBrowsing(tx, fromUserId, eventId, now, { hold: true });
+    const eventId = await requireBrowsing(tx, fromUserId, givenEventId, now, { pin: true });
+    const made: Swipe = { fromUserId, toUserId, eventId, decision };
     if (correction) await withdrawOpposite(tx, made);
     const stored = await store(tx, made, now);
     if (decision === "pass") {

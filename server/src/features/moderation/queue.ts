@@ -1,10 +1,10 @@
-import { DELETED_USER, photoUrl, type Listing, type QueuedReport } from "@meetup/contract";
+import { DELETED_USER, photoUrl, type Paged, type QueuedReport } from "@meetup/contract";
 import { sql, type Sql } from "../../infrastructure/database";
 import { pageByOffset } from "../../infrastructure/paging";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { utcDate } from "../../infrastructure/time";
-import { isoInstant } from "../events";
+import { isoInstant } from "../../infrastructure/sqlJson";
 import type { Who } from "../people";
 
 export const REMOVED_MESSAGE = "[Removed by a moderator]";
@@ -67,7 +67,7 @@ export function listReports(
   { db, clock }: Services,
   moderatorId: string,
   cursor?: string,
-): Promise<Listing<QueuedReport>> {
+): Promise<Paged<QueuedReport>> {
   const waiting = reportsWhere(isWaitingFor(moderatorId), clock());
   return pageByOffset(
     db,

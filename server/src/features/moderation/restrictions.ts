@@ -1,4 +1,4 @@
-import { DELETED_USER, type Listing, type Restriction } from "@meetup/contract";
+import { DELETED_USER, type Paged, type Restriction } from "@meetup/contract";
 import { sql } from "../../infrastructure/database";
 import { pageByOffset } from "../../infrastructure/paging";
 import { Refusal } from "../../infrastructure/refusal";
@@ -11,11 +11,7 @@ import { reinstateIdentity, updateReview } from "./standing";
 const RESTRICTIONS_PER_PAGE = 50;
 const IDENTITY = sql`coalesce(x.auth_id, (SELECT auth_id FROM users WHERE id = x.user_id))`;
 
-export function listRestrictions(
-  { db }: Services,
-  moderatorId: string,
-  cursor?: string,
-): Promise<Listing<Restriction>> {
+export function listRestrictions({ db }: Services, moderatorId: string, cursor?: string): Promise<Paged<Restriction>> {
   const query = sql`
     SELECT x.id, x.kind, x.user_id AS "userId", coalesce(p.display_name, ${DELETED_USER}) AS "displayName",
            x.reason, x.created_at AS "createdAt"

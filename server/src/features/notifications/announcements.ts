@@ -52,7 +52,7 @@ function describeChange({ status, listed }: ChangedEvent): string {
 export async function announceEventChanges({ db, hub, clock }: Announcer, eventIds: readonly string[]): Promise<void> {
   if (eventIds.length === 0) return;
   const events = await db.many<ChangedEvent>(sql`
-    SELECT e.id AS "eventId", e.title, e.status, e.listed AND NOT e.taken_down AS listed,
+    SELECT e.id AS "eventId", e.title, e.status, e.listed AND NOT e.withdrawn AS listed,
            json_agg(i.user_id) AS "userIds",
            coalesce(json_agg(i.user_id) FILTER (WHERE ${wantsPush(sql`i.user_id`, "eventReminder")}), '[]') AS "pushIds"
     FROM events e JOIN event_interests i ON i.event_id = e.id

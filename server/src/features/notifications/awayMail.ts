@@ -3,6 +3,7 @@ import { sql, type Sql } from "../../infrastructure/database";
 import type { Mail } from "../../infrastructure/mail";
 import type { Services } from "../../infrastructure/services";
 import { MINUTE, shifted } from "../../infrastructure/time";
+import { eventMeantBy } from "../catalogue";
 import { chatAwaits } from "../chat";
 import type { News } from "./outbox";
 import { wantsMail } from "./prefs";
@@ -47,7 +48,7 @@ function stillWanted(): Sql {
     AND CASE news.kind
       WHEN 'match' THEN ${unseen} AND ${chatAwaits(member, subject, { unread: false })}
       WHEN 'eventReminder' THEN ${unseen} AND EXISTS (
-        SELECT FROM event_interests WHERE user_id = ${member} AND event_id = ${subject})
+        SELECT FROM event_interests WHERE user_id = ${member} AND event_id = ${eventMeantBy(subject)})
       ELSE ${chatAwaits(member, subject, { unread: true })} END)`;
 }
 

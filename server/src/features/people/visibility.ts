@@ -1,4 +1,5 @@
 import { sql, type Sql } from "../../infrastructure/database";
+import { isOpen } from "../catalogue";
 import { notHiding, showsTo } from "./marks";
 
 /** A member's id: a value, or a column such as sql`m.user_a`. */
@@ -52,7 +53,7 @@ export function maySeeAtEvent(viewer: Who, other: Who, eventId: string | Sql, no
 /** `maySee`, and the two have somewhere to meet: an open chat, or a coming event where the other is not hiding. */
 export function mayViewProfile(viewer: Who, other: Who, now: Date): Sql {
   const stillOn = sql`EXISTS (
-    SELECT FROM events met_at WHERE met_at.id = viewer_mark.event_id AND met_at.status = 'scheduled')`;
+    SELECT FROM events met_at WHERE met_at.id = viewer_mark.event_id AND ${isOpen(sql`met_at`, now)})`;
   return sql`(${maySee(viewer, other)} AND (
     EXISTS (
       SELECT FROM conversation_members mine

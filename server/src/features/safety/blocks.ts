@@ -1,4 +1,4 @@
-import { DELETED_USER, type BlockedMember, type Listing } from "@meetup/contract";
+import { DELETED_USER, type BlockedMember, type Paged } from "@meetup/contract";
 import { sql, type Queries } from "../../infrastructure/database";
 import type { Delivery } from "../../infrastructure/hub";
 import { pageByOffset } from "../../infrastructure/paging";
@@ -10,7 +10,7 @@ import { endMatchBetween, lockPair } from "../matching";
 
 const BLOCKS_PER_PAGE = 100;
 
-export function listBlocks({ db }: Services, blockerId: string, cursor?: string): Promise<Listing<BlockedMember>> {
+export function listBlocks({ db }: Services, blockerId: string, cursor?: string): Promise<Paged<BlockedMember>> {
   const query = sql`
     SELECT coalesce(blocked_id, id) AS id, coalesce(display_name, ${DELETED_USER}) AS "displayName"
     FROM blocked_identities WHERE blocker_id = ${blockerId} ORDER BY created_at DESC, id`;

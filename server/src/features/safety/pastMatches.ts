@@ -1,14 +1,14 @@
-import type { Listing, PastMatch } from "@meetup/contract";
+import type { Paged, PastMatch } from "@meetup/contract";
 import { sql } from "../../infrastructure/database";
 import { pageByOffset } from "../../infrastructure/paging";
 import type { Services } from "../../infrastructure/services";
-import { eventBriefJson } from "../events";
+import { eventBriefJson } from "../catalogue";
 import { maySee } from "../people";
 
 const PAST_MATCHES_PER_PAGE = 100;
 
 /** An unmatch, a departure, a block and a suspension all look the same here. */
-export function listPastMatches({ db }: Services, viewerId: string, cursor?: string): Promise<Listing<PastMatch>> {
+export function listPastMatches({ db }: Services, viewerId: string, cursor?: string): Promise<Paged<PastMatch>> {
   const query = sql`
     SELECT theirs.user_id AS "targetId", c.id AS "conversationId", c.type = 'group' AS "inGroup",
            ${eventBriefJson(sql`c.event_id`)} AS event, c.created_at AS "createdAt"

@@ -6,8 +6,18 @@ import { useServerEvent } from "@/hooks/useServerEvent";
 import { failedWith } from "@/services/api/apiError";
 import { keptOffline } from "@/services/queryCache";
 import { eventKeys } from "@/features/events/services/eventKeys";
-import { fetchEvent, fetchEventPage, fetchOwnEvents, fetchSuggestions } from "@/features/events/services/events.service";
-import { forgetOtherLists, listedCopy, refetchEvents, type KnownEvent } from "@/features/events/services/events.service";
+import {
+  fetchEvent,
+  fetchEventPage,
+  fetchOwnEvents,
+  fetchSuggestions,
+} from "@/features/events/services/events.service";
+import {
+  forgetOtherLists,
+  listedCopy,
+  refetchEvents,
+  type KnownEvent,
+} from "@/features/events/services/events.service";
 
 export function useEventList(location: LocationSetting, filters: EventFilters): PagedQuery<ListedEvent> {
   const list = useInfiniteQuery({

@@ -1,17 +1,17 @@
 import { routes } from "@meetup/contract";
-import type { EventFilters, EventSuggestions, FullEvent, Interest, ListedEvent, Listing } from "@meetup/contract";
+import type { EventFilters, EventSuggestions, FullEvent, Interest, ListedEvent, Paged } from "@meetup/contract";
 import type { InfiniteData } from "@tanstack/react-query";
 import { allPages } from "@/services/api/allPages";
 import { api } from "@/services/api/client";
 import { queryClient } from "@/services/queryCache";
 import { eventKeys } from "./eventKeys";
 
-type Pages = InfiniteData<Listing<ListedEvent>>;
+type Pages = InfiniteData<Paged<ListedEvent>>;
 
 /** A list's copy of an event, which has what only the detail has once that is loaded. */
 export type KnownEvent = ListedEvent & Partial<FullEvent>;
 
-export function fetchEventPage(filters: EventFilters, cursor?: string): Promise<Listing<ListedEvent>> {
+export function fetchEventPage(filters: EventFilters, cursor?: string): Promise<Paged<ListedEvent>> {
   return api(routes.listEvents, { query: { ...filters, cursor } });
 }
 

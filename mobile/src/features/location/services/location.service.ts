@@ -1,12 +1,7 @@
 import { routes, type Account, type City, type LocationSetting, type RouteInput } from "@meetup/contract";
 import { create } from "zustand";
 import { api } from "@/services/api/client";
-import {
-  askForPosition,
-  locationServicesAreOn,
-  mayReadPosition,
-  readPosition,
-} from "@/services/device/position";
+import { askForPosition, locationServicesAreOn, mayReadPosition, readPosition } from "@/services/device/position";
 import { queryClient } from "@/services/queryCache";
 import { onSessionEnd } from "@/services/session";
 import { accountKey, fetchAccount, updateAccount } from "@/features/account/services/account.service";

@@ -1,7 +1,12 @@
 import type { QueuedReport, Restriction } from "@meetup/contract";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { usePagedQuery, type PagedQuery } from "@/hooks/usePagedQuery";
-import { fetchQueue, fetchReport, fetchRestrictions, moderationKeys } from "@/features/moderation/services/moderation.service";
+import {
+  fetchQueue,
+  fetchReport,
+  fetchRestrictions,
+  moderationKeys,
+} from "@/features/moderation/services/moderation.service";
 
 // None of these is kept offline: others' messages must not rest on a moderator's phone.
 

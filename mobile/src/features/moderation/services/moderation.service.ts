@@ -1,4 +1,4 @@
-import { routes, type Listing, type ModeratorAction, type QueuedReport, type Restriction } from "@meetup/contract";
+import { routes, type Paged, type ModeratorAction, type QueuedReport, type Restriction } from "@meetup/contract";
 import { api } from "@/services/api/client";
 import { queryClient } from "@/services/queryCache";
 
@@ -9,7 +9,7 @@ export const moderationKeys = {
   report: (id: string) => ["moderation", "report", id],
 } as const;
 
-export function fetchQueue(cursor?: string): Promise<Listing<QueuedReport>> {
+export function fetchQueue(cursor?: string): Promise<Paged<QueuedReport>> {
   return api(routes.listReports, { query: { cursor } });
 }
 
@@ -17,7 +17,7 @@ export function fetchReport(id: string): Promise<QueuedReport> {
   return api(routes.readReport, { params: { id } });
 }
 
-export function fetchRestrictions(cursor?: string): Promise<Listing<Restriction>> {
+export function fetchRestrictions(cursor?: string): Promise<Paged<Restriction>> {
   return api(routes.listRestrictions, { query: { cursor } });
 }
 

@@ -1,4 +1,4 @@
-import { routes, type BlockedMember, type Listing, type PastMatch, type RouteInput } from "@meetup/contract";
+import { routes, type BlockedMember, type Paged, type PastMatch, type RouteInput } from "@meetup/contract";
 import { api } from "@/services/api/client";
 import { queryClient } from "@/services/queryCache";
 import { accountKey } from "@/features/account/services/account.service";
@@ -7,11 +7,11 @@ import { dropFromDecks } from "@/features/matching/services/deck";
 export const blocksKey = ["blocks"] as const;
 export const pastMatchesKey = ["pastMatches"] as const;
 
-export function fetchBlocks(cursor?: string): Promise<Listing<BlockedMember>> {
+export function fetchBlocks(cursor?: string): Promise<Paged<BlockedMember>> {
   return api(routes.listBlocks, { query: { cursor } });
 }
 
-export function fetchPastMatches(cursor?: string): Promise<Listing<PastMatch>> {
+export function fetchPastMatches(cursor?: string): Promise<Paged<PastMatch>> {
   return api(routes.listPastMatches, { query: { cursor } });
 }
 

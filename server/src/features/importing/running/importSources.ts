@@ -2,13 +2,12 @@ import { setFlagsFromString } from "node:v8";
 import pLimit, { type LimitFunction } from "p-limit";
 import { isOutage, sql, type Database, type Queries } from "../../../infrastructure/database";
 import { MINUTE, type Clock } from "../../../infrastructure/time";
-import { cityById } from "../../cities";
+import { previewEvents } from "../../catalogue";
 import { SourceFailure, whyOff, type SourceEntry, type SourceSettings, type SourceState } from "../sources";
 import { countMisses } from "../store/absence";
 import { Neighbours } from "../store/neighbours";
 import { syncEvents } from "../store/sync";
-import { venuesAround } from "../store/venues";
-import { fileUnder } from "../translate/memo";
+import { fileUnder } from "../../../infrastructure/memo";
 import { countChanges, type Outcome, type SourceReport } from "./outcome";
 import { readSource, type Reading, type ReadRequest } from "./readSource";
 import { dueSources, finishRun, startRun, withSourceLock, type SourceRun } from "./sourceRuns";
@@ -52,7 +51,9 @@ function store(
     const now = clock();
     const until = cleaned ? cleaned.covers?.until : run.coversUntil;
     const coversUntil = until ? new Date(until) : null;
-    const synced = cleaned ? await syncEvents(tx, neighbours, entry, cleaned, now) : [];
+    const synced = cleaned
+      ? await syncEvents(tx, neighbours, entry, { ...cleaned, ...previewEvents(cleaned.events, entry) }, now)
+      : [];
     const changes = [...synced, ...(await countMisses(tx, entry.id, coversUntil, now))];
     const read = { events: cleaned?.events.length ?? 0, skipped: cleaned?.skipped.length ?? 0, warnings };
     const tally = (!cleaned && run.tally) || read;
@@ -67,14 +68,12 @@ async function readRequest(
   entry: SourceEntry,
   run: SourceRun,
 ): Promise<ReadRequest> {
-  const home = cityById(entry.cityId);
   return {
     entry,
     settings,
     now: clock(),
     state: run.state ?? undefined,
     markedIds: entry.type === "ticketmaster" ? await markedIds(db, entry.id, clock()) : [],
-    knownVenues: home ? await venuesAround(db, [home]) : [],
   };
 }
 

@@ -22,6 +22,10 @@ export type RawRecord = {
   genres?: string[];
   /** A kind that counts only when the title suggests none. */
   weakGenre?: string;
+  /** The provider's words for whom it is meant, ages included. */
+  audience?: string[];
+  /** The group or venue that runs it. */
+  organiser?: string;
   venueName?: string;
   address?: string;
   /** Name and address on one line, from a format that does not part them. */
@@ -42,6 +46,8 @@ export type SkipCause =
   | "postponed"
   /** A stored event of this id is cancelled. */
   | "cancelled_without_date"
+  /** It is no outing. It is stored all the same, so that staff can list it. */
+  | "held"
   | "past"
   | "beyond_horizon"
   | "no_date"

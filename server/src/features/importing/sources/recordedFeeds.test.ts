@@ -2,6 +2,7 @@ import { readdirSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { describe, expect, test } from "vitest";
 import { entryWith } from "../../../../testing/sources";
+import { previewEvents } from "../../catalogue";
 import { readSource } from "../running/readSource";
 
 // The feeds belong to their publishers, so they are not in the repository. FEEDS_DIR names a folder of them.
@@ -101,9 +102,11 @@ const ERRORS = {
   "ticketmaster/error-429-quota.json": "QuotaViolation",
 };
 
-function read(file: string, { cityId = "berlin", now = "2030-01-01", settings = {} }) {
+async function read(file: string, { cityId = "berlin", now = "2030-01-01", settings = {} }) {
   const entry = entryWith({ type: dirname(file), path: join(folder, file), cityId, ...settings });
-  return readSource({ entry, now: new Date(now), settings: {}, knownVenues: [] });
+  const { cleaned } = await readSource({ entry, now: new Date(now), settings: {} });
+  const { events, held } = previewEvents(cleaned!.events, entry);
+  return { events, skipped: [...cleaned!.skipped, ...held] };
 }
 
 describe.runIf(folder)("recorded feeds", () => {
@@ -115,7 +118,7 @@ describe.runIf(folder)("recorded feeds", () => {
   });
 
   test.each(Object.entries(FEEDS))("%s", async (file, expected) => {
-    const { events, skipped } = (await read(file, expected)).cleaned!;
+    const { events, skipped } = await read(file, expected);
     const causes: Record<string, number> = {};
     for (const { cause } of skipped) causes[cause] = (causes[cause] ?? 0) + 1;
     const cancelled = events.filter(({ status }) => status === "cancelled").length;

@@ -1,7 +1,7 @@
 import { distanceKm } from "../../../infrastructure/geo";
 import { foldText } from "../../../infrastructure/text";
 import { DAY } from "../../../infrastructure/time";
-import { blockingKey, importWindow, SAME_EVENT_KM } from "../translate";
+import { blockingKey, importWindow, SAME_EVENT_KM } from "./terms";
 import { UNREVISED, type Facts, type Listing, type Revisions, type Shown } from "./listing";
 
 const NEXT_DOOR_KM = 0.3;
@@ -58,14 +58,14 @@ function timeOf(listings: Listing[]): Facts {
 
 function placeOf(
   listings: Listing[],
-): Pick<Facts, "venueName" | "addressText" | "lat" | "lng" | "approximate" | "cityId"> {
+): Pick<Facts, "venueName" | "addressText" | "lat" | "lng" | "approximate" | "precision" | "cityId"> {
   const { facts, revisions } = latestOn("place", listings);
   // After a move, those that still name the old venue have nothing to add.
   const agreeing = listings.map((one) => one.facts).filter((other) => !revisions.place || !isRelocated(facts, other));
-  const { lat, lng, approximate, cityId } = [facts, ...agreeing].find((one) => !one.approximate) ?? facts;
+  const { lat, lng, approximate, precision, cityId } = [facts, ...agreeing].find((one) => !one.approximate) ?? facts;
   const text = (field: "venueName" | "addressText"): string =>
     facts[field] || (agreeing.find((one) => one[field])?.[field] ?? "");
-  return { venueName: text("venueName"), addressText: text("addressText"), lat, lng, approximate, cityId };
+  return { venueName: text("venueName"), addressText: text("addressText"), lat, lng, approximate, precision, cityId };
 }
 
 /** The one event that members see, from all that its sources say. */

@@ -81,10 +81,10 @@ export class Draft {
 
 async function absorb(tx: Queries, goneId: string, keptId: string): Promise<void> {
   await moveToEvent(tx, goneId, keptId);
-  await tx.run(sql`UPDATE former_event_ids SET event_id = ${keptId} WHERE event_id = ${goneId}`);
+  await tx.run(sql`UPDATE event_merges SET event_id = ${keptId} WHERE event_id = ${goneId}`);
   await tx.run(sql`UPDATE event_notices SET event_id = ${keptId} WHERE event_id = ${goneId}`);
   await tx.run(sql`
     WITH gone AS (DELETE FROM events WHERE id = ${goneId} RETURNING taken_down),
-         former AS (INSERT INTO former_event_ids VALUES (${goneId}, ${keptId}))
+         former AS (INSERT INTO event_merges VALUES (${goneId}, ${keptId}))
     UPDATE events SET taken_down = true FROM gone WHERE id = ${keptId} AND gone.taken_down`);
 }

@@ -1,7 +1,7 @@
 import { join, raw, sql, type Queries, type Sql } from "../../../infrastructure/database";
 import { foldText } from "../../../infrastructure/text";
 import { lastSyncedAt } from "../../events";
-import type { CleanEvent } from "../translate";
+import type { CleanEvent } from "./terms";
 import { factsOf, UNREVISED, type Listing, type Shown, type StoredEvent } from "./listing";
 import { idsOf } from "./pairing";
 
@@ -47,7 +47,7 @@ export async function loadEvents(tx: Queries, ids: string[]): Promise<StoredEven
   if (ids.length === 0) return [];
   const rows = await tx.many<Loaded>(sql`
     SELECT e.id, EXISTS (SELECT FROM event_interests WHERE event_id = e.id) AS marked,
-           json_build_object(${allFields("read")}, 'source', e.source, 'listed', e.listed, 'heldBy', e.held_by) AS shown,
+           json_build_object(${allFields("read")}, 'precision', CASE WHEN e.approximate THEN 'town' ELSE 'exact' END, 'source', e.source, 'listed', e.listed, 'heldBy', e.source_ids) AS shown,
            (SELECT coalesce(json_agg(json_build_object(
                      'sourceId', l.source_id, 'label', s.label, 'providerIds', l.provider_ids,
                      'fingerprint', l.fingerprint, 'status', l.status, 'presence', l.presence, 'misses', l.misses,
@@ -91,7 +91,7 @@ export async function insertEvents(
       listings AS (
         INSERT INTO event_listings (event_id, source_id, provider_ids, fingerprint, status)
         SELECT id, ${source.id}, coalesce("providerIds", ARRAY["providerId"]), fingerprint, status FROM given)
-      INSERT INTO events (${allFields("column")}, id, search_text, source, held_by, last_synced_at)
+      INSERT INTO events (${allFields("column")}, id, search_text, source, source_ids, last_synced_at)
       SELECT ${allFields("written")}, id, "searchText", ${source.label}, ${[source.id]}, ${now} FROM given`);
   });
 }
@@ -106,7 +106,7 @@ export async function rewriteEvents(tx: Queries, events: Rewrite[]): Promise<voi
     await tx.run(sql`
       UPDATE events e
       SET ${join(assignments)}, search_text = given."searchText", source = given.source, listed = given.listed,
-          held_by = given."heldBy", last_synced_at = greatest(${lastSyncedAt()}, given."syncedAt")
+          source_ids = given."heldBy", last_synced_at = greatest(${lastSyncedAt()}, given."syncedAt")
       FROM json_to_recordset(${JSON.stringify(rows)}::text::json) AS given (${allFields("declared")},
         id uuid, "searchText" text, source text, listed boolean, "heldBy" text[], "syncedAt" timestamptz)
       WHERE e.id = given.id`);

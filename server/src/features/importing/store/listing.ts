@@ -1,5 +1,5 @@
 import type { EventStatus } from "@meetup/contract";
-import type { CleanEvent } from "../translate";
+import type { CleanEvent } from "./terms";
 
 /** What a source says about an event, apart from its ids and whether it takes place. */
 export type Facts = Omit<CleanEvent, "providerId" | "otherProviderIds" | "status">;
@@ -57,6 +57,7 @@ export function factsOf(event: Facts): Facts {
     lat: event.lat,
     lng: event.lng,
     approximate: event.approximate,
+    precision: event.approximate ? "town" : "exact",
     cityId: event.cityId,
     imageUrl: event.imageUrl,
     officialUrl: event.officialUrl,

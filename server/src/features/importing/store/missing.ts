@@ -1,6 +1,6 @@
 import { sql, type Queries } from "../../../infrastructure/database";
 import { SourceFailure, type Skipped } from "../sources/eventSource";
-import type { Cleaned } from "../translate";
+import type { Cleaned } from "./terms";
 import { withListing } from "./compose";
 import type { Draft } from "./draft";
 import { listingFrom, type Listing, type ListingStatus } from "./listing";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { sql, type Queries } from "../../../infrastructure/database";
-import { blockingKey, SAME_EVENT_KM, SameEventIndex, type Comparable } from "../translate";
+import { blockingKey, SAME_EVENT_KM, SameEventIndex, type Comparable } from "./terms";
 import { cellsAround } from "./cells";
 
 type Neighbour = Comparable & { eventId: string; sourceId?: string };
@@ -45,7 +45,7 @@ export class Neighbours {
     const found = await tx.many<Neighbour>(sql`
       SELECT id AS "eventId", title, date_part('epoch', starts_at) * 1000 AS "startsAt", has_time AS "hasTime",
              utc_offset_minutes AS "utcOffsetMinutes", venue_name AS "venueName", address_text AS "addressText",
-             lat, lng, approximate
+             lat, lng, CASE WHEN approximate THEN 'town' ELSE 'exact' END AS precision
       FROM ${from} WHERE status <> 'past' AND cell IN (SELECT unnest(${cells}::int[]))`);
     for (const neighbour of found) if (!this.eventIds.has(neighbour.eventId)) this.add(neighbour);
     if (isWhole) cells.forEach((cell) => this.wholeCells.add(cell));
@@ -53,8 +53,8 @@ export class Neighbours {
 
   /** The other events that a source's listing may be. The listing is remembered for the sources that follow. */
   meet(event: Comparable, eventId: string, sourceId: string): Neighbour[] {
-    const { title, startsAt, hasTime, utcOffsetMinutes, venueName, addressText, lat, lng, approximate } = event;
-    const own = { title, startsAt, hasTime, utcOffsetMinutes, venueName, addressText, lat, lng, approximate, eventId, sourceId }; // prettier-ignore
+    const { title, startsAt, hasTime, utcOffsetMinutes, venueName, addressText, lat, lng, precision } = event;
+    const own = { title, startsAt, hasTime, utcOffsetMinutes, venueName, addressText, lat, lng, precision, eventId, sourceId }; // prettier-ignore
     const matches = this.index.matches(own);
     this.add(own);
     return matches.filter((other) => other.sourceId !== sourceId && other.eventId !== eventId);

@@ -1,6 +1,6 @@
 import { foldText } from "../../../infrastructure/text";
-import { blockingKey, SameEventIndex, type CleanEvent } from "../translate";
-import { fileUnder } from "../translate/memo";
+import { blockingKey, SameEventIndex, type CleanEvent } from "./terms";
+import { fileUnder } from "../../../infrastructure/memo";
 import type { Facts, Listing } from "./listing";
 
 export type Known = Pick<Listing, "providerIds" | "fingerprint" | "presence" | "status"> & { eventId: string };

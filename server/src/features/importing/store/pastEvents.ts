@@ -1,7 +1,8 @@
 import { sql } from "../../../infrastructure/database";
 import type { Services } from "../../../infrastructure/services";
 import { DAY, shifted } from "../../../infrastructure/time";
-import { lastSyncedAt, pastCutoff } from "../../events";
+import { pastCutoff } from "../../catalogue";
+import { lastSyncedAt } from "../../events";
 import { HORIZON_DAYS } from "../translate/horizon";
 import { takeTurn } from "./neighbours";
 
@@ -15,7 +16,7 @@ export async function endPastEvents({ db, clock }: Services): Promise<void> {
     await takeTurn(tx);
     await tx.run(sql`
       WITH ended AS (
-        UPDATE events e SET status = 'past', last_synced_at = ${lastSyncedAt()}, held_by = '{}'
+        UPDATE events e SET status = 'past', last_synced_at = ${lastSyncedAt()}, source_ids = '{}'
         WHERE status <> 'past' AND starts_at <= ${pastCutoff(now)} RETURNING id)
       DELETE FROM event_listings l USING ended
       WHERE event_id = ended.id

@@ -1,7 +1,7 @@
 import { hash, randomUUID } from "node:crypto";
 import { sql, type Queries } from "../../../infrastructure/database";
 import type { SourceEntry } from "../sources/eventSource";
-import type { Cleaned, CleanEvent } from "../translate";
+import type { Cleaned, CleanEvent } from "./terms";
 import type { Change } from "./changes";
 import { withListing } from "./compose";
 import { Draft } from "./draft";

@@ -1,5 +1,5 @@
 import { sql, type Database } from "../../../infrastructure/database";
-import { currentEventId } from "../formerIds";
+import { eventMeantBy } from "../../catalogue";
 import { takeTurn } from "./neighbours";
 import { queueNotices } from "./notices";
 
@@ -7,7 +7,7 @@ import { queueNotices } from "./notices";
 export function setTakenDown(db: Database, givenId: string, takenDown: boolean): Promise<string | undefined> {
   return db.transaction(async (tx) => {
     await takeTurn(tx);
-    const id = (await currentEventId(tx, givenId)) ?? givenId;
+    const { id } = await tx.one<{ id: string }>(sql`SELECT ${eventMeantBy(givenId)} AS id`);
     const changed = await tx.run(
       sql`UPDATE events SET taken_down = ${takenDown} WHERE id = ${id} AND taken_down <> ${takenDown}`,
     );

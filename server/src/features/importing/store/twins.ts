@@ -1,4 +1,4 @@
-import { sameEvent, type CleanEvent } from "../translate";
+import { sameEvent, type CleanEvent } from "./terms";
 import type { Draft } from "./draft";
 import type { StoredEvent } from "./listing";
 import type { Neighbours } from "./neighbours";

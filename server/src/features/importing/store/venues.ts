@@ -1,7 +1,7 @@
 import { sql, type Queries } from "../../../infrastructure/database";
 import { distanceKm, type Point } from "../../../infrastructure/geo";
-import type { KnownVenue } from "../translate";
-import { venueFinder } from "../translate/knownVenues";
+import type { KnownVenue } from "./terms";
+import { venueFinder } from "../../likeness";
 import { cellAt, cellsAround } from "./cells";
 import type { Draft } from "./draft";
 import type { Facts } from "./listing";

@@ -1,7 +1,7 @@
 import { distanceKm } from "../../../infrastructure/geo";
 import { foldText } from "../../../infrastructure/text";
 import { citiesNamed, type BundledCity } from "../../cities";
-import { memoized } from "./memo";
+import { memoized } from "../../../infrastructure/memo";
 
 const NEARBY_KM = 150;
 const LONGEST_NAME_WORDS = 4;

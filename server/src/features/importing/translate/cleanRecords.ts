@@ -1,15 +1,13 @@
 import { createHash } from "node:crypto";
-import type { Category } from "@meetup/contract";
 import { DAY } from "../../../infrastructure/time";
 import { cityById } from "../../cities";
 import { SourceFailure, type Fetched, type RawRecord, type Skipped, type SourceEntry } from "../sources/eventSource";
-import { categoryIn } from "./category";
-import type { CleanEvent, KnownVenue } from "./cleanEvent";
+import type { Listing } from "../../catalogue";
 import { withoutDuplicates } from "./duplicates";
 import { HORIZON_DAYS, importWindow, type Span } from "./horizon";
-import { streetKey } from "./knownVenues";
+import { streetKey } from "../../likeness";
 import { webLink } from "./links";
-import { memoized } from "./memo";
+import { memoized } from "../../../infrastructure/memo";
 import { placeFinder } from "./places";
 import { plainLine, plainText } from "./plainText";
 import { isZone, parseTime, settleTimes } from "./times";
@@ -17,16 +15,11 @@ import { readNotice, soundsOnline, whyUnwanted } from "./titles";
 
 export type CleanInput = Pick<Fetched, "records"> & Partial<Pick<Fetched, "skipped" | "extent" | "baseUrl">>;
 
-export type CleanContext = {
-  entry: SourceEntry;
-  now: Date;
-  /** Venues that earlier events placed exactly. Only those near the source's or an address's city are used. */
-  knownVenues?: KnownVenue[];
-};
+export type CleanContext = { entry: SourceEntry; now: Date };
 
 export type Cleaned = {
   /** No two share a provider id. */
-  events: CleanEvent[];
+  events: Listing[];
   skipped: Skipped[];
   /** The starts for which an event's absence counts. Null when it proves nothing. */
   covers: Span | null;
@@ -34,6 +27,7 @@ export type Cleaned = {
 
 const LONGEST_TITLE = 200;
 const LONGEST_DESCRIPTION = 5000;
+const MOST_GENRES = 20;
 
 /** The id under which a record is stored: its own, unless that is too long for an index or not storable. */
 function storableId(id: string): string {
@@ -48,21 +42,17 @@ function sourcePage({ type, url, pageUrl }: SourceEntry): string {
   return (type === "jsonld" && webLink(url)) || `${new URL(url).origin}/`;
 }
 
-function recordCleaner(input: CleanInput, context: CleanContext): (record: RawRecord) => CleanEvent | Skipped {
-  const { entry, now, knownVenues = [] } = context;
+function recordCleaner(input: CleanInput, context: CleanContext): (record: RawRecord) => Listing | Skipped {
+  const { entry, now } = context;
   const home = cityById(entry.cityId);
   if (!home) throw new SourceFailure(`There is no city "${entry.cityId}".`);
   const window = importWindow(now);
   const page = sourcePage(entry);
   const baseUrl = input.baseUrl ?? entry.pageUrl;
-  const placeOf = placeFinder(entry, home, input.records, knownVenues);
-  const genreCategory = memoized(categoryIn);
+  const placeOf = placeFinder(entry, home, input.records);
   const descriptionOf = memoized((given) => plainText(given, LONGEST_DESCRIPTION));
-
-  function categoryOf({ genres = [], weakGenre = "" }: RawRecord, title: string): Category {
-    const stated = genres.map(genreCategory).find(Boolean);
-    return stated ?? entry.defaultCategory ?? categoryIn(title) ?? genreCategory(weakGenre) ?? "other";
-  }
+  const lineOf = memoized((given) => plainLine(given, LONGEST_TITLE));
+  const wordsOf = (given: string[] = []): string[] => given.slice(0, MOST_GENRES).map(lineOf).filter(Boolean);
 
   return (record) => {
     const providerId = storableId(record.providerId);
@@ -82,7 +72,7 @@ function recordCleaner(input: CleanInput, context: CleanContext): (record: RawRe
     if (!start) return skip("unreadable", `Its start "${plainLine(record.start, 40)}" is not like 2027-06-01T19:00.`);
 
     const place = placeOf(record);
-    const hasNoDoor = place.approximate && !streetKey(place.addressText);
+    const hasNoDoor = place.precision !== "exact" && !streetKey(place.addressText);
     if (record.online || place.online || (hasNoDoor && soundsOnline(title)))
       return skip("online", "It is online only.");
     const timeZone = record.venueZone && isZone(record.venueZone) ? record.venueZone : place.timeZone;
@@ -98,7 +88,10 @@ function recordCleaner(input: CleanInput, context: CleanContext): (record: RawRe
       otherProviderIds: [],
       title,
       description: descriptionOf(record.description ?? ""),
-      category: categoryOf(record, title),
+      genres: wordsOf(record.genres),
+      weakGenre: lineOf(record.weakGenre ?? ""),
+      audience: wordsOf(record.audience),
+      organiser: lineOf(record.organiser ?? ""),
       startsAt,
       endsAt: times.endsAt,
       hasTime: times.hasTime,
@@ -108,7 +101,7 @@ function recordCleaner(input: CleanInput, context: CleanContext): (record: RawRe
       addressText: place.addressText,
       lat: place.lat,
       lng: place.lng,
-      approximate: place.approximate,
+      precision: place.precision,
       cityId: place.cityId,
       imageUrl: webLink(record.imageUrl, baseUrl),
       officialUrl: webLink(record.officialUrl, baseUrl) ?? page,
@@ -117,7 +110,7 @@ function recordCleaner(input: CleanInput, context: CleanContext): (record: RawRe
   };
 }
 
-function coverage(extent: Fetched["extent"], events: CleanEvent[], now: Date): Span | null {
+function coverage(extent: Fetched["extent"], events: Listing[], now: Date): Span | null {
   // Feeds drop what has begun, and an unchanged one was read up to a day ago.
   const [from, horizon] = [now.getTime(), importWindow(now).until - DAY];
   const lastStart = events.reduce((last, { startsAt }) => Math.max(last, startsAt), from);
@@ -134,7 +127,7 @@ export function cleanRecords(input: CleanInput, context: CleanContext): Cleaned 
     title: plainLine(skip.title, LONGEST_TITLE),
     reason: plainLine(skip.reason, LONGEST_TITLE),
   }));
-  const byId = new Map<string, CleanEvent>();
+  const byId = new Map<string, Listing>();
   const notices = new Set<string>();
   for (const record of input.records) {
     const result = clean(record);

@@ -1,25 +1,31 @@
-import type { CleanEvent } from "./cleanEvent";
-import { fileUnder } from "./memo";
-import { sameEvent, SameEventIndex } from "./sameEvent";
+import type { Listing } from "../../catalogue";
+import { fileUnder } from "../../../infrastructure/memo";
+import { sameEvent, SameEventIndex } from "../../likeness";
 
 const ONE_SOURCE = { oneSource: true };
 
 // A link of its own counts most: copies without one stay "on" after the real listing is cancelled.
-function worth(event: CleanEvent, sourcePage: string): number {
-  const merits = [event.officialUrl !== sourcePage, event.status === "scheduled", event.hasTime, !event.approximate];
+function worth(event: Listing, sourcePage: string): number {
+  const merits = [
+    event.officialUrl !== sourcePage,
+    event.status === "scheduled",
+    event.hasTime,
+    event.precision === "exact",
+  ];
   return merits.reduce((sum, merit) => sum * 2 + Number(merit), 0);
 }
 
 /** The best listing speaks for the event, whatever the feed's order, and the others fill its gaps. */
-function combine(first: CleanEvent, copies: CleanEvent[], sourcePage: string, notices: Set<string>): CleanEvent {
+function combine(first: Listing, copies: Listing[], sourcePage: string, notices: Set<string>): Listing {
   const listings = [first, ...copies].sort(
     (a, b) => worth(b, sourcePage) - worth(a, sourcePage) || (a.providerId < b.providerId ? -1 : 1),
   );
   const best = listings[0] ?? first;
-  const { lat, lng, cityId, approximate, venueName, addressText } = listings.find((one) => !one.approximate) ?? best;
+  const { lat, lng, cityId, precision, venueName, addressText } =
+    listings.find((one) => one.precision === "exact") ?? best;
   return {
     ...best,
-    ...{ lat, lng, cityId, approximate, venueName, addressText },
+    ...{ lat, lng, cityId, precision, venueName, addressText },
     // A notice beside a series' date calls it off, whereas a listing cancelled by status may have been replaced.
     status: listings.some(({ providerId }) => notices.has(providerId)) ? "cancelled" : best.status,
     otherProviderIds: [...new Set(listings.map(({ providerId }) => providerId))].slice(1),
@@ -32,9 +38,9 @@ function combine(first: CleanEvent, copies: CleanEvent[], sourcePage: string, no
 const COPIES_CHECKED = 10;
 
 /** Makes one event of a source's several listings of it. `notices` are the ids of those cancelled in the title. */
-export function withoutDuplicates(events: CleanEvent[], sourcePage: string, notices: Set<string>): CleanEvent[] {
-  const index = new SameEventIndex<CleanEvent>(ONE_SOURCE);
-  const copiesOf = new Map<CleanEvent, CleanEvent[]>();
+export function withoutDuplicates(events: Listing[], sourcePage: string, notices: Set<string>): Listing[] {
+  const index = new SameEventIndex<Listing>(ONE_SOURCE);
+  const copiesOf = new Map<Listing, Listing[]>();
   const firsts = events.filter((event) => {
     const first = index.matches(event).find((match) => {
       const copies = copiesOf.get(match)?.slice(0, COPIES_CHECKED) ?? [];

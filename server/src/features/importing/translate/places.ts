@@ -3,12 +3,12 @@ import { distanceKm, type Point } from "../../../infrastructure/geo";
 import { cityById, nearestCity, type BundledCity } from "../../cities";
 import type { RawRecord, SourceEntry } from "../sources/eventSource";
 import { cityInAddress } from "./addressCity";
-import type { CleanEvent, KnownVenue } from "./cleanEvent";
-import { venueFinder, venueKey } from "./knownVenues";
-import { memoized } from "./memo";
+import type { Listing } from "../../catalogue";
+import { venueFinder, venueKey, type KnownVenue } from "../../likeness";
+import { memoized } from "../../../infrastructure/memo";
 import { readVenueText, type VenueText } from "./venueText";
 
-export type Place = VenueText & Pick<CleanEvent, "lat" | "lng" | "approximate" | "cityId" | "timeZone">;
+export type Place = VenueText & Pick<Listing, "lat" | "lng" | "precision" | "cityId" | "timeZone">;
 
 const REGION_KM = 150;
 const CITY_KM = 30;
@@ -36,16 +36,11 @@ function exactPlace(text: VenueText, { lat, lng }: Point, home: BundledCity, sta
   const city = stated && distanceKm(stated, { lat, lng }) <= CITY_KM ? stated : nearestCity(lat, lng);
   const timeZone = distanceKm(city, { lat, lng }) <= TOWN_KM ? city.timeZone : zoneAt(lat, lng);
   const { venueName, addressText, online } = text;
-  return { venueName, addressText, online, lat, lng, approximate: false, cityId: city.id, timeZone };
+  return { venueName, addressText, online, lat, lng, precision: "exact", cityId: city.id, timeZone };
 }
 
 /** Makes the function that places each of a source's records. It learns venues from all of them first. */
-export function placeFinder(
-  entry: SourceEntry,
-  home: BundledCity,
-  records: RawRecord[],
-  earlierVenues: KnownVenue[],
-): (record: RawRecord) => Place {
+export function placeFinder(entry: SourceEntry, home: BundledCity, records: RawRecord[]): (record: RawRecord) => Place {
   const texts = new Map<string, VenueText>();
   function textOf(record: RawRecord): VenueText {
     const key = `${record.venueName}\n${record.address}\n${record.location}`;
@@ -81,20 +76,20 @@ export function placeFinder(
       ? []
       : { key: venueKey(venue.name), lat: venue.lat, lng: venue.lng },
   );
-  let finders: ReturnType<typeof venueFinder>[] | undefined;
+  let findVenue: ReturnType<typeof venueFinder> | undefined;
 
   function placeByText(record: RawRecord, given: VenueText): Place {
     const { name = "", address = "" } = entry.defaultVenue ?? {};
     const text = given.venueName || given.addressText ? given : { ...given, venueName: name, addressText: address };
     const words = ` ${venueKey(`${text.venueName} ${text.addressText}`)} `;
     const city = namedCity(record, text);
-    finders ??= [venueFinder(venuesInFeed()), venueFinder(earlierVenues)];
+    findVenue ??= venueFinder(venuesInFeed());
     const position =
       configured.find(({ key }) => words.includes(` ${key} `)) ??
-      finders.map((find) => find(text, city ?? home, city ? CITY_KM : REGION_KM)).find(Boolean);
+      findVenue(text, city ?? home, city ? CITY_KM : REGION_KM);
     if (position) return exactPlace(text, position, home, record.cityId);
     const { id: cityId, lat, lng, timeZone } = city ?? home;
-    return { ...text, lat, lng, approximate: true, cityId, timeZone };
+    return { ...text, lat, lng, precision: city ? "town" : "source", cityId, timeZone };
   }
 
   function place(record: RawRecord): Place {

@@ -1,8 +1,8 @@
 import { DAY, HOUR, MINUTE } from "../../../infrastructure/time";
 import { fromWallClock, toWallClock, utcOffsetMinutes } from "../../../infrastructure/zones";
 import type { RawRecord } from "../sources/eventSource";
-import type { CleanEvent } from "./cleanEvent";
-import { memoized } from "./memo";
+import type { Listing } from "../../catalogue";
+import { memoized } from "../../../infrastructure/memo";
 
 /** `wallMs` is the epoch time that reads the same in UTC. */
 export type WrittenTime = { wallMs: number; hasTime: boolean; offsetMinutes?: number };
@@ -51,7 +51,7 @@ function isOutOfSeason(zone: string, wallMs: number, offset: number): boolean {
   return [90, 180, 270].some((days) => offsetAfter(days) === offset);
 }
 
-type Timing = Pick<CleanEvent, "startsAt" | "endsAt" | "hasTime" | "utcOffsetMinutes">;
+type Timing = Pick<Listing, "startsAt" | "endsAt" | "hasTime" | "utcOffsetMinutes">;
 
 /** Fixes a record's times, given its venue's zone. An end that is unreadable or not after the start is dropped. */
 export function settleTimes(record: RawRecord, start: WrittenTime, zone: string, localTimes = false): Timing {

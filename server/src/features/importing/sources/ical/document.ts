@@ -1,5 +1,5 @@
 import ICAL from "ical.js";
-import { fileUnder } from "../../translate/memo";
+import { fileUnder } from "../../../../infrastructure/memo";
 import { SourceFailure } from "../eventSource";
 
 export type Property = { value: string; parameters: Record<string, string | undefined> };

@@ -1,7 +1,7 @@
 import { DAY } from "../../../../infrastructure/time";
 import { cityById } from "../../../cities";
 import { HORIZON_DAYS, importWindow } from "../../translate/horizon";
-import { fileUnder } from "../../translate/memo";
+import { fileUnder } from "../../../../infrastructure/memo";
 import { SourceFailure, type RawRecord, type Skipped } from "../eventSource";
 import type { FeedReader } from "../feed";
 import { parseCalendar, textIn, type Component } from "./document";

@@ -1,6 +1,6 @@
 import { findIana } from "windows-iana";
 import { citiesNamed } from "../../../cities";
-import { memoized } from "../../translate/memo";
+import { memoized } from "../../../../infrastructure/memo";
 import { isZone } from "../../translate/times";
 
 /** The IANA zone that a TZID means, or null. */

@@ -1,7 +1,8 @@
-import { distanceKm, type Point } from "../../../infrastructure/geo";
-import { foldText } from "../../../infrastructure/text";
-import type { KnownVenue } from "./cleanEvent";
-import { fileUnder } from "./memo";
+import { distanceKm, type Point } from "../../infrastructure/geo";
+import { foldText } from "../../infrastructure/text";
+import { fileUnder } from "../../infrastructure/memo";
+
+export type KnownVenue = Point & { venueName: string; addressText: string };
 
 type Named = Pick<KnownVenue, "venueName" | "addressText">;
 

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { clean } from "../../../../testing/sources";
-import { HOUR, MINUTE } from "../../../infrastructure/time";
+import { clean } from "../../../testing/sources";
+import { HOUR, MINUTE } from "../../infrastructure/time";
 import { sameEvent, SameEventIndex, type Comparable } from ".";
 
 const show: Comparable = {
@@ -13,9 +13,9 @@ const show: Comparable = {
   addressText: "",
   lat: 52.5,
   lng: 13.4,
-  approximate: false,
+  precision: "exact",
 };
-const unplaced = { approximate: true, venueName: "", lat: 52.52 };
+const unplaced = { precision: "source", venueName: "", lat: 52.52 };
 
 test.each<[string, boolean, Partial<Comparable>, Partial<Comparable>?]>([
   ["case, accents and filler words", true, { title: "NIGHT ÖWLS - live (sold out)" }],
@@ -25,7 +25,7 @@ test.each<[string, boolean, Partial<Comparable>, Partial<Comparable>?]>([
   ["a date with no time", true, { hasTime: false, startsAt: Date.parse("2030-06-07T21:59Z") }],
   ["a venue placed by its postcode", true, { lat: 52.51, venueName: "The Blue Hall Berlin" }],
   ["a renamed venue", true, { venueName: "Sponsor Arena" }],
-  ["a venue known only by name", true, { approximate: true, lat: 52.6 }],
+  ["a venue known only by name", true, { precision: "source", lat: 52.6 }],
   ["no venue, but a telling title", true, unplaced],
   ["two showings", false, { startsAt: show.startsAt + 2 * HOUR }],
   ["two days", false, { hasTime: false, startsAt: Date.parse("2030-06-08T21:59Z") }],
@@ -36,10 +36,10 @@ test.each<[string, boolean, Partial<Comparable>, Partial<Comparable>?]>([
   ["an after-party", false, { title: "The Night Owls Afterparty" }],
   ["a name inside another", false, { title: "Cam Cole" }, { title: "Cam" }],
   ["two venues", false, { venueName: "Red Barn", lat: 52.503 }],
-  ["two venues known only by name", false, { approximate: true, venueName: "Red Barn" }],
+  ["two venues known only by name", false, { precision: "source", venueName: "Red Barn" }],
   ["two branches", false, { lat: 52.51, addressText: "Weg 1" }, { addressText: "Allee 90" }],
   ["no venue and a common title", false, { ...unplaced, title: "Pub Quiz" }, { title: "Pub Quiz" }],
-  ["two cities", false, { approximate: true, lat: 53.55, lng: 10 }],
+  ["two cities", false, { precision: "source", lat: 53.55, lng: 10 }],
 ])("%s: one event is %s", (_, expected, one, other = {}) => {
   const [a, b] = [
     { ...show, ...one },

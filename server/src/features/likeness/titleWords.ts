@@ -1,4 +1,4 @@
-import { foldText } from "../../../infrastructure/text";
+import { foldText } from "../../infrastructure/text";
 
 function wordSet(list: string): Set<string> {
   return new Set(list.split(" "));
@@ -63,4 +63,9 @@ export function extendsTitle(short: TitleWords, long: TitleWords, longTitle: str
   // One word proves little, unless it stands alone: "Cam - The Slow Down Tour", but not "Cam Cole".
   const parts = longTitle.split(/[:|(+,]| [-–—@] | (?:with|w\/|feat\.?|ft\.?|at|live|presents) /i);
   return parts.some((part) => isWithin(wordsIn(part), short.words));
+}
+
+/** The same for every date of one show. */
+export function showTitleKey(title: string): string {
+  return [...titleWords(title).words].join(" ");
 }

@@ -1,15 +1,21 @@
-import { distanceKm } from "../../../infrastructure/geo";
-import { DAY, HOUR, MINUTE } from "../../../infrastructure/time";
-import type { CleanEvent } from "./cleanEvent";
+import { distanceKm } from "../../infrastructure/geo";
+import { DAY, HOUR, MINUTE } from "../../infrastructure/time";
 import { houseNumbersDiffer, streetKey, venueKey } from "./knownVenues";
-import { fileUnder } from "./memo";
+import { fileUnder } from "../../infrastructure/memo";
 import { extendsTitle, isCommonplace, isWithin, titleWords, type TitleWords } from "./titleWords";
 
 /** What the rule looks at. */
-export type Comparable = Pick<
-  CleanEvent,
-  "title" | "startsAt" | "hasTime" | "utcOffsetMinutes" | "venueName" | "addressText" | "lat" | "lng" | "approximate"
->;
+export type Comparable = {
+  title: string;
+  startsAt: number;
+  hasTime: boolean;
+  utcOffsetMinutes: number;
+  venueName: string;
+  addressText: string;
+  lat: number;
+  lng: number;
+  precision: "exact" | "postcode" | "town" | "source";
+};
 
 /** One source gives the time of the doors, and another that of the show. */
 export const DOORS_TO_SHOW_MS = HOUR;
@@ -47,8 +53,8 @@ function namesAgree(a: Comparable, b: Comparable): boolean {
   return isWithin(one, other) || isWithin(other, one);
 }
 
-function isUnplaced({ approximate, venueName, addressText }: Comparable): boolean {
-  return approximate && !venueName && !streetKey(addressText);
+function isUnplaced({ precision, venueName, addressText }: Comparable): boolean {
+  return precision !== "exact" && !venueName && !streetKey(addressText);
 }
 
 type Listing<Event> = { event: Event; title?: TitleWords };
@@ -62,7 +68,10 @@ function agree(one: Listing<Comparable>, other: Listing<Comparable>, oneSource: 
   const b = other.event;
   // A source that gives two times means two showings.
   if (gapMs(a, b) > (oneSource ? 0 : DOORS_TO_SHOW_MS)) return false;
-  if (Math.abs(a.lat - b.lat) * KM_PER_DEGREE > (a.approximate || b.approximate ? SAME_EVENT_KM : SAME_VENUE_KM))
+  if (
+    Math.abs(a.lat - b.lat) * KM_PER_DEGREE >
+    (a.precision !== "exact" || b.precision !== "exact" ? SAME_EVENT_KM : SAME_VENUE_KM)
+  )
     return false;
   const sharedBits = titleOf(one).bits & titleOf(other).bits;
   if (sharedBits !== titleOf(one).bits && sharedBits !== titleOf(other).bits) return false;
@@ -72,7 +81,8 @@ function agree(one: Listing<Comparable>, other: Listing<Comparable>, oneSource: 
   if (!extendsTitle(short, long, longer.event.title)) return false;
 
   const km = distanceKm(a, b);
-  if (!a.approximate && !b.approximate) return km <= SAME_BUILDING_KM || (km <= SAME_VENUE_KM && namesAgree(a, b));
+  if (a.precision === "exact" && b.precision === "exact")
+    return km <= SAME_BUILDING_KM || (km <= SAME_VENUE_KM && namesAgree(a, b));
   if (km > SAME_EVENT_KM) return false;
   if (!isUnplaced(a) && !isUnplaced(b)) return namesAgree(a, b);
 

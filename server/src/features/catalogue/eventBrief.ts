@@ -1,9 +1,5 @@
 import { sql, type Sql } from "../../infrastructure/database";
-
-/** A time inside JSON, spelled as the API spells it: PostgreSQL would write the session's offset. */
-export function isoInstant(time: Sql): Sql {
-  return sql`to_char(${time} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
+import { isoInstant } from "../../infrastructure/sqlJson";
 
 /** The contract's `EventBrief` as one JSON value, or null without such an event. */
 export function eventBriefJson(eventId: Sql): Sql {

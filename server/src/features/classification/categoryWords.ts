@@ -1,5 +1,5 @@
 import { category, type Category } from "@meetup/contract";
-import { foldText } from "../../../infrastructure/text";
+import { foldText } from "../../infrastructure/text";
 
 // In order: a "comedy festival" is comedy, a "jazz festival" a festival, and a "jazz brunch" a concert.
 const WORDS: [Category, string][] = [
