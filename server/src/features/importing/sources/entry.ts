@@ -24,6 +24,16 @@ const webAddress = words(ADDRESS)
   .overwrite((url) => url.replace(/^webcals?:/i, "https:"))
   .pipe(z.url({ protocol: /^https?$/, error: ADDRESS }));
 
+const WORD_LIST = 'use a list of at most 200 words or phrases, like ["quiz", "open mic"]';
+const wordList = z
+  .array(
+    words(WORD_LIST)
+      .max(100, "use at most 100 characters")
+      .regex(/^$|[\p{L}\p{N}]/u, "use at least one letter or digit"),
+    WORD_LIST,
+  )
+  .max(200, WORD_LIST);
+
 const venue = z
   .strictObject(
     {
@@ -60,6 +70,8 @@ export const sourceEntry = z
       /** Positions of the venues that events name. */
       venues: z.array(venue, "use a list of venues").optional(),
       defaultCategory: z.enum(category.options, `use one of ${category.options.join(", ")}`).optional(),
+      include: wordList.optional(),
+      exclude: wordList.optional(),
     },
     "use an object with id, type, label, url and cityId",
   )
