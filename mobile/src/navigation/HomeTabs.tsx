@@ -9,9 +9,9 @@ import { StandingNotices } from "@/features/safety/components/StandingNotices";
 import { EventsTab } from "./tabs/EventsTab";
 import { MatchesTab } from "./tabs/MatchesTab";
 import { SettingsTab } from "./tabs/SettingsTab";
-import type { TabParams } from "./types";
+import type { HomeRoutes } from "./types";
 
-const Tabs = createBottomTabNavigator<TabParams>();
+const Tabs = createBottomTabNavigator<HomeRoutes>();
 
 function tab(title: string, icon: "calendar" | "chatbubbles" | "settings"): BottomTabNavigationOptions {
   return {

@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useLiveAccount } from "@/features/account/hooks/useLiveAccount";
 import { useLiveChats } from "@/features/chat/hooks/useLiveChats";
@@ -18,9 +19,11 @@ import { EditProfileScreen } from "@/features/profile/screens/EditProfileScreen"
 import { ReportScreen } from "@/features/safety/screens/ReportScreen";
 import { DeleteAccountScreen } from "@/features/settings/screens/DeleteAccountScreen";
 import { HomeTabs } from "./HomeTabs";
-import { Stack, stackOptions } from "./stack";
+import { stackOptions } from "./stack";
+import type { MemberRoutes } from "./types";
 
-/** The tabs, and the screens that cover them because any tab can lead there. */
+const Stack = createNativeStackNavigator<MemberRoutes>();
+
 export function MemberFlow(): ReactElement {
   useLiveAccount();
   useFreshPosition();

@@ -1,9 +1,13 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { AgeScreen } from "@/features/account/screens/AgeScreen";
 import { CityPickerScreen } from "@/features/location/screens/CityPickerScreen";
 import { LocationPromptScreen } from "@/features/location/screens/LocationPromptScreen";
 import { ProfileSetupScreen } from "@/features/profile/screens/ProfileSetupScreen";
-import { Stack, stackOptions } from "./stack";
+import { stackOptions } from "./stack";
+import type { SetupRoutes } from "./types";
+
+const Stack = createNativeStackNavigator<SetupRoutes>();
 
 export function OnboardingFlow({ step }: { step: "age" | "profile" | "location" }): ReactElement {
   return (

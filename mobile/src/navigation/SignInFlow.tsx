@@ -1,10 +1,14 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { CodeScreen } from "@/features/auth/screens/CodeScreen";
 import { EmailScreen } from "@/features/auth/screens/EmailScreen";
 import { RefusedScreen } from "@/features/auth/screens/RefusedScreen";
 import { WelcomeScreen } from "@/features/auth/screens/WelcomeScreen";
 import { useSession } from "@/services/session";
-import { Stack, stackOptions } from "./stack";
+import { stackOptions } from "./stack";
+import type { SignInRoutes } from "./types";
+
+const Stack = createNativeStackNavigator<SignInRoutes>();
 
 export function SignInFlow(): ReactElement {
   const ended = useSession((session) => session.ended);

@@ -3,13 +3,13 @@ import * as Linking from "expo-linking";
 import { serverUrl } from "@/services/api/serverUrl";
 import { forgetOpenedLink } from "@/services/device/links";
 import { onSessionEnd } from "@/services/session";
-import type { ScreenParams } from "./types";
+import type { MemberRoutes } from "./types";
 
 /** For navigating from outside a screen, as a tapped notification does. */
-export const navigationRef = createNavigationContainerRef<ScreenParams>();
+export const navigationRef = createNavigationContainerRef<MemberRoutes>();
 
 /** Links look like `https://<server>/app/events/<id>`, or `eventmeetup://app/events/<id>`. */
-export const linking: LinkingOptions<ScreenParams> = {
+export const linking: LinkingOptions<MemberRoutes> = {
   prefixes: [Linking.createURL("/"), serverUrl],
   // The latest link and not the launching one, since one may have arrived during sign-in.
   getInitialURL: () => Linking.getLinkingURL(),

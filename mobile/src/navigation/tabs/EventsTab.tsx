@@ -1,7 +1,11 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { EventsScreen } from "@/features/events/screens/EventsScreen";
 import { OwnEventsScreen } from "@/features/events/screens/OwnEventsScreen";
-import { Stack, stackOptions } from "@/navigation/stack";
+import { stackOptions } from "@/navigation/stack";
+import type { EventsTabRoutes } from "@/navigation/types";
+
+const Stack = createNativeStackNavigator<EventsTabRoutes>();
 
 export function EventsTab(): ReactElement {
   return (

@@ -1,6 +1,10 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { InboxScreen } from "@/features/chat/screens/InboxScreen";
-import { Stack, stackOptions } from "@/navigation/stack";
+import { stackOptions } from "@/navigation/stack";
+import type { MatchesTabRoutes } from "@/navigation/types";
+
+const Stack = createNativeStackNavigator<MatchesTabRoutes>();
 
 export function MatchesTab(): ReactElement {
   return (

@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { LocationModeScreen } from "@/features/location/screens/LocationModeScreen";
 import { QueueScreen } from "@/features/moderation/screens/QueueScreen";
@@ -6,7 +7,10 @@ import { BlockedScreen } from "@/features/safety/screens/BlockedScreen";
 import { PastMatchesScreen } from "@/features/safety/screens/PastMatchesScreen";
 import { SafetyTipsScreen } from "@/features/safety/screens/SafetyTipsScreen";
 import { SettingsHomeScreen } from "@/features/settings/screens/SettingsHomeScreen";
-import { Stack, stackOptions } from "@/navigation/stack";
+import { stackOptions } from "@/navigation/stack";
+import type { SettingsTabRoutes } from "@/navigation/types";
+
+const Stack = createNativeStackNavigator<SettingsTabRoutes>();
 
 export function SettingsTab(): ReactElement {
   return (

@@ -6,12 +6,12 @@ import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { TextField } from "@/components/ui/TextField";
 import { useAction } from "@/hooks/useAction";
-import type { ScreenProps } from "@/navigation/types";
+import type { SignInProps } from "@/navigation/types";
 import { showToast } from "@/services/toasts";
 import { useIsDemo } from "@/features/auth/hooks/useIsDemo";
 import { requestCode, verifyCode } from "@/features/auth/services/signIn.service";
 
-export function CodeScreen({ route }: ScreenProps<"Code">): ReactElement {
+export function CodeScreen({ route }: SignInProps<"Code">): ReactElement {
   const { email } = route.params;
   const [code, setCode] = useState("");
   const demo = useIsDemo();

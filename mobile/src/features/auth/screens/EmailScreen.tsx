@@ -5,11 +5,11 @@ import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { TextField } from "@/components/ui/TextField";
 import { useAction } from "@/hooks/useAction";
-import type { ScreenProps } from "@/navigation/types";
+import type { SignInProps } from "@/navigation/types";
 import { useIsDemo } from "@/features/auth/hooks/useIsDemo";
 import { requestCode } from "@/features/auth/services/signIn.service";
 
-export function EmailScreen({ navigation, route }: ScreenProps<"Email">): ReactElement {
+export function EmailScreen({ navigation, route }: SignInProps<"Email">): ReactElement {
   const [email, setEmail] = useState("");
   const demo = useIsDemo();
   const request = useAction(requestCode, {

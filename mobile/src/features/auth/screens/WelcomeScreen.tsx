@@ -7,7 +7,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { Portrait } from "@/components/ui/Portrait";
 import { palette, radius, space } from "@/constants/tokens";
-import type { ScreenProps } from "@/navigation/types";
+import type { SignInProps } from "@/navigation/types";
 import { useSession, type SessionEnd } from "@/services/session";
 import { PageLinks } from "@/features/auth/components/PageLinks";
 
@@ -22,7 +22,7 @@ const FAREWELLS: Partial<Record<SessionEnd, string>> = {
   deleted: "Your account has been deleted.",
 };
 
-export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElement {
+export function WelcomeScreen({ navigation }: SignInProps<"Welcome">): ReactElement {
   const farewell = useSession(({ ended }) => ended && FAREWELLS[ended]);
   const footer = (
     <>

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { MenuItem } from "@/components/ui/MenuButton";
 import { useAction } from "@/hooks/useAction";
-import type { ScreenProps } from "@/navigation/types";
+import type { MemberProps } from "@/navigation/types";
 import { ask } from "@/services/questions";
 import { leaveGroup } from "@/features/chat/services/chats.service";
 
 /** The "Leave" row of a menu. It asks first. */
 export function useLeaveGroup(conversationId: string): MenuItem {
-  const navigation = useNavigation<ScreenProps<"Chat">["navigation"]>();
+  const navigation = useNavigation<MemberProps<"Chat">["navigation"]>();
   const leave = useAction(() => leaveGroup(conversationId), { onSuccess: () => navigation.popToTop() });
   const question = {
     title: "Leave this group?",

@@ -9,7 +9,7 @@ import { MenuButton, type MenuItem } from "@/components/ui/MenuButton";
 import { Page } from "@/components/ui/Page";
 import { Touchable } from "@/components/ui/Touchable";
 import { size } from "@/constants/tokens";
-import type { ScreenProps } from "@/navigation/types";
+import type { MemberProps } from "@/navigation/types";
 import { failedWith } from "@/services/api/apiError";
 import { shortDate } from "@/features/events/services/eventTimes";
 import { useUnmatch } from "@/features/matching/hooks/useUnmatch";
@@ -24,7 +24,7 @@ import { useLeaveGroup } from "@/features/chat/hooks/useLeaveGroup";
 import { useTranscript } from "@/features/chat/hooks/useTranscript";
 import { forgetChat } from "@/features/chat/services/chats.service";
 
-export function ChatScreen({ navigation, route: { params } }: ScreenProps<"Chat">): ReactElement {
+export function ChatScreen({ navigation, route: { params } }: MemberProps<"Chat">): ReactElement {
   const { conversationId } = params;
   const query = useChat(conversationId);
   function exit(): void {

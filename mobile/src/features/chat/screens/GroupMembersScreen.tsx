@@ -5,13 +5,13 @@ import { NotLoaded } from "@/components/feedback/Loaded";
 import { Button } from "@/components/ui/Button";
 import { MenuButton, type MenuItem } from "@/components/ui/MenuButton";
 import { Page } from "@/components/ui/Page";
-import type { ScreenProps } from "@/navigation/types";
+import type { MemberProps } from "@/navigation/types";
 import { useSafetyActions } from "@/features/safety/hooks/useSafetyActions";
 import { MemberLine } from "@/features/chat/components/MemberLine";
 import { useChat } from "@/features/chat/hooks/useChats";
 import { useLeaveGroup } from "@/features/chat/hooks/useLeaveGroup";
 
-export function GroupMembersScreen({ navigation, route: { params } }: ScreenProps<"GroupMembers">): ReactElement {
+export function GroupMembersScreen({ navigation, route: { params } }: MemberProps<"GroupMembers">): ReactElement {
   const { conversationId } = params;
   const query = useChat(conversationId);
   const leave = useLeaveGroup(conversationId);

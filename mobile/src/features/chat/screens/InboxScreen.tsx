@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
 import { SectionHeading } from "@/components/ui/Section";
 import { space } from "@/constants/tokens";
-import type { ScreenProps } from "@/navigation/types";
+import type { MatchesTabProps } from "@/navigation/types";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { useMatches } from "@/features/matching/hooks/useMatches";
 import { ChatTile } from "@/features/chat/components/ChatTile";
@@ -22,7 +22,7 @@ function under(heading: string, chats: Conversation[]): (string | Conversation)[
 // A chat that moves to the top must come into view, and not keep the others where they are.
 const NO_ANCHOR = { disabled: true };
 
-export function InboxScreen({ navigation }: ScreenProps<"Inbox">): ReactElement {
+export function InboxScreen({ navigation }: MatchesTabProps<"Inbox">): ReactElement {
   const ownId = useAccount().id;
   const chats = useChats();
   const matches = useMatches();

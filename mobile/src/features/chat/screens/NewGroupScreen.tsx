@@ -11,14 +11,14 @@ import { TextField } from "@/components/ui/TextField";
 import { space } from "@/constants/tokens";
 import { useAction } from "@/hooks/useAction";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
-import type { ScreenProps } from "@/navigation/types";
+import type { MemberProps } from "@/navigation/types";
 import { MemberLine } from "@/features/chat/components/MemberLine";
 import { useGroupCandidates } from "@/features/chat/hooks/useChats";
 import { createGroup } from "@/features/chat/services/chats.service";
 
 const { min, max } = bounds.groupOthers;
 
-export function NewGroupScreen({ navigation, route: { params } }: ScreenProps<"NewGroup">): ReactElement {
+export function NewGroupScreen({ navigation, route: { params } }: MemberProps<"NewGroup">): ReactElement {
   const { eventId } = params;
   const candidates = useGroupCandidates(eventId);
   const [name, setName] = useState("");

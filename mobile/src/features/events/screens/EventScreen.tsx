@@ -11,7 +11,7 @@ import { Page } from "@/components/ui/Page";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { useAction } from "@/hooks/useAction";
-import type { ScreenProps } from "@/navigation/types";
+import type { MemberProps } from "@/navigation/types";
 import { failedWith } from "@/services/api/apiError";
 import { shareLink } from "@/services/device/shareLink";
 import { ChangeBanner } from "@/features/events/components/ChangeBanner";
@@ -23,7 +23,7 @@ import { useEvent } from "@/features/events/hooks/useEvents";
 import { refetchEvents, saveInterest, type KnownEvent } from "@/features/events/services/events.service";
 import { shortStart } from "@/features/events/services/eventTimes";
 
-export function EventScreen({ navigation, route: { params } }: ScreenProps<"Event">): ReactElement {
+export function EventScreen({ navigation, route: { params } }: MemberProps<"Event">): ReactElement {
   const query = useEvent(params.eventId);
   if (query.data) return <EventPage event={query.data} />;
   return (

@@ -17,6 +17,7 @@ import { FilterChips } from "@/features/events/components/FilterChips";
 import { FilterSheet } from "@/features/events/components/FilterSheet";
 import { RefreshButton } from "@/features/events/components/RefreshButton";
 import { useFilters, type Filters } from "@/features/events/hooks/useFilters";
+import type { EventsTabProps } from "@/navigation/types";
 
 export function EventsScreen(): ReactElement | null {
   const { location } = useAccount();
@@ -24,7 +25,7 @@ export function EventsScreen(): ReactElement | null {
 }
 
 function EventsAround({ location }: { location: LocationSetting }): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useNavigation<EventsTabProps<"Events">["navigation"]>();
   const offline = !useOnline();
   const { filters, apply, typed, setTyped } = useFilters(location);
   const [filtering, setFiltering] = useState(false);

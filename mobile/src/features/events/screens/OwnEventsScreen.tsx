@@ -3,12 +3,12 @@ import { Blank } from "@/components/feedback/Blank";
 import { Loaded } from "@/components/feedback/Loaded";
 import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
-import type { ScreenProps } from "@/navigation/types";
+import type { EventsTabProps } from "@/navigation/types";
 import { Agenda } from "@/features/events/components/Agenda";
 import { RefreshButton } from "@/features/events/components/RefreshButton";
 import { useOwnEvents } from "@/features/events/hooks/useEvents";
 
-export function OwnEventsScreen({ navigation }: ScreenProps<"OwnEvents">): ReactElement {
+export function OwnEventsScreen({ navigation }: EventsTabProps<"OwnEvents">): ReactElement {
   const own = useOwnEvents();
   const empty = (
     <Blank

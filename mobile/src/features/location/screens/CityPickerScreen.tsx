@@ -9,14 +9,14 @@ import { Row } from "@/components/ui/Row";
 import { SearchField } from "@/components/ui/SearchField";
 import { Section } from "@/components/ui/Section";
 import { useAction } from "@/hooks/useAction";
-import type { ScreenProps } from "@/navigation/types";
+import type { MemberProps } from "@/navigation/types";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { TroubleNotice } from "@/features/location/components/TroubleNotice";
 import { useCitySearch } from "@/features/location/hooks/useCitySearch";
 import { useRecentCities, whereabouts } from "@/features/location/services/cities.service";
 import { chooseCity } from "@/features/location/services/location.service";
 
-export function CityPickerScreen({ navigation }: ScreenProps<"CityPicker">): ReactElement {
+export function CityPickerScreen({ navigation }: MemberProps<"CityPicker">): ReactElement {
   const { location } = useAccount();
   const [typed, setTyped] = useState("");
   const search = useCitySearch(typed);

@@ -7,13 +7,13 @@ import { Page } from "@/components/ui/Page";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { useAction } from "@/hooks/useAction";
-import type { ScreenProps } from "@/navigation/types";
+import type { SettingsTabProps } from "@/navigation/types";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { TroubleNotice } from "@/features/location/components/TroubleNotice";
 import { switchAwayFromDevice, switchToDevice } from "@/features/location/services/location.service";
 import { MODES, whatIsStored } from "@/features/location/services/wording";
 
-export function LocationModeScreen({ navigation }: ScreenProps<"LocationMode">): ReactElement {
+export function LocationModeScreen({ navigation }: SettingsTabProps<"LocationMode">): ReactElement {
   const { location } = useAccount();
   const locate = useAction(switchToDevice);
   const leaveDevice = useAction(switchAwayFromDevice, {

@@ -4,11 +4,11 @@ import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { useAction } from "@/hooks/useAction";
-import type { ScreenProps } from "@/navigation/types";
+import type { SetupProps } from "@/navigation/types";
 import { TroubleNotice } from "@/features/location/components/TroubleNotice";
 import { switchAwayFromDevice, switchToDevice } from "@/features/location/services/location.service";
 
-export function LocationPromptScreen({ navigation }: ScreenProps<"LocationPrompt">): ReactElement {
+export function LocationPromptScreen({ navigation }: SetupProps<"LocationPrompt">): ReactElement {
   const pickCity = (): void => navigation.navigate("CityPicker");
   const allow = useAction(switchToDevice, {
     onSuccess: (trouble) => (trouble === "denied" || trouble === "blocked") && pickCity(),

@@ -7,7 +7,7 @@ import { MenuButton } from "@/components/ui/MenuButton";
 import { Page } from "@/components/ui/Page";
 import { space } from "@/constants/tokens";
 import { useOnline } from "@/hooks/useOnline";
-import type { ScreenProps } from "@/navigation/types";
+import type { MemberProps } from "@/navigation/types";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { useEvent } from "@/features/events/hooks/useEvents";
 import { shortDate } from "@/features/events/services/eventTimes";
@@ -60,7 +60,7 @@ function PeopleGoing({ eventId }: { eventId: string }): ReactElement {
 }
 
 /** Who is dealt, and which tags are shared, follow from the member's own profile: a change starts the deck again. */
-export function PeopleScreen({ route: { params } }: ScreenProps<"People">): ReactElement {
+export function PeopleScreen({ route: { params } }: MemberProps<"People">): ReactElement {
   const { profile, underReview } = useAccount();
   return <PeopleGoing key={JSON.stringify([params.eventId, profile, underReview])} eventId={params.eventId} />;
 }

@@ -5,7 +5,7 @@ import { NotLoaded } from "@/components/feedback/Loaded";
 import { Card } from "@/components/ui/Card";
 import { MenuButton, type MenuItem } from "@/components/ui/MenuButton";
 import { Page } from "@/components/ui/Page";
-import type { ScreenProps } from "@/navigation/types";
+import type { MemberProps } from "@/navigation/types";
 import { failedWith } from "@/services/api/apiError";
 import { useSafetyActions } from "@/features/safety/hooks/useSafetyActions";
 import { PersonFacts } from "@/features/matching/components/PersonFacts";
@@ -14,7 +14,7 @@ import { useMatches, usePerson } from "@/features/matching/hooks/useMatches";
 import { useUnmatch } from "@/features/matching/hooks/useUnmatch";
 import { tellAFriend } from "@/features/matching/services/tellAFriend";
 
-export function PersonScreen({ navigation, route: { params } }: ScreenProps<"Person">): ReactElement {
+export function PersonScreen({ navigation, route: { params } }: MemberProps<"Person">): ReactElement {
   const query = usePerson(params.userId);
   const match = useMatches().data?.find(({ person }) => person.id === params.userId);
   const unmatchItem = useUnmatch(() => navigation.popToTop());

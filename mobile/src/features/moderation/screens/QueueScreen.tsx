@@ -3,11 +3,11 @@ import { Blank } from "@/components/feedback/Blank";
 import { PagedList } from "@/components/feedback/PagedList";
 import { IconButton } from "@/components/ui/IconButton";
 import { Page } from "@/components/ui/Page";
-import type { ScreenProps } from "@/navigation/types";
+import type { SettingsTabProps } from "@/navigation/types";
 import { ReportSummary } from "@/features/moderation/components/ReportSummary";
 import { useQueue } from "@/features/moderation/hooks/useModeration";
 
-export function QueueScreen({ navigation }: ScreenProps<"Queue">): ReactElement {
+export function QueueScreen({ navigation }: SettingsTabProps<"Queue">): ReactElement {
   const queue = useQueue();
   const refresh = (
     <IconButton icon="refresh" label="Refresh" disabled={queue.isFetching} onPress={() => queue.refetch()} />

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { space } from "@/constants/tokens";
-import type { ScreenProps } from "@/navigation/types";
+import type { MemberProps } from "@/navigation/types";
 import { ReportedProfile } from "@/features/moderation/components/ReportedProfile";
 import { EarlierReports, EvidenceList } from "@/features/moderation/components/ReportHistory";
 import { ReportSummary } from "@/features/moderation/components/ReportSummary";
@@ -38,7 +38,7 @@ function Verdicts({ report, decide, disabled }: { report: QueuedReport } & Decis
   );
 }
 
-export function ReviewScreen({ route, navigation }: ScreenProps<"Review">): ReactElement {
+export function ReviewScreen({ route, navigation }: MemberProps<"Review">): ReactElement {
   const query = useQueuedReport(route.params.reportId);
   const { decide, disabled } = useDecision(route.params.reportId, () => navigation.goBack());
   const decision = { decide, disabled: disabled || query.data?.status === "dismissed" };

@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement } from "react";
 import { Page } from "@/components/ui/Page";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
-import type { ScreenProps } from "@/navigation/types";
+import type { MemberProps } from "@/navigation/types";
 import { ProfileForm, SaveProfileButton } from "@/features/profile/components/ProfileForm";
 import { useProfileForm } from "@/features/profile/hooks/useProfileForm";
 
-export function EditProfileScreen({ navigation }: ScreenProps<"EditProfile">): ReactElement {
+export function EditProfileScreen({ navigation }: MemberProps<"EditProfile">): ReactElement {
   const form = useProfileForm();
   useLeaveGuard(form.unsaved);
   useEffect(() => {

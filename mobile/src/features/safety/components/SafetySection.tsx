@@ -2,9 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
+import type { SettingsTabProps } from "@/navigation/types";
 
 export function SafetySection(): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useNavigation<SettingsTabProps<"Settings">["navigation"]>();
   return (
     <Section title="Safety">
       <Row icon="shield-checkmark-outline" label="Safety tips" onPress={() => navigation.navigate("SafetyTips")} />

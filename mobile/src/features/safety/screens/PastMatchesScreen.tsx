@@ -5,11 +5,11 @@ import { Copy } from "@/components/ui/Copy";
 import { Page } from "@/components/ui/Page";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
-import type { ScreenProps } from "@/navigation/types";
+import type { SettingsTabProps } from "@/navigation/types";
 import { usePastMatches } from "@/features/safety/hooks/useSafetyLists";
 import { dayOf } from "@/features/safety/services/wording";
 
-export function PastMatchesScreen({ navigation }: ScreenProps<"PastMatches">): ReactElement {
+export function PastMatchesScreen({ navigation }: SettingsTabProps<"PastMatches">): ReactElement {
   const pastMatches = usePastMatches();
   return (
     <Page title="Report a past match">

@@ -10,14 +10,14 @@ import { Section } from "@/components/ui/Section";
 import { TextField } from "@/components/ui/TextField";
 import { useAction } from "@/hooks/useAction";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
-import type { ScreenProps } from "@/navigation/types";
+import type { MemberProps } from "@/navigation/types";
 import { ReportSent } from "@/features/safety/components/ReportSent";
 import { sendReport } from "@/features/safety/services/safety.service";
 import { reasonLabels } from "@/features/safety/services/wording";
 
 const QUESTION = "What is wrong?";
 
-export function ReportScreen({ route }: ScreenProps<"Report">): ReactElement {
+export function ReportScreen({ route }: MemberProps<"Report">): ReactElement {
   const { targetId, name = "this person", conversationId } = route.params;
   const [reason, setReason] = useState<ReportReason>();
   const [note, setNote] = useState("");

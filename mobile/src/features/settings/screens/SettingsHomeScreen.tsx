@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Page } from "@/components/ui/Page";
 import { Portrait } from "@/components/ui/Portrait";
 import { size } from "@/constants/tokens";
-import type { ScreenProps } from "@/navigation/types";
+import type { SettingsTabProps } from "@/navigation/types";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { LocationSection } from "@/features/location/components/LocationSection";
 import { ModerationSection } from "@/features/moderation/components/ModerationSection";
@@ -15,7 +15,7 @@ import { SafetySection } from "@/features/safety/components/SafetySection";
 import { AboutSection } from "@/features/settings/components/AboutSection";
 import { AccountSection } from "@/features/settings/components/AccountSection";
 
-export function SettingsHomeScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
+export function SettingsHomeScreen({ navigation }: SettingsTabProps<"Settings">): ReactElement {
   const { email, role, profile } = useAccount();
   return (
     <Page root title="Settings">
