@@ -1,6 +1,7 @@
 import type { RawRecord } from "../eventSource";
 import { numberOf, statusOf } from "../json";
 import { textIn, unescaped, type Component } from "./document";
+import { labelsOf } from "./labels";
 
 const LINK = /https?:\/\/[^\s"'<>;]*[^\s"'<>;.,)]/;
 const IMAGE_FILE = /\.(?:jpe?g|png|webp|gif|avif)(?:$|\?)/i;
@@ -40,12 +41,11 @@ function positionOf(event: Component): Pick<RawRecord, "lat" | "lng"> {
 /** All that an entry says apart from when it is. */
 export function detailsOf(event: Component): Omit<RawRecord, "providerId"> {
   const description = textIn(event, "description") ?? textIn(event, "x-alt-desc");
-  const categories = event.get("categories")?.map(({ value }) => unescaped(value));
   return {
     title: textIn(event, "summary") ?? "",
     status: statusOf(textIn(event, "status")),
     description,
-    genres: categories && [categories.join(", ")],
+    ...labelsOf(event),
     location: textIn(event, "location"),
     ...positionOf(event),
     imageUrl: imageOf(event),

@@ -52,6 +52,9 @@ export const readCalendar: FeedReader = (bytes, { now, entry }) => {
     localTimes: entry.localTimes,
   };
 
+  // A Meetup calendar is one group's. Another calendar's name may be a listing site's, or just "Events".
+  const group = textIn(header, "prodid")?.includes("//Meetup") ? textIn(header, "x-wr-calname") : undefined;
+
   const byUid = new Map<string, Component[]>();
   const unknownZones = new Set<string>();
   for (const event of events) {
@@ -76,7 +79,7 @@ export const readCalendar: FeedReader = (bytes, { now, entry }) => {
     const began = performance.now();
     try {
       const found = recordsOf(uid, entries, context);
-      for (const record of found) records.push(record);
+      for (const record of found) records.push({ ...record, organiser: record.organiser ?? group });
       if (found.length === 0)
         skipped.push({ title, cause: "past", reason: `Its series has no date in the next ${HORIZON_DAYS} days.` });
     } catch (error) {
