@@ -2,7 +2,6 @@ import { readFile } from "node:fs/promises";
 import { routes } from "@meetup/contract";
 import type { Page } from "@playwright/test";
 import { test } from "vitest";
-import { announceEventChanges } from "../server/src/features/notifications";
 import { sql, type Sql } from "../server/src/infrastructure/database";
 import { DAY, HOUR, MINUTE } from "../server/src/infrastructure/time";
 import { button, expect, field, heading, inspect, openPhone, signUp, testServer, words } from "./testing";
@@ -139,7 +138,7 @@ test("banners follow a move, an unlisting and a cancellation live, and Your even
   await expect(button(page, "People going")).toBeEnabled();
   async function importChange(change: Sql) {
     await server.db.run(sql`UPDATE events SET ${change} WHERE id = ${id}`);
-    await announceEventChanges(server.services, [id]);
+    await server.announceEventChanges(id);
   }
 
   await importChange(sql`starts_at = ${after(2 * DAY)}, venue_name = 'Red Hall'`);

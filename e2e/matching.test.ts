@@ -69,7 +69,7 @@ test("acceptance 6: a one-sided like makes no match, and nothing reaches the oth
   await button(adas, "Like").click();
   await expect(heading(adas, "You have seen everyone")).toBeVisible();
   // Frames arrive in order, so any about the like would come before this one.
-  server.services.hub.send([ben.id], { type: "event:changed", data: { eventId } });
+  await server.announce([ben.id], { type: "event:changed", data: { eventId } });
   await expect.poll(() => heard).toContain("event:changed");
   expect(heard.filter((type) => /match|push|conversation/.test(type))).toEqual([]);
   await expect(words(bens, "Ada")).toBeHidden();

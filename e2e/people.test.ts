@@ -234,7 +234,7 @@ test("offline the card stays but cannot be decided on, and a cancelled event clo
   await server.db.run(sql`UPDATE events SET status = 'cancelled'`);
   // The socket may still be connecting again.
   await expect(async () => {
-    server.services.hub.send([ada.id], { type: "event:changed", data: { eventId } });
+    await server.announce([ada.id], { type: "event:changed", data: { eventId } });
     await expect(words(page, "This event has been cancelled.")).toBeVisible({ timeout: 1000 });
   }).toPass({ timeout: 30_000 });
   await inspect(page, "people-closed");

@@ -43,8 +43,7 @@ export function framesOf(socket: TestSocket, type: ServerEventType) {
 
 /** Resolves once every frame that any server has committed so far is on this member's socket. */
 export async function caughtUp(server: TestServer, member: { id: string }, socket: TestSocket) {
-  const marker = { userIds: [member.id], frame: { type: "pong" as const, data: {} } };
-  await server.services.hub.transaction(async () => ({ deliveries: [marker] }));
+  await server.announce([member.id], { type: "pong", data: {} });
   await socket.next("pong");
 }
 

@@ -2,7 +2,6 @@
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
-import { announceEventChanges } from "../src/features/notifications";
 import { raw } from "../src/infrastructure/database";
 import { createDatabase, startCluster } from "./cluster";
 import { plainPicture } from "./members";
@@ -20,7 +19,6 @@ async function perform({ url, method, args }: { url: string; method: string; arg
   const server = servers.get(url)!;
   const methods = {
     ...server,
-    announceEventChanges: (eventId: string) => announceEventChanges(server.services, [eventId]),
     codeFor: server.mailbox.codeFor,
     query: (text: string) => server.db.many(raw(text)),
     jpegBase64: async () => (await plainPicture().jpeg().toBuffer()).toString("base64"),

@@ -1,7 +1,9 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import type { ServerFrame } from "@meetup/contract";
 import { productFeatures } from "../src/features";
+import { announceEventChanges } from "../src/features/notifications";
 import { openDatabase, sql } from "../src/infrastructure/database";
 import type { Feature } from "../src/infrastructure/feature";
 import { createLog } from "../src/infrastructure/log";
@@ -80,6 +82,10 @@ export async function startTestServer({
     addAccount: (email?: string) => addAccount(services, url, email),
     addMember: (member?: MemberOptions) => addMember(services, url, member),
     addEvent: (columns?: Record<string, unknown>) => addEvent(services, columns),
+    announce: (userIds: string[], frame: ServerFrame) =>
+      services.db.transaction(async (tx) => tx.announce(userIds, frame)),
+    announceEventChanges: (eventId: string) =>
+      services.db.transaction((tx) => announceEventChanges(tx, [eventId], services.clock())),
     /** Moves the clock. Members stay signed in, unless `expireSessions` lets their tokens age too. */
     async passTime(ms: number, { expireSessions = false } = {}) {
       skippedMs += ms;

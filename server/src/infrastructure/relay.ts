@@ -1,27 +1,10 @@
 import { setTimeout as pause } from "node:timers/promises";
 import pg from "pg";
-import { sql, type Queries } from "./database";
+import { ANNOUNCEMENT_CHANNEL } from "./announcements";
 import type { Log } from "./log";
 
-const CHANNEL = "hub";
-// PostgreSQL refuses a payload of 8,000 bytes, and each piece gets a short prefix.
-const pieceBuffer = new Uint8Array(7900);
-const encoder = new TextEncoder();
 const RETRY_MS = 500;
 const PROBE_MS = 10_000;
-
-/** Sends text of any length to every listening process, when `db` commits. */
-export async function publish(db: Queries, text: string): Promise<void> {
-  const pieces: string[] = [];
-  for (let rest = text; rest;) {
-    const { read } = encoder.encodeInto(rest, pieceBuffer);
-    pieces.push(rest.slice(0, read));
-    rest = rest.slice(read);
-  }
-  // Counting down marks the last piece, and keeps PostgreSQL from dropping a piece that equals an earlier one.
-  const payloads = pieces.map((piece, index) => `${pieces.length - index - 1}:${piece}`);
-  await db.run(sql`SELECT pg_notify(${CHANNEL}, payload) FROM unnest(${payloads}::text[]) payload`);
-}
 
 export type Subscriber = {
   onText: (text: string) => void;
@@ -49,7 +32,7 @@ export async function subscribe(url: string, log: Log, { onText, onLost }: Subsc
     client.on("error", (err) => replace(client, err));
     try {
       await client.connect();
-      await client.query(`LISTEN ${CHANNEL}`);
+      await client.query(`LISTEN ${ANNOUNCEMENT_CHANNEL}`);
       if (!closed) live = client;
     } finally {
       if (live !== client) void client.end();

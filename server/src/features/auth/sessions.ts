@@ -43,10 +43,12 @@ export async function rotateSession({ db, clock, keyedHash }: Services, refreshT
   throw suspended ? refusalFor("suspended") : signedOut();
 }
 
-export async function closeSession({ db, hub }: Services, refreshToken: string): Promise<void> {
+export async function closeSession({ db }: Services, refreshToken: string): Promise<void> {
   const presented = tokenHash(refreshToken);
-  const closed = await db.maybe<{ userId: string }>(sql`
-    DELETE FROM sessions WHERE refresh_hash = ${presented} OR prior_refresh_hash = ${presented}
-    RETURNING user_id AS "userId"`);
-  if (closed) hub.disconnect(closed.userId);
+  await db.transaction(async (tx) => {
+    const closed = await tx.maybe<{ userId: string }>(sql`
+      DELETE FROM sessions WHERE refresh_hash = ${presented} OR prior_refresh_hash = ${presented}
+      RETURNING user_id AS "userId"`);
+    if (closed) tx.disconnect(closed.userId);
+  });
 }

@@ -7,7 +7,7 @@ import { DAY } from "../../infrastructure/time";
 import { pinEvent, requireOpenEvent } from "../catalogue";
 import { lockMembers, maySee, maySeeAtEvent, personJson } from "../people";
 import { accountHidden, noSuchChat, seatOf } from "./access";
-import { lockConversations, openConversation, seatsIn, toSeats, vacateSeats } from "./membership";
+import { announceToSeats, lockConversations, openConversation, seatsIn, vacateSeats } from "./membership";
 
 const NEW_GROUPS: Allowance = { name: "groups", limit: 50, windowMs: DAY, message: "You can start 50 groups a day." };
 
@@ -48,10 +48,10 @@ async function findSameGroup(tx: Queries, userId: string, group: NewGroup): Prom
   return same?.id;
 }
 
-export async function createGroup({ db, hub, clock }: Services, userId: string, group: NewGroup): Promise<string> {
+export async function createGroup({ db, clock }: Services, userId: string, group: NewGroup): Promise<string> {
   const { name, memberIds } = group;
   const now = clock();
-  const id = await db.transaction(async (tx) => {
+  return db.transaction(async (tx) => {
     // A block or an unmatch then comes wholly before or after the group.
     await lockMembers(tx, [userId, ...memberIds]);
     const eventId = await pinEvent(tx, group.eventId);
@@ -62,19 +62,18 @@ export async function createGroup({ db, hub, clock }: Services, userId: string, 
     const sameId = await findSameGroup(tx, userId, { ...group, eventId });
     if (sameId) return sameId;
     await spend(tx, NEW_GROUPS, userId, now);
-    return openConversation(tx, { type: "group", eventId, name, createdBy: userId }, memberIds, now);
+    const id = await openConversation(tx, { type: "group", eventId, name, createdBy: userId }, memberIds, now);
+    announceToSeats(tx, "conversation:changed", await seatsIn(tx, [id]));
+    return id;
   });
-  hub.deliver(toSeats("conversation:changed", await seatsIn(db, [id])));
-  return id;
 }
 
-export async function leaveGroup({ db, hub, clock }: Services, userId: string, conversationId: string): Promise<void> {
-  const deliveries = await db.transaction(async (tx) => {
+export async function leaveGroup({ db, clock }: Services, userId: string, conversationId: string): Promise<void> {
+  await db.transaction(async (tx) => {
     const chat = await tx.maybe<{ type: string }>(sql`SELECT c.type FROM ${seatOf(userId, conversationId)}`);
     if (!chat) throw noSuchChat();
     if (chat.type !== "group") throw new Refusal("conflict", "Only a group can be left. To end this chat, unmatch.");
     const groupIds = await lockConversations(tx, sql`c.id = ${conversationId}`);
-    return vacateSeats(tx, groupIds, sql`seat.user_id = ${userId}`, clock());
+    await vacateSeats(tx, groupIds, sql`seat.user_id = ${userId}`, clock());
   });
-  hub.deliver(deliveries);
 }

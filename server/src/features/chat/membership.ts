@@ -1,12 +1,15 @@
-import { sql, type Queries, type Sql } from "../../infrastructure/database";
-import type { Delivery } from "../../infrastructure/hub";
+import { sql, type Queries, type Sql, type Transaction } from "../../infrastructure/database";
 import { queueAwayMail } from "../notifications";
 
 type Seat = { conversationId: string; userId: string };
 type Opening = { type: "direct" | "group"; eventId: string; createdBy: string; matchId?: string; name?: string };
 
-export function toSeats(type: "conversation:closed" | "conversation:changed", seats: Seat[]): Delivery[] {
-  return seats.map(({ conversationId, userId }) => ({ userIds: [userId], frame: { type, data: { conversationId } } }));
+export function announceToSeats(
+  tx: Transaction,
+  type: "conversation:closed" | "conversation:changed",
+  seats: Seat[],
+): void {
+  for (const { conversationId, userId } of seats) tx.announce([userId], { type, data: { conversationId } });
 }
 
 export function seatsIn(tx: Queries, conversationIds: string[]): Promise<Seat[]> {
@@ -50,31 +53,29 @@ export async function openDirectConversation(
   return id;
 }
 
-/** Not for a deletion, after which the other member keeps the chat. Pass the result to `hub.deliver` after commit. */
-export async function closeDirectConversation(tx: Queries, matchId: string, now: Date): Promise<Delivery[]> {
+/** Not for a deletion, after which the other member keeps the chat. */
+export async function closeDirectConversation(tx: Transaction, matchId: string, now: Date): Promise<void> {
   const closed = await tx.maybe<{ id: string }>(sql`
     UPDATE conversations SET closed_at = ${now} WHERE match_id = ${matchId} AND closed_at IS NULL RETURNING id`);
-  return closed ? toSeats("conversation:closed", await seatsIn(tx, [closed.id])) : [];
+  if (closed) announceToSeats(tx, "conversation:closed", await seatsIn(tx, [closed.id]));
 }
 
 /** Takes the members who fit `condition` (on `c` and `seat`) out of groups that the caller has locked. */
-export async function vacateSeats(tx: Queries, groupIds: string[], condition: Sql, now: Date): Promise<Delivery[]> {
+export async function vacateSeats(tx: Transaction, groupIds: string[], condition: Sql, now: Date): Promise<void> {
   const vacated = await tx.many<Seat>(sql`
     UPDATE conversation_members seat SET left_at = ${now} FROM conversations c
     WHERE c.id = seat.conversation_id AND c.id = ANY (${groupIds}) AND seat.left_at IS NULL AND ${condition}
     RETURNING c.id AS "conversationId", seat.user_id AS "userId"`);
   const changedIds = vacated.map(({ conversationId }) => conversationId);
-  return [
-    ...toSeats("conversation:closed", vacated),
-    ...toSeats("conversation:changed", await seatsIn(tx, changedIds)),
-  ];
+  announceToSeats(tx, "conversation:closed", vacated);
+  announceToSeats(tx, "conversation:changed", await seatsIn(tx, changedIds));
 }
 
 /**
  * After a block, each leaves the groups that the other created. Both stay in a third person's group, where `maySee`
- * keeps them apart. Pass the result to `hub.deliver` after commit.
+ * keeps them apart.
  */
-export async function separateInGroups(tx: Queries, blocker: string, blocked: string, now: Date): Promise<Delivery[]> {
+export async function separateInGroups(tx: Transaction, blocker: string, blocked: string, now: Date): Promise<void> {
   const pair = [blocker, blocked];
   const groupIds = await lockConversations(
     tx,
@@ -83,19 +84,19 @@ export async function separateInGroups(tx: Queries, blocker: string, blocked: st
       OR c.id IN ${conversationsOf(blocked)} AND c.created_by = ${blocker})`,
   );
   const isGuestOfTheOther = sql`seat.user_id = ANY (${pair}) AND c.created_by = ANY (${pair}) AND c.created_by <> seat.user_id`;
-  const departures = await vacateSeats(tx, groupIds, isGuestOfTheOther, now);
+  await vacateSeats(tx, groupIds, isGuestOfTheOther, now);
   // To the blocked member this looks the same as the blocker leaving.
   const stillSeated = (await seatsIn(tx, groupIds)).filter(({ userId }) => pair.includes(userId));
-  return [...departures, ...toSeats("conversation:changed", stillSeated)];
+  announceToSeats(tx, "conversation:changed", stillSeated);
 }
 
 /**
  * Has everyone who shares a chat with a member fetch it again: for a suspension, a review, a deletion (call it before
- * the row goes) and their undoing. Pass the result to `hub.deliver` after commit.
+ * the row goes) and their undoing.
  */
-export async function refreshChatsWith(tx: Queries, userId: string): Promise<Delivery[]> {
+export async function refreshChatsWith(tx: Transaction, userId: string): Promise<void> {
   const chats = await tx.many<{ id: string }>(sql`
     SELECT id FROM conversations WHERE id IN ${conversationsOf(userId)} AND closed_at IS NULL`);
   const chatIds = chats.map(({ id }) => id);
-  return toSeats("conversation:changed", await seatsIn(tx, chatIds));
+  announceToSeats(tx, "conversation:changed", await seatsIn(tx, chatIds));
 }

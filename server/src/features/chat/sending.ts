@@ -2,8 +2,7 @@ import { randomUUID } from "node:crypto";
 import { bounds, type Conversation, type Message } from "@meetup/contract";
 import type { Allowance } from "../../infrastructure/allowances";
 import { createBatcher } from "../../infrastructure/batches";
-import { sql, sqlState, type Queries } from "../../infrastructure/database";
-import type { Delivery } from "../../infrastructure/hub";
+import { sql, sqlState, type Queries, type Transaction } from "../../infrastructure/database";
 import { asRefusal, type Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { MINUTE } from "../../infrastructure/time";
@@ -35,7 +34,7 @@ type Standing = {
   earlier: Message | null;
 };
 
-type Outcome = { deliveries: Delivery[]; refusals: [Submission, Refusal][] };
+type Refused = [Submission, Refusal][];
 
 const MESSAGE_RATE: Allowance = {
   name: "messages",
@@ -91,24 +90,20 @@ async function insertMessages(tx: Queries, messages: Message[], now: Date): Prom
     WHERE c.id = newest.conversation_id AND c.id = ANY (${messages.map(({ conversationId }) => conversationId)})`);
 }
 
-function messageTo(userIds: string[], message: Message): Delivery {
-  return { userIds, frame: { type: "message:new", data: message } };
-}
-
-function deliveriesOf(own: Message, senderId: string, { recipients, groupName }: Standing): Delivery[] {
+function announceMessage(tx: Transaction, own: Message, senderId: string, { recipients, groupName }: Standing): void {
   const { clientId, ...shared } = own;
   const recipientIds = recipients?.map(({ id }) => id) ?? [];
   const pushIds = recipients?.flatMap(({ id, push }) => (push ? id : [])) ?? [];
-  const deliveries = [messageTo([senderId], own), messageTo(recipientIds, shared)];
-  if (pushIds.length > 0) deliveries.push({ userIds: pushIds, frame: messagePush(shared, groupName) });
-  return deliveries;
+  tx.announce([senderId], { type: "message:new", data: own });
+  tx.announce(recipientIds, { type: "message:new", data: shared });
+  if (pushIds.length > 0) tx.announce(pushIds, messagePush(shared, groupName));
 }
 
 /** Positions are handed out under each chat's lock, so they follow commit order and `?after=` can skip none. */
-async function storeBatch(tx: Queries, batch: Submission[], now: Date): Promise<Outcome> {
+async function storeBatch(tx: Transaction, batch: Submission[], now: Date): Promise<Refused> {
   await lockConversations(tx, sql`c.id = ANY (${batch.map(({ conversationId }) => conversationId)})`);
   const standings = await readStandings(tx, batch);
-  const outcome: Outcome = { deliveries: [], refusals: [] };
+  const refusals: Refused = [];
   const accepted = new Map<string, Message>();
   const lastPositions = new Map<string, number>();
   const news: News[] = [];
@@ -116,14 +111,14 @@ async function storeBatch(tx: Queries, batch: Submission[], now: Date): Promise<
   batch.forEach((submission, turn) => {
     const { senderId, conversationId, text, clientId } = submission;
     const standing = standings[turn];
-    if (!standing) return outcome.refusals.push([submission, noSuchChat()]);
+    if (!standing) return refusals.push([submission, noSuchChat()]);
     const id = randomUUID();
     const key = clientId ? senderId + conversationId + clientId : id;
     const stored = standing.earlier ?? accepted.get(key);
-    // Through the hub like any other message, or it could overtake those before it.
-    if (stored) return outcome.deliveries.push(messageTo([senderId], stored));
+    // Announced like any other message, or it could overtake those before it.
+    if (stored) return tx.announce([senderId], { type: "message:new", data: stored });
     const refusal = refusalOf(standing);
-    if (refusal) return outcome.refusals.push([submission, refusal]);
+    if (refusal) return refusals.push([submission, refusal]);
 
     const { senderName, lastPosition, recipients, type } = standing;
     const position = (lastPositions.get(conversationId) ?? lastPosition) + 1;
@@ -139,29 +134,29 @@ async function storeBatch(tx: Queries, batch: Submission[], now: Date): Promise<
     };
     lastPositions.set(conversationId, position);
     accepted.set(key, message);
-    outcome.deliveries.push(...deliveriesOf(message, senderId, standing));
+    announceMessage(tx, message, senderId, standing);
     const kind = type === "group" ? "group" : "message";
     for (const recipient of recipients ?? []) news.push({ userId: recipient.id, subjectId: conversationId, kind });
   });
 
   if (accepted.size > 0) await insertMessages(tx, [...accepted.values()], now);
   await queueAwayMail(tx, news, now);
-  return outcome;
+  return refusals;
 }
 
 export type MessageIntake = {
-  /** Throws only when the sender is over their rate. Every other outcome comes later, by the hub or `refuse`. */
+  /** Throws only when the sender is over their rate. Every other outcome comes later, by a frame or `refuse`. */
   submit: (submission: Submission) => void;
   drained: () => Promise<void>;
 };
 
 /** Messages that arrive while one commit is on its way share the next. */
-export function createMessageIntake({ hub, clock, throttle, log }: Services): MessageIntake {
-  const commit = (batch: Submission[]): Promise<Outcome> => hub.transaction((tx) => storeBatch(tx, batch, clock()));
+export function createMessageIntake({ db, clock, throttle, log }: Services): MessageIntake {
+  const commit = (batch: Submission[]): Promise<Refused> => db.transaction((tx) => storeBatch(tx, batch, clock()));
 
   const { add, drained } = createBatcher<Submission>(MESSAGES_PER_COMMIT, async (batch) => {
     try {
-      const { refusals } = await commit(batch).catch((error: unknown) => {
+      const refusals = await commit(batch).catch((error: unknown) => {
         // Someone in the batch was deleted just now. The others' messages must not fail with theirs.
         if (sqlState(error) === FOREIGN_KEY_VIOLATION) return commit(batch);
         throw error;

@@ -36,24 +36,22 @@ async function leaveMatchesAndChats(tx: Queries, userId: string, now: Date): Pro
 
 /** One transaction, then the photo files. If the server dies between the two, the `sweep-photos` job finishes. */
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
-  const { db, hub, clock, keyedHash, log } = services;
+  const { db, clock, keyedHash, log } = services;
   const now = clock();
-  const deliveries = await db.transaction(async (tx) => {
+  await db.transaction(async (tx) => {
     const user = await lockIdentityOf(tx, userId);
-    if (!user) return [];
+    if (!user) return;
     // Waits for whatever is being written about the member, and lets nothing new in.
     await tx.run(sql`SELECT FROM users WHERE id = ${userId} FOR UPDATE`);
     await anonymiseRecords(tx, userId, user.authId, now);
     await leaveMatchesAndChats(tx, userId, now);
     await withholdFromBlocked(tx, userId);
-    const news = await refreshChatsWith(tx, userId);
+    tx.disconnect(userId);
+    await refreshChatsWith(tx, userId);
     await forgetAllowancesOf(tx, userId);
     await forgetCode(tx, keyedHash, user.email);
     await tx.run(sql`DELETE FROM users WHERE id = ${userId}`);
-    return news;
   });
-  hub.disconnect(userId);
-  hub.deliver(deliveries);
   await sweepPhotos(services).catch((err: unknown) => log.error({ err }, "photo files are left for the next sweep"));
 }
 

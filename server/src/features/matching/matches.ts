@@ -1,6 +1,5 @@
 import { bounds, id as idSchema, type Paged, type Match } from "@meetup/contract";
-import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
-import type { Delivery } from "../../infrastructure/hub";
+import { empty, sql, type Queries, type Sql, type Transaction } from "../../infrastructure/database";
 import { refuseField, Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { closeDirectConversation } from "../chat";
@@ -65,28 +64,24 @@ export function lockPair(tx: Queries, one: string, other: string): Promise<void>
   return lockMembers(tx, [one, other]);
 }
 
-/**
- * Clears the likes between two members, even one-sided ones, and ends their match if they have one. Hold `lockPair`,
- * and pass the result to `hub.deliver` after commit.
- */
-export async function endMatchBetween(tx: Queries, one: string, other: string, now: Date): Promise<Delivery[]> {
+/** Clears the likes between two members, even one-sided ones, and ends their match if they have one. Hold `lockPair`. */
+export async function endMatchBetween(tx: Transaction, one: string, other: string, now: Date): Promise<void> {
   await tx.run(sql`
     DELETE FROM swipes WHERE decision = 'like' AND (from_user_id, to_user_id) IN ((${one}::uuid, ${other}::uuid), (${other}, ${one}))`);
   const ended = await tx.maybe<{ id: string }>(sql`
     UPDATE matches m SET status = 'unmatched', ended_at = ${now}, unseen_by = NULL
     WHERE ${between(one, other)} AND status = 'active' RETURNING id`);
-  return ended ? closeDirectConversation(tx, ended.id, now) : [];
+  if (ended) await closeDirectConversation(tx, ended.id, now);
 }
 
-export async function unmatch({ db, clock, hub }: Services, viewerId: string, matchId: string): Promise<void> {
-  const deliveries = await db.transaction(async (tx) => {
+export async function unmatch({ db, clock }: Services, viewerId: string, matchId: string): Promise<void> {
+  await db.transaction(async (tx) => {
     const otherId = await otherMemberOf(tx, viewerId, matchId);
     // A deletion ended the match already, and left its chat open to read.
     if (!otherId) return closeDirectConversation(tx, matchId, clock());
     await lockPair(tx, viewerId, otherId);
     // A repeated unmatch must not touch the likes or the match that the two have made since.
     const stillActive = await tx.maybe(sql`SELECT FROM matches WHERE id = ${matchId} AND status = 'active'`);
-    return stillActive ? endMatchBetween(tx, viewerId, otherId, clock()) : [];
+    if (stillActive) await endMatchBetween(tx, viewerId, otherId, clock());
   });
-  hub.deliver(deliveries);
 }

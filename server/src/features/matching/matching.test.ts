@@ -92,7 +92,7 @@ test.each(["like", "pass"] as const)(
     await decide(ada, decision, ben, eventId);
     expect(await everything()).toEqual(before);
     // Frames arrive in order, so any about the swipe would come before this one.
-    server.services.hub.send([ben.id], { type: "event:changed", data: { eventId } });
+    await server.announce([ben.id], { type: "event:changed", data: { eventId } });
     await socket.next("event:changed");
     expect(socket.frames.map(({ type }) => type)).toEqual(["event:changed"]);
     expect(await server.db.many(sql`SELECT FROM away_mails`)).toEqual([]);

@@ -1,6 +1,6 @@
 import { bounds, type Decision, type Match, type SwipeInput } from "@meetup/contract";
 import type { Allowance } from "../../infrastructure/allowances";
-import { sql, type Queries, type Sql } from "../../infrastructure/database";
+import { sql, type Queries, type Sql, type Transaction } from "../../infrastructure/database";
 import { refuseField, Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { MINUTE } from "../../infrastructure/time";
@@ -44,12 +44,25 @@ async function withdrawOpposite(tx: Queries, { fromUserId, toUserId, eventId, de
       AND (decision = 'pass' OR NOT ${likes(toUserId, fromUserId)})`);
 }
 
-async function createMatch(tx: Queries, { fromUserId, toUserId, eventId }: Swipe, now: Date): Promise<void> {
+/** Resolves to the match as the member who gave the second like sees it. */
+async function createMatch(
+  tx: Transaction,
+  { fromUserId, toUserId, eventId }: Swipe,
+  now: Date,
+): Promise<Match | undefined> {
   const [first, second] = [fromUserId, toUserId].sort();
   const { id } = await tx.one<{ id: string }>(sql`
     INSERT INTO matches (user_a, user_b, event_id, unseen_by, created_at)
     VALUES (${first}, ${second}, ${eventId}, ${toUserId}, ${now}) RETURNING id`);
   await openDirectConversation(tx, { matchId: id, eventId, createdBy: fromUserId, otherId: toUserId }, now);
+  const match = await matchWith(tx, fromUserId, toUserId, now);
+  const theirMatch = await matchWith(tx, toUserId, fromUserId, now);
+  if (match && theirMatch) {
+    tx.announce([fromUserId], { type: "match:new", data: match });
+    tx.announce([toUserId], { type: "match:new", data: theirMatch });
+    await notifyMatch(tx, toUserId, theirMatch);
+  }
+  return match;
 }
 
 /** A like resolves to the pair's match even when it is a repeat, so that a client may resend after a lost reply. */
@@ -59,12 +72,12 @@ export async function swipe(
   givenEventId: string,
   { toUserId, decision, correction }: SwipeInput,
 ): Promise<{ match: Match | null }> {
-  const { db, clock, hub, throttle } = services;
+  const { db, clock, throttle } = services;
   const now = clock();
   throttle(SWIPES, fromUserId, now);
   if (toUserId === fromUserId) throw refuseField("toUserId", "You cannot like or pass yourself.");
 
-  const { match, theirMatch } = await db.transaction(async (tx): Promise<{ match?: Match; theirMatch?: Match }> => {
+  const match = await db.transaction(async (tx) => {
     await lockPair(tx, fromUserId, toUserId);
     const eventId = await requireBrowsing(tx, fromUserId, givenEventId, now, { pin: true });
     const made: Swipe = { fromUserId, toUserId, eventId, decision };
@@ -72,22 +85,11 @@ export async function swipe(
     const stored = await store(tx, made, now);
     if (decision === "pass") {
       if (stored) await rememberPass(tx, made);
-      return {};
+      return undefined;
     }
-    if (!stored) return { match: await matchWith(tx, fromUserId, toUserId, now) };
-    if (!stored.likedBack) return {};
-    await createMatch(tx, made, now);
-    return {
-      match: await matchWith(tx, fromUserId, toUserId, now),
-      theirMatch: await matchWith(tx, toUserId, fromUserId, now),
-    };
+    if (!stored) return matchWith(tx, fromUserId, toUserId, now);
+    return stored.likedBack ? createMatch(tx, made, now) : undefined;
   });
-
-  if (match && theirMatch) {
-    hub.send([fromUserId], { type: "match:new", data: match });
-    hub.send([toUserId], { type: "match:new", data: theirMatch });
-    await notifyMatch(services, toUserId, theirMatch);
-  }
   return { match: match ?? null };
 }
 

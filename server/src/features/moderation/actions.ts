@@ -1,6 +1,5 @@
 import type { ModeratorAction, ReportReason, ReportStatus } from "@meetup/contract";
-import { sql, type Queries } from "../../infrastructure/database";
-import type { Delivery } from "../../infrastructure/hub";
+import { sql, type Queries, type Transaction } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { lockIdentity } from "../auth";
@@ -8,10 +7,9 @@ import { sweepPhotos } from "../profile";
 import { removeMessage, removePhoto, removeProfileText } from "./content";
 import { logAction } from "./log";
 import { isSomeoneElse, noSuchReport, TARGET_IDENTITY } from "./queue";
-import { accountChanged, suspendIdentity, updateReview } from "./standing";
+import { announceAccountChange, suspendIdentity, updateReview } from "./standing";
 
 type Case = { id: string; targetId: string | null; authId: string | null; reason: ReportReason; status: ReportStatus };
-type Outcome = { deliveries: Delivery[]; signedOutIds?: string[] };
 
 async function lockCase(tx: Queries, moderatorId: string, reportId: string): Promise<Case> {
   const query = sql`
@@ -29,33 +27,29 @@ function present(reference: string | null): string {
   return reference;
 }
 
-async function carryOut(tx: Queries, report: Case, order: ModeratorAction, now: Date): Promise<Outcome> {
+async function carryOut(tx: Transaction, report: Case, order: ModeratorAction, now: Date): Promise<void> {
   const { id, targetId, authId, reason } = report;
   switch (order.action) {
     case "dismiss":
-      return { deliveries: [] };
+      return;
     case "warn":
       await tx.run(sql`
         INSERT INTO warnings (user_id, report_id, reason, created_at)
         VALUES (${present(targetId)}, ${id}, ${reason}, ${now}) ON CONFLICT DO NOTHING`);
-      return { deliveries: [accountChanged(present(targetId))] };
+      return announceAccountChange(tx, present(targetId));
     case "hide":
       await tx.run(sql`
         INSERT INTO restrictions (kind, user_id, reason, created_at)
         VALUES ('hide', ${present(targetId)}, ${reason}, ${now}) ON CONFLICT DO NOTHING`);
-      return { deliveries: [] };
-    case "suspend": {
-      const suspended = await suspendIdentity(tx, { authId: present(authId), userId: targetId, reason }, now);
-      return { deliveries: suspended.deliveries, signedOutIds: suspended.userIds };
-    }
+      return;
+    case "suspend":
+      return suspendIdentity(tx, { authId: present(authId), userId: targetId, reason }, now);
     case "remove_photo":
-      return { deliveries: await removePhoto(tx, present(targetId), order.photoId) };
+      return removePhoto(tx, present(targetId), order.photoId);
     case "remove_text":
-      return {
-        deliveries: await (order.field === "message"
-          ? removeMessage(tx, id, order.messageId)
-          : removeProfileText(tx, present(targetId), order.field)),
-      };
+      return order.field === "message"
+        ? removeMessage(tx, id, order.messageId)
+        : removeProfileText(tx, present(targetId), order.field);
   }
 }
 
@@ -72,24 +66,21 @@ export async function actOnReport(
   reportId: string,
   order: ModeratorAction,
 ): Promise<void> {
-  const { db, hub, clock } = services;
+  const { db, clock } = services;
   const now = clock();
-  const { deliveries, signedOutIds = [] } = await db.transaction(async (tx) => {
+  await db.transaction(async (tx) => {
     const report = await lockCase(tx, moderatorId, reportId);
     if (report.status === "dismissed" || (report.status === "actioned" && order.action === "dismiss")) {
       throw new Refusal("conflict", `This report has already been ${report.status}.`);
     }
-    const outcome = await carryOut(tx, report, order, now);
+    await carryOut(tx, report, order, now);
     const status = statusAfter(report, order);
     if (status !== "open") {
       await tx.run(sql`UPDATE reports SET status = ${status}, target_auth_id = NULL WHERE id = ${reportId}`);
     }
-    if (report.targetId) outcome.deliveries.push(...(await updateReview(tx, report.targetId)));
+    if (report.targetId) await updateReview(tx, report.targetId);
     const action = order.action === "remove_text" ? `remove_${order.field}` : order.action;
     await logAction(tx, { moderatorId, action, targetId: report.targetId, reportId }, now);
-    return outcome;
   });
-  for (const userId of signedOutIds) hub.disconnect(userId);
-  hub.deliver(deliveries);
   if (order.action === "remove_photo") await sweepPhotos(services);
 }

@@ -21,8 +21,8 @@ export function listRestrictions({ db }: Services, moderatorId: string, cursor?:
   return pageByOffset(db, query, RESTRICTIONS_PER_PAGE, cursor);
 }
 
-export async function liftRestriction({ db, hub, clock }: Services, moderatorId: string, id: string): Promise<void> {
-  const deliveries = await db.transaction(async (tx) => {
+export async function liftRestriction({ db, clock }: Services, moderatorId: string, id: string): Promise<void> {
+  await db.transaction(async (tx) => {
     const found = await tx.maybe<{ authId: string }>(sql`
       SELECT ${IDENTITY} AS "authId" FROM restrictions x WHERE x.id = ${id} AND ${isSomeoneElse(IDENTITY, moderatorId)}`);
     if (!found) throw new Refusal("not_found", "This has already been lifted.");
@@ -30,9 +30,8 @@ export async function liftRestriction({ db, hub, clock }: Services, moderatorId:
     const lifted = await tx.maybe<{ kind: "hide"; userId: string } | { kind: "suspend"; userId: string | null }>(
       sql`DELETE FROM restrictions WHERE id = ${id} RETURNING kind, user_id AS "userId"`,
     );
-    if (!lifted) return [];
+    if (!lifted) return;
     await logAction(tx, { moderatorId, action: `lift_${lifted.kind}`, targetId: lifted.userId }, clock());
-    return lifted.kind === "hide" ? updateReview(tx, lifted.userId) : reinstateIdentity(tx, found.authId);
+    await (lifted.kind === "hide" ? updateReview(tx, lifted.userId) : reinstateIdentity(tx, found.authId));
   });
-  hub.deliver(deliveries);
 }

@@ -2,7 +2,7 @@ import type { Warning } from "@meetup/contract";
 import { sql, type Queries } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
-import { accountChanged } from "./standing";
+import { announceAccountChange } from "./standing";
 
 export function pendingWarnings(db: Queries, userId: string): Promise<Warning[]> {
   return db.many<Warning>(sql`
@@ -10,9 +10,11 @@ export function pendingWarnings(db: Queries, userId: string): Promise<Warning[]>
     WHERE user_id = ${userId} AND acknowledged_at IS NULL ORDER BY created_at, id`);
 }
 
-export async function acknowledgeWarning({ db, hub, clock }: Services, userId: string, id: string): Promise<void> {
-  const found = await db.run(sql`
-    UPDATE warnings SET acknowledged_at = coalesce(acknowledged_at, ${clock()}) WHERE id = ${id} AND user_id = ${userId}`);
-  if (!found) throw new Refusal("not_found", "There is no such warning.");
-  hub.deliver([accountChanged(userId)]);
+export async function acknowledgeWarning({ db, clock }: Services, userId: string, id: string): Promise<void> {
+  await db.transaction(async (tx) => {
+    const found = await tx.run(sql`
+      UPDATE warnings SET acknowledged_at = coalesce(acknowledged_at, ${clock()}) WHERE id = ${id} AND user_id = ${userId}`);
+    if (!found) throw new Refusal("not_found", "There is no such warning.");
+    announceAccountChange(tx, userId);
+  });
 }

@@ -1,10 +1,7 @@
 import type { EventStatus, Match, Message, ServerFrame } from "@meetup/contract";
-import { sql } from "../../infrastructure/database";
-import type { Services } from "../../infrastructure/services";
+import { sql, type Transaction } from "../../infrastructure/database";
 import { forgetAwayMail, queueAwayMail } from "./outbox";
 import { wantsPush } from "./prefs";
-
-type Announcer = Pick<Services, "db" | "hub" | "clock">;
 
 const PREVIEW_CHARACTERS = 120;
 
@@ -22,12 +19,12 @@ export function messagePush({ conversationId, senderName, text }: Message, group
 
 /**
  * The push for the member who liked first, given the match as they see it; the other is looking at it already.
- * Call it after commit. `match:new` is the caller's to send, and the away mail was queued with the chat.
+ * `match:new` is the caller's to announce, and the away mail was queued with the chat.
  */
-export async function notifyMatch({ db, hub }: Announcer, userId: string, match: Match): Promise<void> {
-  if (!(await db.maybe(sql`SELECT 1 WHERE ${wantsPush(userId, "match")}`))) return;
+export async function notifyMatch(tx: Transaction, userId: string, match: Match): Promise<void> {
+  if (!(await tx.maybe(sql`SELECT 1 WHERE ${wantsPush(userId, "match")}`))) return;
   const body = `You and ${match.person.displayName} both want to meet at ${match.event.title}.`;
-  hub.send([userId], {
+  tx.announce([userId], {
     type: "push",
     data: { kind: "match", title: "New match", body, conversationId: match.conversationId },
   });
@@ -48,10 +45,10 @@ function describeChange({ status, listed }: ChangedEvent): string {
   return "The details of this event have changed. Check the time and place.";
 }
 
-/** Tells everyone who marked these events. Call it after the commit that moved, cancelled or unlisted them. */
-export async function announceEventChanges({ db, hub, clock }: Announcer, eventIds: readonly string[]): Promise<void> {
+/** Tells everyone who marked these events. Call it after their rows are written, whose locks keep new marks out. */
+export async function announceEventChanges(tx: Transaction, eventIds: readonly string[], now: Date): Promise<void> {
   if (eventIds.length === 0) return;
-  const events = await db.many<ChangedEvent>(sql`
+  const events = await tx.many<ChangedEvent>(sql`
     SELECT e.id AS "eventId", e.title, e.status, e.listed AND NOT e.withdrawn AS listed,
            json_agg(i.user_id) AS "userIds",
            coalesce(json_agg(i.user_id) FILTER (WHERE ${wantsPush(sql`i.user_id`, "eventReminder")}), '[]') AS "pushIds"
@@ -60,15 +57,13 @@ export async function announceEventChanges({ db, hub, clock }: Announcer, eventI
     GROUP BY e.id`);
   for (const event of events) {
     const { eventId, title, userIds, pushIds } = event;
-    hub.send(userIds, { type: "event:changed", data: { eventId } });
+    tx.announce(userIds, { type: "event:changed", data: { eventId } });
     if (event.status === "past") continue;
     const body = describeChange(event);
-    hub.send(pushIds, { type: "push", data: { kind: "eventReminder", title, body, eventId } });
+    tx.announce(pushIds, { type: "push", data: { kind: "eventReminder", title, body, eventId } });
     const news = userIds.map((userId) => ({ userId, subjectId: eventId, kind: "eventReminder" as const }));
-    await db.transaction(async (tx) => {
-      // An earlier change that they were online for must not hide this one.
-      await forgetAwayMail(tx, userIds, eventId);
-      await queueAwayMail(tx, news, clock());
-    });
+    // An earlier change that they were online for must not hide this one.
+    await forgetAwayMail(tx, userIds, eventId);
+    await queueAwayMail(tx, news, now);
   }
 }

@@ -1,6 +1,6 @@
 import { routes } from "@meetup/contract";
 import { expect, test, vi } from "vitest";
-import { announceEventChanges, recordPresence } from ".";
+import { recordPresence } from ".";
 import { testServer, type TestServer } from "../../../testing";
 import { addPair, addTrio, allowPush, caughtUp, framesOf, say } from "../../../testing/chats";
 import { decide, mark, matchUp } from "../../../testing/matching";
@@ -47,7 +47,7 @@ test.each(["none", "match", "message", "group", "eventReminder"])(
     await say(anas, chatId, "Hi");
     await say(anas, groupId, "🎷".repeat(200));
     await server.db.run(sql`UPDATE events SET status = 'cancelled'`);
-    await announceEventChanges(server.services, [eventId]);
+    await server.announceEventChanges(eventId);
 
     await Promise.all([caughtUp(server, ana, anas), caughtUp(server, ben, bens), caughtUp(server, cleo, cleos)]);
     const pushes = [
@@ -109,7 +109,7 @@ test("a match and a changed event are mailed once, unless the member was back si
   ]);
   await allowPush(off, { match: false, eventReminder: false });
   for (const member of [away, back, off]) await matchUp(member, liker, eventId);
-  await announceEventChanges(server.services, [eventId]);
+  await server.announceEventChanges(eventId);
   await server.passTime(MINUTE);
   await recordPresence(server.db, [back.id], server.services.clock());
 

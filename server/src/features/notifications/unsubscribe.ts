@@ -52,8 +52,10 @@ export function addUnsubscribePage(app: FastifyInstance, services: Services): Pr
     scope.post(PATH, async ({ query }, reply) => {
       const given = readLink(services, query);
       if (!given) return sendBrokenLink(reply);
-      await savePrefs(services.db, given.member, { [given.kind]: false });
-      services.hub.send([given.member], { type: "account:changed", data: {} });
+      await services.db.transaction(async (tx) => {
+        await savePrefs(tx, given.member, { [given.kind]: false });
+        tx.announce([given.member], { type: "account:changed", data: {} });
+      });
       const done = html`<p>
         You will hear no more about ${TOPICS[given.kind]}. Settings in the app has this switch and the other three.
       </p>`;

@@ -1,6 +1,5 @@
 import { DELETED_USER, type BlockedMember, type Paged } from "@meetup/contract";
 import { sql, type Queries } from "../../infrastructure/database";
-import type { Delivery } from "../../infrastructure/hub";
 import { pageByOffset } from "../../infrastructure/paging";
 import { refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
@@ -18,33 +17,28 @@ export function listBlocks({ db }: Services, blockerId: string, cursor?: string)
 }
 
 /** Blocks the person and not only this account: their `+tag` accounts too, and any that they make later. */
-export async function block({ db, hub, clock }: Services, blockerId: string, userId: string): Promise<void> {
+export async function block({ db, clock }: Services, blockerId: string, userId: string): Promise<void> {
   if (userId === blockerId) throw refuseField("userId", "You cannot block yourself.");
   const now = clock();
-  const deliveries = await db.transaction(async (tx) => {
+  await db.transaction(async (tx) => {
     const target = await lockIdentityOf(tx, userId);
     if (!target) throw refuseField("userId", "This account no longer exists.", "not_found");
     const accounts = await tx.many<{ id: string }>(
       sql`SELECT id FROM users WHERE auth_id = ${target.authId} AND id <> ${blockerId} ORDER BY id`,
     );
-    const news: Delivery[] = [];
     for (const { id } of accounts) {
       await lockPair(tx, blockerId, id);
       const added = await tx.run(sql`
         INSERT INTO blocks (blocker_id, blocked_id, created_at) VALUES (${blockerId}, ${id}, ${now}) ON CONFLICT DO NOTHING`);
       if (!added) continue;
-      news.push(
-        ...(await endMatchBetween(tx, blockerId, id, now)),
-        ...(await separateInGroups(tx, blockerId, id, now)),
-      );
+      await endMatchBetween(tx, blockerId, id, now);
+      await separateInGroups(tx, blockerId, id, now);
     }
     await tx.run(sql`
       INSERT INTO blocked_identities (blocker_id, auth_id, blocked_id, display_name, created_at)
       VALUES (${blockerId}, ${target.authId}, ${userId}, (SELECT display_name FROM profiles WHERE user_id = ${userId}), ${now})
       ON CONFLICT DO NOTHING`);
-    return news;
   });
-  hub.deliver(deliveries);
 }
 
 /** `listedId` is from the Blocked list, or any account of the person. Restores no like, match or group. */

@@ -64,15 +64,11 @@ async function copyEvidence(tx: Queries, reportId: string): Promise<void> {
     WHERE r.id = ${reportId}`);
 }
 
-export async function report(
-  { db, hub, clock }: Services,
-  reporterId: string,
-  input: ReportInput,
-): Promise<{ id: string }> {
+export async function report({ db, clock }: Services, reporterId: string, input: ReportInput): Promise<{ id: string }> {
   const { targetId, reason, note, conversationId } = input;
   if (targetId === reporterId) throw refuseField("targetId", "You cannot report yourself.");
   const now = clock();
-  const { id, deliveries } = await db.transaction(async (tx) => {
+  return db.transaction(async (tx) => {
     await lockIdentityOf(tx, targetId);
     await requireGrounds(tx, reporterId, input, now);
     const made = await tx.one<{ id: string; reporterIdentity: string }>(sql`
@@ -82,8 +78,7 @@ export async function report(
     // By identity, so that a new account brings no new allowance.
     await spend(tx, REPORTS, made.reporterIdentity, now);
     await copyEvidence(tx, made.id);
-    return { id: made.id, deliveries: await updateReview(tx, targetId) };
+    await updateReview(tx, targetId);
+    return { id: made.id };
   });
-  hub.deliver(deliveries);
-  return { id };
 }

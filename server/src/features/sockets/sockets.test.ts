@@ -9,7 +9,6 @@ import { apiClient, testServer } from "../../../testing";
 import { addPair, caughtUp, say, type TestSocket } from "../../../testing/chats";
 import { startTestServer } from "../../../testing/testServer";
 import { openDatabase, sql } from "../../infrastructure/database";
-import { createHub } from "../../infrastructure/hub";
 import { DAY } from "../../infrastructure/time";
 import { openSession } from "../auth";
 
@@ -125,7 +124,9 @@ test("a reader that falls far behind is dropped instead of filling the server's 
   const closing = closeCodeOf(slow);
   const frame = { type: "error" as const, data: { code: "internal" as const, message: "x".repeat(1_000_000) } };
 
-  for (let count = 0; count < 16; count++) server.services.hub.send([member.id], frame);
+  await server.db.transaction(async (tx) => {
+    for (let count = 0; count < 16; count++) tx.announce([member.id], frame);
+  });
 
   expect(await closing).toBe(1006);
   expect(slow.frames.length).toBeLessThan(16);
@@ -136,18 +137,39 @@ test("a command with no sockets reaches members in order, with frames of any siz
   const member = await server.addMember();
   const socket = await member.connect();
   const db = openDatabase(server.db.url, server.services.log);
-  const hub = createHub(db, server.services.log);
   const frames = ["short", "🎷".repeat(9000), "a".repeat(40_000), 'tab\tline\n"quote" \\ \u2028'].map((message) => ({
     type: "error" as const,
     data: { code: "internal" as const, message },
   }));
 
-  for (const frame of frames) hub.send([member.id], frame);
-  await hub.close();
+  await db.transaction(async (tx) => frames.forEach((frame) => tx.announce([member.id], frame)));
   await db.close();
 
   await caughtUp(server, member, socket);
   expect(socket.frames.slice(0, -1)).toEqual(frames);
+});
+
+test("what a transaction announced is dropped when it rolls back, and sent once when it runs again", async () => {
+  const server = await testServer();
+  const member = await server.addMember();
+  const socket = await member.connect();
+  const frame = { type: "account:changed" as const, data: {} };
+  let tries = 0;
+
+  const abandoned = server.db.transaction(async (tx) => {
+    tx.announce([member.id], frame);
+    tx.disconnect(member.id);
+    throw new Error("Changed its mind");
+  });
+  await expect(abandoned).rejects.toThrow("Changed its mind");
+  await server.db.transaction(async (tx) => {
+    tx.announce([member.id], frame);
+    if (++tries === 1) await tx.run(sql`DO 'BEGIN RAISE deadlock_detected; END'`);
+  });
+
+  await caughtUp(server, member, socket);
+  expect(tries).toBe(2);
+  expect(socket.frames.slice(0, -1)).toEqual([frame]);
 });
 
 test("a stopping server tells its sockets to come back", async () => {
