@@ -60,6 +60,17 @@ test("a bad address and a wrong code are named beside their fields", async () =>
   await expect(heading(page, "Your date of birth")).toBeVisible();
 });
 
+/** The browser keeps a request's deadline itself, where no fake clock reaches. */
+function hurryNextDeadline() {
+  const { send } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.send = function (body) {
+    XMLHttpRequest.prototype.send = send;
+    document.body.dataset.hurried = String(this.timeout);
+    this.timeout /= 30;
+    this.send(body);
+  };
+}
+
 test("a 5xx and the 15 s timeout each show a retry toast and keep the input", async () => {
   const server = await testServer();
   const page = await openPhone(server);
@@ -72,8 +83,10 @@ test("a 5xx and the 15 s timeout each show a retry toast and keep the input", as
   await inspect(page, "retry-toast");
 
   await page.route("**/auth/code", () => undefined, { times: 1 });
+  await page.evaluate(hurryNextDeadline);
   await button(page, "Retry").click();
-  await expect(words(page, "The server took too long to answer.")).toBeVisible({ timeout: 40_000 });
+  await expect(words(page, "The server took too long to answer.")).toBeVisible({ timeout: 10_000 });
+  expect(await page.evaluate(() => document.body.dataset.hurried)).toBe("15000");
   await expect(field(page, "E-mail address")).toHaveValue("ada@example.org");
 
   await button(page, "Retry").click();

@@ -1,10 +1,10 @@
-function project(platform) {
+function project(platform, extensions) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     resolver: "react-native-worklets/jest/resolver.js",
-    testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
+    testMatch: extensions.map((extension) => `<rootDir>/src/**/*.test.${extension}`),
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/testing/startServer.js"],
     setupFilesAfterEnv: ["<rootDir>/testing/nativeParts.js"],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace("(?!(", "(?!(@shopify|")),
@@ -18,7 +18,8 @@ function project(platform) {
 }
 
 module.exports = {
-  projects: [project("ios"), project("android")],
+  // Screens and device code (.test.tsx) run as each platform. Plain logic (.test.ts) is the same on both.
+  projects: [project("ios", ["ts", "tsx"]), project("android", ["tsx"])],
   globalSetup: "<rootDir>/testing/globalSetup.js",
   globalTeardown: "<rootDir>/testing/globalTeardown.js",
   testTimeout: 180_000,

@@ -7,7 +7,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from "@playwright/test";
-import { afterAll, onTestFailed, onTestFinished } from "vitest";
+import { onTestFailed, onTestFinished } from "vitest";
 import { findChromium } from "../../scripts/programs.mjs";
 import { packagePath } from "../../server/src/infrastructure/paths";
 import { enlargeText } from "./largeText";
@@ -15,7 +15,11 @@ import { enlargeText } from "./largeText";
 export const expect = playwrightExpect.configure({ timeout: 20_000 });
 
 let browser: Promise<Browser> | undefined;
-afterAll(async () => (await browser)?.close());
+
+export async function closeBrowser() {
+  await (await browser)?.close();
+  browser = undefined;
+}
 
 export const PHONE = {
   viewport: { width: 390, height: 780 },

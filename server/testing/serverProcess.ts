@@ -5,11 +5,10 @@ import { packagePath } from "../src/infrastructure/paths";
 import { freePort } from "./ports";
 import { TEST_SECRET } from "./testServer";
 
-/** The program from source. With `built`, the bundle that `npm run build` made. */
+/** The program from source, which a test run bundles once. With `built`, the bundle that `npm run build` made. */
 export function cliArguments(built = false) {
-  return built
-    ? [packagePath("server/dist/entries/cli.js")]
-    : ["--import", "tsx", packagePath("server/src/entries/cli.ts")];
+  const entries = built ? packagePath("server/dist/entries") : process.env.TEST_ENTRIES;
+  return entries ? [`${entries}/cli.js`] : ["--import", "tsx", packagePath("server/src/entries/cli.ts")];
 }
 
 /** `serve` as a process of its own. `env` needs DATABASE_URL, and DATA_DIR and SMTP_URL where they matter. */
