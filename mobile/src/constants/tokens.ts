@@ -61,3 +61,6 @@ export const artwork = {
   community: ["#115E59", "#06B6D4"],
   other: ["#3730A3", "#818CF8"],
 } as const;
+
+/** A second tap this soon, and within this many points of the first, is a slip of the thumb. */
+export const doubleTap = { ms: 300, reach: 22 } as const;

@@ -1,46 +1,65 @@
 import type { FieldErrors } from "@meetup/contract";
-import { useMutation } from "@tanstack/react-query";
-import { ApiError, failedWith, isRetryable } from "@/services/api/apiError";
+import { hashKey, useMutation } from "@tanstack/react-query";
+import { useCallback, useRef } from "react";
+import { endsSession, fieldsOf, isRetryable } from "@/services/api/apiError";
 import { hideToast, showToast, useToast } from "@/services/toasts";
 import { useOnline } from "./useOnline";
+import { useRetryOffer } from "./useRetryOffer";
 
 export type Action<Input> = {
+  /** Does nothing while the same input is on its way. */
   run: (input: Input) => void;
   busy: boolean;
-  /** Busy or offline. */
+  /** Busy, offline or not ready. */
   disabled: boolean;
   /** The last run's complaints, by field. */
   fields: FieldErrors;
 };
 
-type Options<Input, Result> = {
+export type ActionOptions<Input, Result> = {
   onSuccess?: (result: Result, input: Input) => unknown;
   onError?: (error: Error, input: Input) => unknown;
   /** The fields whose errors the screen shows itself. Any other failure becomes a toast. */
   shownFields?: readonly string[];
+  /** False disables the action, and its Retry with it. */
+  ready?: boolean;
 };
 
-/** A write. A failure that may pass gets a toast with Retry; the screen's input is never touched. */
+/**
+ * A write whose input is what was tapped: a person, a city, a switch. What is typed goes through `useSubmit`.
+ * A failure that may pass gets a toast with Retry, for as long as the member stays on the screen.
+ */
 export function useAction<Input = void, Result = unknown>(
   perform: (input: Input) => Promise<Result>,
-  { onSuccess, onError, shownFields = [] }: Options<Input, Result> = {},
+  { onSuccess, onError, shownFields = [], ready = true }: ActionOptions<Input, Result> = {},
 ): Action<Input> {
   const online = useOnline();
+  const offerRetry = useRetryOffer(ready);
+  const underWay = useRef(new Set<string>());
+
   const { mutate, isPending, error } = useMutation<Result, Error, Input>({
     mutationFn: (input) => perform(input),
-    // An older Retry would send what the member has since changed.
+    // An older Retry would undo what the member is doing now.
     onMutate: () => (useToast.getState()?.retry ? hideToast() : undefined),
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError: (failure, input) => {
       const shown = Object.keys(fieldsOf(failure)).some((field) => shownFields.includes(field));
-      if (isRetryable(failure)) showToast(failure.message, () => mutate(input));
-      else if (!shown && !failedWith(failure, "suspended", "underage", "unauthenticated")) showToast(failure.message);
+      if (isRetryable(failure)) offerRetry(failure.message, () => run(input));
+      else if (!shown && !endsSession(failure)) showToast(failure.message);
       return onError?.(failure, input);
     },
+    onSettled: (_result, _failure, input) => void underWay.current.delete(hashKey([input])),
   });
-  return { run: mutate, busy: isPending, disabled: isPending || !online, fields: fieldsOf(error) };
-}
 
-function fieldsOf(error: Error | null): FieldErrors {
-  return (error instanceof ApiError && error.fields) || {};
+  const run: Action<Input>["run"] = useCallback(
+    (input) => {
+      const key = hashKey([input]);
+      if (underWay.current.has(key)) return;
+      underWay.current.add(key);
+      mutate(input);
+    },
+    [mutate],
+  );
+
+  return { run, busy: isPending, disabled: isPending || !online || !ready, fields: fieldsOf(error) };
 }

@@ -2,10 +2,11 @@ import { routes } from "@meetup/contract";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
 import { AppState } from "react-native";
+import { toApiError } from "./api/apiError";
+import { backOffMs } from "./api/backOff";
 import { http } from "./api/http";
 
-const FIRST_PROBE_MS = 1000;
-const SLOWEST_PROBE_MS = 8000;
+const PROBE_TIMEOUT_MS = 8000;
 
 /**
  * Keeps the query cache's idea of "online" true. The app goes offline when the phone says so or a request finds no
@@ -15,13 +16,13 @@ export function watchConnection(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let watching = true;
 
-  function probeAfter(delayMs: number): void {
+  function probeAfter(delayMs: number, failures = 0): void {
     clearTimeout(timer);
     if (!watching || onlineManager.isOnline()) return;
     timer = setTimeout(() => {
-      http.get(routes.health.path, { timeout: SLOWEST_PROBE_MS }).then(
+      http.get(routes.health.path, { timeout: PROBE_TIMEOUT_MS }).then(
         () => onlineManager.setOnline(true),
-        () => probeAfter(Math.min(Math.max(2 * delayMs, FIRST_PROBE_MS), SLOWEST_PROBE_MS)),
+        (error) => probeAfter(backOffMs(failures, toApiError(error)), failures + 1),
       );
     }, delayMs);
   }
@@ -32,7 +33,7 @@ export function watchConnection(): () => void {
   }
 
   onlineManager.setEventListener(() => undefined);
-  const unsubscribe = onlineManager.subscribe(() => probeAfter(FIRST_PROBE_MS));
+  const unsubscribe = onlineManager.subscribe(() => probeAfter(backOffMs(0)));
   const network = addNetworkStateListener(onNetwork);
   void getNetworkStateAsync().then(onNetwork);
   const appState = AppState.addEventListener("change", (state) => {

@@ -7,7 +7,8 @@ import {
   type PersistQueryClientOptions,
 } from "@tanstack/react-query-persist-client";
 import { version } from "../../../package.json";
-import { isRetryable } from "./api/apiError";
+import { failedWith, isRetryable } from "./api/apiError";
+import { backOffMs } from "./api/backOff";
 import { onSessionEnd } from "./session";
 
 const KEPT_MS = 14 * 24 * 60 * 60 * 1000;
@@ -15,9 +16,14 @@ const KEPT_MS = 14 * 24 * 60 * 60 * 1000;
 const KEPT_CHARACTERS = 900_000;
 const KEPT_PAGES = 2;
 
+// A busy server says when to come back. Any other passing failure gets one more try.
+function isWorthRetrying(failures: number, error: Error): boolean {
+  return isRetryable(error) && failures < (failedWith(error, "unavailable") && error.retryAfterMs > 0 ? 3 : 1);
+}
+
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { staleTime: 15_000, retry: (failures, error) => failures < 1 && isRetryable(error) },
+    queries: { staleTime: 15_000, retry: isWorthRetrying, retryDelay: backOffMs },
     // Offline, a write fails at once and says so. It is never replayed later behind the member's back.
     mutations: { networkMode: "always" },
     hydrate: { queries: { gcTime: KEPT_MS } },

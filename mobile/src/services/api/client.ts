@@ -1,16 +1,8 @@
-import {
-  fieldErrors,
-  fillPath,
-  routes,
-  type Route,
-  type RouteInput,
-  type RouteReply,
-  type Tokens,
-} from "@meetup/contract";
+import { fillPath, routes, type Route, type RouteInput, type RouteReply, type Tokens } from "@meetup/contract";
 import { onlineManager } from "@tanstack/react-query";
 import type { AxiosRequestConfig } from "axios";
 import { endSession, keepTokens, useSession } from "@/services/session";
-import { ApiError, failedWith, toApiError } from "./apiError";
+import { checkInput, failedWith, toApiError } from "./apiError";
 import { http } from "./http";
 
 async function send<Reply>(config: AxiosRequestConfig, token?: string): Promise<Reply> {
@@ -69,16 +61,11 @@ export async function api<R extends Route>(route: R, input?: Input<R>): Promise<
     body?: unknown;
     signal?: AbortSignal;
   };
-  const checked = route.body?.safeParse(body);
-  if (checked?.error) {
-    const fields = fieldErrors(checked.error);
-    throw new ApiError("invalid_input", Object.values(fields).join(" "), fields);
-  }
   const config = {
     method: route.method,
     url: fillPath(route.path, params),
     params: query,
-    data: checked?.data,
+    data: route.body && checkInput(route.body, body),
     signal,
   };
   return route.access === "public" ? send(config) : sendSignedIn(config);

@@ -1,6 +1,9 @@
-import { routes, type Account } from "@meetup/contract";
+import { ageOn, routes, type Account } from "@meetup/contract";
+import dayjs from "dayjs";
+import { checkInput } from "@/services/api/apiError";
 import { api } from "@/services/api/client";
 import { queryClient } from "@/services/queryCache";
+import { ask } from "@/services/questions";
 
 export const accountKey = ["account"] as const;
 
@@ -9,11 +12,20 @@ export function fetchAccount(): Promise<Account> {
 }
 
 /** Puts what a save returned into the cached account, ahead of any older read that is still under way. */
-export function updateAccount(change: Partial<Account>): void {
+export function updateAccount(change: Partial<Account> | ((account: Account) => Partial<Account>)): void {
   void queryClient.cancelQueries({ queryKey: accountKey }, { revert: false, silent: true });
-  queryClient.setQueryData<Account>(accountKey, (account) => account && { ...account, ...change });
+  queryClient.setQueryData<Account>(
+    accountKey,
+    (account) => account && { ...account, ...(typeof change === "function" ? change(account) : change) },
+  );
 }
 
-export async function confirmAge(birthDate: string): Promise<void> {
-  updateAccount(await api(routes.confirmAge, { body: { birthDate, acceptTerms: true } }));
+/** The date is stored for good, so every try first shows the age that it gives. */
+export async function confirmAge(form: { birthDate: string; acceptTerms: boolean }): Promise<void> {
+  const body = checkInput(routes.confirmAge.body, form);
+  // The server counts in UTC, and the age that is confirmed must be the one that it judges.
+  const age = ageOn(body.birthDate, new Date().toISOString());
+  const text = `You were born on ${dayjs(body.birthDate).format("D MMMM YYYY")}. This cannot be changed later.`;
+  if (age < 0 || (await ask({ title: `Are you ${age}?`, text, yes: `Yes, I am ${age}`, no: "Change the date" })))
+    updateAccount(await api(routes.confirmAge, { body }));
 }

@@ -1,11 +1,12 @@
 import { bounds, signInCode } from "@meetup/contract";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { Button } from "@/components/ui/Button";
 import { Copy } from "@/components/ui/Copy";
 import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { TextField } from "@/components/ui/TextField";
 import { useAction } from "@/hooks/useAction";
+import { useSubmit } from "@/hooks/useSubmit";
 import type { SignInProps } from "@/navigation/types";
 import { showToast } from "@/services/toasts";
 import { useIsDemo } from "@/features/auth/hooks/useIsDemo";
@@ -15,19 +16,18 @@ export function CodeScreen({ route }: SignInProps<"Code">): ReactElement {
   const { email } = route.params;
   const [code, setCode] = useState("");
   const demo = useIsDemo();
-  const verify = useAction(verifyCode, { shownFields: ["code"] });
+  const verify = useSubmit({ email, code }, verifyCode, { shownFields: ["code"] });
   const resend = useAction(requestCode, { onSuccess: () => showToast("We sent a new code.") });
-  const submit = (typed: string): void => (verify.busy ? undefined : verify.run({ email, code: typed }));
+  const { run: submit } = verify;
 
-  function type(typed: string): void {
-    setCode(typed);
-    if (signInCode.safeParse(typed).success) submit(typed);
-  }
+  useEffect(() => {
+    if (signInCode.safeParse(code).success) submit();
+  }, [code, submit]);
 
   return (
     <Page
       title="Check your e-mail"
-      footer={<Button label="Continue" busy={verify.busy} disabled={verify.disabled} onPress={() => submit(code)} />}
+      footer={<Button label="Continue" busy={verify.busy} disabled={verify.disabled} onPress={() => submit()} />}
     >
       <Copy>
         We sent a code to <Copy variant="strong">{email}</Copy>. It works for {bounds.signInCode.minutes} minutes.
@@ -35,8 +35,8 @@ export function CodeScreen({ route }: SignInProps<"Code">): ReactElement {
       <TextField
         label={`${bounds.signInCode.digits}-digit code`}
         value={code}
-        onChangeText={type}
-        onSubmitEditing={() => submit(code)}
+        onChangeText={setCode}
+        onSubmitEditing={() => submit()}
         error={verify.fields.code}
         inputMode="numeric"
         autoComplete="one-time-code"
@@ -48,7 +48,7 @@ export function CodeScreen({ route }: SignInProps<"Code">): ReactElement {
         label="Send a new code"
         busy={resend.busy}
         disabled={resend.disabled}
-        onPress={() => resend.run(email)}
+        onPress={() => resend.run({ email })}
       />
     </Page>
   );

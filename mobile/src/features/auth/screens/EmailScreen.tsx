@@ -4,7 +4,7 @@ import { Copy } from "@/components/ui/Copy";
 import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { TextField } from "@/components/ui/TextField";
-import { useAction } from "@/hooks/useAction";
+import { useSubmit } from "@/hooks/useSubmit";
 import type { SignInProps } from "@/navigation/types";
 import { useIsDemo } from "@/features/auth/hooks/useIsDemo";
 import { requestCode } from "@/features/auth/services/signIn.service";
@@ -12,11 +12,11 @@ import { requestCode } from "@/features/auth/services/signIn.service";
 export function EmailScreen({ navigation, route }: SignInProps<"Email">): ReactElement {
   const [email, setEmail] = useState("");
   const demo = useIsDemo();
-  const request = useAction(requestCode, {
+  const request = useSubmit({ email }, requestCode, {
     shownFields: ["email"],
-    onSuccess: (_, sentTo) => navigation.navigate("Code", { email: sentTo.trim() }),
+    onSuccess: (sentTo) => navigation.navigate("Code", { email: sentTo }),
   });
-  const submit = (): void => request.run(email);
+  const submit = (): void => request.run();
 
   return (
     <Page

@@ -3,8 +3,10 @@ import { api } from "@/services/api/client";
 import { queryClient } from "@/services/queryCache";
 import { endSession, keepTokens, useSession } from "@/services/session";
 
-export async function requestCode(email: string): Promise<void> {
+/** Resolves to the address that the code went to. */
+export async function requestCode({ email }: { email: string }): Promise<string> {
   await api(routes.requestCode, { body: { email } });
+  return email.trim();
 }
 
 export async function verifyCode(body: { email: string; code: string }): Promise<void> {

@@ -14,7 +14,7 @@ export function ChatInput({ conversationId }: { conversationId: string }): React
   const [error, setError] = useState<string>();
 
   function send(): void {
-    if (!online) return;
+    if (!online || !draft) return;
     const checked = messageText.safeParse(draft);
     setError(checked.error?.issues[0]?.message);
     if (checked.success) sendDraft(conversationId, checked.data);

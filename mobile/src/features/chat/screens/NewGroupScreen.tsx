@@ -9,8 +9,8 @@ import { Labelled } from "@/components/ui/Labelled";
 import { Page } from "@/components/ui/Page";
 import { TextField } from "@/components/ui/TextField";
 import { space } from "@/constants/tokens";
-import { useAction } from "@/hooks/useAction";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { useSubmit } from "@/hooks/useSubmit";
 import type { MemberProps } from "@/navigation/types";
 import { MemberLine } from "@/features/chat/components/MemberLine";
 import { useGroupCandidates } from "@/features/chat/hooks/useChats";
@@ -26,7 +26,7 @@ export function NewGroupScreen({ navigation, route: { params } }: MemberProps<"N
   const [createdId, setCreatedId] = useState<string>();
   // Someone who was picked may have stopped going since.
   const memberIds = picked.filter((id) => candidates.data?.some((person) => person.id === id));
-  const create = useAction(() => createGroup({ eventId, name, memberIds }), {
+  const create = useSubmit({ eventId, name, memberIds }, createGroup, {
     shownFields: ["name", "memberIds"],
     onSuccess: setCreatedId,
     onError: () => void candidates.refetch(),

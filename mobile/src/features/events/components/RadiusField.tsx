@@ -15,7 +15,13 @@ export function RadiusField({ value, onChange }: { value: number; onChange: (km:
   return (
     <Labelled label={`Within ${value} km`}>
       <View style={styles.line}>
-        <IconButton icon="remove" label="Smaller radius" disabled={value <= min} onPress={() => step(-STEP_KM)} />
+        <IconButton
+          repeats
+          icon="remove"
+          label="Smaller radius"
+          disabled={value <= min}
+          onPress={() => step(-STEP_KM)}
+        />
         <View aria-hidden style={styles.track}>
           <Slider
             style={styles.slider}
@@ -29,7 +35,7 @@ export function RadiusField({ value, onChange }: { value: number; onChange: (km:
             onValueChange={onChange}
           />
         </View>
-        <IconButton icon="add" label="Larger radius" disabled={value >= max} onPress={() => step(STEP_KM)} />
+        <IconButton repeats icon="add" label="Larger radius" disabled={value >= max} onPress={() => step(STEP_KM)} />
       </View>
     </Labelled>
   );

@@ -5,6 +5,7 @@ import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useAction } from "@/hooks/useAction";
+import { useOnline } from "@/hooks/useOnline";
 import { openAppSettings } from "@/services/device/links";
 import { notificationsBlocked } from "@/services/device/notifications";
 import { useAccount } from "@/features/account/hooks/useAccount";
@@ -19,6 +20,7 @@ const TOGGLES: { kind: PushKind; label: string; detail?: string }[] = [
 
 export function NotificationSection(): ReactElement {
   const { notifications } = useAccount();
+  const online = useOnline();
   const save = useAction(saveToggles);
   // Asked again whenever the app comes back, as it does from the phone's settings.
   const blocked = useQuery({
@@ -42,7 +44,7 @@ export function NotificationSection(): ReactElement {
           key={kind}
           {...words}
           value={notifications[kind]}
-          disabled={save.disabled}
+          disabled={!online}
           onChange={(on) => save.run({ [kind]: on })}
         />
       ))}

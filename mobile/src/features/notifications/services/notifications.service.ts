@@ -10,5 +10,7 @@ export async function registerForPush(): Promise<string> {
 }
 
 export async function saveToggles(body: Partial<NotificationToggles>): Promise<void> {
-  updateAccount({ notifications: await api(routes.saveNotifications, { body }) });
+  await api(routes.saveNotifications, { body });
+  // Only what was sent: the replies to two quick taps may come in either order.
+  updateAccount(({ notifications }) => ({ notifications: { ...notifications, ...body } }));
 }

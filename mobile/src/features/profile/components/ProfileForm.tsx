@@ -99,10 +99,10 @@ export function ProfileForm({ form }: { form: ProfileFormState }): ReactElement 
 
 /** The form is long, so the first mistake is repeated where the member is looking. */
 export function SaveProfileButton({ form, label }: { form: ProfileFormState; label: string }): ReactElement {
-  const { save, draft } = form;
+  const { save } = form;
   return (
     <Labelled error={Object.values(save.fields)[0]}>
-      <Button label={label} busy={save.busy} disabled={save.disabled} onPress={() => save.run(draft)} />
+      <Button label={label} busy={save.busy} disabled={save.disabled} onPress={() => save.run()} />
     </Labelled>
   );
 }

@@ -1,6 +1,7 @@
 import { bounds, profileInput, type FieldErrors } from "@meetup/contract";
 import { useState } from "react";
 import { useAction, type Action } from "@/hooks/useAction";
+import { useSubmit } from "@/hooks/useSubmit";
 import { openAppSettings } from "@/services/device/links";
 import { pickPictures, type LibraryPicture } from "@/services/device/photoLibrary";
 import { ask } from "@/services/questions";
@@ -13,7 +14,7 @@ export type ProfileFormState = {
   change: (change: Partial<ProfileDraft>) => void;
   errors: FieldErrors;
   addPhotos: Action<void>;
-  save: Action<ProfileDraft>;
+  save: Action<void>;
   unsaved: boolean;
   saved: boolean;
 };
@@ -49,7 +50,7 @@ export function useProfileForm(): ProfileFormState {
     upload.run(picked.slice(0, room));
   }
 
-  const save = useAction(saveProfile, {
+  const save = useSubmit(draft, saveProfile, {
     shownFields: Object.keys(profileInput.shape),
     onSuccess: () => setSaved(true),
   });

@@ -10,13 +10,13 @@ import { deleteOwnAccount } from "@/features/settings/services/ownData.service";
 
 export function DeleteAccountScreen(): ReactElement {
   const [typed, setTyped] = useState("");
-  const deletion = useAction(deleteOwnAccount);
+  const deletion = useAction(deleteOwnAccount, { ready: deletionWord.safeParse(typed).success });
   const footer = (
     <Button
       kind="danger"
       label="Delete my account"
       busy={deletion.busy}
-      disabled={deletion.disabled || !deletionWord.safeParse(typed).success}
+      disabled={deletion.disabled}
       onPress={() => deletion.run()}
     />
   );
