@@ -2,7 +2,7 @@ import { bounds, DELETED_USER, type Conversation, type FullConversation, type Pa
 import { openCursor, sealCursor } from "../../infrastructure/cursors";
 import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
-import { eventBriefJson } from "../catalogue";
+import { eventBriefJson } from "../eventRules";
 import { maySee, personJson } from "../people";
 import { chatClosed, isReadable, otherSeats, requireReadable, seatOf, unreadMessages, visibleMessages } from "./access";
 import { messageJson } from "./history";

@@ -4,7 +4,7 @@ import { sql, type Queries } from "../../infrastructure/database";
 import { Refusal, refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { DAY } from "../../infrastructure/time";
-import { pinEvent, requireOpenEvent } from "../catalogue";
+import { pinEvent, requireOpenEvent } from "../eventRules";
 import { lockMembers, maySee, maySeeAtEvent, personJson } from "../people";
 import { accountHidden, noSuchChat, seatOf } from "./access";
 import { announceToSeats, lockConversations, openConversation, seatsIn, vacateSeats } from "./membership";

@@ -6,7 +6,7 @@ import { sameSecret, type KeyedHash } from "../../infrastructure/secrets";
 import type { Services } from "../../infrastructure/services";
 import { HOUR, utcDate } from "../../infrastructure/time";
 import { toWallClock } from "../../infrastructure/zones";
-import { eventMeantBy, noSuchEvent } from "../catalogue";
+import { eventMeantBy, noSuchEvent } from "../eventRules";
 import { EVENT_COLUMNS, type EventRow } from "./eventRows";
 
 // Calendars draw an event with no end as a sliver.

@@ -2,7 +2,7 @@ import { eventImageUrl, type ListedEvent } from "@meetup/contract";
 import { sql, type Sql } from "../../infrastructure/database";
 import { distanceKm, type Point } from "../../infrastructure/geo";
 import { utcOffsetMinutes } from "../../infrastructure/zones";
-import { pastCutoff } from "../catalogue";
+import { pastCutoff } from "../eventRules";
 import { cityById } from "../cities";
 
 /** Of `events e`. A fetch that finds nothing new is noted on the source alone, and counts for each event it holds. */

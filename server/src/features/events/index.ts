@@ -4,7 +4,7 @@ import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import type { Services } from "../../infrastructure/services";
 import { calendarFile } from "./calendar";
-import { pastCutoff } from "../catalogue";
+import { pastCutoff } from "../eventRules";
 import { listEvents } from "./listEvents";
 import { listOwnEvents, readEvent } from "./readEvents";
 import { searchFor } from "./search";

@@ -4,7 +4,7 @@ import { empty, sql } from "../../infrastructure/database";
 import type { Point } from "../../infrastructure/geo";
 import type { Services } from "../../infrastructure/services";
 import { isoInstant } from "../../infrastructure/sqlJson";
-import { eventMeantBy, noSuchEvent, pastCutoff } from "../catalogue";
+import { eventMeantBy, noSuchEvent, pastCutoff } from "../eventRules";
 import { anchorOf, readLocation } from "../location";
 import { calendarUrl } from "./calendar";
 import { describeEvent, EVENT_COLUMNS, type EventRow } from "./eventRows";

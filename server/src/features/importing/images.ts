@@ -8,7 +8,7 @@ import { sql, type Sql } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { HOUR } from "../../infrastructure/time";
-import { eventMeantBy, pastCutoff } from "../catalogue";
+import { eventMeantBy, pastCutoff } from "../eventRules";
 import { download } from "./fetching/download";
 
 const LONGEST_SIDE = 1024;

@@ -3,7 +3,7 @@ import { spend, type Allowance } from "../../infrastructure/allowances";
 import { sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
 import { DAY } from "../../infrastructure/time";
-import { pinEvent, requireOpenEvent } from "../catalogue";
+import { pinEvent, requireOpenEvent } from "../eventRules";
 import { lockMembers } from "../people";
 
 const NEW_MARKS: Allowance = {

@@ -2,7 +2,7 @@ import { bounds, type Card, type DeckPage, type EmptyReason, type InterestKind, 
 import { raw, sql, type Queries, type Sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
 import { utcDate } from "../../infrastructure/time";
-import { isOpen } from "../catalogue";
+import { isOpen } from "../eventRules";
 import { notBlocked, personJson, preferencesFit, showsTo } from "../people";
 import { openProgress, sealProgress } from "./deckCursor";
 import { decidedOn, inDeck, ME, requireBrowsing, THEM } from "./eligibility";

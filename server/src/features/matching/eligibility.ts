@@ -2,7 +2,7 @@ import { bounds } from "@meetup/contract";
 import { sql, type Queries, type Sql } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import { DAY, shifted } from "../../infrastructure/time";
-import { requireOpenEvent } from "../catalogue";
+import { requireOpenEvent } from "../eventRules";
 import { blockedWith, preferencesFit, showsTo } from "../people";
 
 // These conditions are on two `event_interests` rows of one event: the viewer's `me` and a candidate's `them`.

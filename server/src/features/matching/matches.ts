@@ -3,7 +3,7 @@ import { empty, sql, type Queries, type Sql, type Transaction } from "../../infr
 import { refuseField, Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { closeDirectConversation } from "../chat";
-import { eventBriefJson } from "../catalogue";
+import { eventBriefJson } from "../eventRules";
 import { lockMembers, maySee, personJson } from "../people";
 
 /** The active matches that fit `condition` (on `m`), as one of their two members sees them. */

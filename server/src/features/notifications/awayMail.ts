@@ -3,7 +3,7 @@ import { sql, type Sql } from "../../infrastructure/database";
 import type { Mail } from "../../infrastructure/mail";
 import type { Services } from "../../infrastructure/services";
 import { MINUTE, shifted } from "../../infrastructure/time";
-import { eventMeantBy } from "../catalogue";
+import { eventMeantBy } from "../eventRules";
 import { chatAwaits } from "../chat";
 import type { News } from "./outbox";
 import { wantsMail } from "./prefs";

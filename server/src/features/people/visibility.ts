@@ -1,5 +1,5 @@
 import { sql, type Sql } from "../../infrastructure/database";
-import { isOpen } from "../catalogue";
+import { isOpen } from "../eventRules";
 import { notHiding, showsTo } from "./marks";
 
 /** A member's id: a value, or a column such as sql`m.user_a`. */

@@ -2,7 +2,7 @@ import type { Paged, PastMatch } from "@meetup/contract";
 import { sql } from "../../infrastructure/database";
 import { pageByOffset } from "../../infrastructure/paging";
 import type { Services } from "../../infrastructure/services";
-import { eventBriefJson } from "../catalogue";
+import { eventBriefJson } from "../eventRules";
 import { maySee } from "../people";
 
 const PAST_MATCHES_PER_PAGE = 100;

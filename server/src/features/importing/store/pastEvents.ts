@@ -1,7 +1,7 @@
 import { sql } from "../../../infrastructure/database";
 import type { Services } from "../../../infrastructure/services";
 import { DAY, shifted } from "../../../infrastructure/time";
-import { pastCutoff } from "../../catalogue";
+import { pastCutoff } from "../../eventRules";
 import { lastSyncedAt } from "../../events";
 import { HORIZON_DAYS } from "../translate/horizon";
 import { takeTurn } from "./neighbours";

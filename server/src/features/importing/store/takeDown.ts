@@ -1,5 +1,5 @@
 import { sql, type Database } from "../../../infrastructure/database";
-import { eventMeantBy } from "../../catalogue";
+import { eventMeantBy } from "../../eventRules";
 import { takeTurn } from "./neighbours";
 import { queueNotices } from "./notices";
 
