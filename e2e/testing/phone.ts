@@ -24,7 +24,7 @@ export async function closeBrowser() {
 export const PHONE = {
   viewport: { width: 390, height: 780 },
   hasTouch: true,
-  locale: "en-GB",
+  locale: "en-IE",
   timezoneId: "Europe/Berlin",
 };
 

@@ -35,6 +35,11 @@ jest.mock("expo-secure-store", () => {
   };
 });
 
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "en-IE", regionCode: "IE", measurementSystem: "metric" }],
+  getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }],
+}));
+
 jest.mock("expo-network", () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),

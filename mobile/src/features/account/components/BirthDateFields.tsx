@@ -3,52 +3,42 @@ import { StyleSheet, View, type TextInput } from "react-native";
 import { Labelled } from "@/components/ui/Labelled";
 import { TextField } from "@/components/ui/TextField";
 import { space } from "@/constants/tokens";
+import { region, type DatePart } from "@/services/region";
 
-export type DateParts = { day: string; month: string; year: string };
+export type DateParts = Record<DatePart, string>;
 
 type Props = { parts: DateParts; error?: string; onChange: (parts: DateParts) => void };
 
-/** Three labelled boxes, since 01/02 means different days in different countries. */
-export function BirthDateFields({ parts, error, onChange }: Props): ReactElement {
-  const month = useRef<TextInput>(null);
-  const year = useRef<TextInput>(null);
+const BOXES: Record<DatePart, { label: string; placeholder: string; maxLength: number }> = {
+  day: { label: "Day", placeholder: "DD", maxLength: 2 },
+  month: { label: "Month", placeholder: "MM", maxLength: 2 },
+  year: { label: "Year", placeholder: "YYYY", maxLength: 4 },
+};
 
-  function type(part: keyof DateParts, text: string): void {
+/** Three labelled boxes in the region's order, since 01/02 means different days in different countries. */
+export function BirthDateFields({ parts, error, onChange }: Props): ReactElement {
+  const inputs = useRef<(TextInput | null)[]>([]);
+
+  function type(part: DatePart, position: number, text: string): void {
     const digits = text.normalize("NFKC").replace(/\D/g, "");
     onChange({ ...parts, [part]: digits });
-    if (digits.length === 2 && part !== "year") (part === "day" ? month : year).current?.focus();
+    if (digits.length === BOXES[part].maxLength) inputs.current[position + 1]?.focus();
   }
 
-  const shared = { inputMode: "numeric", boxStyle: styles.box } as const;
   return (
     <Labelled error={error}>
       <View style={styles.row}>
-        <TextField
-          {...shared}
-          label="Day"
-          placeholder="DD"
-          maxLength={2}
-          value={parts.day}
-          onChangeText={(text) => type("day", text)}
-        />
-        <TextField
-          {...shared}
-          ref={month}
-          label="Month"
-          placeholder="MM"
-          maxLength={2}
-          value={parts.month}
-          onChangeText={(text) => type("month", text)}
-        />
-        <TextField
-          {...shared}
-          ref={year}
-          label="Year"
-          placeholder="YYYY"
-          maxLength={4}
-          value={parts.year}
-          onChangeText={(text) => type("year", text)}
-        />
+        {region.dateOrder.map((part, position) => (
+          <TextField
+            key={part}
+            {...BOXES[part]}
+            ref={(input) => void (inputs.current[position] = input)}
+            inputMode="numeric"
+            boxStyle={styles.box}
+            value={parts[part]}
+            onChangeText={(text) => type(part, position, text)}
+          />
+        ))}
       </View>
     </Labelled>
   );
