@@ -4,6 +4,7 @@ import { checkInput } from "@/services/api/apiError";
 import { api } from "@/services/api/client";
 import { queryClient } from "@/services/queryCache";
 import { ask } from "@/services/questions";
+import { region } from "@/services/region";
 
 export const accountKey = ["account"] as const;
 
@@ -25,7 +26,7 @@ export async function confirmAge(form: { birthDate: string; acceptTerms: boolean
   const body = checkInput(routes.confirmAge.body, form);
   // The server counts in UTC, and the age that is confirmed must be the one that it judges.
   const age = ageOn(body.birthDate, new Date().toISOString());
-  const text = `You were born on ${dayjs(body.birthDate).format("D MMMM YYYY")}. This cannot be changed later.`;
+  const text = `You were born on ${region.fullDate(dayjs(body.birthDate))}. This cannot be changed later.`;
   if (age < 0 || (await ask({ title: `Are you ${age}?`, text, yes: `Yes, I am ${age}`, no: "Change the date" })))
     updateAccount(await api(routes.confirmAge, { body }));
 }

@@ -1,5 +1,6 @@
 import { bounds, type Conversation } from "@meetup/contract";
 import dayjs from "dayjs";
+import { region } from "@/services/region";
 
 export function memberCountLabel({ memberCount }: Conversation): string {
   return memberCount === 1 ? "1 member" : `${memberCount} members`;
@@ -19,5 +20,5 @@ export function previewOf({ type, lastMessage }: Conversation, ownId: string): s
 /** In the phone's own time, with the day unless it is today. */
 export function sentAtLabel(createdAt: string): string {
   const sent = dayjs(createdAt);
-  return sent.format(sent.isSame(dayjs(), "day") ? "HH:mm" : "D MMM, HH:mm");
+  return sent.isSame(dayjs(), "day") ? region.clock(sent) : `${region.dayAndMonth(sent)}, ${region.clock(sent)}`;
 }

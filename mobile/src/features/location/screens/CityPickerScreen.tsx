@@ -10,6 +10,7 @@ import { SearchField } from "@/components/ui/SearchField";
 import { Section } from "@/components/ui/Section";
 import { useAction } from "@/hooks/useAction";
 import type { MemberProps } from "@/navigation/types";
+import { region } from "@/services/region";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { TroubleNotice } from "@/features/location/components/TroubleNotice";
 import { useCitySearch } from "@/features/location/hooks/useCitySearch";
@@ -50,7 +51,7 @@ export function CityPickerScreen({ navigation }: MemberProps<"CityPicker">): Rea
             <Blank
               icon="search-outline"
               title="No city by that name"
-              text={`The list has places of 15,000 people or more. Choose one nearby: you can look up to ${bounds.radiusKm.max} km around it.`}
+              text={`The list has places of 15,000 people or more. Choose one nearby: you can look up to ${region.distance(bounds.radiusKm.max)} around it.`}
             />
           )
         }

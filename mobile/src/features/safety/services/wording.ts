@@ -1,5 +1,6 @@
 import type { ReportReason } from "@meetup/contract";
 import dayjs from "dayjs";
+import { region } from "@/services/region";
 
 export const reasonLabels: Record<ReportReason, string> = {
   fake_profile: "Fake profile",
@@ -11,9 +12,9 @@ export const reasonLabels: Record<ReportReason, string> = {
 };
 
 export function dayOf(instant: string): string {
-  return dayjs(instant).format("D MMM YYYY");
+  return region.fullDate(dayjs(instant));
 }
 
 export function momentOf(instant: string): string {
-  return dayjs(instant).format("D MMM YYYY, HH:mm");
+  return `${dayOf(instant)}, ${region.clock(dayjs(instant))}`;
 }
