@@ -35,6 +35,7 @@ export async function startServer({
     ...parts,
     hub: createHub(parts.db, parts.log),
     keyedHash: keyedHasher(secretKey),
+    mailKinds: features.flatMap((feature) => feature.mails ?? []),
     throttle: createThrottle(),
   };
   await services.hub.listen();

@@ -28,6 +28,9 @@ export async function startSchedule(services: Services, jobs: Job[]): Promise<Sc
   // Servers that first start together must take turns, or they deadlock over the queues' tables.
   if (db.embedded) await createQueues();
   else await db.transaction((tx) => tx.run(sql`SELECT pg_advisory_xact_lock(hashtext('queues'))`).then(createQueues));
+  for (const { name } of await boss.getSchedules()) {
+    if (!jobs.some((job) => job.name === name)) await boss.unschedule(name);
+  }
   for (const { name, cron, run } of jobs) {
     await boss.schedule(name, cron);
     await boss.send(name, {});

@@ -3,6 +3,7 @@ import type { Database } from "./database";
 import type { Hub } from "./hub";
 import type { Log } from "./log";
 import type { SendMail } from "./mail";
+import type { MailKind } from "./mailQueue";
 import type { KeyedHash } from "./secrets";
 import type { Clock } from "./time";
 
@@ -26,7 +27,9 @@ export type Services = {
   db: Database;
   clock: Clock;
   hub: Hub;
+  /** Sends at once, for a request that waits for it. All other mail goes through `queueMail`. */
   sendMail: SendMail;
+  mailKinds: MailKind[];
   keyedHash: KeyedHash;
   throttle: Throttle;
   log: Log;

@@ -1,8 +1,8 @@
 import { bounds, DELETED_USER, id, type Paged, type Message } from "@meetup/contract";
 import { sql, type Queries, type Sql } from "../../infrastructure/database";
+import { forgetMail } from "../../infrastructure/mailQueue";
 import { refuseField } from "../../infrastructure/refusal";
 import { isoInstant } from "../../infrastructure/sqlJson";
-import { forgetAwayMail } from "../notifications";
 import { chatAwaits, requireReadable, visibleMessages } from "./access";
 
 /** Message `m` as the contract's `Message`, for the member in `seat`. */
@@ -63,5 +63,5 @@ export async function markRead(db: Queries, userId: string, conversationId: stri
     WHERE conversation_id = ${conversationId} AND user_id = ${userId} AND read_position < ${position}`);
   if (!advanced) return;
   const stillUnread = await db.maybe(sql`SELECT WHERE ${chatAwaits(userId, sql`${conversationId}`, { unread: true })}`);
-  if (!stillUnread) await forgetAwayMail(db, [userId], conversationId);
+  if (!stillUnread) await forgetMail(db, { userId, subjectId: conversationId });
 }

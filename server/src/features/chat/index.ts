@@ -4,8 +4,9 @@ import { endpoint } from "../../infrastructure/http/endpoint";
 import { listConversations, readConversation } from "./conversations";
 import { createGroup, leaveGroup, listGroupCandidates } from "./groups";
 import { listMessages, markRead } from "./history";
+import { GROUP_MAIL, MATCH_MAIL, MESSAGE_MAIL } from "./mails";
 
-export { chatAwaits, withholdFromBlocked } from "./access";
+export { withholdFromBlocked } from "./access";
 export { closeDirectConversation, openDirectConversation, refreshChatsWith, separateInGroups } from "./membership";
 export { createMessageIntake, type MessageIntake } from "./sending";
 
@@ -28,4 +29,5 @@ export const chatFeature: Feature = {
     })),
     endpoint(routes.leaveGroup, (services, { viewer, params }) => leaveGroup(services, viewer.id, params.id)),
   ],
+  mails: [MATCH_MAIL, MESSAGE_MAIL, GROUP_MAIL],
 };

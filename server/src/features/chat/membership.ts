@@ -1,5 +1,6 @@
 import { sql, type Queries, type Sql, type Transaction } from "../../infrastructure/database";
-import { queueAwayMail } from "../notifications";
+import { queueMail } from "../../infrastructure/mailQueue";
+import { MATCH_MAIL } from "./mails";
 
 type Seat = { conversationId: string; userId: string };
 type Opening = { type: "direct" | "group"; eventId: string; createdBy: string; matchId?: string; name?: string };
@@ -49,7 +50,7 @@ export async function openDirectConversation(
   now: Date,
 ): Promise<string> {
   const id = await openConversation(tx, { type: "direct", ...match }, [otherId], now);
-  await queueAwayMail(tx, [{ userId: otherId, subjectId: id, kind: "match" }], now);
+  await queueMail(tx, MATCH_MAIL, [{ userId: otherId, subjectId: id }], now);
   return id;
 }
 

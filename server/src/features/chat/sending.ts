@@ -3,13 +3,15 @@ import { bounds, type Conversation, type Message } from "@meetup/contract";
 import type { Allowance } from "../../infrastructure/allowances";
 import { createBatcher } from "../../infrastructure/batches";
 import { sql, sqlState, type Queries, type Transaction } from "../../infrastructure/database";
+import { queueMail, type MailAddressee } from "../../infrastructure/mailQueue";
 import { asRefusal, type Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { MINUTE } from "../../infrastructure/time";
-import { messagePush, queueAwayMail, wantsPush, type News } from "../notifications";
+import { messagePush, wantsPush } from "../notifications";
 import { maySee, notBlocked } from "../people";
 import { accountHidden, chatClosed, isReadable, noSuchChat, otherSeats, seatOf } from "./access";
 import { messageJson } from "./history";
+import { GROUP_MAIL, MESSAGE_MAIL } from "./mails";
 import { lockConversations } from "./membership";
 
 /** A message on its way in. `refuse` reaches only the socket that it came on. */
@@ -106,7 +108,7 @@ async function storeBatch(tx: Transaction, batch: Submission[], now: Date): Prom
   const refusals: Refused = [];
   const accepted = new Map<string, Message>();
   const lastPositions = new Map<string, number>();
-  const news: News[] = [];
+  const toMail: Record<Conversation["type"], MailAddressee[]> = { direct: [], group: [] };
 
   batch.forEach((submission, turn) => {
     const { senderId, conversationId, text, clientId } = submission;
@@ -135,12 +137,12 @@ async function storeBatch(tx: Transaction, batch: Submission[], now: Date): Prom
     lastPositions.set(conversationId, position);
     accepted.set(key, message);
     announceMessage(tx, message, senderId, standing);
-    const kind = type === "group" ? "group" : "message";
-    for (const recipient of recipients ?? []) news.push({ userId: recipient.id, subjectId: conversationId, kind });
+    for (const recipient of recipients ?? []) toMail[type].push({ userId: recipient.id, subjectId: conversationId });
   });
 
   if (accepted.size > 0) await insertMessages(tx, [...accepted.values()], now);
-  await queueAwayMail(tx, news, now);
+  await queueMail(tx, MESSAGE_MAIL, toMail.direct, now);
+  await queueMail(tx, GROUP_MAIL, toMail.group, now);
   return refusals;
 }
 

@@ -95,7 +95,7 @@ test.each(["like", "pass"] as const)(
     await server.announce([ben.id], { type: "event:changed", data: { eventId } });
     await socket.next("event:changed");
     expect(socket.frames.map(({ type }) => type)).toEqual(["event:changed"]);
-    expect(await server.db.many(sql`SELECT FROM away_mails`)).toEqual([]);
+    expect(await server.db.many(sql`SELECT FROM mail_queue`)).toEqual([]);
   },
 );
 

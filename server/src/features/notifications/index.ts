@@ -2,13 +2,15 @@ import { routes } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import { Refusal } from "../../infrastructure/refusal";
-import { sendAwayMail } from "./awayMail";
+import { EVENT_CHANGE_MAIL } from "./eventChanges";
 import { savePrefs } from "./prefs";
 import { addUnsubscribePage } from "./unsubscribe";
 
-export { announceEventChanges, messagePush, notifyMatch } from "./announcements";
-export { forgetAwayMail, queueAwayMail, recordPresence, type News } from "./outbox";
+export { awayMail, awaySinceQueued } from "./awayMail";
+export { announceEventChanges } from "./eventChanges";
 export { wantsPush } from "./prefs";
+export { recordPresence } from "./presence";
+export { messagePush, notifyMatch } from "./pushes";
 
 export const notificationsFeature: Feature = {
   endpoints: [
@@ -18,6 +20,6 @@ export const notificationsFeature: Feature = {
       return prefs;
     }),
   ],
-  jobs: [{ name: "send-away-mail", cron: "* * * * *", run: (services) => sendAwayMail(services) }],
+  mails: [EVENT_CHANGE_MAIL],
   extend: (app, services) => addUnsubscribePage(app, services),
 };

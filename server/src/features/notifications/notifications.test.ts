@@ -11,7 +11,7 @@ const now = "2030-01-01T12:00:00Z";
 
 async function sweepAfter(server: TestServer, minutes: number) {
   await server.passTime(minutes * MINUTE);
-  await server.runJob("send-away-mail");
+  await server.runJob("send-mail");
 }
 
 function subjectsFor(server: TestServer, { email }: { email: string }) {
@@ -119,7 +119,7 @@ test("a match and a changed event are mailed once, unless the member was back si
   expect(subjectsFor(server, away).sort()).toEqual(["One of your events has changed", "You have a new match"]);
   expect(subjectsFor(server, liker)).toEqual(["One of your events has changed"]);
   expect([...subjectsFor(server, back), ...subjectsFor(server, off)]).toEqual([]);
-  expect(await server.db.many(sql`SELECT FROM away_mails`)).toEqual([]);
+  expect(await server.db.many(sql`SELECT FROM mail_queue`)).toEqual([]);
 });
 
 test("a one-sided like, and a chat that closed before the sweep, send nothing", async () => {
@@ -184,4 +184,17 @@ test("a message that arrives just as the one before it is read is still mailed",
 
   await sweepAfter(server, 5);
   expect(subjectsFor(server, ben)).toEqual(["You have an unread message"]);
+});
+
+test("waiting mail about an event that is then merged still goes out", async () => {
+  const server = await testServer({ now });
+  const [member, mergedId, keptId] = await Promise.all([server.addMember(), server.addEvent(), server.addEvent()]);
+  await mark(member, mergedId);
+  await server.announceEventChanges(mergedId);
+  await server.db.run(sql`UPDATE event_interests SET event_id = ${keptId}`);
+  await server.db.run(sql`INSERT INTO event_merges (merged_id, event_id) VALUES (${mergedId}, ${keptId})`);
+
+  await sweepAfter(server, 5);
+
+  expect(subjectsFor(server, member)).toEqual(["One of your events has changed"]);
 });

@@ -1,6 +1,5 @@
 import type { NotificationPrefs, NotificationToggles, PushKind } from "@meetup/contract";
 import { sql, type Queries, type Sql } from "../../infrastructure/database";
-import type { Who } from "../people";
 
 function toggleOn(kind: PushKind | Sql): Sql {
   return sql`CASE ${kind}::text
@@ -8,11 +7,11 @@ function toggleOn(kind: PushKind | Sql): Sql {
     WHEN 'group' THEN on_group WHEN 'eventReminder' THEN on_event_reminder END`;
 }
 
-export function wantsMail(member: Who, kind: PushKind | Sql): Sql {
+export function wantsMail(member: string | Sql, kind: PushKind | Sql): Sql {
   return sql`EXISTS (SELECT FROM notification_prefs WHERE user_id = ${member} AND ${toggleOn(kind)})`;
 }
 
-export function wantsPush(member: Who, kind: PushKind | Sql): Sql {
+export function wantsPush(member: string | Sql, kind: PushKind | Sql): Sql {
   return sql`EXISTS (
     SELECT FROM notification_prefs WHERE user_id = ${member} AND push_token IS NOT NULL AND ${toggleOn(kind)})`;
 }

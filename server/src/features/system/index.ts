@@ -5,6 +5,7 @@ import { sql } from "../../infrastructure/database";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import { openApiDocument } from "../../infrastructure/http/openapi";
+import { sendQueuedMail } from "../../infrastructure/mailQueue";
 
 export const systemFeature: Feature = {
   endpoints: [
@@ -13,7 +14,10 @@ export const systemFeature: Feature = {
       return { status: "ok" as const, demo: settings.demo };
     }),
   ],
-  jobs: [{ name: "forget-allowances", cron: "7 * * * *", run: ({ db, clock }) => forgetSpentAllowances(db, clock()) }],
+  jobs: [
+    { name: "send-mail", cron: "* * * * *", run: sendQueuedMail },
+    { name: "forget-allowances", cron: "7 * * * *", run: ({ db, clock }) => forgetSpentAllowances(db, clock()) },
+  ],
   extend(app) {
     let document: string | undefined;
     app.get("/openapi.json", (_, reply) =>
