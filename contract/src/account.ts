@@ -25,6 +25,8 @@ export const account = z.object({
 
 export type Account = z.infer<typeof account>;
 
+const UTC_OFFSET = "The offset from UTC is -720 to 840 minutes.";
+
 export const accountRoutes = {
   readAccount: { method: "GET", path: "/me", summary: "The signed-in account", access: "account", reply: account },
   confirmAge: {
@@ -34,6 +36,8 @@ export const accountRoutes = {
     access: "account",
     body: z.object({
       birthDate: z.iso.date("Enter a real date of birth."),
+      /** Minutes east of UTC, so that age counts on the member's own date. */
+      utcOffsetMinutes: z.int(UTC_OFFSET).min(-720, UTC_OFFSET).max(840, UTC_OFFSET).default(0),
       acceptTerms: z.literal(true, "Accept the terms to continue."),
     }),
     reply: account,

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { eventBrief } from "./events";
 import { bounds } from "./limits";
+import { inoffensive } from "./offensive";
 import { person } from "./profile";
 import type { RouteTable } from "./route";
 import { allDifferent, byId, cursor, id, instant, listOf, typedLine, typedText } from "./values";
@@ -85,7 +86,7 @@ export const chatRoutes = {
     summary: "Start a group with matches who are going",
     body: z.object({
       eventId: id,
-      name: typedLine("The group's name", { min: 1, max: bounds.groupName }),
+      name: inoffensive("The group's name", typedLine("The group's name", { min: 1, max: bounds.groupName })),
       memberIds: z
         .array(id, GROUP_SIZE)
         .min(bounds.groupOthers.min, GROUP_SIZE)

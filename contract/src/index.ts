@@ -11,6 +11,7 @@ export * from "./location";
 export * from "./matching";
 export * from "./moderation";
 export * from "./notifications";
+export * from "./offensive";
 export * from "./pages";
 export * from "./profile";
 export * from "./route";

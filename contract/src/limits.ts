@@ -26,7 +26,11 @@ export const bounds = {
   signInCode: { digits: 6, minutes: 10, tries: 5 },
   swipesPerMinute: 300,
   messagesPerMinute: 300,
-  marksPerDay: 200,
+  marksPerDay: 50,
+  peopleDealtPerDay: 600,
   reportsPerDay: 10,
+  pickedMessages: 20,
+  underageReports: { perDay: 2, perNetworkDay: 10, dismissals: 2, dismissalDays: 90 },
+  pastMatchDays: 90,
   reportDaysAfterDeletion: 90,
 } as const;

@@ -52,10 +52,10 @@ export const locationRoutes = {
   saveLocation: {
     method: "PUT",
     path: "/me/location",
-    summary: "Set the location mode, position, city or radius",
+    summary: "Change the location mode, position, city or radius; what is left out stays",
     access: "adult",
     body: z.object({
-      mode: locationMode,
+      mode: locationMode.optional(),
       lat: z.number().min(-90).max(90).nullish(),
       lng: z.number().min(-180).max(180).nullish(),
       cityId: z.string().max(100).nullish(),

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { bounds } from "./limits";
+import { inoffensive } from "./offensive";
 import type { RouteTable } from "./route";
 import { isTag } from "./tags";
 import { allDifferent, byId, id, listOf, typedLine, typedText } from "./values";
@@ -21,32 +22,35 @@ const AGE_RANGE = `Enter an age from ${bounds.adultAge} to ${bounds.oldestAge}.`
 const ageBound = z.int(AGE_RANGE).min(bounds.adultAge, AGE_RANGE).max(bounds.oldestAge, AGE_RANGE).nullish();
 const TAG_COUNT = `Choose ${bounds.tags.min} to ${bounds.tags.max} interests.`;
 
-export const profileInput = z
-  .object({
-    displayName: typedLine("Your name", bounds.displayName),
-    bio: typedText("Your bio", { max: bounds.bio }),
-    photoIds: z
-      .array(id, "Add at least one photo.")
-      .min(bounds.photos.min, "Add at least one photo.")
-      .max(bounds.photos.max, `A profile has at most ${bounds.photos.max} photos.`)
-      .refine(allDifferent, "A photo can be used only once."),
-    tags: z
-      .array(z.string().trim().toLowerCase().refine(isTag, "Choose interests from the list."), TAG_COUNT)
-      .min(bounds.tags.min, TAG_COUNT)
-      .max(bounds.tags.max, TAG_COUNT)
-      .refine(allDifferent, "An interest can be chosen only once."),
-    gender: gender.nullish(),
-    showMe,
-    minAge: ageBound,
-    maxAge: ageBound,
-    onlyPeopleIWouldSee: z.boolean().default(false),
-  })
-  .refine(({ minAge, maxAge }) => !minAge || !maxAge || minAge <= maxAge, {
-    path: ["maxAge"],
-    error: "The oldest age cannot be below the youngest.",
-  });
+const profileFields = z.object({
+  displayName: inoffensive("Your name", typedLine("Your name", bounds.displayName)),
+  bio: inoffensive("Your bio", typedText("Your bio", { max: bounds.bio })),
+  photoIds: z
+    .array(id, "Add at least one photo.")
+    .min(bounds.photos.min, "Add at least one photo.")
+    .max(bounds.photos.max, `A profile has at most ${bounds.photos.max} photos.`)
+    .refine(allDifferent, "A photo can be used only once."),
+  tags: z
+    .array(z.string().trim().toLowerCase().refine(isTag, "Choose interests from the list."), TAG_COUNT)
+    .min(bounds.tags.min, TAG_COUNT)
+    .max(bounds.tags.max, TAG_COUNT)
+    .refine(allDifferent, "An interest can be chosen only once."),
+  gender: gender.nullish(),
+  showMe,
+  minAge: ageBound,
+  maxAge: ageBound,
+  /** Left out, it stays as it was. */
+  onlyPeopleIWouldSee: z.boolean().optional(),
+});
+
+export const profileInput = profileFields.refine(({ minAge, maxAge }) => !minAge || !maxAge || minAge <= maxAge, {
+  path: ["maxAge"],
+  error: "The oldest age cannot be below the youngest.",
+});
 
 export type ProfileInput = z.input<typeof profileInput>;
+
+export type ProfileChange = Partial<z.output<typeof profileFields>>;
 
 export const ownProfile = z.object({
   displayName: z.string(),
@@ -107,6 +111,13 @@ export const profileRoutes = {
     summary: "Create or replace the profile",
     access: "adult",
     body: profileInput,
+    reply: ownProfile,
+  },
+  changeProfile: {
+    method: "PATCH",
+    path: "/me/profile",
+    summary: "Change only the fields that are given",
+    body: profileFields.partial(),
     reply: ownProfile,
   },
 } as const satisfies RouteTable;

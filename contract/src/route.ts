@@ -7,7 +7,7 @@ import type * as z from "zod";
 export type Access = "public" | "account" | "adult" | "member" | "moderator";
 
 export type Route = {
-  method: "GET" | "POST" | "PUT" | "DELETE";
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
   path: string;
   summary: string;
   /** Defaults to `member`, so a route is closed unless it says otherwise. */

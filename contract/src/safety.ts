@@ -49,6 +49,8 @@ export const safetyRoutes = {
       reason: reportReason,
       note: typedText("The note", { max: bounds.reportNote }).nullish(),
       conversationId: id.nullish(),
+      /** Messages of that chat for the moderator to read, however old. */
+      messageIds: z.array(id).max(bounds.pickedMessages, `Pick at most ${bounds.pickedMessages} messages.`).optional(),
     }),
     reply: byId,
   },

@@ -8,7 +8,7 @@ import { block, suspend } from "../testing/safety";
 import { ADA, ownFacts, setScene, type Scene } from "../testing/scene";
 import { productFeatures } from "./features";
 import { confirmAge } from "./features/account";
-import { setRole } from "./features/moderation";
+import { setRole } from "./features/members";
 import type { Feature } from "./infrastructure/feature";
 
 async function become(caller: Caller, { server, ada, ben, moderator }: Scene) {

@@ -5,7 +5,7 @@ import { photoForm, testServer } from "../testing";
 import { PAGE_STATUSES, routeRows, socketRows, type Request } from "../testing/accessTable";
 import { hostile, junk } from "../testing/hostileInput";
 import { ownFacts, setScene } from "../testing/scene";
-import { setRole } from "./features/moderation";
+import { setRole } from "./features/members";
 import { sql } from "./infrastructure/database";
 
 const search = { seed: Number(process.env.SEED ?? 1), numRuns: Number(process.env.RUNS ?? 60), endOnFailure: true };

@@ -59,6 +59,7 @@ export function routeRows(scene: Scene, own: OwnFacts): Record<keyof typeof rout
     uploadPhoto: ["adult", { body: photoForm(picture) }],
     readPhoto: ["adult", at(ids.photoId), { ...unseen, noProfile: "not_found" }],
     saveProfile: ["adult", { body: own.profile }, { noProfile: "invalid_input" }],
+    changeProfile: ["member", { body: { showMe: "everyone" } }],
     saveLocation: ["adult", { body: { mode: "city", cityId: "berlin" } }],
     saveNotifications: ["member", { body: toggles }],
     acknowledgeWarning: ["member", at(ids.warningId), { unrelated: "not_found" }],

@@ -66,8 +66,10 @@ export class MatchingModel {
       const theirs = this.standingSwipe(other, who);
       if (other === who || !mark || this.members[other].status !== "active") return false;
       if (this.blocks.has(`${who} ${other}`) || this.blocks.has(`${other} ${who}`)) return false;
-      if (mark.hidden && !(theirs?.decision === "like" && theirs.event === event)) return false;
-      if (this.members[other].onlyPeopleIWouldSee && !this.wouldSee(other, who)) return false;
+      if (mark.hidden && theirs?.decision !== "like") return false;
+      const { onlyPeopleIWouldSee, showMe } = this.members[other];
+      const sought = this.wouldSee(other, who) && (showMe === "everyone" || this.members[who].gender);
+      if (onlyPeopleIWouldSee && !sought) return false;
       if (this.matchesBetween(who, other).some((match) => match.event === event)) return false;
       return this.wouldSee(who, other) && !this.standingSwipe(who, other);
     });

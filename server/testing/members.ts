@@ -1,7 +1,7 @@
 import { profileInput, type ProfileInput } from "@meetup/contract";
 import sharp from "sharp";
-import { confirmAge } from "../src/features/account";
-import { admit, openSession } from "../src/features/auth";
+import { admit, confirmAge } from "../src/features/account";
+import { openSession } from "../src/features/auth";
 import { saveProfile, storePhoto } from "../src/features/profile";
 import type { Services } from "../src/infrastructure/services";
 import { apiClient } from "./client";

@@ -1,5 +1,5 @@
 import { routes, type ErrorReply, type ModeratorAction, type ReportReason } from "@meetup/contract";
-import { setRole } from "../src/features/moderation";
+import { setRole } from "../src/features/members";
 import { sql } from "../src/infrastructure/database";
 import { say } from "./chats";
 import { matchUp } from "./matching";

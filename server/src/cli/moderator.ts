@@ -1,5 +1,5 @@
 import { emailAddress, type Role } from "@meetup/contract";
-import { setRole } from "../features/moderation/roles";
+import { setRole } from "../features/members";
 import { withDatabase } from "./database";
 import { CommandFailure } from "./failure";
 

@@ -2,13 +2,18 @@ import { ageOn, bounds } from "@meetup/contract";
 import { sql } from "../../infrastructure/database";
 import { refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
-import { utcDate } from "../../infrastructure/time";
-import { refusalFor, refuseIdentity, requireWelcomeIdentity } from "../auth";
+import { MINUTE, shifted, utcDate } from "../../infrastructure/time";
+import { refusalFor, refuseIdentity, removeAccount, requireWelcomeIdentity, storeBirthDate } from "../members";
 
 /** Stores an adult's birth date for good. For a minor, nothing remains but the refusal of their identity. */
-export async function confirmAge({ db, clock }: Services, userId: string, birthDate: string): Promise<void> {
+export async function confirmAge(
+  { db, clock }: Services,
+  userId: string,
+  birthDate: string,
+  utcOffsetMinutes = 0,
+): Promise<void> {
   const now = clock();
-  const age = ageOn(birthDate, utcDate(now));
+  const age = ageOn(birthDate, utcDate(shifted(now, utcOffsetMinutes * MINUTE)));
   // A slip of the finger must not refuse an identity for good.
   if (age < 0) throw refuseField("birthDate", "That date is in the future.");
   if (age > bounds.oldestAge) throw refuseField("birthDate", "Check the year.");
@@ -21,10 +26,10 @@ export async function confirmAge({ db, clock }: Services, userId: string, birthD
     if (user.stored) throw refuseField("birthDate", "Your date of birth cannot be changed.", "conflict");
     if (adult) {
       await requireWelcomeIdentity(tx, user.authId);
-      await tx.run(sql`UPDATE users SET birth_date = ${birthDate}, terms_accepted_at = ${now} WHERE id = ${userId}`);
+      await storeBirthDate(tx, userId, birthDate, now);
     } else {
       await refuseIdentity(tx, user.authId, "underage", now);
-      await tx.run(sql`DELETE FROM users WHERE id = ${userId}`);
+      await removeAccount(tx, userId);
     }
   });
   if (!adult) throw refusalFor("underage");

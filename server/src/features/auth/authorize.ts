@@ -4,7 +4,7 @@ import type { Viewer } from "../../infrastructure/http/endpoint";
 import { Refusal } from "../../infrastructure/refusal";
 import { tokenHash } from "../../infrastructure/secrets";
 import type { Services } from "../../infrastructure/services";
-import { refusalFor } from "./identities";
+import { refusalFor } from "../members";
 import { signedOut } from "./sessions";
 
 type Caller = Viewer & { status: string; current: boolean; adult: boolean; hasProfile: boolean };

@@ -6,7 +6,7 @@ import { refuseField } from "../../infrastructure/refusal";
 import type { KeyedHash } from "../../infrastructure/secrets";
 import type { Services } from "../../infrastructure/services";
 import { DAY, MINUTE, shifted } from "../../infrastructure/time";
-import { identityOf } from "./identities";
+import { identityOf } from "../members";
 
 const { digits, minutes, tries } = bounds.signInCode;
 

@@ -3,21 +3,13 @@ import { sql } from "../../infrastructure/database";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import type { Services } from "../../infrastructure/services";
-import { admit } from "./accounts";
-import { mailCode, redeemCode } from "./codes";
-import { closeSession, openSession, rotateSession } from "./sessions";
+import { mailCode } from "./codes";
+import { closeSession, rotateSession } from "./sessions";
 
-export { admit, mailCode, openSession, redeemCode };
+export { mailCode };
 export { authorize } from "./authorize";
-export { forgetCode } from "./codes";
-export {
-  identityOf,
-  lockIdentity,
-  lockIdentityOf,
-  refusalFor,
-  refuseIdentity,
-  requireWelcomeIdentity,
-} from "./identities";
+export { forgetCode, redeemCode } from "./codes";
+export { closeSessionsOf, openSession } from "./sessions";
 
 async function forgetExpired({ db, clock }: Services): Promise<void> {
   await db.run(sql`DELETE FROM sign_in_codes WHERE expires_at <= ${clock()}`);
@@ -29,13 +21,6 @@ export const authFeature: Feature = {
     endpoint(routes.requestCode, async (services, { body, request }) => {
       await mailCode(services, body.email, request.ip);
       return { expiresInSeconds: bounds.signInCode.minutes * 60 };
-    }),
-    endpoint(routes.verifyCode, async (services, { body }) => {
-      await redeemCode(services, body.email, body.code);
-      const now = services.clock();
-      return services.db.transaction(async (tx) =>
-        openSession(tx, await admit(tx, services.keyedHash, body.email, now), now),
-      );
     }),
     endpoint(routes.refreshSession, (services, { body }) => rotateSession(services, body.refreshToken)),
     endpoint(routes.signOut, (services, { body }) => closeSession(services, body.refreshToken)),

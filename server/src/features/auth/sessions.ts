@@ -4,7 +4,7 @@ import { Refusal } from "../../infrastructure/refusal";
 import { randomToken, tokenHash } from "../../infrastructure/secrets";
 import type { Services } from "../../infrastructure/services";
 import { DAY, HOUR, shifted } from "../../infrastructure/time";
-import { refusalFor } from "./identities";
+import { refusalFor } from "../members";
 
 const SESSION_TOKEN_MS = HOUR;
 const REFRESH_TOKEN_MS = 90 * DAY;
@@ -51,4 +51,8 @@ export async function closeSession({ db }: Services, refreshToken: string): Prom
       RETURNING user_id AS "userId"`);
     if (closed) tx.disconnect(closed.userId);
   });
+}
+
+export async function closeSessionsOf(tx: Queries, userIds: string[]): Promise<void> {
+  await tx.run(sql`DELETE FROM sessions WHERE user_id = ANY (${userIds})`);
 }

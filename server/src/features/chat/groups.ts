@@ -1,11 +1,13 @@
 import type { Person } from "@meetup/contract";
-import { spend, type Allowance } from "../../infrastructure/allowances";
+import type { Allowance } from "../../infrastructure/allowances";
 import { sql, type Queries } from "../../infrastructure/database";
 import { Refusal, refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { DAY } from "../../infrastructure/time";
 import { pinEvent, requireOpenEvent } from "../eventRules";
-import { lockMembers, maySee, maySeeAtEvent, personJson } from "../people";
+import { isGoing } from "../interests";
+import { lockMembers, spendByIdentity } from "../members";
+import { maySee, maySeeAtEvent, personJson } from "../people";
 import { accountHidden, noSuchChat, seatOf } from "./access";
 import { announceToSeats, lockConversations, openConversation, seatsIn, vacateSeats } from "./membership";
 
@@ -13,8 +15,7 @@ const NEW_GROUPS: Allowance = { name: "groups", limit: 50, windowMs: DAY, messag
 
 async function requireGoing(db: Queries, userId: string, eventId: string): Promise<void> {
   const { going, shown } = await db.one<{ going: boolean; shown: boolean }>(sql`
-    SELECT ${maySee(userId, userId)} AS shown,
-      EXISTS (SELECT FROM event_interests WHERE user_id = ${userId} AND event_id = ${eventId} AND kind = 'going') AS going`);
+    SELECT ${maySee(userId, userId)} AS shown, ${isGoing(userId, eventId)} AS going`);
   if (!going) throw new Refusal("interest_required", "Mark yourself as going to start a group.");
   if (!shown) throw accountHidden();
 }
@@ -30,8 +31,7 @@ export async function listGroupCandidates(db: Queries, userId: string, givenId: 
       SELECT user_b, created_at FROM matches WHERE user_a = ${userId} AND status = 'active'
       UNION ALL SELECT user_a, created_at FROM matches WHERE user_b = ${userId} AND status = 'active'
     ) matched (id, since)
-    JOIN event_interests plan ON plan.user_id = matched.id AND plan.event_id = ${eventId} AND plan.kind = 'going'
-    WHERE ${maySeeAtEvent(userId, candidate, eventId, now)}
+    WHERE ${isGoing(candidate, eventId)} AND ${maySeeAtEvent(userId, candidate, eventId, now)}
     ORDER BY matched.since DESC, matched.id`);
   return rows.map(({ person }) => person);
 }
@@ -61,7 +61,7 @@ export async function createGroup({ db, clock }: Services, userId: string, group
     }
     const sameId = await findSameGroup(tx, userId, { ...group, eventId });
     if (sameId) return sameId;
-    await spend(tx, NEW_GROUPS, userId, now);
+    await spendByIdentity(tx, NEW_GROUPS, userId, now);
     const id = await openConversation(tx, { type: "group", eventId, name, createdBy: userId }, memberIds, now);
     announceToSeats(tx, "conversation:changed", await seatsIn(tx, [id]));
     return id;

@@ -3,8 +3,9 @@ import { forgetAllowancesOf } from "../../infrastructure/allowances";
 import { sql, type Queries } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
 import { DAY, shifted } from "../../infrastructure/time";
-import { forgetCode, lockIdentityOf } from "../auth";
+import { forgetCode } from "../auth";
 import { refreshChatsWith, withholdFromBlocked } from "../chat";
+import { lockIdentityOf, removeAccount } from "../members";
 import { sweepPhotos } from "../profile";
 
 /** What outlives the account, less what would name its member. Foreign keys clear their id. */
@@ -50,7 +51,7 @@ export async function deleteAccount(services: Services, userId: string): Promise
     await refreshChatsWith(tx, userId);
     await forgetAllowancesOf(tx, userId);
     await forgetCode(tx, keyedHash, user.email);
-    await tx.run(sql`DELETE FROM users WHERE id = ${userId}`);
+    await removeAccount(tx, userId);
   });
   await sweepPhotos(services).catch((err: unknown) => log.error({ err }, "photo files are left for the next sweep"));
 }

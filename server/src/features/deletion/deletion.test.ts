@@ -8,7 +8,7 @@ import { decide, mark, matchUp } from "../../../testing/matching";
 import { act, block, liftAll, matchedPair, report, suspend, trySignIn, write } from "../../../testing/safety";
 import { raw, sql } from "../../infrastructure/database";
 import { DAY } from "../../infrastructure/time";
-import { identityOf } from "../auth";
+import { identityOf } from "../members";
 
 /** The tables in which any row holds the text. */
 async function tablesHolding({ db }: TestServer, text: string) {

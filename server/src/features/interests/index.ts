@@ -4,6 +4,8 @@ import { endpoint } from "../../infrastructure/http/endpoint";
 import { markEvent, unmarkEvent } from "./marking";
 
 export { markEvent };
+export { addMarks } from "./marking";
+export { hasMarked, hasMarks, isGoing, keepsHiding, marksOf, marksOn, traitsOf } from "./queries";
 
 export const interestsFeature: Feature = {
   endpoints: [

@@ -1,19 +1,19 @@
 import { bounds, type Interest, type InterestKind } from "@meetup/contract";
-import { spend, type Allowance } from "../../infrastructure/allowances";
-import { sql } from "../../infrastructure/database";
+import type { Allowance } from "../../infrastructure/allowances";
+import { sql, type Queries, type Sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
 import { DAY } from "../../infrastructure/time";
-import { pinEvent, requireOpenEvent } from "../eventRules";
-import { lockMembers } from "../people";
+import { eventMeantBy, pinEvent, requireOpenEvent } from "../eventRules";
+import { lockMembers, spendByIdentity } from "../members";
 
 const NEW_MARKS: Allowance = {
   name: "marks",
   limit: bounds.marksPerDay,
   windowMs: DAY,
-  message: `You can mark at most ${bounds.marksPerDay} events a day.`,
+  message: `You can mark at most ${bounds.marksPerDay} events a day. Your marks so far stay; try again tomorrow.`,
 };
 
-/** Without `hidden`, a new mark shows and an existing one keeps its choice. */
+/** Without `hidden`, a mark keeps the choice last made on this event, also across its removal. The first one shows. */
 export function markEvent(
   { db, clock }: Services,
   userId: string,
@@ -29,10 +29,13 @@ export function markEvent(
       WHERE user_id = ${userId} AND event_id = ${eventId}
       RETURNING kind, hidden`);
     if (changed) return changed;
-    await spend(tx, NEW_MARKS, userId, now);
+    await spendByIdentity(tx, NEW_MARKS, userId, now);
+    const hidBefore = await tx.run(sql`
+      DELETE FROM removed_hidden_marks removed
+      WHERE user_id = ${userId} AND ${eventMeantBy(sql`removed.event_id`)} = ${eventId}`);
     return tx.one<Interest>(sql`
       INSERT INTO event_interests (user_id, event_id, kind, hidden, created_at)
-      VALUES (${userId}, ${eventId}, ${kind}, ${hidden ?? false}, ${now})
+      VALUES (${userId}, ${eventId}, ${kind}, ${hidden ?? hidBefore > 0}, ${now})
       RETURNING kind, hidden`);
   });
 }
@@ -42,6 +45,14 @@ export function unmarkEvent({ db }: Services, userId: string, givenId: string): 
   return db.transaction(async (tx) => {
     await lockMembers(tx, [userId]);
     const eventId = await pinEvent(tx, givenId);
-    await tx.run(sql`DELETE FROM event_interests WHERE user_id = ${userId} AND event_id = ${eventId}`);
+    await tx.run(sql`
+      WITH removed AS (DELETE FROM event_interests WHERE user_id = ${userId} AND event_id = ${eventId} RETURNING *)
+      INSERT INTO removed_hidden_marks (user_id, event_id) SELECT user_id, event_id FROM removed WHERE hidden
+      ON CONFLICT DO NOTHING`);
   });
+}
+
+/** Stores a query's rows (member, event, kind, time) as marks, with no rule or limit: for sample data. */
+export async function addMarks(db: Queries, rows: Sql): Promise<void> {
+  await db.run(sql`INSERT INTO event_interests (user_id, event_id, kind, created_at) ${rows} ON CONFLICT DO NOTHING`);
 }

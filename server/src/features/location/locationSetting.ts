@@ -1,12 +1,28 @@
-import { bounds, coarsen, type LocationSetting, type RouteRequest, type routes } from "@meetup/contract";
-import { sql, type Queries } from "../../infrastructure/database";
+import {
+  bounds,
+  coarsen,
+  type LocationMode,
+  type LocationSetting,
+  type RouteRequest,
+  type routes,
+} from "@meetup/contract";
+import { sql, type Database, type Queries } from "../../infrastructure/database";
 import { refuseField } from "../../infrastructure/refusal";
 import { cityById } from "../cities";
+import { announceAccountChange, lockMembers } from "../members";
 
 type Stored = Omit<LocationSetting, "city">;
 type LocationChange = RouteRequest<typeof routes.saveLocation>["body"];
 
 const STORED = sql`mode, lat, lng, city_id AS "cityId", radius_km AS "radiusKm"`;
+
+const BEFORE_ANY_CHOICE: Stored = {
+  mode: "city",
+  lat: null,
+  lng: null,
+  cityId: null,
+  radiusKm: bounds.radiusKm.initial,
+};
 
 function withCity(stored: Stored): LocationSetting {
   return { ...stored, city: cityById(stored.cityId ?? "") ?? null };
@@ -18,25 +34,38 @@ export async function readLocation(db: Queries, userId: string): Promise<Locatio
   return stored ? withCity(stored) : null;
 }
 
+/** Picking a city turns `device` into `city`, and leaves `off` as it is. Nothing but `mode` turns `device` on. */
+function modeAfter(saved: LocationMode, { mode, cityId }: LocationChange): LocationMode {
+  return mode ?? (saved === "device" && cityId ? "city" : saved);
+}
+
+function applyChange(saved: Stored, change: LocationChange): Stored {
+  const { lat = saved.lat, lng = saved.lng, cityId = saved.cityId, radiusKm = saved.radiusKm } = change;
+  const mode = modeAfter(saved.mode, change);
+  const storable = (degrees: number | null): number | null =>
+    mode === "device" && degrees !== null ? coarsen(degrees) : null;
+  return { mode, lat: storable(lat), lng: storable(lng), cityId, radiusKm };
+}
+
 /** A field that is left out stays as it was, and null clears it. Only `device` keeps a position. */
-export async function saveLocation(db: Queries, userId: string, change: LocationChange): Promise<LocationSetting> {
-  const { mode, lat, lng, cityId, radiusKm } = change;
+export async function saveLocation(db: Database, userId: string, change: LocationChange): Promise<LocationSetting> {
+  const { lat, lng, cityId } = change;
   if ((lat == null) !== (lng == null)) throw refuseField(lat == null ? "lat" : "lng", "Give both lat and lng.");
   if (cityId != null && !cityById(cityId)) throw refuseField("cityId", "This city is not in the list.");
-  const keepsPosition = mode === "device" && lat === undefined;
-  const storable = (degrees?: number | null): number | null =>
-    mode === "device" && degrees != null ? coarsen(degrees) : null;
-
-  const stored = await db.one<Stored>(sql`
-    INSERT INTO location_settings AS saved (user_id, mode, lat, lng, city_id, radius_km)
-    VALUES (${userId}, ${mode}, ${storable(lat)}, ${storable(lng)}, ${cityId ?? null},
-            ${radiusKm ?? bounds.radiusKm.initial})
-    ON CONFLICT (user_id) DO UPDATE SET
-      mode = excluded.mode,
-      lat = CASE WHEN ${keepsPosition} THEN saved.lat ELSE excluded.lat END,
-      lng = CASE WHEN ${keepsPosition} THEN saved.lng ELSE excluded.lng END,
-      city_id = CASE WHEN ${cityId === undefined} THEN saved.city_id ELSE excluded.city_id END,
-      radius_km = CASE WHEN ${radiusKm === undefined} THEN saved.radius_km ELSE excluded.radius_km END
-    RETURNING ${STORED}`);
-  return withCity(stored);
+  return db.transaction(async (tx) => {
+    await lockMembers(tx, [userId]);
+    const saved = await readLocation(tx, userId);
+    if (!saved && !change.mode && !cityId) throw refuseField("mode", "Choose a location mode or a city first.");
+    const next = applyChange(saved ?? BEFORE_ANY_CHOICE, change);
+    await tx.run(sql`
+      INSERT INTO location_settings (user_id, mode, lat, lng, city_id, radius_km)
+      VALUES (${userId}, ${next.mode}, ${next.lat}, ${next.lng}, ${next.cityId}, ${next.radiusKm})
+      ON CONFLICT (user_id) DO UPDATE SET
+        mode = excluded.mode, lat = excluded.lat, lng = excluded.lng, city_id = excluded.city_id, radius_km = excluded.radius_km`);
+    // A new position is not announced: two phones in two places would answer each other without end.
+    if (saved && (["mode", "cityId", "radiusKm"] as const).some((field) => saved[field] !== next[field])) {
+      announceAccountChange(tx, userId);
+    }
+    return withCity(next);
+  });
 }

@@ -3,10 +3,13 @@ import { raw, sql, type Queries, type Sql } from "../../infrastructure/database"
 import type { Services } from "../../infrastructure/services";
 import { utcDate } from "../../infrastructure/time";
 import { isOpen } from "../eventRules";
-import { notBlocked, personJson, preferencesFit, showsTo } from "../people";
+import { marksOf, marksOn } from "../interests";
+import { decidedOn, inDeck, ME, notBlocked, personJson, preferencesFit, showsTo, THEM } from "../people";
 import { openProgress, sealProgress } from "./deckCursor";
-import { decidedOn, inDeck, ME, requireBrowsing, THEM } from "./eligibility";
+import { requireBrowsing } from "./eligibility";
 import { dealPage, ADMIRERS_READ, START, turnOf, type Progress, type Waiting } from "./shuffle";
+
+const MY_EVENT = sql`me.event_id`;
 
 type Row = Waiting & { pile: "inTurn" | "admirers" | "stillEarly"; kind: InterestKind; person: Person };
 
@@ -19,17 +22,17 @@ function readWaiting(
   now: Date,
 ): Promise<Row[]> {
   const toCome = (among: Sql): Sql => sql`(
-    SELECT them.user_id AS id, ${turnOf(seed, now)} AS turn FROM event_interests them
-    WHERE them.event_id = me.event_id AND ${among} AND ${inDeck(now)} OFFSET 0) waiting`;
+    SELECT them.user_id AS id, ${turnOf(seed, now)} AS turn FROM ${marksOn(MY_EVENT)} them
+    WHERE ${among} AND ${inDeck(now)} OFFSET 0) waiting`;
   // Kept apart, `me` hides the ids from the planner, which then reuses one plan: planning costs more than running.
   return db.many<Row>(sql`
     WITH me AS MATERIALIZED (
       SELECT mine.*, ${progress.after}::float8 AS after, ${progress.early}::uuid[] AS early
-      FROM event_interests mine JOIN events ON events.id = mine.event_id
-      WHERE mine.user_id = ${viewerId} AND mine.event_id = ${eventId} AND mine.active AND mine.has_photo
+      FROM ${marksOf(viewerId)} mine JOIN events ON events.id = mine.event_id
+      WHERE mine.event_id = ${eventId} AND mine.active AND mine.has_photo
         AND ${isOpen(sql`events`, now)})
     SELECT dealt.*, ${personJson(sql`me.user_id`, sql`dealt.id`, now)} AS person,
-           (SELECT kind FROM event_interests WHERE user_id = dealt.id AND event_id = me.event_id)
+           (SELECT kind FROM ${marksOn(MY_EVENT)} theirs WHERE theirs.user_id = dealt.id)
     FROM me CROSS JOIN LATERAL (
       (SELECT 'inTurn' AS pile, * FROM ${toCome(sql`them.user_id <> ALL (me.early)`)}
        WHERE turn > me.after ORDER BY turn LIMIT ${raw(String(bounds.cardsPerPage + 1))})
@@ -47,13 +50,13 @@ function readWaiting(
 async function whyEmpty(db: Queries, viewerId: string, eventId: string, now: Date): Promise<EmptyReason> {
   const { seen, leftOut } = await db.one<{ seen: boolean; leftOut: boolean }>(sql`
     SELECT coalesce(bool_or(fits AND decided), false) AS seen, coalesce(bool_or(NOT fits AND NOT hiding), false) AS "leftOut"
-    FROM event_interests me CROSS JOIN LATERAL (
+    FROM ${marksOf(viewerId)} me CROSS JOIN LATERAL (
       SELECT ${preferencesFit(ME, THEM, now)} AS fits, them.user_id IN (${decidedOn(now)}) AS decided, them.hidden
-      FROM event_interests them
-      WHERE them.event_id = me.event_id AND them.user_id <> me.user_id
+      FROM ${marksOn(MY_EVENT)} them
+      WHERE them.user_id <> me.user_id
         AND ${showsTo(ME, THEM, now)} AND ${notBlocked(sql`me.user_id`, sql`them.user_id`)}
       OFFSET 0) other (fits, decided, hiding)
-    WHERE me.user_id = ${viewerId} AND me.event_id = ${eventId}`);
+    WHERE me.event_id = ${eventId}`);
   if (seen) return "all_seen";
   return leftOut ? "preferences" : "nobody";
 }

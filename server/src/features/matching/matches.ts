@@ -4,7 +4,8 @@ import { refuseField, Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { closeDirectConversation } from "../chat";
 import { eventBriefJson } from "../eventRules";
-import { lockMembers, maySee, personJson } from "../people";
+import { lockMembers } from "../members";
+import { maySee, personJson } from "../people";
 
 /** The active matches that fit `condition` (on `m`), as one of their two members sees them. */
 function activeMatches(viewerId: string, condition: Sql, now: Date): Sql {

@@ -1,8 +1,7 @@
 import { createHash } from "node:crypto";
 import { bounds } from "@meetup/contract";
 import { raw, sql, type Sql } from "../../infrastructure/database";
-import { preferencesFit } from "../people";
-import { ME, THEM } from "./eligibility";
+import { ME, preferencesFit, THEM } from "../people";
 
 const FIT_WEIGHT = 4;
 const TAG_WEIGHT = 5;

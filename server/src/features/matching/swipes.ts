@@ -5,8 +5,10 @@ import { refuseField, Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { MINUTE } from "../../infrastructure/time";
 import { openDirectConversation } from "../chat";
+import { marksOf } from "../interests";
 import { notifyMatch } from "../notifications";
-import { inDeck, passesLapse, requireBrowsing } from "./eligibility";
+import { inDeck, passesLapse } from "../people";
+import { requireBrowsing } from "./eligibility";
 import { lockPair, matchWith } from "./matches";
 
 const SWIPES: Allowance = {
@@ -29,8 +31,8 @@ function store(tx: Queries, swipe: Swipe, now: Date): Promise<{ likedBack: boole
   return tx.maybe(sql`
     INSERT INTO swipes (from_user_id, to_user_id, event_id, decision, created_at)
     SELECT me.user_id, them.user_id, me.event_id, ${decision}, ${now}
-    FROM event_interests me JOIN event_interests them USING (event_id)
-    WHERE me.user_id = ${fromUserId} AND me.event_id = ${eventId} AND them.user_id = ${toUserId} AND ${inDeck(now)}
+    FROM ${marksOf(fromUserId)} me JOIN ${marksOf(toUserId)} them USING (event_id)
+    WHERE me.event_id = ${eventId} AND ${inDeck(now)}
     ON CONFLICT (from_user_id, to_user_id) DO UPDATE -- a pass that has lapsed
       SET event_id = excluded.event_id, decision = excluded.decision, created_at = excluded.created_at
     RETURNING ${likes(toUserId, fromUserId)} AS "likedBack"`);

@@ -2,12 +2,12 @@ import type { ModeratorAction, ReportReason, ReportStatus } from "@meetup/contra
 import { sql, type Queries, type Transaction } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
-import { lockIdentity } from "../auth";
+import { announceAccountChange, lockIdentity } from "../members";
 import { sweepPhotos } from "../profile";
 import { removeMessage, removePhoto, removeProfileText } from "./content";
 import { logAction } from "./log";
 import { isSomeoneElse, noSuchReport, TARGET_IDENTITY } from "./queue";
-import { announceAccountChange, suspendIdentity, updateReview } from "./standing";
+import { suspendIdentity, updateReview } from "./standing";
 
 type Case = { id: string; targetId: string | null; authId: string | null; reason: ReportReason; status: ReportStatus };
 

@@ -2,8 +2,8 @@ import { sql, type Transaction } from "../../infrastructure/database";
 import { refuseField } from "../../infrastructure/refusal";
 import { refreshChatsWith } from "../chat";
 import { REMOVED_MESSAGE } from "./queue";
-import { announceAccountChange } from "./standing";
-import { lockMembers } from "../people";
+import { announceAccountChange } from "../members";
+import { lockMembers } from "../members";
 
 const REPLACEMENT_NAME = "Member";
 

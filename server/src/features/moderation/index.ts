@@ -8,7 +8,6 @@ import { mailModerators } from "./waitingMail";
 import { acknowledgeWarning } from "./warnings";
 
 export { isReported } from "./queue";
-export { setRole } from "./roles";
 export { updateReview } from "./standing";
 export { pendingWarnings } from "./warnings";
 

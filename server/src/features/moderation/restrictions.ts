@@ -3,7 +3,7 @@ import { sql } from "../../infrastructure/database";
 import { pageByOffset } from "../../infrastructure/paging";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
-import { lockIdentity } from "../auth";
+import { lockIdentity } from "../members";
 import { logAction } from "./log";
 import { isSomeoneElse } from "./queue";
 import { reinstateIdentity, updateReview } from "./standing";

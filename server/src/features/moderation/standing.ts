@@ -1,13 +1,10 @@
 import type { ReportReason } from "@meetup/contract";
 import { sql, type Transaction } from "../../infrastructure/database";
-import { refuseIdentity } from "../auth";
+import { closeSessionsOf } from "../auth";
+import { announceAccountChange, refuseIdentity, welcomeIdentityBack } from "../members";
 import { refreshChatsWith } from "../chat";
 
 // Callers of this file hold `lockIdentity` on the member.
-
-export function announceAccountChange(tx: Transaction, userId: string): void {
-  tx.announce([userId], { type: "account:changed", data: {} });
-}
 
 /** A member is under review while a moderator hides them, or an underage report about them is open. */
 export async function updateReview(tx: Transaction, userId: string): Promise<void> {
@@ -46,7 +43,7 @@ export async function suspendIdentity(tx: Transaction, suspension: Suspension, n
 }
 
 export async function reinstateIdentity(tx: Transaction, authId: string): Promise<void> {
-  await tx.run(sql`DELETE FROM refused_identities WHERE auth_id = ${authId} AND reason = 'suspended'`);
+  await welcomeIdentityBack(tx, authId);
   const userIds = await setStatus(tx, authId, "active");
-  await tx.run(sql`DELETE FROM sessions WHERE user_id = ANY (${userIds})`);
+  await closeSessionsOf(tx, userIds);
 }

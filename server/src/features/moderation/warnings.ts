@@ -2,7 +2,7 @@ import type { Warning } from "@meetup/contract";
 import { sql, type Queries } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
-import { announceAccountChange } from "./standing";
+import { announceAccountChange } from "../members";
 
 export function pendingWarnings(db: Queries, userId: string): Promise<Warning[]> {
   return db.many<Warning>(sql`

@@ -8,7 +8,7 @@ import { addUnsubscribePage } from "./unsubscribe";
 
 export { awayMail, awaySinceQueued } from "./awayMail";
 export { announceEventChanges } from "./eventChanges";
-export { wantsPush } from "./prefs";
+export { createPrefs, wantsPush } from "./prefs";
 export { recordPresence } from "./presence";
 export { messagePush, notifyMatch } from "./pushes";
 

@@ -16,6 +16,11 @@ export function wantsPush(member: string | Sql, kind: PushKind | Sql): Sql {
     SELECT FROM notification_prefs WHERE user_id = ${member} AND push_token IS NOT NULL AND ${toggleOn(kind)})`;
 }
 
+/** All four toggles start on. */
+export async function createPrefs(tx: Queries, userId: string): Promise<void> {
+  await tx.run(sql`INSERT INTO notification_prefs (user_id) VALUES (${userId}) ON CONFLICT DO NOTHING`);
+}
+
 /** Changes only what is given. Resolves to undefined when the member is gone. */
 export function savePrefs(
   db: Queries,

@@ -1,4 +1,5 @@
-export { lockMembers } from "./locks";
+export type { Who } from "../members";
+export { decidedOn, deckOf, inDeck, ME, passesLapse, THEM } from "./deck";
 export { preferencesFit, showsTo } from "./marks";
-export { personJson, readPerson } from "./person";
-export { blockedWith, couldHaveSeen, maySee, maySeeAtEvent, mayViewProfile, notBlocked, type Who } from "./visibility";
+export { ageOf, personJson, readPerson } from "./person";
+export { blockedWith, couldHaveSeen, maySee, maySeeAtEvent, mayViewProfile, notBlocked } from "./visibility";

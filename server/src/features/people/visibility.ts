@@ -1,9 +1,8 @@
 import { sql, type Sql } from "../../infrastructure/database";
 import { isOpen } from "../eventRules";
+import { marksOf } from "../interests";
+import type { Who } from "../members";
 import { notHiding, showsTo } from "./marks";
-
-/** A member's id: a value, or a column such as sql`m.user_a`. */
-export type Who = string | Sql;
 
 /** Everyone whom a member blocks or is blocked by, as a query of ids. */
 export function blockedWith(member: Who): Sql {
@@ -29,8 +28,8 @@ export function maySee(viewer: Who, other: Who): Sql {
 
 function markedTogether(viewer: Who, other: Who, now: Date, where: Sql, rule = showsTo): Sql {
   return sql`EXISTS (
-    SELECT FROM event_interests viewer_mark JOIN event_interests other_mark USING (event_id)
-    WHERE viewer_mark.user_id = ${viewer} AND other_mark.user_id = ${other} AND ${where}
+    SELECT FROM ${marksOf(viewer)} viewer_mark JOIN ${marksOf(other)} other_mark USING (event_id)
+    WHERE ${where}
       AND ${rule(sql`viewer_mark`, sql`other_mark`, now)})`;
 }
 
@@ -45,9 +44,15 @@ export function couldHaveSeen(viewer: Who, other: Who, now: Date): Sql {
   return markedTogether(viewer, other, now, beforeAnyBlock, notHiding);
 }
 
-/** `maySee` on one event, with both ways to hide. */
+/**
+ * `maySee` on one event, for the group picker. Every match has liked the viewer, so only a like given on this event
+ * or from hiding lifts a hidden mark here: an open like elsewhere does not give away a hidden plan.
+ */
 export function maySeeAtEvent(viewer: Who, other: Who, eventId: string | Sql, now: Date): Sql {
-  return sql`(${markedTogether(viewer, other, now, sql`viewer_mark.event_id = ${eventId}`)} AND ${notBlocked(viewer, other)})`;
+  const here = sql`viewer_mark.event_id = ${eventId} AND (NOT other_mark.hidden OR EXISTS (
+    SELECT FROM swipes liked JOIN ${marksOf(other)} liked_from USING (event_id)
+    WHERE liked.from_user_id = ${other} AND liked.to_user_id = ${viewer} AND liked_from.hidden))`;
+  return sql`(${markedTogether(viewer, other, now, here)} AND ${notBlocked(viewer, other)})`;
 }
 
 /** `maySee`, and the two have somewhere to meet: an open chat, or a coming event where the other is not hiding. */

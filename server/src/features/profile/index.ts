@@ -3,7 +3,7 @@ import { allTags, photoUrl, routes } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import { loadPhoto, storePhoto, sweepPhotos } from "./photos";
-import { saveProfile } from "./profiles";
+import { changeProfile, saveProfile } from "./profiles";
 import { readUploadedPhoto } from "./upload";
 
 export { saveProfile, storePhoto, sweepPhotos };
@@ -21,6 +21,7 @@ export const profileFeature: Feature = {
       loadPhoto(services, viewer, params.id, query.size),
     ),
     endpoint(routes.saveProfile, (services, { viewer, body }) => saveProfile(services, viewer.id, body)),
+    endpoint(routes.changeProfile, (services, { viewer, body }) => changeProfile(services, viewer.id, body)),
   ],
   jobs: [{ name: "sweep-photos", cron: "*/5 * * * *", run: sweepPhotos }],
   extend: async (app) => {

@@ -3,7 +3,7 @@ import { sql, type Queries } from "../../infrastructure/database";
 import { pageByOffset } from "../../infrastructure/paging";
 import { refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
-import { lockIdentity, lockIdentityOf } from "../auth";
+import { lockIdentity, lockIdentityOf } from "../members";
 import { separateInGroups } from "../chat";
 import { endMatchBetween, lockPair } from "../matching";
 

@@ -4,7 +4,7 @@ import { sql, type Queries, type Sql } from "../../infrastructure/database";
 import { refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { DAY } from "../../infrastructure/time";
-import { lockIdentityOf } from "../auth";
+import { lockIdentityOf } from "../members";
 import { updateReview } from "../moderation";
 import { couldHaveSeen } from "../people";
 

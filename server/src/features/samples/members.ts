@@ -1,9 +1,8 @@
 import { profileInput } from "@meetup/contract";
 import { sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
-import { confirmAge } from "../account";
-import { admit } from "../auth";
-import { setRole } from "../moderation";
+import { admit, confirmAge } from "../account";
+import { setRole } from "../members";
 import { saveProfile, storePhoto } from "../profile";
 import { drawPortrait } from "./portraits";
 import { readSampleData, type SampleMember } from "./sampleData";

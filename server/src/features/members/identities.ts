@@ -1,15 +1,30 @@
-import { sql, type Queries } from "../../infrastructure/database";
+import { spend, type Allowance } from "../../infrastructure/allowances";
+import { sql, type Queries, type Sql } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import type { KeyedHash } from "../../infrastructure/secrets";
 
-export type RefusalReason = "underage" | "suspended";
+/** A member's id: a value, or a column such as sql`m.user_a`. */
+export type Who = string | Sql;
+
+type RefusalReason = "underage" | "suspended";
 
 /** One identity for every `+tag` of an address, which cannot be turned back into the address. */
 export function identityOf(keyedHash: KeyedHash, email: string): string {
   return keyedHash("identity", email.replace(/\+[^@]*@/, "@"));
 }
 
-/** Sign-ups, blocks, reports, moderation and deletion of one person take turns. Take it before any other lock. */
+export function identityOfMember(member: Who): Sql {
+  return sql`(SELECT identified.auth_id FROM users identified WHERE identified.id = ${member})`;
+}
+
+/** Counts against the member's identity, so that neither a `+tag` nor a new account brings a new allowance. */
+export async function spendByIdentity(db: Queries, allowance: Allowance, userId: string, now: Date): Promise<void> {
+  const { authId } = await db.one<{ authId: string | null }>(sql`SELECT ${identityOfMember(userId)} AS "authId"`);
+  if (!authId) throw new Refusal("unauthenticated", "Sign in to continue.");
+  await spend(db, allowance, authId, now);
+}
+
+/** Sign-ups, blocks, reports, moderation and deletion of one person wait for each other. Take it before any other lock. */
 export async function lockIdentity(tx: Queries, authId: string): Promise<void> {
   await tx.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${authId}, 0))`);
 }
@@ -43,4 +58,8 @@ export async function requireWelcomeIdentity(db: Queries, authId: string): Promi
     sql`SELECT reason FROM refused_identities WHERE auth_id = ${authId}`,
   );
   if (refused) throw refusalFor(refused.reason);
+}
+
+export async function welcomeIdentityBack(db: Queries, authId: string): Promise<void> {
+  await db.run(sql`DELETE FROM refused_identities WHERE auth_id = ${authId} AND reason = 'suspended'`);
 }

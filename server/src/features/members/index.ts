@@ -1,0 +1,23 @@
+export {
+  accountsOf,
+  announceAccountChange,
+  createAccount,
+  removeAccount,
+  setRole,
+  setStatus,
+  setUnderReview,
+  storeBirthDate,
+} from "./accounts";
+export {
+  identityOf,
+  identityOfMember,
+  lockIdentity,
+  lockIdentityOf,
+  refusalFor,
+  refuseIdentity,
+  requireWelcomeIdentity,
+  spendByIdentity,
+  welcomeIdentityBack,
+  type Who,
+} from "./identities";
+export { lockMembers } from "./locks";
