@@ -1,13 +1,31 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
-import { expoEnv, root, run } from "./run.mjs";
+import { build } from "esbuild";
+import { getManifest } from "workbox-build";
+import { writeIconFont } from "./icon-font.mjs";
+import { expoCli, expoEnv, root, run } from "./run.mjs";
 
 const output = join(root, "mobile/dist/web");
 
-run("npx", ["expo", "export", "--platform", "web", "--output-dir", "dist/web"], {
+run(process.execPath, [expoCli, "export", "--platform", "web", "--output-dir", output, ...process.argv.slice(2)], {
   cwd: join(root, "mobile"),
-  env: { ...expoEnv, WEB_BASE_URL: "/app" },
+  env: { ...expoEnv, WEB_BASE_URL: "/app", ICON_FONT: await writeIconFont() },
+});
+
+const { manifestEntries, warnings } = await getManifest({
+  globDirectory: output,
+  globPatterns: ["index.html", "manifest.webmanifest", "favicon.ico", "icons/any-192.png", "**/*.{js,ttf}"],
+  dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+  maximumFileSizeToCacheInBytes: 5_000_000,
+});
+if (warnings.length > 0) throw new Error(`The app would not start offline:\n${warnings.join("\n")}`);
+await build({
+  entryPoints: [join(root, "mobile/worker/worker.ts")],
+  outdir: output,
+  bundle: true,
+  minify: true,
+  define: { "self.__WB_MANIFEST": JSON.stringify(manifestEntries) },
 });
 
 for (const file of readdirSync(output, { recursive: true }).filter((name) => /\.(js|ttf)$/.test(name))) {

@@ -1,4 +1,4 @@
-// Redraws mobile/assets. Run it after changing the mark or the palette: npx tsx scripts/draw-icons.mjs
+// Redraws the pictures in mobile/assets and mobile/public. Run it after changing the mark or the palette: npx tsx scripts/draw-icons.mjs
 import { join } from "node:path";
 import sharp from "sharp";
 import { palette } from "../mobile/src/constants/tokens.ts";
@@ -11,12 +11,16 @@ const PERFORATION = [-21.5, -8.75, 4, 16.75].map((y) => `M17 ${y}a2.4 2.4 0 0 1 
 
 /** `scale` is the ticket's length as a share of the side. Without `corner` there is no blue ground. */
 const PICTURES = {
-  icon: { side: 1024, scale: 0.62, corner: 0 },
+  "assets/icon": { side: 1024, scale: 0.62, corner: 0 },
   // Launchers may crop all but the middle 61%.
-  "adaptive-icon": { side: 1024, scale: 0.44 },
-  "notification-icon": { side: 96, scale: 0.86 },
-  splash: { side: 512, scale: 0.62, corner: 26 },
-  favicon: { side: 48, scale: 0.72, corner: 22 },
+  "assets/adaptive-icon": { side: 1024, scale: 0.44 },
+  "assets/notification-icon": { side: 96, scale: 0.86 },
+  "assets/splash": { side: 512, scale: 0.62, corner: 26 },
+  "assets/favicon": { side: 48, scale: 0.72, corner: 22 },
+  "public/icons/any-192": { side: 192, scale: 0.66, corner: 22 },
+  "public/icons/any-512": { side: 512, scale: 0.66, corner: 22 },
+  "public/icons/maskable-512": { side: 512, scale: 0.58, corner: 0 },
+  "public/icons/touch-180": { side: 180, scale: 0.62, corner: 0 },
 };
 
 for (const [name, { side, scale, corner }] of Object.entries(PICTURES)) {
@@ -27,5 +31,5 @@ for (const [name, { side, scale, corner }] of Object.entries(PICTURES)) {
   </svg>`;
   const picture = sharp(Buffer.from(svg));
   // The App Store refuses an icon that has an alpha channel.
-  await (corner === 0 ? picture.removeAlpha() : picture).toFile(join(root, `mobile/assets/${name}.png`));
+  await (corner === 0 ? picture.removeAlpha() : picture).toFile(join(root, `mobile/${name}.png`));
 }

@@ -25,7 +25,7 @@ export function ensureBuilt() {
   if (isStale("server/dist/entries/cli.js", installed, "contract/src", "server/src")) {
     run(process.execPath, ["scripts/build-server.mjs"]);
   }
-  if (isStale("mobile/dist/web/index.html", installed, "contract/src", "mobile/src", "mobile/public")) {
+  if (isStale("mobile/dist/web/worker.js", installed, "contract/src", "mobile/src", "mobile/public", "mobile/worker")) {
     console.log("Building the app…");
     run(process.execPath, ["scripts/build-web.mjs"]);
   }

@@ -47,6 +47,8 @@ export async function openPhone(server: { url: string }, { as, path = "", prepar
     await browser
   ).newContext({
     ...PHONE,
+    // It would download the whole app again for each test. webApp.test.ts allows it.
+    serviceWorkers: "block",
     storageState: { cookies: [], origins: [{ origin: server.url, localStorage: tokens ?? [] }] },
     ...options,
   });

@@ -2,7 +2,7 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@reac
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Icon } from "@/components/ui/Icon";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { palette, size, typeScale } from "@/constants/tokens";
 import { useUnreadChatCount } from "@/features/chat/hooks/useChats";
 import { StandingNotices } from "@/features/safety/components/StandingNotices";
@@ -13,12 +13,12 @@ import type { HomeRoutes } from "./types";
 
 const Tabs = createBottomTabNavigator<HomeRoutes>();
 
-function tab(title: string, icon: "calendar" | "chatbubbles" | "settings"): BottomTabNavigationOptions {
+function tab(title: string, chosenIcon: IconName, icon: IconName): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => (
-      <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? "primary" : "muted"} size={24} />
+      <Icon name={focused ? chosenIcon : icon} tone={focused ? "primary" : "muted"} size={24} />
     ),
   };
 }
@@ -45,13 +45,17 @@ export function HomeTabs(): ReactElement {
         tabBarStyle: { height: size.header + 2 + bottom, elevation: 0 },
       }}
     >
-      <Tabs.Screen name="EventsTab" component={EventsTab} options={tab("Events", "calendar")} />
+      <Tabs.Screen name="EventsTab" component={EventsTab} options={tab("Events", "calendar", "calendar-outline")} />
       <Tabs.Screen
         name="MatchesTab"
         component={MatchesTab}
-        options={{ ...tab("Matches", "chatbubbles"), tabBarBadge: unreadChats || undefined }}
+        options={{ ...tab("Matches", "chatbubbles", "chatbubbles-outline"), tabBarBadge: unreadChats || undefined }}
       />
-      <Tabs.Screen name="SettingsTab" component={SettingsTab} options={tab("Settings", "settings")} />
+      <Tabs.Screen
+        name="SettingsTab"
+        component={SettingsTab}
+        options={tab("Settings", "settings", "settings-outline")}
+      />
     </Tabs.Navigator>
   );
 }

@@ -1,9 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
-import { AgeScreen } from "@/features/account/screens/AgeScreen";
-import { CityPickerScreen } from "@/features/location/screens/CityPickerScreen";
-import { LocationPromptScreen } from "@/features/location/screens/LocationPromptScreen";
-import { ProfileSetupScreen } from "@/features/profile/screens/ProfileSetupScreen";
+import { later } from "./later";
 import { stackOptions } from "./stack";
 import type { SetupRoutes } from "./types";
 
@@ -12,14 +9,14 @@ const Stack = createNativeStackNavigator<SetupRoutes>();
 export function OnboardingFlow({ step }: { step: "age" | "profile" | "location" }): ReactElement {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
-      {step === "age" && <Stack.Screen name="Age" component={AgeScreen} />}
+      {step === "age" && <Stack.Screen name="Age" component={later("AgeScreen")} />}
 
-      {step === "profile" && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+      {step === "profile" && <Stack.Screen name="ProfileSetup" component={later("ProfileSetupScreen")} />}
 
       {step === "location" && (
         <>
-          <Stack.Screen name="LocationPrompt" component={LocationPromptScreen} />
-          <Stack.Screen name="CityPicker" component={CityPickerScreen} />
+          <Stack.Screen name="LocationPrompt" component={later("LocationPromptScreen")} />
+          <Stack.Screen name="CityPicker" component={later("CityPickerScreen")} />
         </>
       )}
     </Stack.Navigator>

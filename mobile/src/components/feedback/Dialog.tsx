@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { Modal, ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { palette, size, space } from "@/constants/tokens";
 import { useQuestion } from "@/services/questions";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Copy } from "@/components/ui/Copy";
+import { Overlay } from "@/components/ui/Overlay";
 
 /** Shows what `ask` asks. `Alert` does nothing in a browser. */
 export function Dialog(): ReactElement | null {
@@ -12,7 +13,7 @@ export function Dialog(): ReactElement | null {
   if (!question) return null;
   const { title, text, yes, no = "Cancel", danger, answer } = question;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
+    <Overlay label={title} onEscape={() => answer(false)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <Card style={styles.dialog}>
           <Copy role="heading" aria-level={2} variant="heading">
@@ -23,7 +24,7 @@ export function Dialog(): ReactElement | null {
           {no !== null && <Button kind="outline" label={no} onPress={() => answer(false)} />}
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -2,6 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
 import { palette, size as sizes, type Tone } from "@/constants/tokens";
 
+/** Write a name out in full: the web build's font holds only those that it finds in the source. */
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 type Props = { name: IconName; tone?: Tone; size?: number };

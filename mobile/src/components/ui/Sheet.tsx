@@ -1,17 +1,7 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { BackHandler, Keyboard, StyleSheet, View, type ViewProps } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { palette, radius, size, space } from "@/constants/tokens";
-import { Copy } from "./Copy";
-import { IconButton } from "./IconButton";
+import { useId, useLayoutEffect, useState, type ReactNode } from "react";
+import { create } from "zustand";
 
-type Props = {
+export type SheetProps = {
   open: boolean;
   title: string;
   /** Called once the sheet has left the screen, whoever closed it. Set `open` to false here, and navigate only now. */
@@ -20,82 +10,27 @@ type Props = {
   children: ReactNode;
 };
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Dismiss" />;
+/** The sheets that are open or still sliding out, by id. */
+export const useSheets = create<Record<string, SheetProps>>(() => ({}));
+
+function withdraw(id: string): void {
+  useSheets.setState(({ [id]: _, ...others }) => others, true);
 }
 
-// The library's own background and handle announce themselves as sliders.
-function Background({ style }: ViewProps): ReactElement {
-  return <View style={[style, styles.background]} />;
-}
+/** Hands its content to `SheetStack`, so that a screen with a sheet starts without the gesture libraries. */
+export function Sheet({ onClosed, ...props }: SheetProps): null {
+  const id = useId();
+  const [onScreen, setOnScreen] = useState(false);
+  if (props.open && !onScreen) setOnScreen(true);
 
-export function Sheet({ open, title, onClosed, children }: Props): ReactElement {
-  const modal = useRef<BottomSheetModal>(null);
-  const shown = useRef(false);
-  const { top, bottom } = useSafeAreaInsets();
-  const dismiss = (): void => modal.current?.dismiss();
+  function finish(): void {
+    setOnScreen(false);
+    onClosed();
+  }
 
-  // The library calls the callback that it held when the closing began, which is a render behind.
-  const latestOnClosed = useRef(onClosed);
-  useEffect(() => {
-    latestOnClosed.current = onClosed;
+  useLayoutEffect(() => {
+    if (onScreen) useSheets.setState({ [id]: { ...props, onClosed: finish } });
   });
-
-  useEffect(() => {
-    if (!open) {
-      if (shown.current) dismiss();
-      return undefined;
-    }
-    shown.current = true;
-    Keyboard.dismiss();
-    modal.current?.present();
-    if (process.env.EXPO_OS !== "android") return undefined;
-    const back = BackHandler.addEventListener("hardwareBackPress", () => (dismiss(), true));
-    return () => back.remove();
-  }, [open]);
-
-  return (
-    <BottomSheetModal
-      ref={modal}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      topInset={top + size.header}
-      handleComponent={null}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      onDismiss={() => {
-        shown.current = false;
-        latestOnClosed.current();
-      }}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          aria-modal
-          style={[styles.content, { paddingBottom: bottom + space.page }]}
-        >
-          <View style={styles.header}>
-            <Copy role="heading" aria-level={2} variant="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </Copy>
-            <IconButton icon="close" label="Close" onPress={dismiss} />
-          </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
-  );
+  useLayoutEffect(() => (onScreen ? () => withdraw(id) : undefined), [id, onScreen]);
+  return null;
 }
-
-const styles = StyleSheet.create({
-  background: {
-    backgroundColor: palette.page,
-    borderTopLeftRadius: radius.bubble,
-    borderTopRightRadius: radius.bubble,
-  },
-  content: { gap: space.card, paddingHorizontal: space.page, paddingTop: space.small },
-  header: { flexDirection: "row", alignItems: "center", marginRight: -space.card },
-  title: { flex: 1 },
-});

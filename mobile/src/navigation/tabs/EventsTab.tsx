@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { EventsScreen } from "@/features/events/screens/EventsScreen";
-import { OwnEventsScreen } from "@/features/events/screens/OwnEventsScreen";
+import { later } from "@/navigation/later";
 import { stackOptions } from "@/navigation/stack";
 import type { EventsTabRoutes } from "@/navigation/types";
 
@@ -11,7 +11,7 @@ export function EventsTab(): ReactElement {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Events" component={EventsScreen} />
-      <Stack.Screen name="OwnEvents" component={OwnEventsScreen} />
+      <Stack.Screen name="OwnEvents" component={later("OwnEventsScreen")} />
     </Stack.Navigator>
   );
 }

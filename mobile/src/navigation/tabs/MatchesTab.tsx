@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
-import { InboxScreen } from "@/features/chat/screens/InboxScreen";
+import { later } from "@/navigation/later";
 import { stackOptions } from "@/navigation/stack";
 import type { MatchesTabRoutes } from "@/navigation/types";
 
@@ -9,7 +9,7 @@ const Stack = createNativeStackNavigator<MatchesTabRoutes>();
 export function MatchesTab(): ReactElement {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="Inbox" component={later("InboxScreen")} />
     </Stack.Navigator>
   );
 }

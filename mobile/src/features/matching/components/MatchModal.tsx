@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { Modal, StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toast } from "@/components/feedback/Toast";
 import { Button } from "@/components/ui/Button";
 import { Copy } from "@/components/ui/Copy";
 import { Icon } from "@/components/ui/Icon";
 import { MeetInPublic } from "@/components/ui/Notice";
+import { Overlay } from "@/components/ui/Overlay";
 import { Page } from "@/components/ui/Page";
 import { Portrait } from "@/components/ui/Portrait";
 import { palette, size, space } from "@/constants/tokens";
@@ -24,7 +24,6 @@ export function MatchModal(): ReactElement | null {
   const match = useNewMatch();
   const { profile } = useAccount();
   const { top } = useSafeAreaInsets();
-  const reducedMotion = useReducedMotion();
   if (!match) return null;
   const { person, event, conversationId } = match;
 
@@ -42,13 +41,7 @@ export function MatchModal(): ReactElement | null {
     </>
   );
   return (
-    <Modal
-      aria-label={TITLE}
-      animationType={reducedMotion ? "none" : "fade"}
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={close}
-    >
+    <Overlay fades label={TITLE} onEscape={close}>
       <View style={[styles.column, { paddingTop: top }]}>
         <Page footer={footer}>
           <View style={styles.centre}>
@@ -71,7 +64,7 @@ export function MatchModal(): ReactElement | null {
         {/* The app's own is under this modal. */}
         <Toast />
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

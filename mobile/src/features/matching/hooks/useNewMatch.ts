@@ -26,7 +26,7 @@ export function useNewMatch(): Match | undefined {
     withdrawNews((match) => match.conversationId === closed.conversationId),
   );
 
-  // iOS presents one modal at a time, so an open dialog goes first.
+  // An open dialog is answered first.
   const asking = useQuestion((question) => question !== null);
   const match = useMatchNews(({ waiting }) => (asking ? undefined : waiting[0]));
   const matchId = match?.id;
