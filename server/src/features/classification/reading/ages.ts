@@ -1,0 +1,49 @@
+/** Whom the stated ages let in. `fromChildhood` is "5 and up": a child's age, with no upper end. */
+export type StatedAges = { group: "minors" | "fromChildhood" | "adults"; text: string };
+
+const TO = String.raw` ?(?:-|–|—|to|through|thru|and|&) ?`;
+const UNIT = String.raw`(?: ?(?:months?|mos?\.?|years?|yrs?\.?))?`;
+const AGES = String.raw`\bage[sd]?(?: group| range)?:? ?\(?`;
+const UPWARDS = String.raw` ?(?:\+|(?:years? )?(?:and|&|or) (?:up|over|older|above))`;
+const GRADE = String.raw`(?:pre-?k|[jst]?k|\d\d?(?:st|nd|rd|th)?)`;
+
+const STATEMENT = new RegExp(
+  [
+    String.raw`${AGES}(?:birth|\d\d?(?:\.5)?)${UNIT}${TO}(?<upTo>\d\d?)\b(?<inMonths> ?mo)?`,
+    String.raw`\b(?:birth|\d\d?)${UNIT}${TO}(?:age )?(?<upToYears>\d\d?)[ -]?(?:(?:years?|yrs?)(?:[ -]olds?| of age|\)|$)|(?<months>months?(?:[ -]old|\)|$)))`,
+    String.raw`${AGES}(?<upToAge>\d\d?) (?:and|&|or) (?:under|younger)`,
+    String.raw`${AGES}(?<from>\d\d?)${UPWARDS}`,
+    String.raw`\b(?<adult>18|19|21)${UPWARDS}`,
+    String.raw`(?<school>\b(?:grades?|gr\.) ?${GRADE}\b(?:${TO}${GRADE}\b)?|\b\d\d?(?:st|nd|rd|th)[ -]grade(?:rs?)?\b|\bu(?:[89]|1[0-8])\b)`,
+  ].join("|"),
+  "gi",
+);
+
+// "Free for ages 3-12" and "ages 12-15 need an adult" are terms of entry to something for everyone.
+const TERMS_BEFORE = /(?:[$€£]\d[\d.]* ?|free |admission |tickets? |discount )(?:for |per |\/ ?)?(?:\w+ )?\(?$/i;
+const TERMS_AFTER =
+  /^[^.\n]{0,12}?(?:[$€£] ?\d|\bfree\b|\bmust\b|\bneed\b|\brequire|\bwelcome\b|\bwith (?:an? )?(?:adult|parent|guardian))/i;
+const OLDEST_MINOR = 19;
+
+function groupOf(found: Record<string, string | undefined>): StatedAges["group"] | undefined {
+  if (found.school || found.inMonths || found.months) return "minors";
+  const oldest = Number(found.upTo ?? found.upToYears ?? found.upToAge);
+  if (oldest) return oldest <= OLDEST_MINOR ? "minors" : "adults";
+  const youngest = Number(found.from ?? found.adult);
+  return youngest >= 16 ? "adults" : youngest <= 10 ? "fromChildhood" : undefined;
+}
+
+/** The ages or school grades that a text says an event is for. */
+export function agesIn(text: string): StatedAges[] {
+  const stated: StatedAges[] = [];
+  for (const match of text.matchAll(STATEMENT)) {
+    const group = groupOf(match.groups ?? {});
+    const end = match.index + match[0].length;
+    const isTerms =
+      TERMS_BEFORE.test(text.slice(Math.max(0, match.index - 30), match.index)) ||
+      TERMS_AFTER.test(text.slice(end, end + 40));
+    if (group && (group === "adults" || !isTerms) && !stated.some((earlier) => earlier.group === group))
+      stated.push({ group, text: match[0] });
+  }
+  return stated;
+}

@@ -1,0 +1,36 @@
+import { foldText } from "../../../infrastructure/text";
+
+const LAST_LATIN = 0x24f;
+const [BETWEEN_WORDS, UNSPOKEN] = [0, 1];
+const SEED = 0x811c9dc5 | 0;
+
+/** Each Latin character's plain lower-case letter or digit. */
+const LETTERS = Uint8Array.from({ length: LAST_LATIN + 1 }, (_, code) => {
+  const plain = /^[a-z0-9]/.exec(foldText(String.fromCharCode(code)))?.[0];
+  return plain ? plain.charCodeAt(0) : code === 0x27 ? UNSPOKEN : BETWEEN_WORDS;
+});
+
+const letterAt = (text: string, index: number): number => {
+  const code = text.charCodeAt(index);
+  if (code <= LAST_LATIN) return LETTERS[code] ?? BETWEEN_WORDS;
+  return code === 0x2019 || (code >= 0x300 && code <= 0x36f) ? UNSPOKEN : BETWEEN_WORDS;
+};
+
+/**
+ * A text's words as 30-bit hashes (FNV-1a), ignoring case, accents and apostrophes. Making no strings keeps it fast,
+ * and lets weights be stored without the words that they were learnt from.
+ */
+export function hashedWords(text: string): number[] {
+  const words: number[] = [];
+  let hash = SEED;
+  for (let index = 0; index < text.length; index++) {
+    const letter = letterAt(text, index);
+    if (letter > UNSPOKEN) hash = Math.imul(hash ^ letter, 0x01000193);
+    else if (letter === BETWEEN_WORDS && hash !== SEED) {
+      words.push(hash >>> 2);
+      hash = SEED;
+    }
+  }
+  if (hash !== SEED) words.push(hash >>> 2);
+  return words;
+}
