@@ -24,6 +24,13 @@ export const message = z.object({
 
 export type Message = z.infer<typeof message>;
 
+export const messagePage = listOf(message).extend({
+  /** If it differs from an earlier page's, a block, deletion, new name or removal has changed the older messages. */
+  version: z.string(),
+});
+
+export type MessagePage = z.infer<typeof messagePage>;
+
 export const conversation = z.object({
   id,
   type: z.enum(["direct", "group"]),
@@ -38,6 +45,11 @@ export const conversation = z.object({
   memberIds: z.array(id),
   /** Null once that account is deleted. */
   createdBy: id.nullable(),
+  /** A group's creator, if the viewer may see them. */
+  creatorName: z.string().nullable(),
+  createdAt: instant,
+  /** False for a group that the viewer was added to and has not looked at. */
+  opened: z.boolean(),
   memberCount: z.int(),
   readOnly: z.boolean(),
   lastMessage: message.nullable(),
@@ -50,6 +62,8 @@ export type Conversation = z.infer<typeof conversation>;
 export const fullConversation = conversation.extend({
   /** The others whom the viewer may see. */
   members: z.array(person),
+  /** Those who left the group, in that order, less any whom the viewer may not see. */
+  departures: z.array(z.object({ id, displayName: z.string(), leftAt: instant })),
   /** Members of this group whom the viewer has blocked. Only the blocker is told. */
   blockedNames: z.array(z.string()),
 });
@@ -102,13 +116,13 @@ export const chatRoutes = {
     summary: "A page of messages, oldest first; the newest page unless `after` or `before` is given",
     params: byId,
     query: z.object({ after: id.optional(), before: id.optional(), cursor }),
-    reply: listOf(message),
+    reply: messagePage,
   },
   markRead: {
     method: "PUT",
     path: "/conversations/:id/read",
-    summary: "Clear the member's own unread count up to a message",
+    summary: "Record that the member opened a chat, and clear their own unread count up to a message",
     params: byId,
-    body: z.object({ messageId: id }),
+    body: z.object({ messageId: id.optional() }),
   },
 } as const satisfies RouteTable;

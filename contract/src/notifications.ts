@@ -1,6 +1,7 @@
 import * as z from "zod";
+import { eventBrief } from "./events";
 import type { RouteTable } from "./route";
-import { typedLine } from "./values";
+import { byId, id, instant, listOf, typedLine } from "./values";
 
 export const notificationToggles = z.object({
   match: z.boolean(),
@@ -18,7 +19,28 @@ export type PushKind = z.infer<typeof pushKind>;
 export const notificationPrefs = notificationToggles.extend({ pushToken: z.string().nullable() });
 export type NotificationPrefs = z.infer<typeof notificationPrefs>;
 
+export const eventNews = z.object({
+  id,
+  event: eventBrief,
+  change: z.enum(["cancelled", "unlisted", "changed"]),
+  createdAt: instant,
+});
+
+export type EventNews = z.infer<typeof eventNews>;
+
 export const notificationRoutes = {
+  listEventNews: {
+    method: "GET",
+    path: "/me/event-news",
+    summary: "Changes to marked events that the member has not been shown, soonest event first",
+    reply: listOf(eventNews),
+  },
+  dismissEventNews: {
+    method: "DELETE",
+    path: "/me/event-news/:id",
+    summary: "Record that the member has been shown a piece of news, which also stops its e-mail",
+    params: byId,
+  },
   saveNotifications: {
     method: "PUT",
     path: "/me/notifications",

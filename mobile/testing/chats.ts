@@ -1,7 +1,7 @@
 import { routes, type Match, type ServerFrame } from "@meetup/contract";
 import { waitFor } from "@testing-library/react-native";
-import type { OpenLine } from "@/services/socket/line";
-import { openWebSocketLine } from "@/services/socket/webSocketLine";
+import type { OpenConnection } from "@/services/socket/connection";
+import { openWebSocket } from "@/services/socket/webSocket";
 import { server, type Member } from ".";
 
 /** A member who is through onboarding. */
@@ -17,18 +17,22 @@ export async function matchUp(first: Member, second: Member, eventId: string): P
     await server.call(member, routes.markEvent, { params, body: { kind: "going" } });
   await server.call(first, routes.swipe, { params, body: { toUserId: second.id, decision: "like" } });
   const { match } = await server.call(second, routes.swipe, { params, body: { toUserId: first.id, decision: "like" } });
-  await server.call(first, routes.markMatchSeen, { params: { id: match.id }, body: {} });
+  for (const member of [first, second])
+    await server.call(member, routes.markMatchSeen, { params: { id: match.id }, body: {} });
   return match;
 }
 
 const opened: { close: () => void }[] = [];
-afterEach(() => opened.splice(0).forEach((line) => line.close()));
+afterEach(() => opened.splice(0).forEach((connection) => connection.close()));
 
 /** Another member's phone. Rejects if the handshake is refused. */
-export async function connectPeer({ sessionToken }: { sessionToken: string }, openLine: OpenLine = openWebSocketLine) {
+export async function connectPeer(
+  { sessionToken }: { sessionToken: string },
+  openConnection: OpenConnection = openWebSocket,
+) {
   const frames: ServerFrame[] = [];
-  const line = await new Promise<ReturnType<OpenLine>>((resolve, reject) => {
-    const opening = openLine(sessionToken, {
+  const connection = await new Promise<ReturnType<OpenConnection>>((resolve, reject) => {
+    const opening = openConnection(sessionToken, {
       onOpen: () => resolve(opening),
       onFrame: (frame) => frames.push(frame),
       onClose: () => reject(new Error("Refused")),
@@ -36,9 +40,9 @@ export async function connectPeer({ sessionToken }: { sessionToken: string }, op
     opened.push(opening);
   });
   return {
-    line,
+    connection,
     say: (conversationId: string, text: string, clientId?: string) =>
-      line.send({ type: "message:send", data: { conversationId, text, clientId } }),
+      connection.send({ type: "message:send", data: { conversationId, text, clientId } }),
     /** The data of the first `count` frames of a type, once they have come. */
     heard: (type: ServerFrame["type"], count = 1) =>
       waitFor(() => {

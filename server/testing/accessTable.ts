@@ -62,6 +62,8 @@ export function routeRows(scene: Scene, own: OwnFacts): Record<keyof typeof rout
     changeProfile: ["member", { body: { showMe: "everyone" } }],
     saveLocation: ["adult", { body: { mode: "city", cityId: "berlin" } }],
     saveNotifications: ["member", { body: toggles }],
+    listEventNews: ["member", {}],
+    dismissEventNews: ["member", at(ids.eventId)],
     acknowledgeWarning: ["member", at(ids.warningId), { unrelated: "not_found" }],
 
     listEvents: ["member", {}],

@@ -17,7 +17,7 @@ export async function matchUp(first: Member, second: Member, eventId: string) {
   await Promise.all([mark(first, eventId), mark(second, eventId)]);
   await decide(first, "like", second, eventId);
   const match = (await decide(second, "like", first, eventId))!;
-  await first.call(routes.markMatchSeen, { params: { id: match.id } });
+  await Promise.all([first, second].map((member) => member.call(routes.markMatchSeen, { params: { id: match.id } })));
   return match;
 }
 

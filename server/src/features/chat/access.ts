@@ -15,56 +15,58 @@ export function accountHidden(): Refusal {
   return new Refusal("forbidden", "You cannot chat while your profile is hidden.");
 }
 
-/** The seats, as `other`, of everyone else who is still in conversation `c`. Append further conditions with AND. */
-export function otherSeats(member: Who): Sql {
+/** The memberships, as `other`, of everyone else who is still in conversation `c`. Append further conditions with AND. */
+export function otherMembers(member: Who): Sql {
   return sql`conversation_members other
     WHERE other.conversation_id = c.id AND other.user_id <> ${member} AND other.left_at IS NULL`;
 }
 
-/** Whether the member in `seat` may read conversation `c`. A direct chat is hidden while its other member is. */
+/** Whether the member in `membership` may read conversation `c`. A direct chat is hidden while its other member is. */
 export function isReadable(): Sql {
-  const member = sql`seat.user_id`;
-  return sql`(seat.left_at IS NULL AND c.closed_at IS NULL AND (c.type = 'group' OR coalesce(
-    (SELECT ${maySee(member, sql`other.user_id`)} FROM ${otherSeats(member)}), true)))`;
+  const member = sql`membership.user_id`;
+  return sql`(membership.left_at IS NULL AND c.closed_at IS NULL AND (c.type = 'group' OR coalesce(
+    (SELECT ${maySee(member, sql`other.user_id`)} FROM ${otherMembers(member)}), true)))`;
 }
 
-/** The messages, as `m`, that the member in `seat` may see. Append further conditions with AND. */
+/** The messages, as `m`, that the member in `membership` may see. Append further conditions with AND. */
 export function visibleMessages(): Sql {
   return sql`messages m
-    WHERE m.conversation_id = seat.conversation_id AND (
-      m.sender_id = seat.user_id OR ${maySee(sql`seat.user_id`, sql`m.sender_id`)} OR m.sender_id IS NULL
-        AND NOT EXISTS (SELECT FROM withheld_messages WHERE message_id = m.id AND user_id = seat.user_id))`;
+    WHERE m.conversation_id = membership.conversation_id AND (
+      m.sender_id = membership.user_id OR ${maySee(sql`membership.user_id`, sql`m.sender_id`)} OR m.sender_id IS NULL
+        AND NOT EXISTS (SELECT FROM withheld_messages WHERE message_id = m.id AND user_id = membership.user_id))`;
 }
 
 /** Call it before a member's deletion, which would otherwise show their messages to those whom a block kept out. */
 export async function withholdFromBlocked(tx: Queries, senderId: string): Promise<void> {
   await tx.run(sql`
     INSERT INTO withheld_messages (user_id, message_id)
-    SELECT seat.user_id, m.id FROM messages m
+    SELECT membership.user_id, m.id FROM messages m
     JOIN conversations c ON c.id = m.conversation_id AND c.type = 'group'
-    JOIN conversation_members seat ON seat.conversation_id = c.id AND seat.left_at IS NULL
-    WHERE m.sender_id = ${senderId} AND seat.user_id IN (${blockedWith(senderId)})`);
+    JOIN conversation_members membership ON membership.conversation_id = c.id AND membership.left_at IS NULL
+    WHERE m.sender_id = ${senderId} AND membership.user_id IN (${blockedWith(senderId)})`);
 }
 
 export function unreadMessages(): Sql {
-  return sql`${visibleMessages()} AND m.position > seat.read_position AND m.sender_id IS DISTINCT FROM seat.user_id`;
+  return sql`${visibleMessages()} AND m.position > membership.read_position AND m.sender_id IS DISTINCT FROM membership.user_id`;
 }
 
-/** One member's `seat` with its conversation `c`. */
-export function seatOf(member: Who, conversationId: string | Sql): Sql {
-  return sql`conversation_members seat JOIN conversations c ON c.id = seat.conversation_id
-    WHERE seat.user_id = ${member} AND seat.conversation_id = ${conversationId}`;
+/** One member's `membership` with its conversation `c`. */
+export function membershipOf(member: Who, conversationId: string | Sql): Sql {
+  return sql`conversation_members membership JOIN conversations c ON c.id = membership.conversation_id
+    WHERE membership.user_id = ${member} AND membership.conversation_id = ${conversationId}`;
 }
 
 export async function requireReadable(db: Queries, userId: string, conversationId: string): Promise<void> {
-  const seat = await db.maybe<{ readable: boolean }>(sql`
-    SELECT ${isReadable()} AS readable FROM ${seatOf(userId, conversationId)}`);
-  if (!seat) throw noSuchChat();
-  if (!seat.readable) throw chatClosed();
+  const membership = await db.maybe<{ readable: boolean }>(sql`
+    SELECT ${isReadable()} AS readable FROM ${membershipOf(userId, conversationId)}`);
+  if (!membership) throw noSuchChat();
+  if (!membership.readable) throw chatClosed();
 }
 
 /** Whether a member can still open a chat, and with `unread` has something new in it. */
 export function chatAwaits(member: Who, conversationId: Sql, { unread }: { unread: boolean }): Sql {
-  const news = unread ? sql`EXISTS (SELECT FROM ${unreadMessages()})` : sql`EXISTS (SELECT FROM ${otherSeats(member)})`;
-  return sql`EXISTS (SELECT FROM ${seatOf(member, conversationId)} AND ${isReadable()} AND ${news})`;
+  const news = unread
+    ? sql`EXISTS (SELECT FROM ${unreadMessages()})`
+    : sql`EXISTS (SELECT FROM ${otherMembers(member)})`;
+  return sql`EXISTS (SELECT FROM ${membershipOf(member, conversationId)} AND ${isReadable()} AND ${news})`;
 }

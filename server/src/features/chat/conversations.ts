@@ -2,12 +2,21 @@ import { bounds, DELETED_USER, type Conversation, type FullConversation, type Pa
 import { openCursor, sealCursor } from "../../infrastructure/cursors";
 import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
+import { isoInstant } from "../../infrastructure/sqlJson";
 import { eventBriefJson } from "../eventRules";
 import { maySee, personJson } from "../people";
-import { chatClosed, isReadable, otherSeats, requireReadable, seatOf, unreadMessages, visibleMessages } from "./access";
+import {
+  chatClosed,
+  isReadable,
+  otherMembers,
+  requireReadable,
+  membershipOf,
+  unreadMessages,
+  visibleMessages,
+} from "./access";
 import { messageJson } from "./history";
 
-const viewer = sql`seat.user_id`;
+const viewer = sql`membership.user_id`;
 const other = sql`other.user_id`;
 
 type Derived = Pick<Conversation, "name" | "memberCount" | "readOnly">;
@@ -21,34 +30,37 @@ function derive({ type, name, person, memberIds }: Stored<Conversation>): Derive
   };
 }
 
-/** A stored conversation for `seat` and `c`. No part reads more than a page of messages. */
+/** A stored conversation for `membership` and `c`. No part reads more than a page of messages. */
 function conversationColumns(now: Date): Sql {
   return sql`
     c.id, c.type, c.name, c.match_id AS "matchId", c.event_id AS "eventId", ${eventBriefJson(sql`c.event_id`)} AS event,
-    (SELECT ${personJson(viewer, other, now)} FROM ${otherSeats(viewer)} AND c.type = 'direct') AS person,
-    c.created_by AS "createdBy",
+    (SELECT ${personJson(viewer, other, now)} FROM ${otherMembers(viewer)} AND c.type = 'direct') AS person,
+    c.created_by AS "createdBy", c.created_at AS "createdAt", membership.opened,
+    CASE WHEN c.type = 'group' THEN (
+      SELECT display_name FROM profiles WHERE user_id = c.created_by AND ${maySee(viewer, sql`c.created_by`)}
+    ) END AS "creatorName",
     ARRAY(
-      SELECT ${viewer} UNION ALL SELECT ${other} FROM ${otherSeats(viewer)} AND ${maySee(viewer, other)}
+      SELECT ${viewer} UNION ALL SELECT ${other} FROM ${otherMembers(viewer)} AND ${maySee(viewer, other)}
       ORDER BY 1) AS "memberIds",
     (SELECT ${messageJson()} FROM ${visibleMessages()} ORDER BY m.position DESC LIMIT 1) AS "lastMessage",
     (SELECT count(*) FROM (
       SELECT FROM ${unreadMessages()} ORDER BY m.position LIMIT ${bounds.unreadCounted}) unread) AS "unreadCount"`;
 }
 
-type Place = [activeAt: string, id: string];
+type ListKey = [activeAt: string, id: string];
 
 export async function listConversations(
   { db, clock, keyedHash }: Services,
   userId: string,
   cursor?: string,
 ): Promise<Paged<Conversation>> {
-  const place = openCursor<Place>(keyedHash, "chats", cursor);
-  const older = place ? sql`AND (c.last_activity_at, c.id) < (${place[0]}::timestamptz, ${place[1]}::uuid)` : empty;
+  const start = openCursor<ListKey>(keyedHash, "chats", cursor);
+  const older = start ? sql`AND (c.last_activity_at, c.id) < (${start[0]}::timestamptz, ${start[1]}::uuid)` : empty;
   // The subquery hides the id from the planner, which then reuses one plan: planning costs as much as running.
   const rows = await db.many<Stored<Conversation> & { activeAt: string }>(sql`
     SELECT ${conversationColumns(clock())}, c.last_activity_at AS "activeAt"
-    FROM conversation_members seat JOIN conversations c ON c.id = seat.conversation_id
-    WHERE seat.user_id = (SELECT ${userId}::uuid) AND ${isReadable()} ${older}
+    FROM conversation_members membership JOIN conversations c ON c.id = membership.conversation_id
+    WHERE membership.user_id = (SELECT ${userId}::uuid) AND ${isReadable()} ${older}
     ORDER BY c.last_activity_at DESC, c.id DESC LIMIT ${bounds.chatsPerPage + 1}`);
   const items = rows.slice(0, bounds.chatsPerPage).map((row) => ({ ...row, ...derive(row) }));
   const last = rows.length > items.length ? items.at(-1) : undefined;
@@ -65,13 +77,18 @@ export async function readConversation(
   const conversation = await db.maybe<Stored<FullConversation>>(sql`
     SELECT ${conversationColumns(now)},
       to_json(ARRAY(
-        SELECT ${personJson(viewer, other, now)} FROM ${otherSeats(viewer)} AND ${maySee(viewer, other)}
+        SELECT ${personJson(viewer, other, now)} FROM ${otherMembers(viewer)} AND ${maySee(viewer, other)}
         ORDER BY ${other})) AS members,
+      to_json(ARRAY(
+        SELECT json_build_object('id', ${other}, 'displayName', display_name, 'leftAt', ${isoInstant(sql`other.left_at`)})
+        FROM conversation_members other JOIN profiles USING (user_id)
+        WHERE other.conversation_id = c.id AND other.left_at IS NOT NULL AND ${maySee(viewer, other)}
+        ORDER BY other.left_at)) AS departures,
       ARRAY(
         SELECT display_name FROM blocks JOIN profiles ON user_id = blocked_id
-        WHERE blocker_id = ${viewer} AND blocked_id IN (SELECT ${other} FROM ${otherSeats(viewer)})
+        WHERE blocker_id = ${viewer} AND blocked_id IN (SELECT ${other} FROM ${otherMembers(viewer)})
         ORDER BY display_name) AS "blockedNames"
-    FROM ${seatOf(userId, conversationId)} AND ${isReadable()}`);
+    FROM ${membershipOf(userId, conversationId)} AND ${isReadable()}`);
   if (!conversation) throw chatClosed();
   return { ...conversation, ...derive(conversation) };
 }

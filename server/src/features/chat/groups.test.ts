@@ -183,3 +183,52 @@ test("a listed group names its members and creator, less those whom a block hide
 
   expect(await asSeenBy(cleo)).toMatchObject({ memberIds: [ana.id, cleo.id].sort() });
 });
+
+test("those who are added are told by whom, and everyone is told who left, but never of a block", async () => {
+  const server = await testServer();
+  const [{ ana, ben, eventId }, cleo] = await Promise.all([addPair(server), server.addMember({ displayName: "Cleo" })]);
+  await Promise.all([matchUp(ana, cleo, eventId), allowPush(ben), allowPush(cleo, { group: false })]);
+  const [bens, cleos] = await Promise.all([ben.connect(), cleo.connect()]);
+  const params = await ana.call(routes.createGroup, { body: { eventId, name: "Trio", memberIds: [ben.id, cleo.id] } });
+  const seenBy = (member: TestMember) => member.call(routes.readConversation, { params });
+
+  await Promise.all([caughtUp(server, ben, bens), caughtUp(server, cleo, cleos)]);
+  expect(framesOf(bens, "push")).toMatchObject([
+    { kind: "group", title: "Trio", body: "Ana added you to this group." },
+  ]);
+  expect(framesOf(cleos, "push")).toEqual([]);
+  expect([await seenBy(ana), await seenBy(ben)]).toMatchObject([
+    { opened: true },
+    { opened: false, creatorName: "Ana" },
+  ]);
+  await ben.call(routes.markRead, { params, body: {} });
+  expect(await seenBy(ben)).toMatchObject({ opened: true, departures: [] });
+
+  await cleo.call(routes.block, { params: { userId: ben.id } });
+  await cleo.call(routes.leaveGroup, { params });
+  expect((await seenBy(ana)).departures).toMatchObject([{ id: cleo.id, displayName: "Cleo" }]);
+  expect((await seenBy(ben)).departures).toEqual([]);
+});
+
+test("a chat's version changes with what its old messages would show, and with nothing else", async () => {
+  const server = await testServer();
+  const { ana, ben, cleo, groupId } = await addTrio(server);
+  const params = { id: groupId };
+  let known = "";
+  const hasChanged = async () => known !== (known = (await ben.call(routes.listMessages, { params })).version);
+  await hasChanged();
+
+  await say(await cleo.connect(), groupId, "Hello");
+  await cleo.call(routes.leaveGroup, { params });
+  expect(await hasChanged()).toBe(false);
+  for (const change of [
+    () => ben.call(routes.block, { params: { userId: cleo.id } }),
+    () => ben.call(routes.unblock, { params: { userId: cleo.id } }),
+    () => server.db.run(sql`UPDATE messages SET text = 'Removed'`),
+    () => ana.call(routes.changeProfile, { body: { displayName: "Anna" } }),
+    () => cleo.call(routes.deleteAccount),
+  ]) {
+    await change();
+    expect(await hasChanged(), String(change)).toBe(true);
+  }
+});

@@ -7,9 +7,10 @@ import { DAY } from "../../infrastructure/time";
 import { pinEvent, requireOpenEvent } from "../eventRules";
 import { isGoing } from "../interests";
 import { lockMembers, spendByIdentity } from "../members";
+import { notifyAddedToGroup } from "../notifications";
 import { maySee, maySeeAtEvent, personJson } from "../people";
-import { accountHidden, noSuchChat, seatOf } from "./access";
-import { announceToSeats, lockConversations, openConversation, seatsIn, vacateSeats } from "./membership";
+import { accountHidden, noSuchChat, membershipOf } from "./access";
+import { announceToMembers, lockConversations, openConversation, membersIn, removeMembers } from "./membership";
 
 const NEW_GROUPS: Allowance = { name: "groups", limit: 50, windowMs: DAY, message: "You can start 50 groups a day." };
 
@@ -63,17 +64,18 @@ export async function createGroup({ db, clock }: Services, userId: string, group
     if (sameId) return sameId;
     await spendByIdentity(tx, NEW_GROUPS, userId, now);
     const id = await openConversation(tx, { type: "group", eventId, name, createdBy: userId }, memberIds, now);
-    announceToSeats(tx, "conversation:changed", await seatsIn(tx, [id]));
+    announceToMembers(tx, "conversation:changed", await membersIn(tx, [id]));
+    await notifyAddedToGroup(tx, { id, name, createdBy: userId }, memberIds);
     return id;
   });
 }
 
 export async function leaveGroup({ db, clock }: Services, userId: string, conversationId: string): Promise<void> {
   await db.transaction(async (tx) => {
-    const chat = await tx.maybe<{ type: string }>(sql`SELECT c.type FROM ${seatOf(userId, conversationId)}`);
+    const chat = await tx.maybe<{ type: string }>(sql`SELECT c.type FROM ${membershipOf(userId, conversationId)}`);
     if (!chat) throw noSuchChat();
     if (chat.type !== "group") throw new Refusal("conflict", "Only a group can be left. To end this chat, unmatch.");
     const groupIds = await lockConversations(tx, sql`c.id = ${conversationId}`);
-    await vacateSeats(tx, groupIds, sql`seat.user_id = ${userId}`, clock());
+    await removeMembers(tx, groupIds, sql`membership.user_id = ${userId}`, clock());
   });
 }

@@ -2,19 +2,19 @@ import { sql, type Queries, type Sql, type Transaction } from "../../infrastruct
 import { queueMail } from "../../infrastructure/mailQueue";
 import { MATCH_MAIL } from "./mails";
 
-type Seat = { conversationId: string; userId: string };
+type Membership = { conversationId: string; userId: string };
 type Opening = { type: "direct" | "group"; eventId: string; createdBy: string; matchId?: string; name?: string };
 
-export function announceToSeats(
+export function announceToMembers(
   tx: Transaction,
   type: "conversation:closed" | "conversation:changed",
-  seats: Seat[],
+  memberships: Membership[],
 ): void {
-  for (const { conversationId, userId } of seats) tx.announce([userId], { type, data: { conversationId } });
+  for (const { conversationId, userId } of memberships) tx.announce([userId], { type, data: { conversationId } });
 }
 
-export function seatsIn(tx: Queries, conversationIds: string[]): Promise<Seat[]> {
-  return tx.many<Seat>(sql`
+export function membersIn(tx: Queries, conversationIds: string[]): Promise<Membership[]> {
+  return tx.many<Membership>(sql`
     SELECT conversation_id AS "conversationId", user_id AS "userId" FROM conversation_members
     WHERE conversation_id = ANY (${conversationIds}) AND left_at IS NULL`);
 }
@@ -33,12 +33,13 @@ export function conversationsOf(userId: string): Sql {
 export async function openConversation(tx: Queries, opening: Opening, otherIds: string[], now: Date): Promise<string> {
   const { type, eventId, createdBy, matchId = null, name = null } = opening;
   const { id } = await tx.one<{ id: string }>(sql`
-    WITH opened AS (
+    WITH created AS (
       INSERT INTO conversations (type, match_id, event_id, name, created_by, last_activity_at, created_at)
       VALUES (${type}, ${matchId}, ${eventId}, ${name}, ${createdBy}, ${now}, ${now})
       RETURNING id)
-    INSERT INTO conversation_members (conversation_id, user_id)
-    SELECT id, unnest(${[createdBy, ...otherIds]}::uuid[]) FROM opened
+    INSERT INTO conversation_members (conversation_id, user_id, opened)
+    SELECT created.id, member.id, ${type} = 'direct' OR member.id = ${createdBy}
+    FROM created, unnest(${[createdBy, ...otherIds]}::uuid[]) member (id)
     RETURNING conversation_id AS id`);
   return id;
 }
@@ -58,18 +59,18 @@ export async function openDirectConversation(
 export async function closeDirectConversation(tx: Transaction, matchId: string, now: Date): Promise<void> {
   const closed = await tx.maybe<{ id: string }>(sql`
     UPDATE conversations SET closed_at = ${now} WHERE match_id = ${matchId} AND closed_at IS NULL RETURNING id`);
-  if (closed) announceToSeats(tx, "conversation:closed", await seatsIn(tx, [closed.id]));
+  if (closed) announceToMembers(tx, "conversation:closed", await membersIn(tx, [closed.id]));
 }
 
-/** Takes the members who fit `condition` (on `c` and `seat`) out of groups that the caller has locked. */
-export async function vacateSeats(tx: Transaction, groupIds: string[], condition: Sql, now: Date): Promise<void> {
-  const vacated = await tx.many<Seat>(sql`
-    UPDATE conversation_members seat SET left_at = ${now} FROM conversations c
-    WHERE c.id = seat.conversation_id AND c.id = ANY (${groupIds}) AND seat.left_at IS NULL AND ${condition}
-    RETURNING c.id AS "conversationId", seat.user_id AS "userId"`);
-  const changedIds = vacated.map(({ conversationId }) => conversationId);
-  announceToSeats(tx, "conversation:closed", vacated);
-  announceToSeats(tx, "conversation:changed", await seatsIn(tx, changedIds));
+/** Takes the members who fit `condition` (on `c` and `membership`) out of groups that the caller has locked. */
+export async function removeMembers(tx: Transaction, groupIds: string[], condition: Sql, now: Date): Promise<void> {
+  const removed = await tx.many<Membership>(sql`
+    UPDATE conversation_members membership SET left_at = ${now} FROM conversations c
+    WHERE c.id = membership.conversation_id AND c.id = ANY (${groupIds}) AND membership.left_at IS NULL AND ${condition}
+    RETURNING c.id AS "conversationId", membership.user_id AS "userId"`);
+  const changedIds = removed.map(({ conversationId }) => conversationId);
+  announceToMembers(tx, "conversation:closed", removed);
+  announceToMembers(tx, "conversation:changed", await membersIn(tx, changedIds));
 }
 
 /**
@@ -84,11 +85,11 @@ export async function separateInGroups(tx: Transaction, blocker: string, blocked
       c.id IN ${conversationsOf(blocker)} AND (c.id IN ${conversationsOf(blocked)} OR c.created_by = ${blocked})
       OR c.id IN ${conversationsOf(blocked)} AND c.created_by = ${blocker})`,
   );
-  const isGuestOfTheOther = sql`seat.user_id = ANY (${pair}) AND c.created_by = ANY (${pair}) AND c.created_by <> seat.user_id`;
-  await vacateSeats(tx, groupIds, isGuestOfTheOther, now);
+  const isGuestOfTheOther = sql`membership.user_id = ANY (${pair}) AND c.created_by = ANY (${pair}) AND c.created_by <> membership.user_id`;
+  await removeMembers(tx, groupIds, isGuestOfTheOther, now);
   // To the blocked member this looks the same as the blocker leaving.
-  const stillSeated = (await seatsIn(tx, groupIds)).filter(({ userId }) => pair.includes(userId));
-  announceToSeats(tx, "conversation:changed", stillSeated);
+  const remaining = (await membersIn(tx, groupIds)).filter(({ userId }) => pair.includes(userId));
+  announceToMembers(tx, "conversation:changed", remaining);
 }
 
 /**
@@ -99,5 +100,5 @@ export async function refreshChatsWith(tx: Transaction, userId: string): Promise
   const chats = await tx.many<{ id: string }>(sql`
     SELECT id FROM conversations WHERE id IN ${conversationsOf(userId)} AND closed_at IS NULL`);
   const chatIds = chats.map(({ id }) => id);
-  announceToSeats(tx, "conversation:changed", await seatsIn(tx, chatIds));
+  announceToMembers(tx, "conversation:changed", await membersIn(tx, chatIds));
 }

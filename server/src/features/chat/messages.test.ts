@@ -120,6 +120,7 @@ test("history pages both ways with nothing skipped or repeated", async () => {
   expect(await ben.call(routes.listMessages, { params, query: { before: all[50]!.id } })).toEqual({
     items: all.slice(0, 50),
     nextCursor: null,
+    version: expect.any(String),
   });
   expect(await ben.call(routes.listMessages, { params, query: { after: all[119]!.id } })).toEqual({
     items: [],

@@ -9,7 +9,7 @@ import type { Services } from "../../infrastructure/services";
 import { MINUTE } from "../../infrastructure/time";
 import { messagePush, wantsPush } from "../notifications";
 import { maySee, notBlocked } from "../people";
-import { accountHidden, chatClosed, isReadable, noSuchChat, otherSeats, seatOf } from "./access";
+import { accountHidden, chatClosed, isReadable, noSuchChat, otherMembers, membershipOf } from "./access";
 import { messageJson } from "./history";
 import { GROUP_MAIL, MESSAGE_MAIL } from "./mails";
 import { lockConversations } from "./membership";
@@ -47,9 +47,9 @@ const MESSAGE_RATE: Allowance = {
 const MESSAGES_PER_COMMIT = 200;
 const FOREIGN_KEY_VIOLATION = "23503";
 
-/** In the batch's order, with null where the sender never had a seat. */
+/** In the batch's order, with null where the sender was never a member. */
 async function readStandings(tx: Queries, batch: Submission[]): Promise<(Standing | null)[]> {
-  const sender = sql`seat.user_id`;
+  const sender = sql`membership.user_id`;
   const recipient = sql`other.user_id`;
   const kind = sql`CASE c.type WHEN 'group' THEN 'group' ELSE 'message' END`;
   const rows = await tx.many<{ standing: Standing | null }>(sql`
@@ -60,11 +60,11 @@ async function readStandings(tx: Queries, batch: Submission[]): Promise<(Standin
         'senderName', (SELECT display_name FROM profiles WHERE user_id = ${sender}),
         'recipients', (
           SELECT json_agg(json_build_object('id', ${recipient}, 'push', ${wantsPush(recipient, kind)}))
-          FROM ${otherSeats(sender)} AND (c.type = 'direct' OR ${notBlocked(sender, recipient)})),
+          FROM ${otherMembers(sender)} AND (c.type = 'direct' OR ${notBlocked(sender, recipient)})),
         'earlier', (
           SELECT ${messageJson()} FROM messages m
           WHERE m.sender_id = ${sender} AND m.conversation_id = c.id AND m.client_id = given.client_id))
-      FROM ${seatOf(sql`given.sender_id`, sql`given.conversation_id`)}) AS standing
+      FROM ${membershipOf(sql`given.sender_id`, sql`given.conversation_id`)}) AS standing
     FROM unnest(
       ${batch.map(({ senderId }) => senderId)}::uuid[],
       ${batch.map(({ conversationId }) => conversationId)}::uuid[],

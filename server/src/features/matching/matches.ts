@@ -41,7 +41,7 @@ export async function listMatches(
     ? sql`AND (m.created_at, m.id) < (SELECT m.created_at, m.id FROM matches m WHERE m.id = ${cursor} AND ${involving(viewerId)})`
     : empty;
   const rows = await db.many<Match>(sql`
-    ${activeMatches(viewerId, unseen ? sql`m.unseen_by = ${viewerId}` : sql`true`, clock())} ${older}
+    ${activeMatches(viewerId, unseen ? sql`${viewerId}::uuid = ANY (m.unseen_by)` : sql`true`, clock())} ${older}
     ORDER BY m.created_at DESC, m.id DESC LIMIT ${bounds.matchesPerPage + 1}`);
   const items = rows.slice(0, bounds.matchesPerPage);
   return { items, nextCursor: rows.length > items.length ? (items.at(-1)?.id ?? null) : null };
@@ -57,7 +57,9 @@ async function otherMemberOf(db: Queries, viewerId: string, matchId: string): Pr
 
 export async function markMatchSeen({ db }: Services, viewerId: string, matchId: string): Promise<void> {
   await otherMemberOf(db, viewerId, matchId);
-  await db.run(sql`UPDATE matches SET unseen_by = NULL WHERE id = ${matchId} AND unseen_by = ${viewerId}`);
+  await db.run(sql`
+    UPDATE matches SET unseen_by = array_remove(unseen_by, ${viewerId}::uuid)
+    WHERE id = ${matchId} AND ${viewerId}::uuid = ANY (unseen_by)`);
 }
 
 /** Swipes, unmatches and blocks between two members take turns on this lock. Take it before any other. */

@@ -127,12 +127,13 @@ test("a correction replaces a swipe whose reply was lost, but never a match", as
   expect(await correct(ada, ben, "like")).toEqual(match);
 });
 
-test("a match is unseen for the earlier liker alone, until one of their devices has shown it", async () => {
+test("a match is unseen for each member, until one of their devices has shown it", async () => {
   const { server, eventId, ada, ben } = await twoAtAnEvent();
   await decide(ada, "like", ben, eventId);
   const params = { id: (await decide(ben, "like", ada, eventId))!.id };
-  expect(await matchesOf(ben, { unseen: true })).toEqual([]);
+  expect(await matchesOf(ben, { unseen: true })).toMatchObject([params]);
   await ben.call(routes.markMatchSeen, { params });
+  expect(await matchesOf(ben, { unseen: true })).toEqual([]);
   expect(await matchesOf(ada, { unseen: true })).toMatchObject([params]);
   await ada.call(routes.markMatchSeen, { params });
   expect(await matchesOf(ada, { unseen: true })).toEqual([]);

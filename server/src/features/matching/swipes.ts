@@ -55,7 +55,7 @@ async function createMatch(
   const [first, second] = [fromUserId, toUserId].sort();
   const { id } = await tx.one<{ id: string }>(sql`
     INSERT INTO matches (user_a, user_b, event_id, unseen_by, created_at)
-    VALUES (${first}, ${second}, ${eventId}, ${toUserId}, ${now}) RETURNING id`);
+    VALUES (${first}, ${second}, ${eventId}, ${[first, second]}::uuid[], ${now}) RETURNING id`);
   await openDirectConversation(tx, { matchId: id, eventId, createdBy: fromUserId, otherId: toUserId }, now);
   const match = await matchWith(tx, fromUserId, toUserId, now);
   const theirMatch = await matchWith(tx, toUserId, fromUserId, now);

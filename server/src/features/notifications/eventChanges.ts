@@ -2,7 +2,9 @@ import type { EventStatus } from "@meetup/contract";
 import { sql, type Transaction } from "../../infrastructure/database";
 import { queueMail } from "../../infrastructure/mailQueue";
 import { eventMeantBy } from "../eventRules";
-import { awayMail, awaySinceQueued } from "./awayMail";
+import { hasMarked } from "../interests";
+import { awayMail } from "./awayMail";
+import { keepEventNews } from "./eventNews";
 import { wantsPush } from "./prefs";
 
 export const EVENT_CHANGE_MAIL = awayMail({
@@ -11,8 +13,7 @@ export const EVENT_CHANGE_MAIL = awayMail({
   subject: "One of your events has changed",
   text: "An event that you marked was moved, cancelled or withdrawn. Confirm the details with the organiser.",
   // The mark has moved with a merge, or back with its undoing, since the mail was queued.
-  stillNews: (mail) => sql`${awaySinceQueued(mail)} AND EXISTS (
-    SELECT FROM event_interests WHERE user_id = ${mail.userId} AND event_id = ${eventMeantBy(mail.subjectId)})`,
+  stillNews: (mail) => hasMarked(mail.userId, eventMeantBy(mail.subjectId)),
 });
 
 type ChangedEvent = {
@@ -31,7 +32,7 @@ function describeChange({ status, listed }: ChangedEvent): string {
 }
 
 /**
- * Tells everyone who marked these events, by frame, push and away mail, in two statements for any number of ids.
+ * Tells everyone who marked these events, by frame, push, kept news and away mail, in three statements for any number of ids.
  * Call it after the events' rows are written and any marks have moved.
  */
 export async function announceEventChanges(tx: Transaction, eventIds: readonly string[], now: Date): Promise<void> {
@@ -56,6 +57,6 @@ export async function announceEventChanges(tx: Transaction, eventIds: readonly s
   const addressees = upcoming.flatMap(({ eventId, userIds }) =>
     userIds.map((userId) => ({ userId, subjectId: eventId })),
   );
-  // An earlier change that a member was online for must not hide this one.
+  await keepEventNews(tx, addressees, now);
   await queueMail(tx, EVENT_CHANGE_MAIL, addressees, now, { renew: true });
 }

@@ -3,6 +3,7 @@ import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import { Refusal } from "../../infrastructure/refusal";
 import { EVENT_CHANGE_MAIL } from "./eventChanges";
+import { dismissEventNews, listEventNews } from "./eventNews";
 import { savePrefs } from "./prefs";
 import { addUnsubscribePage } from "./unsubscribe";
 
@@ -10,7 +11,7 @@ export { awayMail, awaySinceQueued } from "./awayMail";
 export { announceEventChanges } from "./eventChanges";
 export { createPrefs, wantsPush } from "./prefs";
 export { recordPresence } from "./presence";
-export { messagePush, notifyMatch } from "./pushes";
+export { messagePush, notifyAddedToGroup, notifyMatch } from "./pushes";
 
 export const notificationsFeature: Feature = {
   endpoints: [
@@ -19,6 +20,13 @@ export const notificationsFeature: Feature = {
       if (!prefs) throw new Refusal("unauthenticated", "Sign in to continue.");
       return prefs;
     }),
+    endpoint(routes.listEventNews, async ({ db }, { viewer }) => ({
+      items: await listEventNews(db, viewer.id),
+      nextCursor: null,
+    })),
+    endpoint(routes.dismissEventNews, (services, { viewer, params }) =>
+      dismissEventNews(services, viewer.id, params.id),
+    ),
   ],
   mails: [EVENT_CHANGE_MAIL],
   extend: (app, services) => addUnsubscribePage(app, services),

@@ -98,7 +98,7 @@ test("a connected member gets no mail, until they have gone and left a message u
   expect(subjectsFor(server, ben)).toEqual(["You have an unread message"]);
 });
 
-test("a match and a changed event are mailed once, unless the member was back since or turned them off", async () => {
+test("a match and a changed event are mailed once, unless the member was shown them or turned them off", async () => {
   const server = await testServer({ now });
   const [away, back, off, liker, eventId] = await Promise.all([
     server.addMember(),
@@ -112,6 +112,8 @@ test("a match and a changed event are mailed once, unless the member was back si
   await server.announceEventChanges(eventId);
   await server.passTime(MINUTE);
   await recordPresence(server.db, [back.id], server.services.clock());
+  const [news] = (await back.call(routes.listEventNews)).items;
+  await back.call(routes.dismissEventNews, { params: { id: news!.id } });
 
   await sweepAfter(server, 5);
   await sweepAfter(server, 90);
@@ -120,6 +122,33 @@ test("a match and a changed event are mailed once, unless the member was back si
   expect(subjectsFor(server, liker)).toEqual(["One of your events has changed"]);
   expect([...subjectsFor(server, back), ...subjectsFor(server, off)]).toEqual([]);
   expect(await server.db.many(sql`SELECT FROM mail_queue`)).toEqual([]);
+});
+
+test("news of an event outlasts a visit, and an old dismissal, until it is shown", async () => {
+  const server = await testServer({ now });
+  const [ada, ben, eventId] = await Promise.all([server.addMember(), server.addMember(), server.addEvent()]);
+  await Promise.all([mark(ada, eventId), mark(ben, eventId)]);
+  const newsOf = async (member: typeof ada) => (await member.call(routes.listEventNews)).items;
+  await server.announceEventChanges(eventId);
+  const [moved] = await newsOf(ada);
+  expect(moved).toMatchObject({ change: "changed", event: { id: eventId, title: "Jazz Night" } });
+
+  await server.db.run(sql`UPDATE events SET status = 'cancelled'`);
+  await server.announceEventChanges(eventId);
+  await server.passTime(MINUTE);
+  await recordPresence(server.db, [ada.id], server.services.clock());
+  await ada.call(routes.dismissEventNews, { params: { id: moved!.id } });
+  await ben.call(routes.unmarkEvent, { params: { id: eventId } });
+  await sweepAfter(server, 5);
+
+  const [cancelled, ...others] = await newsOf(ada);
+  expect([cancelled?.change, others]).toEqual(["cancelled", []]);
+  expect(subjectsFor(server, ada)).toEqual(["One of your events has changed"]);
+  expect([await newsOf(ben), subjectsFor(server, ben)]).toEqual([[], []]);
+  await ben.call(routes.dismissEventNews, { params: { id: cancelled!.id } });
+  expect(await newsOf(ada)).toHaveLength(1);
+  await ada.call(routes.dismissEventNews, { params: { id: cancelled!.id } });
+  expect(await newsOf(ada)).toEqual([]);
 });
 
 test("a one-sided like, and a chat that closed before the sweep, send nothing", async () => {

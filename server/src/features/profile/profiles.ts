@@ -3,6 +3,7 @@ import type * as z from "zod";
 import { sql, type Queries } from "../../infrastructure/database";
 import { parseInput, refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
+import { refreshChatsWith } from "../chat";
 import { announceAccountChange, lockMembers } from "../members";
 
 const TAG_BITS = new Map(allTags.map(({ id }, place) => [id, 1n << BigInt(place)]));
@@ -60,6 +61,8 @@ function storeProfile(
         max_age = excluded.max_age, only_people_i_would_see = excluded.only_people_i_would_see, updated_at = excluded.updated_at
       RETURNING ${OWN_COLUMNS}`);
     if (saved) announceAccountChange(tx, userId);
+    // Their chats were hidden while they had no photo.
+    if (saved?.photoIds.length === 0) await refreshChatsWith(tx, userId);
     return withPhotoUrls(row);
   });
 }
