@@ -59,7 +59,7 @@ export type MemberRoutes = {
   EditProfile: undefined;
   DeleteAccount: undefined;
 
-  Report: { targetId: string; name?: string; conversationId?: string };
+  Report: { targetId: string; name?: string; conversationId?: string; pickedMessage?: { id: string; text: string } };
   Review: { reportId: string };
 };
 

@@ -1,6 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient, type DehydratedState, type InfiniteData } from "@tanstack/react-query";
+import {
+  QueryClient,
+  type DehydratedState,
+  partialMatchKey,
+  type InfiniteData,
+  type QueryKey,
+} from "@tanstack/react-query";
 import {
   persistQueryClientSave,
   type PersistedClient,
@@ -15,6 +21,8 @@ const KEPT_MS = 14 * 24 * 60 * 60 * 1000;
 // Android reads at most 2 MB from one storage entry.
 const KEPT_CHARACTERS = 900_000;
 const KEPT_PAGES = 2;
+// Raise it when a stored reply changes shape. The cache is then fetched again; unsent messages are stored apart.
+const CACHE_FORMAT = 2;
 
 // A busy server says when to come back. Any other passing failure gets one more try.
 function isWorthRetrying(failures: number, error: Error): boolean {
@@ -33,7 +41,16 @@ export const queryClient = new QueryClient({
 /** Spread into a query's options to keep its data for a start with no network. Of a paged one, the first pages are kept. */
 export const keptOffline = { meta: { keptOffline: true }, gcTime: KEPT_MS } as const;
 
-function firstPages(data: unknown): unknown {
+const shorteners: [QueryKey, (data: never) => unknown][] = [];
+
+/** Bounds what is stored of the queries under a key, since one that does not fit is not stored at all. */
+export function shortenWhenStored<Data>(queryKey: QueryKey, shorten: (data: Data) => Data): void {
+  shorteners.push([queryKey, shorten]);
+}
+
+function shortened(queryKey: QueryKey, data: unknown): unknown {
+  const shorten = shorteners.find(([prefix]) => partialMatchKey(queryKey, prefix))?.[1];
+  if (shorten) return shorten(data as never);
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
   return pages && pageParams
     ? { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams.slice(0, KEPT_PAGES) }
@@ -47,7 +64,7 @@ function serialize({ clientState, ...rest }: PersistedClient): string {
     // Marked stale, so that what is shown from storage is always fetched again.
     const state = {
       ...query.state,
-      data: firstPages(query.state.data),
+      data: shortened(query.queryKey, query.state.data),
       status: "success" as const,
       error: null,
       fetchFailureReason: null,
@@ -66,7 +83,7 @@ const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: "cac
 export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
   persister,
   maxAge: KEPT_MS,
-  buster: version,
+  buster: `${version}/${CACHE_FORMAT}`,
   dehydrateOptions: {
     shouldDehydrateQuery: ({ meta, state }) => meta?.keptOffline === true && state.data !== undefined,
   },

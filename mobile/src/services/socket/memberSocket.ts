@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { api } from "@/services/api/client";
 import { onSessionEnd, useSession } from "@/services/session";
 import { keepSocketOpen, type SocketEvent, type SteadySocket } from "./steadySocket";
-import { openWebSocketLine } from "./webSocketLine";
+import { openWebSocket } from "./webSocket";
 
 export type SocketEventType = SocketEvent["type"];
 export type SocketEventData<Type extends SocketEventType> = Extract<SocketEvent, { type: Type }>["data"];
@@ -30,7 +30,7 @@ export function sendFrame(frame: AppFrame): void {
 /** Connects the signed-in member, and returns the function that disconnects them. */
 export function connectMember(): () => void {
   const opened = keepSocketOpen({
-    openLine: openWebSocketLine,
+    openConnection: openWebSocket,
     currentToken: () => useSession.getState().tokens?.sessionToken,
     checkSession: () => api(routes.readAccount),
     onEvent: (event) => [...listeners].forEach((listener) => listener(event)),

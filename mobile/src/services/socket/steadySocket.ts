@@ -1,19 +1,20 @@
 import { closeCodes, type AppFrame, type ServerFrame } from "@meetup/contract";
-import type { Line, OpenLine } from "./line";
+import { backOffMs } from "@/services/api/backOff";
+import type { Connection, OpenConnection } from "./connection";
 
-/** The server's frames, and `connected` each time a line opens: the moment to fetch what may have been missed. */
+/** The server's frames, and `connected` each time a connection opens: the moment to fetch what may have been missed. */
 export type SocketEvent = ServerFrame | { type: "connected"; data: undefined };
 
 export type SteadySocket = {
-  /** With no open line the frame is dropped, so send it again on `connected`. */
+  /** With no open connection the frame is dropped, so send it again on `connected`. */
   send: (frame: AppFrame) => void;
-  /** Skips the back-off, or tests an open line. For when the app or the network comes back. */
+  /** Skips the back-off, or tests an open connection. For when the app or the network comes back. */
   wake: () => void;
   stop: () => void;
 };
 
 type Parts = {
-  openLine: OpenLine;
+  openConnection: OpenConnection;
   currentToken: () => string | undefined;
   /** A refused handshake does not say why. This renews an expired token, or signs the member out. */
   checkSession: () => Promise<unknown>;
@@ -21,13 +22,11 @@ type Parts = {
 };
 
 const QUIET_MS = 25_000;
-const ANSWER_MS = 10_000;
-const FIRST_PAUSE_MS = 500;
-const LONGEST_PAUSE_MS = 15_000;
+export const ANSWER_MS = 10_000;
 
-/** Keeps one line open until stopped. */
-export function keepSocketOpen({ openLine, currentToken, checkSession, onEvent }: Parts): SteadySocket {
-  let line: Line | undefined;
+/** Keeps one connection open until stopped. */
+export function keepSocketOpen({ openConnection, currentToken, checkSession, onEvent }: Parts): SteadySocket {
+  let connection: Connection | undefined;
   let state: "opening" | "open" | "awaitingAnswer" | "paused" | "stopped" = "paused";
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -42,7 +41,7 @@ export function keepSocketOpen({ openLine, currentToken, checkSession, onEvent }
     const token = currentToken();
     if (!token) return;
     enter("opening", ANSWER_MS, drop);
-    line = openLine(token, {
+    connection = openConnection(token, {
       onOpen() {
         enter("open", QUIET_MS, ping);
         onEvent({ type: "connected", data: undefined });
@@ -58,16 +57,14 @@ export function keepSocketOpen({ openLine, currentToken, checkSession, onEvent }
 
   function drop(code?: number): void {
     if (state === "opening" || code === closeCodes.checkSession) checkSession().catch(() => undefined);
-    line?.close();
-    // Spread out, so that a restarted server is not met by every phone at once.
-    const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** failures++, LONGEST_PAUSE_MS) * (0.5 + Math.random() / 2);
-    enter("paused", pauseMs, connect);
+    connection?.close();
+    enter("paused", backOffMs(failures++), connect);
   }
 
-  // On a bad signal a dead line looks open for minutes. Every frame has an answer, so silence gives it away.
+  // On a bad signal a dead connection looks open for minutes. Every frame has an answer, so silence gives it away.
   function send(frame: AppFrame): void {
     if (state === "open") enter("awaitingAnswer", ANSWER_MS, drop);
-    if (state === "awaitingAnswer") line?.send(frame);
+    if (state === "awaitingAnswer") connection?.send(frame);
   }
 
   function ping(): void {
@@ -81,7 +78,7 @@ export function keepSocketOpen({ openLine, currentToken, checkSession, onEvent }
     stop() {
       state = "stopped";
       clearTimeout(timer);
-      line?.close();
+      connection?.close();
     },
   };
 }

@@ -1,31 +1,13 @@
-import { messageText } from "@meetup/contract";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { TextField } from "@/components/ui/TextField";
 import { size, space } from "@/constants/tokens";
-import { useOnline } from "@/hooks/useOnline";
-import { saveDraft, sendDraft, useOutbox } from "@/features/chat/services/outbox";
+import type { Composer } from "@/features/chat/hooks/useComposer";
 import { growingInput } from "./growingInput";
 
-export function ChatInput({ conversationId }: { conversationId: string }): ReactElement {
-  const draft = useOutbox(({ drafts }) => drafts[conversationId] ?? "");
-  const online = useOnline();
-  const [error, setError] = useState<string>();
-
-  function send(): void {
-    if (!online || !draft) return;
-    const checked = messageText.safeParse(draft);
-    setError(checked.error?.issues[0]?.message);
-    if (checked.success) sendDraft(conversationId, checked.data);
-  }
-
-  function type(text: string): void {
-    setError(undefined);
-    saveDraft(conversationId, text);
-  }
-
-  const { style, ...behaviour } = growingInput(send);
+export function ChatInput({ draft, error, disabled, onType, onSend }: Composer): ReactElement {
+  const { style, ...behaviour } = growingInput(onSend);
   return (
     <View style={styles.row}>
       <TextField
@@ -35,12 +17,12 @@ export function ChatInput({ conversationId }: { conversationId: string }): React
         placeholder="Write a message"
         value={draft}
         error={error}
-        onChangeText={type}
+        onChangeText={onType}
         boxStyle={styles.box}
         style={[styles.input, style]}
         {...behaviour}
       />
-      <Button label="Send" disabled={!online} onPress={send} />
+      <Button label="Send" disabled={disabled} onPress={onSend} />
     </View>
   );
 }

@@ -1,63 +1,53 @@
-import type { Conversation, Message } from "@meetup/contract";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import { StyleSheet, View, type NativeScrollEvent } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { MeetInPublic } from "@/components/ui/Notice";
-import { space } from "@/constants/tokens";
-import { useAction } from "@/hooks/useAction";
-import { useOnline } from "@/hooks/useOnline";
-import { useAccount } from "@/features/account/hooks/useAccount";
-import { abandon, submit, useOutbox, type Unsent } from "@/features/chat/services/outbox";
-import { loadEarlier, type Transcript } from "@/features/chat/services/transcript";
-import { sentAtLabel } from "@/features/chat/services/wording";
-import { ChatLine } from "./ChatLine";
+import { radius, space } from "@/constants/tokens";
+import type { ChatLogState } from "@/features/chat/hooks/useChatLog";
+import type { ChatRow } from "@/features/chat/services/chatRows";
+import { isFolded } from "@/features/chat/services/wording";
+import { ChatLogRow, type RowActions } from "./ChatLogRow";
 
-type Line = Message | Unsent;
+/** Within this share of a screen from the foot, the list follows new messages. */
+const NEAR_FOOT = 0.25;
 
 const STICK_TO_FOOT = {
   startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.25,
+  autoscrollToBottomThreshold: NEAR_FOOT,
   animateAutoScrollToBottom: false,
 };
 
-function UnsentLine({ message, canRetry }: { message: Unsent; canRetry: boolean }): ReactElement {
-  const { text, failure } = message;
-  return (
-    <ChatLine own text={text} note={failure ?? "Sending…"} failed={Boolean(failure)}>
-      {failure ? (
-        <View style={styles.choices}>
-          <Button kind="link" label="Delete" onPress={() => abandon(message)} />
-          <Button kind="link" label="Retry" disabled={!canRetry} onPress={() => submit(message)} />
-        </View>
-      ) : null}
-    </ChatLine>
-  );
+function isNearFoot({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + NEAR_FOOT);
 }
 
-export function ChatLog({ chat, transcript }: { chat: Conversation; transcript: Transcript }): ReactElement {
-  const ownId = useAccount().id;
-  const online = useOnline();
-  const earlier = useAction(() => loadEarlier(chat.id));
-  const list = useRef<FlashListRef<Line>>(null);
-  const { messages, hasEarlier } = transcript;
-  const unsent = useOutbox((outbox) => outbox.unsent).filter(
-    (one) => one.conversationId === chat.id && !messages.some(({ clientId }) => clientId === one.clientId),
-  );
+function wayDownLabel(newBelow: number): string {
+  if (newBelow === 0) return "Latest";
+  return newBelow === 1 ? "1 new message" : `${newBelow} new messages`;
+}
 
-  const justWritten = unsent.at(-1)?.clientId;
+type Props = RowActions &
+  Pick<ChatLogState, "earlier" | "newBelow" | "onFootChange"> & { rows: ChatRow[]; ownId: string };
+
+export function ChatLog({ rows, ownId, earlier, newBelow, onFootChange, ...actions }: Props): ReactElement {
+  const list = useRef<FlashListRef<ChatRow>>(null);
+  const [unfolded, setUnfolded] = useState<string[]>([]);
+
+  const last = rows.at(-1);
+  const justWritten = last?.type === "unsent" ? last.key : undefined;
   useEffect(() => {
     if (justWritten) list.current?.scrollToEnd({ animated: false });
   }, [justWritten]);
 
-  function renderLine({ item }: { item: Line }): ReactElement {
-    if (!("id" in item)) return <UnsentLine message={item} canRetry={online && !chat.readOnly} />;
-    const own = item.senderId === ownId;
-    const sender = chat.type === "group" && !own ? item.senderName : undefined;
-    return <ChatLine own={own} text={item.text} sender={sender} note={sentAtLabel(item.createdAt)} />;
+  function renderRow({ item: row }: { item: ChatRow }): ReactElement {
+    const open = unfolded.includes(row.key);
+    const onToggle = (): void => setUnfolded(open ? unfolded.filter((key) => key !== row.key) : [...unfolded, row.key]);
+    const fold = row.type === "message" && isFolded(row.message, ownId) ? { open, onToggle } : undefined;
+    return <ChatLogRow row={row} fold={fold} {...actions} />;
   }
 
-  const head = hasEarlier ? (
+  const head = earlier ? (
     <Button
       kind="outline"
       label="Earlier messages"
@@ -69,19 +59,41 @@ export function ChatLog({ chat, transcript }: { chat: Conversation; transcript: 
     <MeetInPublic />
   );
   return (
-    <FlashList<Line>
-      ref={list}
-      role="log"
-      aria-label="Messages"
-      tabIndex={0}
-      data={[...messages, ...unsent]}
-      renderItem={renderLine}
-      keyExtractor={(line) => ("id" in line ? (line.clientId ?? line.id) : line.clientId)}
-      maintainVisibleContentPosition={STICK_TO_FOOT}
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={<View style={styles.head}>{head}</View>}
-    />
+    <View style={styles.fill}>
+      <FlashList<ChatRow>
+        ref={list}
+        role="log"
+        aria-label="Messages"
+        tabIndex={0}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ key }) => key}
+        maintainVisibleContentPosition={STICK_TO_FOOT}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={<View style={styles.head}>{head}</View>}
+        onScroll={({ nativeEvent }) => onFootChange(isNearFoot(nativeEvent))}
+      />
+      {newBelow !== undefined && (
+        <Button
+          kind={newBelow > 0 ? "primary" : "outline"}
+          icon="arrow-down"
+          label={wayDownLabel(newBelow)}
+          style={styles.wayDown}
+          onPress={() => list.current?.scrollToEnd({ animated: false })}
+        />
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ head: { padding: space.page }, choices: { flexDirection: "row" } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  head: { padding: space.page },
+  wayDown: {
+    position: "absolute",
+    bottom: space.card,
+    alignSelf: "center",
+    paddingHorizontal: space.page,
+    borderRadius: radius.round,
+  },
+});

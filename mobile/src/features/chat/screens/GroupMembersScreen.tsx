@@ -1,19 +1,21 @@
 import type { Person } from "@meetup/contract";
 import type { ReactElement } from "react";
-import { Blank } from "@/components/feedback/Blank";
 import { NotLoaded } from "@/components/feedback/Loaded";
 import { Button } from "@/components/ui/Button";
 import { MenuButton, type MenuItem } from "@/components/ui/MenuButton";
 import { Page } from "@/components/ui/Page";
 import type { MemberProps } from "@/navigation/types";
+import { useAccount } from "@/features/account/hooks/useAccount";
 import { useSafetyActions } from "@/features/safety/hooks/useSafetyActions";
-import { MemberLine } from "@/features/chat/components/MemberLine";
+import { MemberRow } from "@/features/chat/components/MemberRow";
 import { useChat } from "@/features/chat/hooks/useChats";
 import { useLeaveGroup } from "@/features/chat/hooks/useLeaveGroup";
+import { nameAndAge } from "@/features/chat/services/wording";
 
 export function GroupMembersScreen({ navigation, route: { params } }: MemberProps<"GroupMembers">): ReactElement {
   const { conversationId } = params;
   const query = useChat(conversationId);
+  const { profile } = useAccount();
   const leave = useLeaveGroup(conversationId);
   // Back in the chat the member learns what the block did: they have left the group, or are offered to.
   const safetyItems = useSafetyActions({ conversationId, onBlocked: () => navigation.goBack() });
@@ -30,11 +32,11 @@ export function GroupMembersScreen({ navigation, route: { params } }: MemberProp
   return (
     <Page title="Members" subtitle={query.data?.name} footer={footer}>
       {!members && <NotLoaded query={query} />}
-      {members?.length === 0 && <Blank icon="people-outline" title="Only you are left" />}
+      {members && <MemberRow photo={profile?.photos[0]} name="You" />}
       {members?.map((person) => (
-        <MemberLine key={person.id} person={person}>
+        <MemberRow key={person.id} photo={person.photos[0]} name={nameAndAge(person)}>
           <MenuButton title={person.displayName} label={`More for ${person.displayName}`} items={menuFor(person)} />
-        </MemberLine>
+        </MemberRow>
       ))}
     </Page>
   );

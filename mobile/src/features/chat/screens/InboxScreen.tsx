@@ -13,7 +13,7 @@ import { useAccount } from "@/features/account/hooks/useAccount";
 import { useMatches } from "@/features/matching/hooks/useMatches";
 import { ChatTile } from "@/features/chat/components/ChatTile";
 import { NewMatches } from "@/features/chat/components/NewMatches";
-import { useChats } from "@/features/chat/hooks/useChats";
+import { useChats, useStuckMessages } from "@/features/chat/hooks/useChats";
 
 function under(heading: string, chats: Conversation[]): (string | Conversation)[] {
   return chats.length > 0 ? [heading, ...chats] : [];
@@ -25,6 +25,7 @@ const NO_ANCHOR = { disabled: true };
 export function InboxScreen({ navigation }: MatchesTabProps<"Inbox">): ReactElement {
   const ownId = useAccount().id;
   const chats = useChats();
+  const stuck = useStuckMessages();
   const matches = useMatches();
   const open = (conversationId: string): void => navigation.navigate("Chat", { conversationId });
 
@@ -33,7 +34,7 @@ export function InboxScreen({ navigation }: MatchesTabProps<"Inbox">): ReactElem
     const refetch = (): unknown => Promise.all([chats.refetch(), matches.refetch()]);
     if (!chats.data) return <NotLoaded query={{ ...chats, refetch }} />;
     if (!matches.data) return <NotLoaded query={matches} />;
-    const begun = chats.data.filter(({ type, lastMessage }) => type === "direct" && lastMessage);
+    const begun = chats.data.filter(({ id, type, lastMessage }) => type === "direct" && (lastMessage || stuck.has(id)));
     const groups = chats.data.filter(({ type }) => type === "group");
     const begunIds = new Set(begun.map(({ id }) => id));
     const fresh = matches.data.filter(({ conversationId }) => !begunIds.has(conversationId));
@@ -68,7 +69,7 @@ export function InboxScreen({ navigation }: MatchesTabProps<"Inbox">): ReactElem
             {typeof item === "string" ? (
               <SectionHeading>{item}</SectionHeading>
             ) : (
-              <ChatTile chat={item} ownId={ownId} onPress={() => open(item.id)} />
+              <ChatTile chat={item} ownId={ownId} stuckText={stuck.get(item.id)} onPress={() => open(item.id)} />
             )}
           </View>
         )}

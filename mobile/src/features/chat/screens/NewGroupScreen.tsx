@@ -12,9 +12,10 @@ import { space } from "@/constants/tokens";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useSubmit } from "@/hooks/useSubmit";
 import type { MemberProps } from "@/navigation/types";
-import { MemberLine } from "@/features/chat/components/MemberLine";
+import { MemberRow } from "@/features/chat/components/MemberRow";
 import { useGroupCandidates } from "@/features/chat/hooks/useChats";
 import { createGroup } from "@/features/chat/services/chats.service";
+import { nameAndAge } from "@/features/chat/services/wording";
 
 const { min, max } = bounds.groupOthers;
 
@@ -42,9 +43,16 @@ export function NewGroupScreen({ navigation, route: { params } }: MemberProps<"N
     const toggle = (): void =>
       setPicked(checked ? memberIds.filter((id) => id !== person.id) : [...memberIds, person.id]);
     return (
-      <MemberLine key={person.id} person={person} role="checkbox" aria-checked={checked} onPress={toggle}>
+      <MemberRow
+        key={person.id}
+        photo={person.photos[0]}
+        name={nameAndAge(person)}
+        role="checkbox"
+        aria-checked={checked}
+        onPress={toggle}
+      >
         <Icon name={checked ? "checkbox" : "square-outline"} tone={checked ? "primary" : "muted"} />
-      </MemberLine>
+      </MemberRow>
     );
   }
 

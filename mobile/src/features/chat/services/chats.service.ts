@@ -8,11 +8,11 @@ import {
 } from "@meetup/contract";
 import { allPages } from "@/services/api/allPages";
 import { api } from "@/services/api/client";
-import { queryClient } from "@/services/queryCache";
+import { keptOffline, queryClient } from "@/services/queryCache";
 import { chatKeys } from "./chatKeys";
-import { discardUnsent } from "./outbox";
+import { discardUnsent } from "./messageOutbox";
 
-export async function fetchChats(): Promise<Conversation[]> {
+async function fetchChats(): Promise<Conversation[]> {
   const chats = await allPages((cursor) => api(routes.listConversations, { query: { cursor } }));
   // A chat that closed while the app was away must not stay on the phone.
   for (const { id } of listedChats().filter((known) => !chats.some((chat) => chat.id === known.id))) {
@@ -21,6 +21,8 @@ export async function fetchChats(): Promise<Conversation[]> {
   }
   return chats;
 }
+
+export const chatListQuery = { queryKey: chatKeys.list, queryFn: fetchChats, ...keptOffline };
 
 export function listedChats(): Conversation[] {
   return queryClient.getQueryData<Conversation[]>(chatKeys.list) ?? [];
@@ -50,9 +52,11 @@ export function noteMessage(message: Message, ownId: string): void {
   updateList((chats) => [{ ...chat, lastMessage: message, unreadCount }, ...chats.filter(({ id }) => id !== chat.id)]);
 }
 
-export async function markRead({ id, conversationId }: Message): Promise<void> {
-  await api(routes.markRead, { params: { id: conversationId }, body: { messageId: id } });
-  updateList((chats) => chats.map((chat) => (chat.lastMessage?.id === id ? { ...chat, unreadCount: 0 } : chat)));
+/** With no message, it records only that the chat was opened. */
+export async function markRead(id: string, messageId?: string): Promise<void> {
+  await api(routes.markRead, { params: { id }, body: { messageId } });
+  const isRead = (chat: Conversation): boolean => chat.id === id && chat.lastMessage?.id === messageId;
+  updateList((chats) => chats.map((chat) => (isRead(chat) ? { ...chat, unreadCount: 0, opened: true } : chat)));
 }
 
 /** If the chat is on screen it is fetched again, and the server's refusal is what shows. */

@@ -1,8 +1,8 @@
 import { routes, serverEvents, type Match } from "@meetup/contract";
 import { server } from "@testing/index";
 import { connectPeer, matchUp } from "@testing/chats";
-import { createMemoryServer } from "./memoryLine";
-import { openWebSocketLine } from "./webSocketLine";
+import { createMemoryServer } from "./memorySocket";
+import { openWebSocket } from "./webSocket";
 
 const NAMES = ["Ana", "Ben", "Cleo"];
 
@@ -10,7 +10,7 @@ async function realWorld() {
   const members = await Promise.all(NAMES.map((displayName) => server.addMember({ displayName })));
   return {
     members,
-    openLine: openWebSocketLine,
+    openConnection: openWebSocket,
     matchFirstTwo: async () => matchUp(members[0]!, members[1]!, await server.addEvent()),
     unmatch: ({ id }: Match) => server.call(members[0]!, routes.unmatch, { params: { id } }),
   };
@@ -24,7 +24,7 @@ async function memoryWorld() {
   const match = { conversationId: crypto.randomUUID() } as Match;
   return {
     members,
-    openLine: memory.openLine,
+    openConnection: memory.openConnection,
     async matchFirstTwo() {
       const seenBy = (id: string) => ({ ...match, person: pair.find((other) => other.id !== id) }) as unknown as Match;
       memory.match(
@@ -43,15 +43,17 @@ describe.each([
 ])("%s", (_, createWorld) => {
   async function begin() {
     const world = await createWorld();
-    const [ana, ben, cleo] = await Promise.all(world.members.map((member) => connectPeer(member, world.openLine)));
+    const [ana, ben, cleo] = await Promise.all(
+      world.members.map((member) => connectPeer(member, world.openConnection)),
+    );
     const match = await world.matchFirstTwo();
     return { world, ana: ana!, ben: ben!, cleo: cleo!, match, chatId: match.conversationId };
   }
 
   test("refuses an unknown token, and answers a ping", async () => {
     const { world, ana } = await begin();
-    await expect(connectPeer({ sessionToken: "unknown" }, world.openLine)).rejects.toThrow("Refused");
-    ana.line.send({ type: "ping", data: {} });
+    await expect(connectPeer({ sessionToken: "unknown" }, world.openConnection)).rejects.toThrow("Refused");
+    ana.connection.send({ type: "ping", data: {} });
     expect(await ana.heard("pong")).toEqual([{}]);
   });
 

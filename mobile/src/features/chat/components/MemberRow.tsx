@@ -1,23 +1,22 @@
-import type { Person } from "@meetup/contract";
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Copy } from "@/components/ui/Copy";
 import { Portrait } from "@/components/ui/Portrait";
 
-type Props = ComponentProps<typeof Card> & { person: Person };
+type Props = ComponentProps<typeof Card> & { photo?: string; name: string };
 
 /** A portrait and a name, with `children` at the end. */
-export function MemberLine({ person, children, ...rest }: Props): ReactElement {
+export function MemberRow({ photo, name, children, ...rest }: Props): ReactElement {
   return (
-    <Card style={styles.line} {...rest}>
-      <Portrait photo={person.photos[0]} />
+    <Card style={styles.row} {...rest}>
+      <Portrait photo={photo} />
       <Copy variant="strong" numberOfLines={2} style={styles.name}>
-        {person.displayName}, {person.age}
+        {name}
       </Copy>
       {children}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: "row", alignItems: "center" }, name: { flex: 1 } });
+const styles = StyleSheet.create({ row: { flexDirection: "row", alignItems: "center" }, name: { flex: 1 } });

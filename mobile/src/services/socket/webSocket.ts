@@ -1,9 +1,9 @@
 import { SOCKET_PATH, type ServerFrame } from "@meetup/contract";
 import { serverUrl } from "@/services/api/serverUrl";
 import { dial } from "./dial";
-import type { OpenLine } from "./line";
+import type { OpenConnection } from "./connection";
 
-export const openWebSocketLine: OpenLine = (token, { onOpen, onFrame, onClose }) => {
+export const openWebSocket: OpenConnection = (token, { onOpen, onFrame, onClose }) => {
   const socket = dial(serverUrl.replace(/^http/, "ws") + SOCKET_PATH, token);
   socket.onopen = onOpen;
   socket.onmessage = ({ data }) => onFrame(JSON.parse(data as string) as ServerFrame);

@@ -11,19 +11,25 @@ type Props = {
   /** Under the bubble: the time, or how sending is going. */
   note: string;
   failed?: boolean;
+  /** The text is the app's own, in place of the message. */
+  standIn?: boolean;
   children?: ReactNode;
 };
 
-export function ChatLine({ text, own, sender, note, failed, children }: Props): ReactElement {
+export function Bubble({ text, own, sender, note, failed, standIn, children }: Props): ReactElement {
   return (
-    <View style={[styles.line, own && styles.ownLine]}>
+    <View style={[styles.row, own && styles.ownRow]}>
       {sender ? (
         <Copy variant="label" tone="muted" numberOfLines={1}>
           {sender}
         </Copy>
       ) : null}
       <View style={[styles.bubble, own && styles.ownBubble]}>
-        <Copy selectable tone={own ? "onDark" : "text"}>
+        <Copy
+          selectable={!standIn}
+          tone={own ? "onDark" : standIn ? "onQuiet" : "text"}
+          style={standIn && styles.standIn}
+        >
           {text}
         </Copy>
       </View>
@@ -41,8 +47,8 @@ export function ChatLine({ text, own, sender, note, failed, children }: Props): 
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: "flex-start", gap: space.hair, paddingHorizontal: space.page, paddingBottom: space.small },
-  ownLine: { alignItems: "flex-end" },
+  row: { alignItems: "flex-start", gap: space.hair, paddingHorizontal: space.page, paddingBottom: space.small },
+  ownRow: { alignItems: "flex-end" },
   bubble: {
     maxWidth: "82%",
     paddingHorizontal: space.card,
@@ -50,6 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.bubble,
     backgroundColor: palette.quiet,
   },
+  standIn: { fontStyle: "italic" },
   ownNote: { textAlign: "right" },
   ownBubble: { backgroundColor: palette.primary },
 });

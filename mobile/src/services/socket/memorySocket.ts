@@ -1,11 +1,11 @@
 import { appEvents, type ErrorCode, type Match, type Message, type ServerFrame } from "@meetup/contract";
-import type { LineHandlers, OpenLine } from "./line";
+import type { ConnectionHandlers, OpenConnection } from "./connection";
 
 type Member = { id: string; displayName: string };
 type Chat = { memberIds: string[]; messages: Message[]; closed: boolean };
 
 export type MemoryServer = {
-  openLine: OpenLine;
+  openConnection: OpenConnection;
   admit: (token: string, member: Member) => void;
   /** Opens the match's chat and sends `match:new` to both. `asSeenBy` gives each their own view of it. */
   match: (memberIds: string[], asSeenBy: (memberId: string) => Match) => void;
@@ -20,21 +20,21 @@ function memoryId(count: number): string {
 export function createMemoryServer(): MemoryServer {
   const members = new Map<string, Member>();
   const chats = new Map<string, Chat>();
-  const lines = new Map<LineHandlers, Member>();
+  const connections = new Map<ConnectionHandlers, Member>();
   let stored = 0;
 
   // Like a network, it never answers within the call.
-  function emit(line: LineHandlers, frame: ServerFrame): void {
-    void Promise.resolve().then(() => lines.has(line) && line.onFrame(frame));
+  function emit(connection: ConnectionHandlers, frame: ServerFrame): void {
+    void Promise.resolve().then(() => connections.has(connection) && connection.onFrame(frame));
   }
 
   function emitTo(memberIds: string[], frameFor: (memberId: string) => ServerFrame): void {
-    for (const [line, { id }] of lines) if (memberIds.includes(id)) emit(line, frameFor(id));
+    for (const [connection, { id }] of connections) if (memberIds.includes(id)) emit(connection, frameFor(id));
   }
 
-  function store(line: LineHandlers, sender: Member, data: { clientId?: string }): void {
+  function store(connection: ConnectionHandlers, sender: Member, data: { clientId?: string }): void {
     const refuse = (code: ErrorCode, message: string): void =>
-      emit(line, { type: "error", data: { code, message, clientId: data.clientId } });
+      emit(connection, { type: "error", data: { code, message, clientId: data.clientId } });
     const checked = appEvents["message:send"].safeParse(data);
     if (!checked.success) return refuse("invalid_input", checked.error.issues.map(({ message }) => message).join(" "));
     const { conversationId, clientId } = checked.data;
@@ -60,16 +60,18 @@ export function createMemoryServer(): MemoryServer {
   }
 
   return {
-    openLine(token, line) {
+    openConnection(token, connection) {
       const member = members.get(token);
-      if (member) lines.set(line, member);
-      void Promise.resolve().then(() => (member ? lines.has(line) && line.onOpen() : line.onClose()));
+      if (member) connections.set(connection, member);
+      void Promise.resolve().then(() =>
+        member ? connections.has(connection) && connection.onOpen() : connection.onClose(),
+      );
       return {
         send(frame) {
-          if (frame.type === "ping") emit(line, { type: "pong", data: {} });
-          else if (member) store(line, member, frame.data);
+          if (frame.type === "ping") emit(connection, { type: "pong", data: {} });
+          else if (member) store(connection, member, frame.data);
         },
-        close: () => void lines.delete(line),
+        close: () => void connections.delete(connection),
       };
     },
     admit: (token, member) => void members.set(token, member),
