@@ -2,41 +2,20 @@ import { resolve } from "node:path";
 import { previewEvents, type PreviewedEvent } from "../features/catalogue";
 import { cityById } from "../features/cities";
 import { readSource } from "../features/importing/running/readSource";
-import { SourceFailure, type Skipped, type SourceEntry } from "../features/importing/sources";
-import { sourceEntry } from "../features/importing/sources/entry";
+import type { Skipped, SourceEntry } from "../features/importing/sources";
 import { fileUnder } from "../infrastructure/memo";
 import { parseTime, writeTime } from "../features/importing/translate/times";
 import { MINUTE } from "../infrastructure/time";
 import { commonVariables, readEnvironment } from "./environment";
 import { CommandFailure } from "./failure";
 import { counted } from "./importReports";
+import { asCommandFailure, entryFromFlags, type SourceOptions } from "./sourceOptions";
 
-export type PreviewOptions = {
-  type: string;
-  city: string;
-  now?: string;
-  json?: boolean;
-  localTimes?: boolean;
-  pageUrl?: string;
-};
+export type PreviewOptions = SourceOptions & { type: string; now?: string; json?: boolean };
 
-const FLAGS: Record<string, string> = { type: "--type", cityId: "--city", pageUrl: "--page-url" };
-
-function entryFor(target: string, { type, city, localTimes, pageUrl }: PreviewOptions): SourceEntry {
+function entryFor(target: string, options: PreviewOptions): SourceEntry {
   const where = /^\s*[a-z]+:\/\//i.test(target) ? { url: target } : { path: resolve(target) };
-  const { data, error } = sourceEntry.safeParse({
-    id: "preview",
-    label: "Preview",
-    type,
-    cityId: city,
-    localTimes,
-    pageUrl,
-    ...where,
-  });
-  if (data) return data;
-  throw new CommandFailure(
-    error.issues.map(({ path, message }) => `${FLAGS[String(path[0])] ?? "The address"}: ${message}`).join("\n"),
-  );
+  return entryFromFlags(options, { id: "preview", label: "Preview", type: options.type, ...where });
 }
 
 function presentTime(given: string | undefined): Date {
@@ -46,10 +25,15 @@ function presentTime(given: string | undefined): Date {
   return new Date(time.wallMs - (time.offsetMinutes ?? 0) * MINUTE);
 }
 
-function describeEvent(event: PreviewedEvent): string {
-  const when = writeTime(event.startsAt + event.utcOffsetMinutes * MINUTE, event.hasTime)
+/** On the venue's clock, and always of one width. */
+export function localStart({ startsAt, utcOffsetMinutes, hasTime }: PreviewedEvent): string {
+  return writeTime(startsAt + utcOffsetMinutes * MINUTE, hasTime)
     .slice(0, 16)
-    .replace("T", " ");
+    .replace("T", " ")
+    .padEnd(16);
+}
+
+function describeEvent(event: PreviewedEvent): string {
   const position = event.approximate
     ? `somewhere in ${cityById(event.cityId)?.name}`
     : `${event.lat.toFixed(4)}, ${event.lng.toFixed(4)}`;
@@ -59,7 +43,7 @@ function describeEvent(event: PreviewedEvent): string {
     ...(event.otherProviderIds.length > 0 ? [`listed ${event.otherProviderIds.length + 1} times`] : []),
   ];
   return [
-    `${when.padEnd(16)}  ${event.status === "cancelled" ? "CANCELLED: " : ""}${event.title} (${notes.join(", ")})`,
+    `${localStart(event)}  ${event.status === "cancelled" ? "CANCELLED: " : ""}${event.title} (${notes.join(", ")})`,
     `${place} (${position}; ${event.timeZone})`,
     event.officialUrl || "No link: set pageUrl",
   ].join(`\n${" ".repeat(18)}`);
@@ -84,9 +68,7 @@ export async function preview(target: string, options: PreviewOptions): Promise<
     entry,
     now: presentTime(options.now),
     settings: { ticketmasterApiKey: TICKETMASTER_API_KEY },
-  }).catch((error: unknown) => {
-    throw error instanceof SourceFailure ? new CommandFailure(error.message) : error;
-  });
+  }).catch(asCommandFailure);
   const { events, held } = previewEvents(cleaned?.events.toSorted((a, b) => a.startsAt - b.startsAt) ?? [], entry);
   const skipped = [...(cleaned?.skipped ?? []), ...held];
   for (const warning of warnings) console.error(`Warning: ${warning}`);

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 import { description, name, version } from "../../../package.json";
+import type { AddOptions } from "../cli/addSource";
 import { CommandFailure } from "../cli/failure";
 import type { PreviewOptions } from "../cli/preview";
 
@@ -33,21 +34,33 @@ program
   .option("--source <id>", "only this source")
   .action(async ({ source }: { source?: string }) => (await import("../cli/importing")).importNow(source));
 
-program
-  .command("preview <file-or-url>")
+function withSourceOptions(command: Command): Command {
+  return command
+    .requiredOption("--city <id>", "the source's city, like berlin")
+    .option("--local-times", "take clock times as the venue's, whatever zone they claim")
+    .option("--page-url <url>", "the link for events that have none, and the base of a file's relative links")
+    .option("--date-order <order>", "how a spreadsheet means 01/02/2027: dmy or mdy")
+    .option("--charset <name>", "for a file that is not UTF-8 and does not say so, like windows-1252");
+}
+
+withSourceOptions(program.command("preview <file-or-url>"))
   .description("show what a source would import, without a database")
-  .requiredOption("--type <type>", "json, ical, jsonld or ticketmaster")
-  .requiredOption("--city <id>", "the source's city, like berlin")
+  .requiredOption("--type <type>", "json, ical, jsonld, events-calendar, squarespace, csv or ticketmaster")
   .option("--now <time>", "read it as at this time, like 2027-06-01T12:00:00Z")
-  .option("--local-times", "take clock times as the venue's, whatever zone they claim")
-  .option("--page-url <url>", "the link for events that have none, and the base of a file's relative links")
   .option("--json", "print {events, skipped}")
   .action(async (target: string, options: PreviewOptions) => (await import("../cli/preview")).preview(target, options));
 
-program
+const sources = program
   .command("sources")
-  .description("show each source's last run, counts and error")
+  .description("show how each source is doing, failing ones first")
   .action(async () => (await import("../cli/importing")).showSources());
+withSourceOptions(sources.command("add <address>"))
+  .description("find the best way to read a site, feed or file, and add it to SOURCES_FILE")
+  .option("--id <id>", "the source's id; by default made from its name")
+  .option("--label <name>", "the name that members see; by default the site's")
+  .action(async (address: string, options: AddOptions) =>
+    (await import("../cli/addSource")).addSource(address, options),
+  );
 
 const event = program.command("event").description("take an event down, or restore it");
 event

@@ -1,6 +1,7 @@
 import { category, typedLine } from "@meetup/contract";
 import * as z from "zod";
 import { cityById, citiesNamed } from "../../cities";
+import { isCharset } from "../fetching/text";
 
 function words(need: string): z.ZodString {
   return z.string(need).trim().min(1, need);
@@ -46,13 +47,18 @@ const venue = z
   )
   .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), "give both lat and lng, or neither");
 
-export const sourceType = z.enum(["json", "ical", "jsonld", "ticketmaster"], "use json, ical, jsonld or ticketmaster");
+const TYPES = "use json, ical, jsonld, events-calendar, squarespace, csv or ticketmaster";
+const sourceType = z.enum(["json", "ical", "jsonld", "events-calendar", "squarespace", "csv", "ticketmaster"], TYPES);
+export type SourceType = z.output<typeof sourceType>;
+
+const DATE_ORDER = 'use "dmy" (day first) or "mdy" (month first)';
+const CHARSET = 'use the name of a character set, like "windows-1252"';
 
 export const sourceEntry = z
   .strictObject(
     {
       id: words(ID_RULE).regex(/^[\w.-]{0,100}$/, ID_RULE),
-      type: words("use json, ical, jsonld or ticketmaster").toLowerCase().pipe(sourceType),
+      type: words(TYPES).toLowerCase().pipe(sourceType),
       label: typedLine("the name that members see", { min: 1, max: 80 }),
       url: webAddress.optional(),
       path: words("give the path of a file").optional(),
@@ -65,6 +71,13 @@ export const sourceEntry = z
       pageUrl: webAddress.optional(),
       /** Clock times are the venue's, whatever zone or offset they claim. */
       localTimes: z.boolean("use true or false").optional(),
+      /** How a spreadsheet's 01/02/2027 is meant. */
+      dateOrder: words(DATE_ORDER)
+        .toLowerCase()
+        .pipe(z.enum(["dmy", "mdy"], DATE_ORDER))
+        .optional(),
+      /** For a feed or file that declares none, or the wrong one. */
+      charset: words(CHARSET).refine(isCharset, CHARSET).optional(),
       /** For events that name no place. */
       defaultVenue: venue.optional(),
       /** Positions of the venues that events name. */

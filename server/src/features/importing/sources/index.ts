@@ -1,9 +1,16 @@
 import type { FetchPolicy } from "../fetching/policy";
+import { Visit } from "../fetching/visit";
+import { readSheet } from "./csv";
+import type { SourceType } from "./entry";
+import { readRestReply, restAddress } from "./eventsCalendar";
 import { SourceFailure, type EventSource, type SourceEntry } from "./eventSource";
-import { feedSource } from "./feed";
+import { feedSource, type FeedReader } from "./feed";
 import { readCalendar } from "./ical";
-import { pageSource } from "./jsonld";
+import { siteSource } from "./jsonld";
+import { readPage } from "./jsonld/page";
+import { pagedSource } from "./paged";
 import { readRecords } from "./records";
+import { jsonAddress, readCollection } from "./squarespace";
 import { readSavedReply, ticketmasterSource } from "./ticketmaster";
 
 export * from "./eventSource";
@@ -11,6 +18,17 @@ export { loadSourcesFile } from "./sourcesFile";
 
 /** Plain JSON, so that it can be sent to a child process. */
 export type SourceSettings = FetchPolicy & { ticketmasterApiKey?: string };
+
+/** How each type reads one document: a feed, or a saved reply. */
+const READERS: Record<SourceType, FeedReader> = {
+  json: readRecords,
+  ical: readCalendar,
+  jsonld: readPage,
+  "events-calendar": readRestReply,
+  squarespace: readCollection,
+  csv: readSheet,
+  ticketmaster: readSavedReply,
+};
 
 const NO_KEY = "Off until TICKETMASTER_API_KEY is set.";
 
@@ -20,12 +38,19 @@ export function whyOff(entry: SourceEntry, settings: SourceSettings): string | n
   return needsKey ? NO_KEY : null;
 }
 
-export function openSource(entry: SourceEntry, settings: SourceSettings = {}): EventSource {
+/** Sources that are tried one after another on the same site share a `visit`. */
+export function openSource(
+  entry: SourceEntry,
+  settings: SourceSettings = {},
+  visit: Visit = new Visit(entry.url, settings),
+): EventSource {
   const { ticketmasterApiKey: key, ...policy } = settings;
-  if (entry.type === "json") return feedSource(entry, readRecords, policy);
-  if (entry.type === "ical") return feedSource(entry, readCalendar, policy);
-  if (entry.type === "jsonld") return pageSource(entry, policy);
-  if (entry.path) return feedSource(entry, readSavedReply, policy);
+  if (entry.url && entry.type === "jsonld") return siteSource(entry, entry.url, visit);
+  if (entry.url && entry.type === "events-calendar")
+    return pagedSource(entry, restAddress(entry.url), readRestReply, visit);
+  if (entry.url && entry.type === "squarespace")
+    return pagedSource(entry, jsonAddress(entry.url), readCollection, visit);
+  if (entry.path || entry.type !== "ticketmaster") return feedSource(entry, READERS[entry.type], visit);
   if (!key) throw new SourceFailure(NO_KEY);
   return ticketmasterSource(entry, key, policy);
 }

@@ -1,4 +1,5 @@
-import { SourceFailure } from "./eventSource";
+import { decodeText } from "../fetching/text";
+import { SourceFailure, type Fetched, type RawRecord, type Skipped } from "./eventSource";
 
 /** V8 gives a position, or quotes ten characters each side. The quotation is not passed on, as it can hold a key. */
 function lineOfFault(text: string, message: string): number | undefined {
@@ -10,8 +11,8 @@ function lineOfFault(text: string, message: string): number | undefined {
 }
 
 /** `what` begins the message: "The feed". */
-export function parseJson(bytes: Uint8Array, what: string): unknown {
-  const text = new TextDecoder().decode(bytes);
+export function parseJson(bytes: Buffer, what: string, charset?: string): unknown {
+  const text = decodeText(bytes, charset);
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -29,9 +30,31 @@ export function isObject(value: unknown): value is JsonObject {
   return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
+export function listed(value: unknown): unknown[] {
+  return Array.isArray(value) ? value : value == null ? [] : [value];
+}
+
 export function textOf(value: unknown): string | undefined {
   if (typeof value === "number") return String(value);
   return (typeof value === "string" && value.trim()) || undefined;
+}
+
+export function textsOf(values: unknown[]): string[] {
+  return values.flatMap((value) => textOf(value) ?? []);
+}
+
+/** An item that is no object is skipped alone. */
+export function readEach(
+  items: unknown[],
+  toRecord: (item: JsonObject) => RawRecord,
+): Pick<Fetched, "records" | "skipped"> {
+  const records: RawRecord[] = [];
+  const skipped: Skipped[] = [];
+  items.forEach((item, index) => {
+    if (isObject(item)) records.push(toRecord(item));
+    else skipped.push({ title: `Record ${index + 1}`, cause: "unreadable", reason: "It is not an object." });
+  });
+  return { records, skipped };
 }
 
 /** Providers write coordinates as numbers or as text, some with a decimal comma. */

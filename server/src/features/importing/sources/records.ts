@@ -1,6 +1,6 @@
-import { SourceFailure, type RawRecord, type Skipped } from "./eventSource";
-import type { FeedContent } from "./feed";
-import { isObject, numberOf, parseJson, statusOf, textOf, type JsonObject } from "./json";
+import { SourceFailure, type RawRecord } from "./eventSource";
+import type { FeedContent, FeedContext } from "./feed";
+import { listed, numberOf, parseJson, readEach, statusOf, textOf, textsOf, type JsonObject } from "./json";
 
 function toRecord(given: JsonObject): RawRecord {
   const title = textOf(given.title) ?? "";
@@ -16,6 +16,8 @@ function toRecord(given: JsonObject): RawRecord {
     status: statusOf(given.status),
     description: textOf(given.description),
     genres: category ? [category] : undefined,
+    audience: textsOf(listed(given.audience)),
+    organiser: textOf(given.organiser) ?? textOf(given.organizer),
     venueName,
     address: textOf(given.addressText),
     lat: numberOf(given.lat),
@@ -27,14 +29,8 @@ function toRecord(given: JsonObject): RawRecord {
 }
 
 /** Reads a JSON list of records in our own field names. */
-export function readRecords(bytes: Buffer): FeedContent {
-  const listed = parseJson(bytes, "The feed");
-  if (!Array.isArray(listed)) throw new SourceFailure('The feed must be a list of records: [{"title": …}, …].');
-  const records: RawRecord[] = [];
-  const skipped: Skipped[] = [];
-  listed.forEach((given: unknown, index) => {
-    if (isObject(given)) records.push(toRecord(given));
-    else skipped.push({ title: `Record ${index + 1}`, cause: "unreadable", reason: "It is not an object." });
-  });
-  return { records, skipped, extent: "whole" };
+export function readRecords(bytes: Buffer, { charset }: Partial<FeedContext> = {}): FeedContent {
+  const list = parseJson(bytes, "The feed", charset);
+  if (!Array.isArray(list)) throw new SourceFailure('The feed must be a list of records: [{"title": …}, …].');
+  return { ...readEach(list, toRecord), extent: "whole" };
 }

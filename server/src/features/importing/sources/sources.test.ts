@@ -36,7 +36,7 @@ describe("the sources file", () => {
     const message = await loadSourcesFile(await scratchFile("sources.json", JSON.stringify(entries))).catch(String);
     expect(String(message).split("\n").slice(1)).toEqual([
       '  entry 2 ("club"), id: an earlier entry has the same id',
-      '  entry 3 ("a"), type: use json, ical, jsonld or ticketmaster',
+      '  entry 3 ("a"), type: use json, ical, jsonld, events-calendar, squarespace, csv or ticketmaster',
       '  entry 3 ("a"), cityId: there is no city "münchen"; did you mean "munich"?',
       '  entry 3 ("a"), everyMinute: there is no such field',
       `  entry 4 ("b"), url: give the feed's url, or the path of a file`,

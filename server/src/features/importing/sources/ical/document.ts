@@ -1,5 +1,6 @@
 import ICAL from "ical.js";
 import { fileUnder } from "../../../../infrastructure/memo";
+import { decodeText } from "../../fetching/text";
 import { SourceFailure } from "../eventSource";
 
 export type Property = { value: string; parameters: Record<string, string | undefined> };
@@ -27,20 +28,20 @@ function addProperty(component: Component, line: string): void {
 }
 
 /** A fold may fall inside a character, so lines are joined before they are decoded. */
-function unfoldedLines(bytes: Buffer): string[] {
+function unfoldedLines(bytes: Buffer, charset?: string): string[] {
   const joined = bytes
     .toString("latin1")
     .replace(/[\r\n]+/g, "\n")
     .replace(/\n[ \t]/g, "");
-  return new TextDecoder().decode(Buffer.from(joined, "latin1")).split("\n");
+  return decodeText(Buffer.from(joined, "latin1"), charset).split("\n");
 }
 
-export function parseCalendar(bytes: Buffer): Calendar {
+export function parseCalendar(bytes: Buffer, charset?: string): Calendar {
   const calendar: Calendar = { header: new Map(), events: [] };
   const open: string[] = [];
   let event: Component | undefined;
   let calendars = 0;
-  for (const line of unfoldedLines(bytes)) {
+  for (const line of unfoldedLines(bytes, charset)) {
     const [, edge, name] = /^\s*(BEGIN|END):([A-Z-]+)\s*$/.exec(line.slice(0, 40).toUpperCase()) ?? [];
     if (!name) {
       if (event && open.at(-1) === "VEVENT") addProperty(event, line);

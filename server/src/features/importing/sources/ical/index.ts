@@ -42,8 +42,8 @@ function looksCapped(entries: number): boolean {
   return entries > 0 && (entries % 10 === 0 || entries % 25 === 0);
 }
 
-export const readCalendar: FeedReader = (bytes, { now, entry }) => {
-  const { header, events } = parseCalendar(bytes);
+export const readCalendar: FeedReader = (bytes, { now, entry, charset }) => {
+  const { header, events } = parseCalendar(bytes, charset);
   const { from, until } = importWindow(now);
   const context: SeriesContext = {
     span: { from: from - DAY, until: until + DAY },

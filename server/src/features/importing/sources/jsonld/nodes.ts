@@ -1,5 +1,5 @@
 import { Tokenizer } from "htmlparser2";
-import { isObject, textOf, type JsonObject } from "../json";
+import { isObject, listed, textOf, type JsonObject } from "../json";
 
 const ignore = (): void => {};
 const IGNORED = {
@@ -47,10 +47,6 @@ export function parseBlock(block: string): unknown {
   }
 }
 
-export function listed(value: unknown): unknown[] {
-  return Array.isArray(value) ? value : value == null ? [] : [value];
-}
-
 /** A property's values, also where the site wrote its name with a capital. */
 export function valuesOf(node: JsonObject, name: string): unknown[] {
   return listed(node[name] ?? node[name.charAt(0).toUpperCase() + name.slice(1)]);
@@ -58,7 +54,19 @@ export function valuesOf(node: JsonObject, name: string): unknown[] {
 
 export function wordsOf(node: JsonObject, name: string): string | undefined {
   const [value] = valuesOf(node, name);
-  return textOf(isObject(value) ? (value["@value"] ?? value.name ?? value.url ?? value["@id"]) : value);
+  return textOf(isObject(value) ? listed(value["@value"] ?? value.name ?? value.url ?? value["@id"])[0] : value);
+}
+
+export type Resolve = (value: unknown) => unknown;
+
+/** The name of each of a property's values, which may be text, a thing, or a reference to one. */
+export function namesOf(node: JsonObject, name: string, resolve: Resolve): string[] {
+  return valuesOf(node, name)
+    .map(resolve)
+    .flatMap(
+      (value) =>
+        textOf(isObject(value) ? (value["@value"] ?? listed(value.name ?? value.audienceType)[0]) : value) ?? [],
+    );
 }
 
 /** Without the vocabulary's address or prefix. */
@@ -72,17 +80,27 @@ const EVENT_TYPE =
 /** `host` is the place or the greater event under which the page lists this one. */
 export type FoundEvent = { node: JsonObject; host?: JsonObject };
 
-/** Walks whole documents, as events hide in lists, graphs, pages and places. Also files nodes by `@id`. */
-export function findEvents(documents: unknown[]): { events: FoundEvent[]; byId: Map<unknown, JsonObject> } {
+/** `listedLinks` are the addresses in the page's item lists. */
+export type Findings = { events: FoundEvent[]; resolve: Resolve; listedLinks: string[] };
+
+/** Walks whole documents, as events hide in lists, graphs, pages and places. */
+export function findEvents(documents: unknown[]): Findings {
   const events: FoundEvent[] = [];
+  const listedLinks: string[] = [];
   const byId = new Map<unknown, JsonObject>();
   // A queue, not recursion: a page can nest deeper than the stack.
   const queue: [unknown, JsonObject?][] = documents.map((document) => [document]);
+  // Microdata items can refer to each other.
+  const seen = new Set<unknown>();
   for (const [node, host] of queue) {
     if (Array.isArray(node)) for (const item of node) queue.push([item, host]);
-    if (!isObject(node)) continue;
+    if (!isObject(node) || seen.has(node)) continue;
+    seen.add(node);
     if (node["@id"] && Object.keys(node).length > Object.keys(byId.get(node["@id"]) ?? {}).length)
       byId.set(node["@id"], node);
+    // Breadcrumbs are list items too, but give their address as `item`.
+    const link = typesOf(node).includes("ListItem") && wordsOf(node, "url");
+    if (link) listedLinks.push(link);
     // An event made of dated parts is listed as those parts.
     const hasParts = valuesOf(node, "subEvent").some((part) => isObject(part) && part.startDate);
     if (!hasParts && typesOf(node).some((type) => EVENT_TYPE.test(type))) events.push({ node, host });
@@ -91,5 +109,6 @@ export function findEvents(documents: unknown[]): { events: FoundEvent[]; byId: 
         queue.push([value, /^(?:events?|subEvent)$/.test(name) ? node : undefined]);
     }
   }
-  return { events, byId };
+  const resolve: Resolve = (value) => (isObject(value) && !value.name && byId.get(value["@id"])) || value;
+  return { events, resolve, listedLinks };
 }

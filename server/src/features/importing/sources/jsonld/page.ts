@@ -1,96 +1,137 @@
-import { webLink } from "../../translate/links";
-import { parseDuration, parseTime, writeTime } from "../../translate/times";
+import { decodePage } from "../../fetching/text";
 import type { RawRecord, Skipped } from "../eventSource";
-import type { FeedContent } from "../feed";
-import { isObject, numberOf, statusOf, textOf, type JsonObject } from "../json";
-import { blocksIn, findEvents, parseBlock, typesOf, valuesOf, wordsOf, type FoundEvent } from "./nodes";
+import type { FeedContent, FeedContext } from "../feed";
+import { parseHtml, sharePictureOf } from "../html";
+import { RuleRefusal } from "../ical/repeats";
+import { isNamedAsLogo, titlesByPicture, withoutLogo } from "../logos";
+import { programmeLinks, type ProgrammeLinks } from "./links";
+import { microdataIn } from "./microdata";
+import { blocksIn, findEvents, parseBlock } from "./nodes";
+import { toPageEvent, type PageEvent } from "./record";
+import { scheduledTimes } from "./schedule";
 
-type Resolve = (value: unknown) => unknown;
+/** What one page gave. `isWhole` is false when it may hold events that could not be read. */
+export type Page = {
+  url?: string;
+  events: PageEvent[];
+  skipped: Skipped[];
+  isWhole: boolean;
+  picture?: string;
+  links?: ProgrammeLinks;
+};
 
-const ADDRESS_PARTS = ["streetAddress", "addressLocality", "addressRegion", "postalCode", "addressCountry"];
+// Each schedule's work is bounded, but a site can hold very many.
+const MOST_SCHEDULED_DATES = 20_000;
+const SCHEDULES_TIME_MS = 10_000;
 
-function placeOf(location: unknown, resolve: Resolve): Partial<RawRecord> {
-  if (!isObject(location)) return { location: textOf(location) };
-  const address = typesOf(location).includes("PostalAddress") ? location : resolve(valuesOf(location, "address")[0]);
-  const [geo] = valuesOf(location, "geo").map(resolve);
-  const point = isObject(geo) ? geo : location;
-  return {
-    venueName: wordsOf(location, "name"),
-    address: isObject(address)
-      ? ADDRESS_PARTS.flatMap((part) => wordsOf(address, part) ?? []).join(", ")
-      : textOf(address),
-    lat: numberOf(point.latitude),
-    lng: numberOf(point.longitude),
-  };
+export function hasDate({ start, schedules }: PageEvent): boolean {
+  return start !== undefined || schedules.length > 0;
 }
 
-function endOf(node: JsonObject, start = ""): string | undefined {
-  const [time, length] = [parseTime(start), parseDuration(wordsOf(node, "duration"))];
-  const offset = /(?:Z|[+-][\d:.]+)$/i.exec(start)?.[0] ?? "";
-  return (
-    wordsOf(node, "endDate") ?? (time?.hasTime && length ? writeTime(time.wallMs + length, true) + offset : undefined)
-  );
+function isStated(value: unknown): boolean {
+  return Array.isArray(value) ? value.length > 0 : Boolean(value);
 }
 
-function toRecord({ node: own, host }: FoundEvent, resolve: Resolve): RawRecord {
-  const isPart = host?.subEvent !== undefined;
-  const node = isPart ? { ...host, "@id": undefined, startDate: undefined, endDate: undefined, ...own } : own;
-  const named = valuesOf(node, "location").map(resolve);
-  const locations = named.length === 0 && host && !isPart && host.address ? [host] : named;
-  const physical = locations.find((location) => !isObject(location) || !typesOf(location).includes("VirtualLocation"));
-  const title = wordsOf(node, "name") ?? "";
-  const start = wordsOf(node, "startDate");
-  const [offer] = valuesOf(node, "offers");
-  const officialUrl = wordsOf(node, "url") ?? (isObject(offer) ? wordsOf(offer, "url") : undefined);
-  const saysOnline = ["eventAttendanceMode", "eventStatus"].some((name) => wordsOf(node, name)?.includes("Online"));
-  const [image] = valuesOf(node, "image").map(resolve);
-  // schema.org's types are the site's choice from a short list: one cinema calls its films visual arts.
-  const kind = typesOf(node)
-    .join(" ")
-    .replace(/Event\b/g, "")
-    .replace(/(?<=[a-z])(?=[A-Z])/g, " ");
-  return {
-    // Several dates can share one page.
-    providerId: `${webLink(officialUrl) ?? officialUrl ?? title}|${start ?? ""}`,
-    title,
-    start,
-    end: endOf(node, start),
-    doubtfulOffset: true,
-    status: statusOf(wordsOf(node, "eventStatus")),
-    description: wordsOf(node, "description"),
-    genres: /Music|Comedy|Screening|Sports|Theater|Festival/.test(kind) ? [kind] : undefined,
-    weakGenre: kind,
-    ...placeOf(physical, resolve),
-    online: saysOnline || (locations.length > 0 && physical === undefined),
-    imageUrl: isObject(image) ? (wordsOf(image, "url") ?? wordsOf(image, "contentUrl")) : textOf(image),
-    officialUrl,
-  };
+/** Sites state an event in both forms. JSON-LD is the more careful one, and microdata fills its gaps. */
+function joinForms(inJson: PageEvent[], inMicrodata: PageEvent[]): PageEvent[] {
+  const keyOf = ({ title, start }: PageEvent): string => `${title}|${start?.slice(0, 10)}`;
+  const twins = new Map(inMicrodata.map((event) => [keyOf(event), event]));
+  const known = new Set(inJson.map(keyOf));
+  const filled = inJson.map((event) => {
+    const { start: _, end: __, ...twin } = twins.get(keyOf(event)) ?? event;
+    return { ...event, ...twin, ...Object.fromEntries(Object.entries(event).filter(([, value]) => isStated(value))) };
+  });
+  return [...filled, ...inMicrodata.filter((event) => !known.has(keyOf(event)))];
 }
 
-/** Reads the schema.org events of a page. */
-export function readPage(bytes: Buffer): FeedContent {
+export function parsePage(bytes: Buffer, { charset, url }: FeedContext): Page {
+  const text = decodePage(bytes, charset);
+  const html = parseHtml(text, url);
   const skipped: Skipped[] = [];
-  const documents = blocksIn(new TextDecoder().decode(bytes)).map((block, index) => {
+  const blocks = blocksIn(text).map((block, index) => {
     const document = parseBlock(block);
     if (document === undefined && /Event|Festival/.test(block))
       skipped.push({ title: `JSON-LD block ${index + 1}`, cause: "unreadable", reason: "It is not valid JSON." });
     return document;
   });
-  const { events, byId } = findEvents(documents);
-  const resolve: Resolve = (value) => (isObject(value) && !value.name && byId.get(value["@id"])) || value;
-  const records = events.map((event) => toRecord(event, resolve));
+  const forms = [findEvents(blocks), findEvents(microdataIn(html))];
+  const [inJson = [], inMicrodata = []] = forms.map(({ events, resolve }) =>
+    events.map((event) => toPageEvent(event, resolve, html.baseUrl)),
+  );
+  const events = joinForms(inJson, inMicrodata);
+  const stated = [
+    ...forms.flatMap(({ listedLinks }) => listedLinks),
+    ...events.flatMap((event) => (hasDate(event) ? [] : (event.officialUrl ?? []))),
+  ];
+  const described = events.flatMap((event) => (hasDate(event) ? (event.officialUrl ?? []) : []));
+  const links = url ? programmeLinks(html, url, { stated, described, hasEvents: events.some(hasDate) }) : undefined;
+  return { url, events, skipped, isWhole: skipped.length === 0 && !html.isCut, picture: sharePictureOf(html), links };
+}
 
-  // A listing page can be the link of two acts at one time.
+/** A page's picture is its event's only if it is about one show, and the site gives that picture to nothing else. */
+function withPagePictures(pages: Page[]): PageEvent[] {
+  const subjects = pages.map(({ url = "", events, picture }) => {
+    const [title, ...others] = new Set(events.filter(hasDate).map((event) => event.title));
+    const isOneShow = title !== undefined && others.length === 0;
+    return { title: isOneShow ? title : url, imageUrl: picture, isOneShow, events };
+  });
+  const titles = titlesByPicture(subjects);
+  return subjects.flatMap(({ imageUrl, isOneShow, events }) => {
+    const isOwn = imageUrl && isOneShow && titles.get(imageUrl)?.size === 1 && !isNamedAsLogo(imageUrl);
+    return isOwn ? events.map((event) => ({ ...event, imageUrl: event.imageUrl ?? imageUrl })) : events;
+  });
+}
+
+function datesOf(events: PageEvent[], now: Date): Pick<FeedContent, "records" | "skipped"> {
+  const records: RawRecord[] = [];
+  const skipped: Skipped[] = [];
+  const endsAt = performance.now() + SCHEDULES_TIME_MS;
+  for (const { schedules, ...event } of events) {
+    const record = { ...event, providerId: "" };
+    try {
+      if (schedules.length > 0 && (records.length > MOST_SCHEDULED_DATES || performance.now() > endsAt))
+        throw new RuleRefusal("The site's schedules give too many dates.");
+      const dates =
+        schedules.length > 0 ? schedules.flatMap((schedule) => scheduledTimes(schedule, record, now)) : [{}];
+      if (dates.length === 0)
+        skipped.push({ title: event.title, cause: "past", reason: "Its schedule has no date to come." });
+      for (const times of dates) records.push({ ...record, ...times });
+    } catch (error) {
+      if (!(error instanceof RuleRefusal)) throw error;
+      skipped.push({ title: event.title, cause: "unreadable", reason: error.message });
+    }
+  }
+  // Several dates can share one page, and a listing page can be the link of two acts at one time.
+  for (const record of records) record.providerId = `${record.officialUrl ?? record.title}|${record.start ?? ""}`;
   const titles = new Map(records.map(({ providerId, title }) => [providerId, title]));
   const shared = new Set(
     records.filter(({ providerId, title }) => titles.get(providerId) !== title).map(({ providerId }) => providerId),
   );
   for (const record of records) if (shared.has(record.providerId)) record.providerId += `|${record.title}`;
+  return { records, skipped };
+}
 
-  const isEmpty = records.length + skipped.length === 0;
-  const warnings = isEmpty
-    ? ["The page holds no schema.org events. Those that a script adds later cannot be read."]
-    : [];
-  // A page shows only the next few events.
-  return { records, skipped, extent: skipped.length > 0 || isEmpty ? "partial" : "capped", warnings };
+/** The records of a site's pages together. Where two state the same event, the later page counts. */
+export function joinPages(pages: Page[], now: Date): FeedContent {
+  const events = withPagePictures(pages);
+  const dated = new Set(events.filter(hasDate).flatMap(({ officialUrl }) => officialUrl ?? []));
+  const dates = datesOf(
+    events.filter((event) => hasDate(event) || !dated.has(event.officialUrl ?? "")),
+    now,
+  );
+  const skipped = [...pages.flatMap((page) => page.skipped), ...dates.skipped];
+  const isEmpty = events.length + skipped.length === 0;
+  const isWhole = pages.every((page) => page.isWhole) && dates.skipped.every(({ cause }) => cause === "past");
+  return {
+    records: withoutLogo(dates.records),
+    skipped,
+    // A site shows only the next few events.
+    extent: isWhole && !isEmpty ? "capped" : "partial",
+    warnings: isEmpty ? ["The page holds no schema.org events. Those that a script adds later cannot be read."] : [],
+  };
+}
+
+/** Reads the schema.org events of one saved page. */
+export function readPage(bytes: Buffer, context: FeedContext): FeedContent {
+  return joinPages([parsePage(bytes, context)], context.now);
 }
