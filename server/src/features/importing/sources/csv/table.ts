@@ -11,6 +11,8 @@ export type Row = Partial<Record<Column, string>> & { number: number };
 export type Table = { rows: Row[]; brokenAt?: number };
 
 const DELIMITERS = [",", ";", "\t", "|"];
+// How .xlsx, .ods and .xls files begin.
+const WORKBOOKS = ["504b0304", "d0cf11e0"];
 const ROWS_ABOVE_HEADER = 30;
 
 function rowsOf(text: string, delimiter: string, most?: number): { cells: string[][]; isBroken: boolean } {
@@ -37,8 +39,7 @@ function findHeader(text: string): { delimiter: string; index: number; columns: 
 
 /** The rows under the header, wherever that stands and whatever parts its cells. */
 export function readTable(bytes: Buffer, charset: string | undefined): Table {
-  if (/^(?:PK\x03\x04|\xd0\xcf\x11\xe0)/.test(bytes.toString("latin1", 0, 4)))
-    // eslint-disable-line no-control-regex
+  if (WORKBOOKS.includes(bytes.toString("hex", 0, 4)))
     throw new SourceFailure("The file is a workbook. Save its sheet as CSV UTF-8.");
   const text = decodeText(bytes, charset);
   const header = findHeader(text);
