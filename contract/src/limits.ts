@@ -11,6 +11,8 @@ export const bounds = {
   radiusKm: { min: 5, max: 100, initial: 25 },
   searchText: 100,
   eventsPerPage: 50,
+  picks: 10,
+  eveningHour: 17,
   cardsPerPage: 20,
   matchesPerPage: 50,
   messagesPerPage: 50,

@@ -6,3 +6,11 @@ export const publicPages = {
   contact: { path: "/contact", title: "Contact" },
   deleteAccount: { path: "/delete-account", title: "Delete your account" },
 } as const;
+
+/** The public pages of events and cities, and their pictures. */
+export const sharedPages = {
+  event: "/e/:id",
+  eventPicture: "/e/:id/picture.jpg",
+  city: "/city/:id",
+  plainPicture: "/picture.jpg",
+} as const;

@@ -1,6 +1,6 @@
 import { join, raw, sql } from "../src/infrastructure/database";
 import type { Services } from "../src/infrastructure/services";
-import { foldText } from "../src/infrastructure/text";
+import { searchText } from "../src/infrastructure/searchText";
 import { DAY, shifted } from "../src/infrastructure/time";
 import { utcOffsetMinutes } from "../src/infrastructure/zones";
 
@@ -9,6 +9,7 @@ export async function addEvent({ db, clock }: Services, columns: Record<string, 
   const given = {
     provider_id: crypto.randomUUID(),
     source: "Test feed",
+    organiser: "",
     title: "Jazz Night",
     description: "A late quartet set.",
     category: "concert",
@@ -29,7 +30,7 @@ export async function addEvent({ db, clock }: Services, columns: Record<string, 
   const row = {
     ...given,
     utc_offset_minutes: utcOffsetMinutes(given.time_zone, new Date(given.starts_at).getTime()),
-    search_text: foldText(`${given.title} ${given.venue_name}`),
+    search_text: searchText({ ...given, venueName: given.venue_name }),
   };
   const { id } = await db.one<{ id: string }>(sql`
     INSERT INTO events (${raw(Object.keys(row).join())}) VALUES (${join(Object.values(row))}) RETURNING id`);

@@ -3,6 +3,7 @@ import { accountFeature } from "./account";
 import { authFeature } from "./auth";
 import { citiesFeature } from "./cities";
 import { deletionFeature } from "./deletion";
+import { eventPagesFeature } from "./eventPages";
 import { eventsFeature } from "./events";
 import { importingFeature } from "./importing";
 import { interestsFeature } from "./interests";
@@ -12,6 +13,7 @@ import { matchingFeature } from "./matching";
 import { moderationFeature } from "./moderation";
 import { notificationsFeature } from "./notifications";
 import { pagesFeature } from "./pages";
+import { picksFeature } from "./picks";
 import { profileFeature } from "./profile";
 import { safetyFeature } from "./safety";
 import { socketsFeature } from "./sockets";
@@ -29,6 +31,8 @@ export const productFeatures: Feature[] = [
   interestsFeature,
   matchingFeature,
   eventsFeature,
+  picksFeature,
+  eventPagesFeature,
   importingFeature,
   pagesFeature,
   safetyFeature,

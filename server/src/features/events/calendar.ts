@@ -7,7 +7,7 @@ import type { Services } from "../../infrastructure/services";
 import { HOUR, utcDate } from "../../infrastructure/time";
 import { toWallClock } from "../../infrastructure/zones";
 import { eventMeantBy, noSuchEvent } from "../eventRules";
-import { EVENT_COLUMNS, type EventRow } from "./eventRows";
+import { EVENT_COLUMNS, joinMark, type EventRow } from "./eventRows";
 
 // Calendars draw an event with no end as a sliver.
 const ASSUMED_LENGTH = 2 * HOUR;
@@ -36,7 +36,7 @@ export async function calendarFile({ db, keyedHash, settings }: Services, id: st
     throw new Refusal("unauthenticated", "Open the event in the app to add it to a calendar.");
   }
   const event = await db.maybe<EventRow>(sql`
-    SELECT ${EVENT_COLUMNS} FROM events e LEFT JOIN event_interests mark ON false WHERE e.id = ${eventMeantBy(id)} AND NOT e.withdrawn`);
+    SELECT ${EVENT_COLUMNS} FROM events e ${joinMark(null)} WHERE e.id = ${eventMeantBy(id)} AND NOT e.withdrawn`);
   if (!event) throw noSuchEvent();
 
   const entry = new ICAL.Component("vevent");

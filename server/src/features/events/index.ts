@@ -6,11 +6,17 @@ import type { Services } from "../../infrastructure/services";
 import { calendarFile } from "./calendar";
 import { pastCutoff } from "../eventRules";
 import { listEvents } from "./listEvents";
+import { NEW_PEOPLE_MAIL, queueNewPeopleMail } from "./newPeopleMail";
+import { listOtherDates } from "./otherDates";
 import { listOwnEvents, readEvent } from "./readEvents";
 import { searchFor } from "./search";
 import { suggestEvents } from "./suggestions";
 
-export { lastSyncedAt } from "./eventRows";
+export { describeEvent, eventColumns, joinMark, lastSyncedAt, type SummaryRow } from "./eventRows";
+export { bandToMeet } from "./peopleToMeet";
+export { anchorOfMember, readEvent, readPublicEvent } from "./readEvents";
+export { allAnswers, IN_THE_EVENING, LOCAL_START, searchFor, type Search } from "./search";
+export { recordVisit } from "./visits";
 
 async function forgetMovesOfPastEvents({ db, clock }: Services): Promise<void> {
   await db.run(
@@ -25,8 +31,15 @@ export const eventsFeature: Feature = {
       suggestEvents(db, await searchFor(db, viewer.id, query, clock())),
     ),
     endpoint(routes.readEvent, (services, { viewer, params }) => readEvent(services, viewer.id, params.id)),
+    endpoint(routes.listEventDates, (services, { viewer, params, query }) =>
+      listOtherDates(services, viewer.id, params.id, query),
+    ),
     endpoint(routes.listOwnEvents, (services, { viewer, query }) => listOwnEvents(services, viewer.id, query.cursor)),
     endpoint(routes.readEventCalendar, (services, { params, query }) => calendarFile(services, params.id, query.key)),
   ],
-  jobs: [{ name: "forget-event-moves", cron: "41 3 * * *", run: forgetMovesOfPastEvents }],
+  jobs: [
+    { name: "forget-event-moves", cron: "41 3 * * *", run: forgetMovesOfPastEvents },
+    { name: "queue-new-people-mail", cron: "*/15 * * * *", run: queueNewPeopleMail },
+  ],
+  mails: [NEW_PEOPLE_MAIL],
 };

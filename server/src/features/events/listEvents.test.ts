@@ -1,4 +1,4 @@
-import { routes, type EventFilters } from "@meetup/contract";
+import { listedEvent, routes, type EventFilters } from "@meetup/contract";
 import { describe, expect, test } from "vitest";
 import { testServer, type TestMember, type TestServer } from "../../../testing";
 import { sql } from "../../infrastructure/database";
@@ -87,6 +87,81 @@ test("search reads title and venue, ignoring case, accents, punctuation and word
   for (const q of ["cafe zoe", "東京"]) expect(await titles(member, { q }), q).toEqual(["東京の夜"]);
   for (const q of ["%", "_", "\\", "bjork cafe", "' OR true --"]) expect(await titles(member, { q }), q).toEqual([]);
   expect(await titles(member, { q: "  " })).toHaveLength(2);
+});
+
+test("search reads descriptions, organisers and sources' labels, in any form of a word", async () => {
+  const { server, member } = await inBerlin();
+  await server.addEvent({ title: "Ridge Hike", description: "Bring water." });
+  await server.addEvent({
+    title: "Picnic",
+    description: "We hiked here once. A public park.",
+    source: "Single Walkers",
+  });
+  await server.addEvent({ title: "Oktoberfest", organiser: "Friends of the Lido", starts_at: after(2 * DAY) });
+
+  const found = async (q: string) => (await titles(member, { q })).sort();
+  expect(await found("hiking")).toEqual(["Picnic", "Ridge Hike"]);
+  expect(await found("singles")).toEqual(["Picnic"]);
+  for (const q of ["lido", "fest", "the friend", "okto"]) expect(await found(q), q).toEqual(["Oktoberfest"]);
+  for (const q of ["pub", "idge", "hiking lido"]) expect(await found(q), q).toEqual([]);
+});
+
+test("common and rare words page alike, also when they stand deep in a long description", async () => {
+  const { server, member } = await inBerlin();
+  const padding = Array.from({ length: 150 }, (_, n) => `word${n}`).join(" ");
+  for (let n = 0; n < 120; n++) {
+    const description = `${n % 2 ? padding : ""} lanterns ${n % 2 ? "fireworks" : ""}`;
+    await server.addEvent({ title: `${n}`, description, starts_at: after(n * HOUR), ...kmNorthOfBerlin(n / 5) });
+  }
+  async function everyPage(q: string) {
+    const numbers: number[] = [];
+    let cursor: string | undefined;
+    do {
+      const page = await member.call(routes.listEvents, { query: { q, cursor } });
+      numbers.push(...page.items.map(({ title }) => Number(title)));
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    return numbers;
+  }
+  expect(await everyPage("lantern")).toEqual(Array.from({ length: 120 }, (_, n) => n));
+  expect(await everyPage("firework")).toEqual(Array.from({ length: 60 }, (_, n) => 2 * n + 1));
+});
+
+test("a day, the weekend and evenings follow the local clock", async () => {
+  const { server, member } = await inBerlin();
+  const local = {
+    "Fri noon": "07T12:00", "Fri five": "07T17:00", "Sat 00:30": "08T00:30", "Sun late": "09T23:30", "Mon 00:00": "10T00:00",
+  }; // prettier-ignore
+  for (const [title, time] of Object.entries(local))
+    await server.addEvent({ title, starts_at: `2030-06-${time}+02:00` });
+  await server.addEvent({ title: "Sat untimed", has_time: false, starts_at: "2030-06-08T23:59+02:00" });
+
+  expect(await titles(member, { day: "2030-06-08" })).toEqual(["Sat 00:30", "Sat untimed"]);
+  expect(await titles(member, { range: "weekend" })).toEqual(["Fri five", "Sat 00:30", "Sat untimed", "Sun late"]);
+  expect(await titles(member, { evenings: true })).toEqual(["Fri five", "Sun late"]);
+  for (const day of ["0001-01-01", "2030-06-04", "9999-12-31"]) expect(await titles(member, { day })).toEqual([]);
+  expect(await member.refused(routes.listEvents, { query: { day: "2030-02-30" } })).toMatchObject({ status: 400 });
+  await server.passTime(4 * DAY);
+  expect(await titles(member, { range: "weekend" })).toEqual(["Sun late"]);
+});
+
+test("the list has every date of a show, each knows the others, and `brief` drops the details", async () => {
+  const { server, member } = await inBerlin();
+  const date = (days: number, more = {}) =>
+    server.addEvent({ show_key: "jazz", starts_at: after(days * DAY), ...more });
+  const [first, second, third] = [await date(1), await date(2), await date(3)];
+  await Promise.all([date(-0.5), date(4, { status: "cancelled" }), date(5, { hold_reason: "errand" })]);
+  const alone = await server.addEvent({ starts_at: after(9 * DAY) });
+
+  const datesOf = async (id: string) => (await member.call(routes.listEventDates, { params: { id } })).items;
+  expect(await datesOf(second)).toMatchObject([{ id: first, toMeet: 0 }, { id: third }]);
+  expect(await datesOf(alone)).toEqual([]);
+  const [whole, brief] = await Promise.all(
+    [false, true].map((brief) => member.call(routes.listEvents, { query: { brief } })),
+  );
+  expect(whole.items.map((item) => listedEvent.parse(item).id)).toEqual([first, second, third, alone]);
+  expect(whole.items).toMatchObject(brief.items);
+  expect(brief.items[0]).not.toHaveProperty("description");
 });
 
 test("bad filters are refused by name, and so is a list with nowhere to look", async () => {

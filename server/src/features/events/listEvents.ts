@@ -1,12 +1,12 @@
-import { bounds, type EventFilters, type ListedEvent, type Paged } from "@meetup/contract";
+import { bounds, type EventFilters, type EventSummary, type Paged } from "@meetup/contract";
 import { openCursor, sealCursor } from "../../infrastructure/cursors";
 import { sql, type Sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
-import { describeEvent, EVENT_COLUMNS, type EventRow } from "./eventRows";
+import { describeEvent, eventColumns, joinMark, type SummaryRow } from "./eventRows";
 import { answers, firstAnswers, searchFor, type Search } from "./search";
 
 /** The last event of a page, and the database snapshot that the first page was read in. */
-export type Place = { startsAt: string; id: string; snapshot: string };
+export type ListCursor = { startsAt: string; id: string; snapshot: string };
 
 // One more than a page tells whether another follows.
 const FETCHED = bounds.eventsPerPage + 1;
@@ -15,7 +15,7 @@ const FETCHED = bounds.eventsPerPage + 1;
  * Later pages keep the order that the first one saw: an event that has moved since then is sorted by the time it
  * had. Otherwise one that crossed the cursor would be shown twice, or never.
  */
-function answersAfter(search: Search, { startsAt, id, snapshot }: Place): Sql {
+function answersAfter(search: Search, { startsAt, id, snapshot }: ListCursor): Sql {
   return sql`
     WITH moved AS (
       SELECT DISTINCT ON (event_id) event_id, starts_at FROM event_moves
@@ -40,17 +40,17 @@ export async function readPage(
   viewerId: string,
   { anchor, now }: Search,
   chosen: Sql,
-  place?: Place,
-): Promise<Paged<ListedEvent>> {
-  const rows = await db.many<EventRow & { sortedAt: string; snapshot: string }>(sql`
-    SELECT ${EVENT_COLUMNS}, chosen.starts_at::text AS "sortedAt", (SELECT pg_current_snapshot()::text) AS snapshot
+  { after, brief }: { after?: ListCursor; brief?: boolean },
+): Promise<Paged<EventSummary>> {
+  const rows = await db.many<SummaryRow & { sortedAt: string; snapshot: string }>(sql`
+    SELECT ${eventColumns({ brief })}, chosen.starts_at::text AS "sortedAt", (SELECT pg_current_snapshot()::text) AS snapshot
     FROM (${chosen}) chosen
     JOIN events e ON e.id = chosen.id
-    LEFT JOIN event_interests mark ON mark.event_id = e.id AND mark.user_id = ${viewerId}
+    ${joinMark(viewerId)}
     ORDER BY chosen.starts_at, chosen.id`);
   const page = rows.slice(0, bounds.eventsPerPage);
   const last = rows.length > page.length ? page.at(-1) : undefined;
-  const next = last && { startsAt: last.sortedAt, id: last.id, snapshot: (place ?? last).snapshot };
+  const next = last && { startsAt: last.sortedAt, id: last.id, snapshot: (after ?? last).snapshot };
   return {
     items: page.map((row) => describeEvent(row, anchor, now)),
     nextCursor: next ? sealCursor(keyedHash, "events", next) : null,
@@ -60,10 +60,10 @@ export async function readPage(
 export async function listEvents(
   services: Services,
   viewerId: string,
-  { cursor, ...filters }: EventFilters & { cursor?: string },
-): Promise<Paged<ListedEvent>> {
-  const place = openCursor<Place>(services.keyedHash, "events", cursor);
+  { cursor, brief, ...filters }: EventFilters & { cursor?: string; brief?: boolean },
+): Promise<Paged<EventSummary>> {
+  const after = openCursor<ListCursor>(services.keyedHash, "events", cursor);
   const search = await searchFor(services.db, viewerId, filters, services.clock());
-  const chosen = place ? answersAfter(search, place) : firstAnswers(search, FETCHED);
-  return readPage(services, viewerId, search, chosen, place);
+  const chosen = after ? answersAfter(search, after) : firstAnswers(search, FETCHED);
+  return readPage(services, viewerId, search, chosen, { after, brief });
 }

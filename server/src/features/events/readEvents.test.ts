@@ -21,7 +21,7 @@ test("an event shows the member's own mark and nobody else's, and a distance onl
     interest: { kind: "going", hidden: false },
     interestedCount: 1,
     distanceKm: expect.closeTo(27, 0),
-    shareUrl: `${server.url}/app/events/${id}`,
+    shareUrl: `${server.url}/e/${id}`,
   });
   expect(await read(ben, id)).toMatchObject({ interest: null, interestedCount: 1, distanceKm: null });
   expect((await ben.refused(routes.readEvent, { params: { id: crypto.randomUUID() } })).status).toBe(404);
@@ -79,12 +79,13 @@ test("own events put what is under way or coming first, cancelled or not, and th
   for (const [title, hour] of Object.entries(hours)) {
     await mark(member, await server.addEvent({ title, starts_at: after(hour * HOUR) }));
   }
+  await server.passTime(DAY);
   for (let day = 10; day < 58; day++) {
     await mark(member, await server.addEvent({ title: "Later", starts_at: after(day * DAY) }));
   }
   await server.addEvent({ title: "Not marked" });
   await server.db.run(sql`UPDATE events SET status = 'cancelled' WHERE title = 'Cancelled'`);
-  await server.passTime(2 * DAY);
+  await server.passTime(DAY);
 
   const first = await member.call(routes.listOwnEvents);
   const second = await member.call(routes.listOwnEvents, { query: { cursor: first.nextCursor! } });

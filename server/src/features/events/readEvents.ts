@@ -1,15 +1,25 @@
-import { bounds, type FormerPlan, type FullEvent, type Paged } from "@meetup/contract";
+import {
+  bounds,
+  fillPath,
+  sharedPages,
+  type FullEvent,
+  type ListedEvent,
+  type OwnEvent,
+  type Paged,
+} from "@meetup/contract";
 import { openCursor, sealCursor } from "../../infrastructure/cursors";
-import { empty, sql } from "../../infrastructure/database";
+import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
 import type { Point } from "../../infrastructure/geo";
 import type { Services } from "../../infrastructure/services";
 import { isoInstant } from "../../infrastructure/sqlJson";
-import { eventMeantBy, noSuchEvent, pastCutoff } from "../eventRules";
-import { anchorOf, readLocation } from "../location";
+import { eventMeantBy, isOpen, noSuchEvent, pastCutoff } from "../eventRules";
+import { keepsHiding, marksOf } from "../interests";
+import { anchorOf, readLocation, type Anchor } from "../location";
 import { calendarUrl } from "./calendar";
-import { describeEvent, EVENT_COLUMNS, type EventRow } from "./eventRows";
+import { describeEvent, EVENT_COLUMNS, joinMark, type EventRow } from "./eventRows";
+import { bandToMeet, newPeople } from "./peopleToMeet";
 
-type FullRow = EventRow & { movedFrom: FormerPlan | null };
+type FullRow = EventRow & Pick<FullEvent, "movedFrom" | "withdrawn" | "toMeet" | "startsHidden">;
 
 // What held when the member marked the event, unless it has since moved back. Filling in a blank is no move.
 const MOVED_FROM = sql`(
@@ -20,47 +30,66 @@ const MOVED_FROM = sql`(
   WHERE (known.starts_at, known.has_time) <> (e.starts_at, e.has_time)
      OR known.venue_name NOT IN ('', e.venue_name) OR known.address_text NOT IN ('', e.address_text)) AS "movedFrom"`;
 
-function describeInFull({ keyedHash, settings, clock }: Services, row: FullRow, from: Point | null): FullEvent {
+function fullColumns(viewerId: string, now: Date): Sql {
+  return sql`${EVENT_COLUMNS}, ${MOVED_FROM}, e.withdrawn, ${keepsHiding(viewerId, sql`e.id`)} AS "startsHidden",
+    CASE WHEN ${isOpen(sql`e`, now)} THEN ${bandToMeet(viewerId, sql`e.id`, now)} ELSE 0 END AS "toMeet"`;
+}
+
+function describeInFull<Row extends FullRow>(
+  { keyedHash, settings, clock }: Services,
+  row: Row,
+  from: Point | null,
+): Row & FullEvent {
   return {
     ...describeEvent(row, from, clock()),
-    shareUrl: `${settings.publicUrl}/app/events/${row.id}`,
+    shareUrl: settings.publicUrl + fillPath(sharedPages.event, row),
     calendarUrl: calendarUrl(keyedHash, row.id),
   };
 }
 
-export async function readEvent(services: Services, viewerId: string, eventId: string): Promise<FullEvent> {
-  const { db } = services;
-  const [row, setting] = await Promise.all([
-    db.maybe<FullRow>(sql`
-      SELECT ${EVENT_COLUMNS}, ${MOVED_FROM}
-      FROM events e LEFT JOIN event_interests mark ON mark.event_id = e.id AND mark.user_id = ${viewerId}
-      WHERE e.id = ${eventMeantBy(eventId)} AND (NOT e.withdrawn OR mark.kind IS NOT NULL)`),
-    readLocation(db, viewerId),
-  ]);
-  if (!row) throw noSuchEvent();
-  return describeInFull(services, row, anchorOf(setting));
+export async function anchorOfMember(db: Queries, userId: string): Promise<Anchor | null> {
+  return anchorOf(await readLocation(db, userId));
 }
 
-type OwnPlace = { cutoff: string; rank: string; id: string };
+export async function readEvent(services: Services, viewerId: string, eventId: string): Promise<FullEvent> {
+  const { db, clock } = services;
+  const [row, anchor] = await Promise.all([
+    db.maybe<FullRow>(sql`
+      SELECT ${fullColumns(viewerId, clock())} FROM events e ${joinMark(viewerId)}
+      WHERE e.id = ${eventMeantBy(eventId)} AND (NOT e.withdrawn OR mark.kind IS NOT NULL)`),
+    anchorOfMember(db, viewerId),
+  ]);
+  if (!row) throw noSuchEvent();
+  return describeInFull(services, row, anchor);
+}
+
+/** An event as anyone may see it. Undefined for one that is held or taken down. */
+export async function readPublicEvent({ db, clock }: Services, eventId: string): Promise<ListedEvent | undefined> {
+  const row = await db.maybe<EventRow>(sql`
+    SELECT ${EVENT_COLUMNS} FROM events e ${joinMark(null)} WHERE e.id = ${eventMeantBy(eventId)} AND NOT e.withdrawn`);
+  return row && describeEvent(row, null, clock());
+}
+
+type OwnCursor = { cutoff: string; rank: string; id: string };
 
 /** Everything that the member marked: what is still to come or under way, soonest first, then the past, latest first. */
-export async function listOwnEvents(services: Services, viewerId: string, cursor?: string): Promise<Paged<FullEvent>> {
+export async function listOwnEvents(services: Services, viewerId: string, cursor?: string): Promise<Paged<OwnEvent>> {
   const { db, keyedHash, clock } = services;
-  const place = openCursor<OwnPlace>(keyedHash, "own events", cursor);
-  const cutoff = place?.cutoff ?? pastCutoff(clock()).toISOString();
-  const [rows, setting] = await Promise.all([
-    db.many<FullRow & { rank: string }>(sql`
-      SELECT ${EVENT_COLUMNS}, ${MOVED_FROM}, rank
-      FROM event_interests mark JOIN events e ON e.id = mark.event_id,
+  const now = clock();
+  const after = openCursor<OwnCursor>(keyedHash, "own events", cursor);
+  const cutoff = after?.cutoff ?? pastCutoff(now).toISOString();
+  const [rows, anchor] = await Promise.all([
+    db.many<FullRow & { rank: string; newPeople: number }>(sql`
+      SELECT ${fullColumns(viewerId, now)}, rank, (SELECT count(*) FROM ${newPeople(viewerId, now)} fresh) AS "newPeople"
+      FROM ${marksOf(viewerId)} mark JOIN events e ON e.id = mark.event_id,
         LATERAL extract(epoch FROM e.starts_at) seconds,
         LATERAL (SELECT CASE WHEN e.starts_at > ${cutoff} THEN seconds ELSE 1e12 - seconds END AS rank) ranked
-      WHERE mark.user_id = ${viewerId} ${place ? sql`AND (rank, e.id) > (${place.rank}, ${place.id})` : empty}
+      ${after ? sql`WHERE (rank, e.id) > (${after.rank}, ${after.id})` : empty}
       ORDER BY rank, e.id LIMIT ${bounds.eventsPerPage + 1}`),
-    readLocation(db, viewerId),
+    anchorOfMember(db, viewerId),
   ]);
   const page = rows.slice(0, bounds.eventsPerPage);
   const last = rows.length > page.length ? page.at(-1) : undefined;
-  const anchor = anchorOf(setting);
   return {
     items: page.map((row) => describeInFull(services, row, anchor)),
     nextCursor: last ? sealCursor(keyedHash, "own events", { cutoff, rank: last.rank, id: last.id }) : null,

@@ -4,7 +4,8 @@ import { testServer } from "../../../testing";
 import { sql } from "../../infrastructure/database";
 import { distanceKm, type Point } from "../../infrastructure/geo";
 import { DAY, HOUR, MINUTE } from "../../infrastructure/time";
-import { endOfRange, firstAnswers } from "./search";
+import { periodOf } from "./period";
+import { firstAnswers } from "./search";
 
 const RADIANS = Math.PI / 180;
 const between = (min: number, max: number) => fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
@@ -79,6 +80,8 @@ test.for(Object.entries(places))("the indexed query finds what plain haversine f
   await fc.assert(agrees, { seed: 3, numRuns: 30 });
 });
 
+const endOfToday = (timeZone: string, now: Date) => periodOf({ range: "today" }, timeZone, now).until!;
+
 test("today ends at the first instant of the next date, in any zone and across its clock changes", () => {
   // These change at 02:00, at midnight, by half an hour, or lie on either side of the date line.
   const zones = ["Europe/Berlin", "America/New_York", "America/Santiago", "America/Havana", "Asia/Beirut",
@@ -96,9 +99,9 @@ test("today ends at the first instant of the next date, in any zone and across i
     const endsWithTheDate = fc.property(instants, (now) => {
       let expected = now;
       while (dates.format(expected) === dates.format(now)) expected += 15 * MINUTE;
-      const end = endOfRange("today", timeZone, new Date(now));
+      const end = endOfToday(timeZone, new Date(now));
       expect(end).toEqual(new Date(expected));
-      lengthsOfDay.add((endOfRange("today", timeZone, end).getTime() - expected) / HOUR);
+      lengthsOfDay.add((endOfToday(timeZone, end).getTime() - expected) / HOUR);
     });
     fc.assert(endsWithTheDate, { seed: 3, numRuns: 120 });
   }

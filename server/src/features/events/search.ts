@@ -1,32 +1,37 @@
-import type { DateRange, EventFilters } from "@meetup/contract";
+import { bounds, type EventFilters } from "@meetup/contract";
 import { empty, raw, sql, type Queries, type Sql } from "../../infrastructure/database";
 import { boxAround, cellOf, cellsWithin, EARTH_RADIUS_KM, type Point } from "../../infrastructure/geo";
 import { Refusal } from "../../infrastructure/refusal";
-import { foldText } from "../../infrastructure/text";
-import { DAY, shifted } from "../../infrastructure/time";
-import { fromWallClock, toWallClock } from "../../infrastructure/zones";
 import { anchorOf, readLocation, type Anchor } from "../location";
+import { periodOf } from "./period";
+import { eventsWithWords, hasWords, wordsAreCommon } from "./textSearch";
 
 /** As the `cell` column is generated. */
 export const CELLS_PER_DEGREE = 4;
 
-/** The predicate of the `events_on_show` index. */
-export const ON_SHOW = sql`e.on_list`;
+export type Search = {
+  anchor: Anchor;
+  now: Date;
+  filters: EventFilters & { radiusKm: number };
+  /** Chooses the index for `filters.q`, and never changes what is found. */
+  commonWords?: boolean;
+};
 
-export type Search = { anchor: Anchor; now: Date; filters: EventFilters & { radiusKm: number } };
+/** What the venue's clocks show when `events e` starts. */
+export const LOCAL_START = sql`((e.starts_at AT TIME ZONE 'UTC') + e.utc_offset_minutes * interval '1 minute')`;
+export const IN_THE_EVENING = sql`(e.has_time AND date_part('hour', ${LOCAL_START}) >= ${raw(String(bounds.eveningHour))})`;
+
+function cellsOf({ anchor, filters }: Search): number[] {
+  return cellsWithin(anchor, filters.radiusKm, CELLS_PER_DEGREE);
+}
 
 /** The filters, around wherever the member's location setting points. */
 export async function searchFor(db: Queries, userId: string, filters: EventFilters, now: Date): Promise<Search> {
   const setting = await readLocation(db, userId);
   const anchor = anchorOf(setting);
   if (!setting || !anchor) throw new Refusal("city_required", "Choose a city to see events.");
-  return { anchor, now, filters: { ...filters, radiusKm: filters.radiusKm ?? setting.radiusKm } };
-}
-
-export function endOfRange(range: DateRange, timeZone: string, now: Date): Date {
-  if (range !== "today") return shifted(now, (range === "week" ? 7 : 30) * DAY);
-  const today = Math.floor(toWallClock(timeZone, now.getTime()) / DAY);
-  return new Date(fromWallClock(timeZone, (today + 1) * DAY));
+  const search = { anchor, now, filters: { ...filters, radiusKm: filters.radiusKm ?? setting.radiusKm } };
+  return filters.q ? { ...search, commonWords: await wordsAreCommon(db, filters.q, cellsOf(search)) } : search;
 }
 
 /** The haversine formula, stopped before its square root and arcsine: those are applied to the radius instead. */
@@ -37,32 +42,46 @@ export function withinRadius({ lat, lng }: Point, radiusKm: number): Sql {
       <= ${Math.sin(radiusKm / EARTH_RADIUS_KM / 2) ** 2}`;
 }
 
-function likePatterns(text: string): string[] {
-  // Folding leaves no `%` or `_`. A search with no letter or digit finds nothing, as no folded text holds a `?`.
-  return (foldText(text) || "?").split(" ").map((word) => `%${word}%`);
-}
-
-/** Whether the event `e` answers the search. */
-export function answers({ anchor, now, filters }: Search): Sql {
-  const { range, category, radiusKm, q, withPeople } = filters;
+function passesFilters({ anchor, now, filters }: Search): Sql {
+  const { category, radiusKm, withPeople, evenings } = filters;
   const { south, north, west, east } = boxAround(anchor, radiusKm);
-  return sql`${ON_SHOW}
-    AND e.starts_at >= ${now} AND e.starts_at < ${range ? endOfRange(range, anchor.timeZone, now) : "infinity"}
+  const { from, until } = periodOf(filters, anchor.timeZone, now);
+  return sql`e.on_list AND e.starts_at >= ${from} AND e.starts_at < ${until ?? "infinity"}
     AND e.lat BETWEEN ${south} AND ${north} AND e.lng BETWEEN ${west} AND ${east}
     ${category ? sql`AND e.category = ${category}` : empty}
     ${withPeople ? sql`AND e.has_people` : empty}
-    ${q ? sql`AND e.search_key LIKE ALL (${likePatterns(q)})` : empty}
+    ${evenings ? sql`AND ${IN_THE_EVENING}` : empty}
     AND ${withinRadius(anchor, radiusKm)}`;
+}
+
+/** Whether the event `e` answers the search. */
+export function answers(search: Search): Sql {
+  const { q } = search.filters;
+  return q ? sql`${passesFilters(search)} AND ${hasWords(q)}` : passesFilters(search);
+}
+
+/** What follows FROM to give every answer as `e`, in no order. It ends in a WHERE clause. */
+export function allAnswers(search: Search): Sql {
+  const { anchor, filters } = search;
+  return filters.q
+    ? sql`${eventsWithWords(filters.q, anchor, filters.radiusKm)} e WHERE ${passesFilters(search)}`
+    : sql`events e WHERE e.cell = ANY (${cellsOf(search)}::int[]) AND ${passesFilters(search)}`;
 }
 
 /**
  * The `id` and `starts_at` of the first `count` answers by date. Each cell under the circle gives its own first
  * `count` straight from the index, so the work depends on the page and not on how many events there are. The anchor's
  * cell goes first: if it can fill the page alone, the others need look no later than its last event.
+ * Rare words would leave those pages unfilled, so their few events are looked up and sorted instead.
  */
 export function firstAnswers(search: Search, count: number, further: Sql = empty): Sql {
+  if (search.filters.q && !search.commonWords) {
+    return sql`
+      SELECT e.id, e.starts_at FROM ${allAnswers(search)} ${further}
+      ORDER BY e.starts_at, e.id LIMIT ${raw(String(count))}`;
+  }
   const home = cellOf(search.anchor, CELLS_PER_DEGREE);
-  const others = cellsWithin(search.anchor, search.filters.radiusKm, CELLS_PER_DEGREE).filter((cell) => cell !== home);
+  const others = cellsOf(search).filter((cell) => cell !== home);
   const soonest = (where: Sql): Sql => sql`
     SELECT e.id, e.starts_at FROM events e WHERE ${where} AND ${answers(search)} ${further}
     ORDER BY e.starts_at, e.id LIMIT ${raw(String(count))}`;

@@ -1,12 +1,13 @@
-import { bounds, dateRange, type EventSuggestions, type LooserSearch } from "@meetup/contract";
+import { bounds, type DateRange, type EventSuggestions, type LooserSearch } from "@meetup/contract";
 import { sql, type Queries } from "../../infrastructure/database";
 import { boxAround, cellOf, distanceKm } from "../../infrastructure/geo";
 import { cityById, type BundledCity } from "../cities";
-import { CELLS_PER_DEGREE, firstAnswers, ON_SHOW, type Search } from "./search";
+import { CELLS_PER_DEGREE, firstAnswers, type Search } from "./search";
 
 type Filters = Search["filters"];
 
 const WIDER_RADII = [bounds.radiusKm.initial, 50, bounds.radiusKm.max];
+const LONGER_RANGES: DateRange[] = ["week", "month"];
 const CITIES = 3;
 const CITY_REACHES_KM = [300, 1500, 20_100];
 // Towns this close to one another are offered as their largest.
@@ -20,11 +21,13 @@ async function countAnswers(db: Queries, search: Search): Promise<number> {
 /** For each filter in use, the steps that loosen it, smallest first. */
 function loosenings(filters: Filters): [LooserSearch["loosens"], Filters[]][] {
   const { range, radiusKm } = filters;
-  const longerRanges = range ? [...dateRange.options.slice(dateRange.options.indexOf(range) + 1), undefined] : [];
+  const longerRanges = range ? [...LONGER_RANGES.slice(LONGER_RANGES.indexOf(range) + 1), undefined] : [];
   const without = (name: keyof Filters): Filters[] => (filters[name] ? [{ ...filters, [name]: undefined }] : []);
   return [
     ["radiusKm", WIDER_RADII.filter((km) => km > radiusKm).map((km) => ({ ...filters, radiusKm: km }))],
     ["range", longerRanges.map((longer) => ({ ...filters, range: longer }))],
+    ["day", without("day")],
+    ["evenings", without("evenings")],
     ["category", without("category")],
     ["withPeople", without("withPeople")],
     ["q", without("q")],
@@ -55,7 +58,7 @@ async function citiesInBand(db: Queries, { anchor, now }: Search, reachKm: numbe
       UNION ALL
       SELECT next.* FROM hops, LATERAL (
         SELECT e.cell, e.city_id FROM events e
-        WHERE e.cell > hops.cell AND e.cell <= ${lastCell} AND e.starts_at >= ${now} AND ${ON_SHOW}
+        WHERE e.cell > hops.cell AND e.cell <= ${lastCell} AND e.starts_at >= ${now} AND e.on_list
         ORDER BY e.cell, e.starts_at LIMIT 1) next)
     SELECT DISTINCT city_id AS "cityId" FROM hops WHERE city_id IS NOT NULL`);
   return rows.flatMap(({ cityId }) => cityById(cityId) ?? []).filter((city) => distanceKm(anchor, city) <= reachKm);

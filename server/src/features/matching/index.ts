@@ -1,6 +1,7 @@
 import { routes } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
+import { recordVisit } from "../events";
 import { readPerson } from "../people";
 import { readDeck } from "./deck";
 import { listMatches, markMatchSeen, unmatch } from "./matches";
@@ -12,9 +13,13 @@ export { moveToEvent } from "./merging";
 
 export const matchingFeature: Feature = {
   endpoints: [
-    endpoint(routes.listPeople, (services, { viewer, params, query }) =>
-      readDeck(services, viewer.id, params.id, query.cursor),
-    ),
+    endpoint(routes.listPeople, async (services, { viewer, params, query }) => {
+      const [deck] = await Promise.all([
+        readDeck(services, viewer.id, params.id, query.cursor),
+        query.cursor ? undefined : recordVisit(services.db, viewer.id, params.id, services.clock()),
+      ]);
+      return deck;
+    }),
     endpoint(routes.readPerson, (services, { viewer, params }) => readPerson(services, viewer.id, params.id)),
     endpoint(routes.swipe, (services, { viewer, params, body }) => swipe(services, viewer.id, params.id, body)),
     endpoint(routes.undoPass, (services, { viewer, params }) => undoPass(services, viewer.id, params.id)),

@@ -10,7 +10,7 @@ import { addUnsubscribePage } from "./unsubscribe";
 export { awayMail, awaySinceQueued } from "./awayMail";
 export { announceEventChanges } from "./eventChanges";
 export { createPrefs, wantsPush } from "./prefs";
-export { recordPresence } from "./presence";
+export { recordPresence, seenSince } from "./presence";
 export { messagePush, notifyAddedToGroup, notifyMatch } from "./pushes";
 
 export const notificationsFeature: Feature = {

@@ -9,6 +9,6 @@ export async function recordPresence(db: Queries, userIds: string[], now: Date):
 }
 
 /** Whether the member has had the app open since then. */
-export function seenSince(member: string | Sql, time: Date | string): Sql {
+export function seenSince(member: string | Sql, time: Date | string | Sql): Sql {
   return sql`EXISTS (SELECT FROM presence WHERE user_id = ${member} AND seen_at > ${time})`;
 }

@@ -18,15 +18,15 @@ const STYLE = html`<style>
   nav a, header a { display: inline-block; padding: 12px 0; } header a { font-weight: 700; text-decoration: none; }
 </style>`; // prettier-ignore
 
-/** Sends a whole web page. The content policy allows no script in it. */
-export function sendPage(reply: FastifyReply, title: string, body: Html): FastifyReply {
+/** Sends a whole web page. The content policy allows no script in it. `head` adds tags and styles. */
+export function sendPage(reply: FastifyReply, title: string, body: Html, head?: Html): FastifyReply {
   const page = html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title} · Event Meetup</title>
-        ${STYLE}
+        ${STYLE} ${head}
       </head>
       <body>
         <header><a href="/app/">Event Meetup</a></header>

@@ -51,18 +51,18 @@ export function inDeck(now: Date): Sql {
 
 /**
  * A relation (`user_id`, `created_at`) of who would be in a viewer's deck on an event, to count with. On an event that
- * they have not marked it leaves out everyone who hides there and ignores a narrow age range, so that it cannot single
- * out one person. Whether the event is open is the caller's to check.
+ * they have not marked it leaves out everyone who hides there, ignores a narrow age range and widens any other to whole
+ * decades, so that it cannot single out one person. Whether the event is open is the caller's to check.
  */
-export function deckOf(viewerId: string, eventId: string | Sql, now: Date): Sql {
+export function deckOf(viewerId: Who, eventId: string | Sql, now: Date): Sql {
   const marked = hasMarked(viewerId, eventId);
   const ageSpan = sql`own.max_age - greatest(own.min_age, ${bounds.adultAge})`;
   return sql`(
     SELECT them.user_id, them.created_at
     FROM (
       SELECT ${viewerId}::uuid AS user_id, own.born, own.gender_bits, own.sought_bits, asked.marked,
-             CASE WHEN asked.by_age THEN own.min_age ELSE 0 END AS min_age,
-             CASE WHEN asked.by_age THEN own.max_age ELSE 999 END AS max_age
+             CASE WHEN marked THEN own.min_age WHEN asked.by_age THEN own.min_age / 10 * 10 ELSE 0 END AS min_age,
+             CASE WHEN marked THEN own.max_age WHEN asked.by_age THEN own.max_age / 10 * 10 + 9 ELSE 999 END AS max_age
       FROM ${traitsOf(viewerId)} own, LATERAL (
         SELECT marked, marked OR ${ageSpan} >= ${NARROW_AGE_RANGE_YEARS} AS by_age
         FROM (SELECT ${marked} AS marked OFFSET 0) own_event) asked

@@ -12,7 +12,7 @@ type Pages = InfiniteData<Paged<ListedEvent>>;
 export type KnownEvent = ListedEvent & Partial<FullEvent>;
 
 export function fetchEventPage(filters: EventFilters, cursor?: string): Promise<Paged<ListedEvent>> {
-  return api(routes.listEvents, { query: { ...filters, cursor } });
+  return api(routes.listEvents, { query: { ...filters, cursor } }) as Promise<Paged<ListedEvent>>;
 }
 
 export function fetchSuggestions(query: EventFilters): Promise<EventSuggestions> {

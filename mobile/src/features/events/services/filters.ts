@@ -7,7 +7,12 @@ export type KeptFilters = Pick<EventFilters, "range" | "category" | "withPeople"
 /** The radius is kept on the server with the location setting, and a search is not kept at all. */
 export const useKeptFilters = remembered<KeptFilters>("eventFilters", {});
 
-export const RANGE_LABELS: Record<DateRange, string> = { today: "Today", week: "This week", month: "This month" };
+export const RANGE_LABELS: Record<DateRange, string> = {
+  today: "Today",
+  weekend: "This weekend",
+  week: "This week",
+  month: "This month",
+};
 
 export const CATEGORIES: Record<Category, { label: string; icon: IconName }> = {
   concert: { label: "Concerts", icon: "musical-notes" },

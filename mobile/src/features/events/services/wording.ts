@@ -32,6 +32,8 @@ export function suggestionLabel({ loosens, filters: { radiusKm, range }, found }
   const step = {
     radiusKm: `Widen to ${radiusKm} km`,
     range: range ? `Show ${RANGE_LABELS[range].toLowerCase()}` : "Show all dates",
+    day: "Show all dates",
+    evenings: "Show daytime events too",
     category: "Show all categories",
     withPeople: "Include events with nobody yet",
     q: "Clear the search",

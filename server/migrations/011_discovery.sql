@@ -1,0 +1,20 @@
+-- Each word of an event behind the number of its two-degree square, so that a search reads only what is near.
+CREATE FUNCTION search_entries(words text, lat double precision, lng double precision) RETURNS tsvector
+IMMUTABLE PARALLEL SAFE LANGUAGE sql COST 1000
+RETURN (
+  SELECT array_to_tsvector(string_to_array(area || replace(words, ' ', ' ' || area), ' '))
+  FROM (VALUES ((floor((lat + 90) / 2)::int * 180 + floor((lng + 180) / 2)::int % 180)::text || ':')) square (area));
+
+-- Every search reads the whole pending list, so it is kept short.
+CREATE INDEX events_by_word ON events USING gin (search_entries(search_text, lat, lng))
+  WITH (gin_pending_list_limit = 1024) WHERE on_list;
+CREATE INDEX events_by_show ON events (show_key) WHERE on_list AND show_key IS NOT NULL;
+
+-- When a member last opened an event's deck. Who came later is new to them.
+CREATE TABLE deck_visits (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+  visited_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, event_id)
+);
+CREATE INDEX deck_visits_by_event ON deck_visits (event_id);

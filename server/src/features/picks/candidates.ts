@@ -1,0 +1,94 @@
+import type { Category } from "@meetup/contract";
+import { LRUCache } from "lru-cache";
+import { raw, sql, type Database, type Sql } from "../../infrastructure/database";
+import { distanceKm, type Point } from "../../infrastructure/geo";
+import { DAY, MINUTE, shifted } from "../../infrastructure/time";
+import { allAnswers, IN_THE_EVENING, LOCAL_START, type Search } from "../events";
+import { tagsOfEvent } from "./tastes";
+
+/** What ranking knows of an event. All of it is public, so every member in an area can share it. */
+export type Candidate = Point & {
+  id: string;
+  category: Category;
+  /** The venue's date, `YYYY-MM-DD`. */
+  day: string;
+  show: string;
+  venueName: string;
+  featured: boolean;
+  interested: number;
+  evening: boolean;
+  sources: number;
+  /** How good an outing it is, below 20. */
+  appeal: number;
+  tags: string[];
+};
+
+const MOST_CANDIDATES = 2000;
+const DAYS_AHEAD = 14;
+const BUSY_MARKS = 1000;
+const KM_PER_DEGREE = 111.2;
+
+function appeal(now: Date): Sql {
+  const weekday = sql`date_part('isodow', ${LOCAL_START})`;
+  // Less than a day leaves no time to gather, and people seldom plan further than nine.
+  const timely = sql`e.starts_at BETWEEN ${shifted(now, DAY)} AND ${shifted(now, 9 * DAY)}`;
+  return sql`
+    3 * ${IN_THE_EVENING}::int + 2 * (${weekday} >= 6 OR (${weekday} = 5 AND ${IN_THE_EVENING}))::int + e.has_time::int
+    + 2 * (e.venue_name <> '')::int + (NOT e.approximate)::int
+    + least(3, 2 * greatest(0, cardinality(e.source_ids) - 1))
+    + (e.image_url IS NOT NULL)::int + (octet_length(e.description) >= 80)::int + (e.category <> 'other')::int
+    + 2 * (${timely})::int`;
+}
+
+async function readCandidates(db: Database, search: Search): Promise<Candidate[]> {
+  const { now, filters } = search;
+  const until = filters.range || filters.day || filters.q ? "infinity" : shifted(now, DAYS_AHEAD * DAY);
+  const read = (end: Date | string): Promise<(Candidate & { names: string; concertText: string | null })[]> =>
+    db.many(sql`
+      SELECT e.id, e.lat, e.lng, e.category, ${LOCAL_START}::date AS day, coalesce(e.show_key, e.id::text) AS show,
+             e.venue_name AS "venueName", e.featured, e.interested_count AS interested, ${IN_THE_EVENING} AS evening,
+             cardinality(e.source_ids) AS sources, ${appeal(now)} AS appeal,
+             concat_ws(' ', e.title, e.organiser, e.source) AS names,
+             CASE WHEN e.category = 'concert' THEN e.search_key END AS "concertText"
+      FROM (
+        SELECT e.* FROM ${allAnswers(search)} AND e.starts_at < ${end}
+        UNION ALL
+        SELECT e.* FROM ${allAnswers(search)} AND e.starts_at >= ${end} AND e.featured) e
+      ORDER BY featured DESC, interested DESC, appeal DESC, e.id LIMIT ${raw(String(MOST_CANDIDATES))}`);
+  const soon = await read(until);
+  const rows = soon.length > 0 || until === "infinity" ? soon : await read("infinity");
+  return rows.map(({ names, concertText, ...row }) => ({
+    ...row,
+    tags: tagsOfEvent(row.category, names, concertText),
+  }));
+}
+
+/** A search that holds this one, and that the member's neighbours would make too. */
+function widened({ anchor, filters, now }: Search): Search {
+  const stepKm = filters.radiusKm / 5;
+  const onGrid = (degrees: number): number => (Math.trunc((degrees * KM_PER_DEGREE) / stepKm) * stepKm) / KM_PER_DEGREE;
+  return {
+    anchor: { lat: onGrid(anchor.lat), lng: onGrid(anchor.lng), timeZone: anchor.timeZone },
+    filters: { ...filters, radiusKm: filters.radiusKm + Math.SQRT2 * stepKm },
+    now,
+  };
+}
+
+// Only where events or members are many: there the reading is dear, and one more mark changes little.
+const busyAreas = new LRUCache<string, Candidate[]>({ maxSize: 100_000, sizeCalculation: ({ length }) => length });
+
+/**
+ * The events that a search's picks are chosen from: featured ones, then those with the most people, then the best
+ * outings. In a busy area they are up to a minute old, so the caller must read its choice afresh.
+ */
+export async function candidatesFor(db: Database, search: Search): Promise<Candidate[]> {
+  const shared = widened(search);
+  const key = JSON.stringify([db.url, shared.anchor, shared.filters, Math.floor(search.now.getTime() / MINUTE)]);
+  let candidates = busyAreas.get(key);
+  if (!candidates) {
+    candidates = await readCandidates(db, shared);
+    const marks = candidates.reduce((sum, { interested }) => sum + interested, 0);
+    if (candidates.length === MOST_CANDIDATES || marks >= BUSY_MARKS) busyAreas.set(key, candidates);
+  }
+  return candidates.filter((candidate) => distanceKm(search.anchor, candidate) <= search.filters.radiusKm);
+}

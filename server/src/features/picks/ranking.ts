@@ -1,0 +1,85 @@
+import { hash } from "node:crypto";
+import { bounds, PEOPLE_BANDS } from "@meetup/contract";
+import type { Candidate } from "./candidates";
+import type { Tastes } from "./tastes";
+
+/** A candidate as one member sees it. `taste` is 2 when it is about one of their tags, and 1 when only its category suits. */
+export type Rated = { event: Candidate; toMeet: number; taste: number };
+
+// The rest of the row is the same for everyone, which is what brings the first members together.
+const OWN_KIND = 3;
+const COUNTED = { busiest: 24, ownKind: 12 };
+const AT_MOST = { category: 4, day: 3, venueName: 2 } as const;
+const FULL_FROM = 60;
+const AHEAD_OF_FULL = 2;
+
+export function tasteFor({ tags, category }: Candidate, tastes: Tastes): number {
+  return tags.some((tag) => tastes.tags.has(tag)) ? 2 : Number(tastes.categories.has(category));
+}
+
+/** The few events on which it pays to count who fits the member. `rated` is in the candidates' order. */
+export function worthCounting(rated: Rated[]): Rated[] {
+  const withPeople = rated.filter(({ event }) => event.interested > 0 || event.featured);
+  const ownKind = withPeople.slice(COUNTED.busiest).filter(({ taste }) => taste > 0);
+  return [
+    ...withPeople.slice(0, COUNTED.busiest),
+    ...ownKind.sort((one, other) => other.taste - one.taste).slice(0, COUNTED.ownKind),
+  ];
+}
+
+/** Each term outweighs all that follow. Below the first band, the public count says where the first members went. */
+function merit({ event, toMeet }: Rated, taste: number): number {
+  const firstComers = toMeet === 0 ? Math.min(event.interested, 3) : 0;
+  return Number(event.featured) * 1e6 + toMeet * 1e4 + firstComers * 1e3 + taste * 100 + event.appeal;
+}
+
+function bestFirst(rated: Rated[], meritOf: (each: Rated) => number): Rated[] {
+  return rated.toSorted((one, other) => meritOf(other) - meritOf(one));
+}
+
+const toMember = (each: Rated): number => merit(each, each.taste);
+const toAnyone = (each: Rated): number => merit(each, each.toMeet > 0 ? each.taste : 0);
+
+function addsVariety({ event, toMeet }: Rated, row: Rated[]): boolean {
+  if (event.featured || toMeet > 0) return true;
+  const alike = (field: keyof typeof AT_MOST): number =>
+    row.filter((other) => event[field] !== "" && other.event[field] === event[field]).length;
+  return (["category", "day", "venueName"] as const).every((field) => alike(field) < AT_MOST[field]);
+}
+
+/** The row with more of `ranked`, up to `length`: one date of a show, and varied while there is a choice. */
+function filled(row: Rated[], ranked: Rated[], length: number): Rated[] {
+  const longer = [...row];
+  for (const varied of [true, false]) {
+    for (const each of ranked) {
+      if (longer.length >= length) return longer;
+      const repeats = longer.some(({ event }) => event.show === each.event.show);
+      if (!repeats && (!varied || addsVariety(each, longer))) longer.push(each);
+    }
+  }
+  return longer;
+}
+
+/** The larger a crowd, the fewer members it leads the row for. One who has few to meet there is never turned away. */
+function isFullFor(viewerId: string, { event, toMeet }: Rated): boolean {
+  if (event.featured || toMeet < PEOPLE_BANDS[0] || event.interested <= FULL_FROM) return false;
+  const draw = hash("sha256", viewerId + event.id, "buffer").readUInt32BE() / 2 ** 32;
+  return draw > (FULL_FROM / event.interested) ** 3;
+}
+
+/** The member's picks, best first. Ties keep the candidates' order, which is the same for everyone. */
+export function choosePicks(viewerId: string, rated: Rated[]): Rated[] {
+  const forAnyone = bestFirst(rated, toAnyone);
+  const withRoom = forAnyone.filter((each) => !isFullFor(viewerId, each));
+  const featured = withRoom.filter(({ event }) => event.featured).length;
+  const shared = bounds.picks - OWN_KIND;
+  const common = filled(filled([], withRoom, Math.min(shared, featured + AHEAD_OF_FULL)), forAnyone, shared);
+  const ownKind = bestFirst(
+    rated.filter(({ taste }) => taste > 0),
+    // What a tag names comes before a crowd here, or a rare taste would never be served.
+    (each) => each.taste * 1e7 + toMember(each),
+  );
+  const row = bestFirst(filled(filled(common, ownKind, bounds.picks), forAnyone, bounds.picks), toMember);
+  const leading = row.filter((each) => !isFullFor(viewerId, each)).slice(0, featured + AHEAD_OF_FULL);
+  return [...leading, ...row.filter((each) => !leading.includes(each))];
+}
