@@ -18,3 +18,6 @@ CREATE INDEX events_with_people ON events (cell, starts_at, id, category, lat, l
 
 ALTER TABLE former_event_ids RENAME TO event_merges;
 ALTER TABLE event_merges RENAME COLUMN former_id TO merged_id;
+ALTER TABLE swipes ADD COLUMN made_on uuid;
+ALTER TABLE matches ADD COLUMN made_on uuid;
+ALTER TABLE conversations ADD COLUMN made_on uuid;

@@ -1,6 +1,8 @@
 import { routes } from "@meetup/contract";
+import { sql } from "../../infrastructure/database";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
+import { followerOn } from "../eventRules";
 import { listConversations, readConversation } from "./conversations";
 import { createGroup, leaveGroup, listGroupCandidates } from "./groups";
 import { listMessages, markRead } from "./history";
@@ -9,6 +11,8 @@ import { GROUP_MAIL, MATCH_MAIL, MESSAGE_MAIL } from "./mails";
 export { withholdFromBlocked } from "./access";
 export { closeDirectConversation, openDirectConversation, refreshChatsWith, separateInGroups } from "./membership";
 export { createMessageIntake, type MessageIntake } from "./sending";
+
+export const chatsFollower = followerOn(sql`conversations`);
 
 export const chatFeature: Feature = {
   endpoints: [

@@ -7,3 +7,8 @@ import { sql, type Sql } from "../../infrastructure/database";
 export function eventMeantBy(id: string | Sql): Sql {
   return sql`coalesce((SELECT event_id FROM event_merges WHERE merged_id = ${id}), ${id})`;
 }
+
+/** An event's own id and all that were merged into it, as an array. Its listings have these ids. */
+export function idsMeaning(eventId: string | Sql): Sql {
+  return sql`(${eventId}::uuid || ARRAY(SELECT merged_id FROM event_merges WHERE event_id = ${eventId}))`;
+}

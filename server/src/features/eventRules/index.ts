@@ -1,3 +1,5 @@
 export { eventBriefJson } from "./eventBrief";
-export { eventMeantBy } from "./eventIds";
+export { eventMeantBy, idsMeaning } from "./eventIds";
+export { followerOn, type Follower } from "./following";
+export { hasMoved, isRelocated, isRetimed, planOf, type Plan, type Where } from "./moves";
 export { closedReason, isOpen, noSuchEvent, pastCutoff, pinEvent, requireOpenEvent } from "./openEvent";

@@ -34,7 +34,7 @@ function store(tx: Queries, swipe: Swipe, now: Date): Promise<{ likedBack: boole
     FROM ${marksOf(fromUserId)} me JOIN ${marksOf(toUserId)} them USING (event_id)
     WHERE me.event_id = ${eventId} AND ${inDeck(now)}
     ON CONFLICT (from_user_id, to_user_id) DO UPDATE -- a pass that has lapsed
-      SET event_id = excluded.event_id, decision = excluded.decision, created_at = excluded.created_at
+      SET event_id = excluded.event_id, made_on = NULL, decision = excluded.decision, created_at = excluded.created_at
     RETURNING ${likes(toUserId, fromUserId)} AS "likedBack"`);
 }
 

@@ -2,7 +2,7 @@ import type { EventStatus } from "@meetup/contract";
 import { sql, type Transaction } from "../../infrastructure/database";
 import { queueMail } from "../../infrastructure/mailQueue";
 import { eventMeantBy } from "../eventRules";
-import { hasMarked } from "../interests";
+import { hasMarked, marksOn } from "../interests";
 import { awayMail } from "./awayMail";
 import { keepEventNews } from "./eventNews";
 import { wantsPush } from "./prefs";
@@ -32,17 +32,17 @@ function describeChange({ status, listed }: ChangedEvent): string {
 }
 
 /**
- * Tells everyone who marked these events, by frame, push, kept news and away mail, in three statements for any number of ids.
- * Call it after the events' rows are written and any marks have moved.
+ * Tells everyone who marked these events, by frame, push, kept news and away mail. Call it after the events' rows are
+ * written. After a merge, call it before the marks move: only those who marked the given id are told.
  */
 export async function announceEventChanges(tx: Transaction, eventIds: readonly string[], now: Date): Promise<void> {
   if (eventIds.length === 0) return;
   const events = await tx.many<ChangedEvent>(sql`
     SELECT e.id AS "eventId", e.title, e.status, e.listed AND NOT e.withdrawn AS listed,
-           json_agg(i.user_id) AS "userIds",
-           coalesce(json_agg(i.user_id) FILTER (WHERE ${wantsPush(sql`i.user_id`, "eventReminder")}), '[]') AS "pushIds"
-    FROM events e JOIN event_interests i ON i.event_id = e.id
-    WHERE e.id = ANY (${eventIds})
+           json_agg(DISTINCT i.user_id) AS "userIds",
+           coalesce(json_agg(DISTINCT i.user_id) FILTER (WHERE ${wantsPush(sql`i.user_id`, "eventReminder")}), '[]') AS "pushIds"
+    FROM unnest(${eventIds}::uuid[]) given (id), LATERAL ${marksOn(sql`given.id`)} i, events e
+    WHERE e.id = ${eventMeantBy(sql`given.id`)}
     GROUP BY e.id`);
   for (const { eventId, userIds } of events) tx.announce(userIds, { type: "event:changed", data: { eventId } });
 
