@@ -175,6 +175,10 @@ test("an event leads to the calendar, maps and its page, and a shared link opens
 
   await page.evaluate(() => (window.open = (url) => ((sessionStorage.opened = url), null)));
   await button(page, /Open in maps/).click();
+  await expect(words(page, "Address copied. Paste it into any map.")).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe("Blue Hall, Example Street 12, Berlin");
+  await page.evaluate(() => Object.defineProperty(navigator, "userAgent", { value: "Android" }));
+  await button(page, /Open in maps/).click();
   expect(decodeURIComponent(await page.evaluate(() => sessionStorage.opened))).toBe(
     "geo:0,0?q=Blue Hall, Example Street 12, Berlin",
   );

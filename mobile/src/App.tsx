@@ -2,6 +2,9 @@ import type { ReactElement } from "react";
 import { AppNavigator } from "./navigation/AppNavigator";
 import { Preloader } from "./navigation/partLoader";
 import { AppFrame } from "./providers/AppFrame";
+// These three act as they load: the background task, the browser's offer to install, and what sign-out clears.
+import "./features/notifications/hooks/useBackgroundCheck";
+import "./services/device/homeScreen";
 import "./services/device/traces";
 
 export function App(): ReactElement {

@@ -8,6 +8,8 @@ import { control } from "./control";
 
 configure({ asyncUtilTimeout: 30_000 });
 
+export const LOCATION_BUTTON = process.env.EXPO_OS === "ios" ? "Continue" : "Allow location";
+
 export type Member = Tokens & { id: string; email: string };
 
 /** This test file's own real server. */

@@ -60,3 +60,6 @@ jest.mock("expo-image", () => {
 });
 
 jest.mock("expo-notifications", () => require("./notificationCentre").expoNotifications);
+
+jest.mock("expo-task-manager", () => require("./backgroundTasks").taskManager);
+jest.mock("expo-background-task", () => require("./backgroundTasks").backgroundTask);

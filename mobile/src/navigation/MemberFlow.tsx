@@ -5,6 +5,7 @@ import { useLiveChats } from "@/features/chat/hooks/useLiveChats";
 import { useLiveEvents } from "@/features/events/hooks/useEvents";
 import { useFreshPosition } from "@/features/location/hooks/useFreshPosition";
 import { MatchModal } from "@/features/matching/components/MatchModal";
+import { useBackgroundCheck } from "@/features/notifications/hooks/useBackgroundCheck";
 import { usePush } from "@/features/notifications/hooks/usePush";
 import { useReminders } from "@/features/notifications/hooks/useReminders";
 import { HomeTabs } from "./HomeTabs";
@@ -21,6 +22,7 @@ export function MemberFlow(): ReactElement {
   useLiveChats();
   usePush();
   useReminders();
+  useBackgroundCheck();
   return (
     <>
       <Stack.Navigator screenOptions={stackOptions}>

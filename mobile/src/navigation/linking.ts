@@ -1,4 +1,4 @@
-import { createNavigationContainerRef, type LinkingOptions } from "@react-navigation/native";
+import { createNavigationContainerRef, getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import * as Linking from "expo-linking";
 import { serverUrl } from "@/services/api/serverUrl";
 import { forgetOpenedLink } from "@/services/device/links";
@@ -13,6 +13,8 @@ export const linking: LinkingOptions<MemberRoutes> = {
   prefixes: [Linking.createURL("/"), serverUrl],
   // The latest link and not the launching one, since one may have arrived during sign-in.
   getInitialURL: () => Linking.getLinkingURL(),
+  // An event's public page, /e/<id>, is what members share.
+  getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/?e\//, "/app/events/"), config),
   config: {
     path: "app",
     initialRouteName: "Home",

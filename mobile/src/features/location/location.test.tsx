@@ -3,7 +3,7 @@ import { focusManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import * as Location from "expo-location";
-import { launchApp, press, server, type, type Member } from "@testing/index";
+import { launchApp, LOCATION_BUTTON, press, server, type, type Member } from "@testing/index";
 
 jest.mock("expo-location", () => ({
   Accuracy: { Low: 2 },
@@ -50,7 +50,7 @@ test("nothing is asked before Allow, and then the rounded position follows a tra
   const ana = await launchWith();
   await sees("See what is on near you");
   expect(system.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
-  await press("Allow location");
+  await press(LOCATION_BUTTON);
   await sees("Jazz Night");
   expect(await stored(ana)).toEqual({ mode: "device", lat: 52.52, lng: 13.38 });
 
@@ -60,10 +60,23 @@ test("nothing is asked before Allow, and then the rounded position follows a tra
   expect(system.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
+test("iOS offers one way on, to the system's prompt, which ends at the picker if services are off", async () => {
+  system.hasServicesEnabledAsync.mockResolvedValue(false);
+  await launchWith();
+  await sees("See what is on near you");
+  const ios = process.env.EXPO_OS === "ios";
+  expect(screen.getAllByRole("button")).toHaveLength(ios ? 1 : 3);
+  expect(screen.queryAllByText(/allow/i)).toHaveLength(ios ? 0 : 1);
+
+  await press(LOCATION_BUTTON);
+  if (!ios) await press("Choose a city instead");
+  expect(await screen.findByLabelText("Search cities")).toBeOnTheScreen();
+});
+
 test("denied leads to the city picker", async () => {
   permission(false);
   await launchWith();
-  await press("Allow location");
+  await press(LOCATION_BUTTON);
   await type("Search cities", "lisboa");
   await press(/^Lisbon/);
   await sees("Fado Evening");

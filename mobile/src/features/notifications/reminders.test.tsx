@@ -42,6 +42,7 @@ async function change(eventId: string, assignment: string) {
 
 test("reminders follow a move, a cancellation and an unmarking, and a tap opens the event", async () => {
   const { jazz, market } = await launchWithTwoEvents();
+  expect(centre.scheduled[0].content.body).toMatch(/Jan.* (19:00|7:00 PM) at Blue Hall\. Confirm the details/);
 
   await change(jazz, "starts_at = '2099-01-08T20:00:00Z'");
   await expectReminders("Jazz Night 2099-01-08T18:00:00.000Z", MARKET_REMINDER);

@@ -6,8 +6,9 @@ import { launchApp, press, server } from "@testing/index";
 
 jest.mock("expo-image-picker");
 
-test("a denied photo permission offers Open Settings", async () => {
-  jest.mocked(ImagePicker.requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted: false } as never);
+test("the picker opens with no permission asked, and only its own denial offers Open Settings", async () => {
+  const denial = Object.assign(new Error("User rejected permissions"), { code: "ERR_USER_REJECTED_PERMISSIONS" });
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockRejectedValue(denial);
   const ada = await server.addAccount();
   await server.call(ada, routes.confirmAge, { body: { birthDate: "1990-01-01", acceptTerms: true } });
   await launchApp(ada);
@@ -16,5 +17,5 @@ test("a denied photo permission offers Open Settings", async () => {
   expect(await screen.findByText("Photos are not allowed")).toBeOnTheScreen();
   await press("Open Settings");
   await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
-  expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
+  expect(ImagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
 });

@@ -8,6 +8,8 @@ import { startCrashReports } from "./crashReports";
 const SECRET = "ada@example.org wrote:\n    at Rosa's flat:20:30";
 const sent = jest.fn(async () => undefined);
 const reactNativeHandler = jest.fn();
+let rejectionTracker;
+globalThis.HermesInternal = { enablePromiseRejectionTracker: (options) => (rejectionTracker = options) };
 
 function linkFirebase() {
   const constants = {
@@ -67,6 +69,14 @@ describe("with Firebase", () => {
     expect(report.message).toBe("TypeError");
     expect(report.frames[0].fn).toBe("FaultyScreen");
     expect(JSON.stringify(report)).not.toMatch(/ada@|Rosa/);
+  });
+
+  test("a rejection that Hermes finds unhandled is reported without its message", async () => {
+    expect(rejectionTracker.allRejections).toBe(true);
+    rejectionTracker.onUnhandled(1, new SyntaxError(SECRET));
+    await waitFor(() => expect(sent).toHaveBeenCalledTimes(1));
+    expect(sent.mock.calls[0][0].message).toBe("SyntaxError");
+    expect(JSON.stringify(sent.mock.calls)).not.toMatch(/ada@|Rosa/);
   });
 
   test.each([

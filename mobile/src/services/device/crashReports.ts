@@ -3,6 +3,13 @@ import { TurboModuleRegistry } from "react-native";
 
 const FRAME = /^\s+at .+:\d+:\d+\)?$/;
 
+type Hermes = {
+  enablePromiseRejectionTracker: (options: {
+    allRejections: true;
+    onUnhandled: (id: number, why: unknown) => void;
+  }) => void;
+};
+
 let record: ((error: Error) => void) | undefined;
 
 /** Only the kind of error and where it was thrown, since a message can quote a name, an address or a chat. */
@@ -27,6 +34,12 @@ export function startCrashReports(): void {
   // The library has just installed a handler that sends whatever it is given.
   const send = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((thrown, fatal) => send(anonymous(thrown), fatal));
+
+  // The library watches a Promise polyfill that Hermes does not use, and React Native watches only while debugging.
+  (globalThis as unknown as { HermesInternal: Hermes }).HermesInternal.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, why) => reportCrash(why),
+  });
 }
 
 export function reportCrash(thrown: unknown): void {

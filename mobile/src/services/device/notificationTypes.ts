@@ -1,5 +1,5 @@
 /** What a tap opens. */
-export type NotificationTarget = { conversationId?: string; eventId?: string };
+export type NotificationTarget = { conversationId?: string; eventId?: string; inbox?: true };
 
 export type LocalNotification = { title: string; body: string; target: NotificationTarget };
 

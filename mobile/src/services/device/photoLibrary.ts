@@ -6,15 +6,19 @@ const LONGEST_SIDE = 1600;
 
 export type LibraryPicture = { uri: string; width: number; height: number };
 
-/** The pictures that the member picked, or "denied". */
+/** The pictures that the member picked. The system's picker needs no permission, but may still report "denied". */
 export async function pickPictures(most: number): Promise<LibraryPicture[] | "denied"> {
-  if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) return "denied";
-  const { assets } = await ImagePicker.launchImageLibraryAsync({
-    mediaTypes: "images",
-    allowsMultipleSelection: most > 1,
-    selectionLimit: most,
-  });
-  return assets ?? [];
+  try {
+    const { assets } = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: "images",
+      allowsMultipleSelection: most > 1,
+      selectionLimit: most,
+    });
+    return assets ?? [];
+  } catch (error) {
+    if (/PERMISSION/.test(String((error as { code?: string }).code))) return "denied";
+    throw error;
+  }
 }
 
 /** The address of a small JPEG copy: iPhones hand over HEIC, and cameras pass the upload limit. */

@@ -1,16 +1,10 @@
-import { showToast } from "@/services/toasts";
+import { copyText } from "./clipboard.web";
 
 /** A browser with no share sheet copies `fallback`. */
-async function share(data: ShareData, what: "Link" | "Message", fallback: string): Promise<void> {
+function share(data: ShareData, what: "Link" | "Message", fallback: string): Promise<void> {
   // Closing the share sheet rejects.
   if (navigator.share) return navigator.share(data).catch(() => undefined);
-  try {
-    await navigator.clipboard.writeText(fallback);
-    showToast(`${what} copied.`);
-  } catch {
-    // There is no clipboard over plain HTTP.
-    showToast(`Share this ${what.toLowerCase()}: ${fallback}`);
-  }
+  return copyText(fallback, { done: `${what} copied.`, byHand: `Share this ${what.toLowerCase()}` });
 }
 
 export function shareText(text: string): Promise<void> {

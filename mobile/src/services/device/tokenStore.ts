@@ -1,15 +1,24 @@
 import type { Tokens } from "@meetup/contract";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
 const KEY = "tokens";
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export async function loadTokens(): Promise<Tokens | null> {
-  return JSON.parse((await SecureStore.getItemAsync(KEY, OPTIONS)) ?? "null") as Tokens | null;
+/** The keychain outlives an uninstall and the app's storage does not, so tokens count only beside something stored. */
+function leaveTrace(): Promise<void> {
+  return AsyncStorage.setItem("signedIn", "yes");
 }
 
-export function storeTokens(tokens: Tokens): Promise<void> {
-  return SecureStore.setItemAsync(KEY, JSON.stringify(tokens), OPTIONS);
+export async function loadTokens(): Promise<Tokens | null> {
+  if ((await AsyncStorage.getAllKeys()).length === 0) await eraseTokens();
+  const tokens = JSON.parse((await SecureStore.getItemAsync(KEY, OPTIONS)) ?? "null") as Tokens | null;
+  if (tokens) await leaveTrace();
+  return tokens;
+}
+
+export async function storeTokens(tokens: Tokens): Promise<void> {
+  await Promise.all([leaveTrace(), SecureStore.setItemAsync(KEY, JSON.stringify(tokens), OPTIONS)]);
 }
 
 export function eraseTokens(): Promise<void> {

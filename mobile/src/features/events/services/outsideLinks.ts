@@ -1,11 +1,15 @@
 import type { ListedEvent } from "@meetup/contract";
 import { serverUrl } from "@/services/api/serverUrl";
 import { openOutside } from "@/services/device/links";
-import { mapsLink } from "@/services/device/maps";
+import { showOnMap } from "@/services/device/maps";
 import { showToast } from "@/services/toasts";
 
+function noAppFor(what: string): void {
+  showToast(`This phone has no app that opens ${what}.`);
+}
+
 function open(url: string, what: string): void {
-  openOutside(url).catch(() => showToast(`This phone has no app that opens ${what}.`));
+  openOutside(url).catch(() => noAppFor(what));
 }
 
 /** A provider's link of any other kind could start a call or another app. */
@@ -20,7 +24,7 @@ export function openOfficialPage({ officialUrl }: ListedEvent): void {
 export function openInMaps({ venueName, addressText, cityName, approximate, lat, lng }: ListedEvent): void {
   // With no address, an exact position is surer than a name that many venues share.
   const words = [venueName, addressText || cityName].filter(Boolean).join(", ");
-  open(mapsLink(addressText || approximate ? words : `${lat},${lng}`), "maps");
+  showOnMap(addressText || approximate ? words : `${lat},${lng}`).catch(() => noAppFor("maps"));
 }
 
 export function addToCalendar(calendarUrl: string): void {

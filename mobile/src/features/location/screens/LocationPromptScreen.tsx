@@ -8,18 +8,30 @@ import type { SetupProps } from "@/navigation/types";
 import { TroubleNotice } from "@/features/location/components/TroubleNotice";
 import { switchAwayFromDevice, switchToDevice } from "@/features/location/services/location.service";
 
+// Apple rejects a screen before its prompt that says "Allow" or can skip the prompt.
+const ONE_BUTTON = process.env.EXPO_OS === "ios";
+
 export function LocationPromptScreen({ navigation }: SetupProps<"LocationPrompt">): ReactElement {
   const pickCity = (): void => navigation.navigate("CityPicker");
   const allow = useAction(switchToDevice, {
-    onSuccess: (trouble) => (trouble === "denied" || trouble === "blocked") && pickCity(),
+    onSuccess: (trouble) => trouble && (ONE_BUTTON || trouble === "denied" || trouble === "blocked") && pickCity(),
   });
   const skip = useAction(switchAwayFromDevice);
 
   const footer = (
     <>
-      <Button label="Allow location" busy={allow.busy} disabled={allow.disabled} onPress={() => allow.run()} />
-      <Button kind="outline" label="Choose a city instead" onPress={pickCity} />
-      <Button kind="link" label="Keep location off" disabled={skip.disabled} onPress={() => skip.run("off")} />
+      <Button
+        label={ONE_BUTTON ? "Continue" : "Allow location"}
+        busy={allow.busy}
+        disabled={allow.disabled}
+        onPress={() => allow.run()}
+      />
+      {!ONE_BUTTON && (
+        <>
+          <Button kind="outline" label="Choose a city instead" onPress={pickCity} />
+          <Button kind="link" label="Keep location off" disabled={skip.disabled} onPress={() => skip.run("off")} />
+        </>
+      )}
     </>
   );
   return (

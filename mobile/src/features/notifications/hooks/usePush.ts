@@ -18,9 +18,10 @@ function raise({ title, body, conversationId, eventId }: Push): void {
   showNotification({ title, body, target: { conversationId, eventId } }).catch(reportCrash);
 }
 
-function open({ conversationId, eventId }: NotificationTarget): void {
+function open({ conversationId, eventId, inbox }: NotificationTarget): void {
   if (conversationId) navigationRef.navigate("Chat", { conversationId });
   else if (eventId) navigationRef.navigate("Event", { eventId });
+  else if (inbox) navigationRef.navigate("Home", { screen: "MatchesTab" }, { pop: true });
 }
 
 /** True once the member has answered the phone's prompt and the server has the token. */

@@ -7,6 +7,7 @@ import { Page } from "@/components/ui/Page";
 import { Portrait } from "@/components/ui/Portrait";
 import { size } from "@/constants/tokens";
 import type { SettingsTabProps } from "@/navigation/types";
+import { useHomeScreenOffer } from "@/services/device/homeScreen";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { LocationSection } from "@/features/location/components/LocationSection";
 import { ModerationSection } from "@/features/moderation/components/ModerationSection";
@@ -14,9 +15,11 @@ import { NotificationSection } from "@/features/notifications/components/Notific
 import { SafetySection } from "@/features/safety/components/SafetySection";
 import { AboutSection } from "@/features/settings/components/AboutSection";
 import { AccountSection } from "@/features/settings/components/AccountSection";
+import { HomeScreenSection } from "@/features/settings/components/HomeScreenSection";
 
 export function SettingsHomeScreen({ navigation }: SettingsTabProps<"Settings">): ReactElement {
   const { email, role, profile } = useAccount();
+  const homeScreen = useHomeScreenOffer();
   return (
     <Page root title="Settings">
       <Card style={styles.profile} onPress={() => navigation.navigate("EditProfile")}>
@@ -31,6 +34,7 @@ export function SettingsHomeScreen({ navigation }: SettingsTabProps<"Settings">)
       </Card>
 
       {role === "moderator" && <ModerationSection />}
+      {homeScreen && <HomeScreenSection onAdd={homeScreen.add} />}
       <NotificationSection />
       <LocationSection />
       <SafetySection />
