@@ -4,7 +4,7 @@ import { endpoint } from "../../infrastructure/http/endpoint";
 import { actOnReport } from "./actions";
 import { listReports, readReport } from "./queue";
 import { liftRestriction, listRestrictions } from "./restrictions";
-import { mailModerators } from "./waitingMail";
+import { mailModerators, WAITING_REPORTS_MAIL } from "./waitingMail";
 import { acknowledgeWarning } from "./warnings";
 
 export { isReported } from "./queue";
@@ -28,4 +28,5 @@ export const moderationFeature: Feature = {
     ),
   ],
   jobs: [{ name: "mail-moderators", cron: "* * * * *", run: mailModerators }],
+  mails: [WAITING_REPORTS_MAIL],
 };

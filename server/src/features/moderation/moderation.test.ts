@@ -165,7 +165,9 @@ test("moderators are mailed about new reports at most every 15 minutes, and dail
   const subjectsAfter = async (ms: number) => {
     await server.passTime(ms);
     await server.runJob("mail-moderators");
-    return server.mailbox.mails.splice(0).map(({ recipient, subject }) => `${recipient}: ${subject}`);
+    await server.runJob("send-mail");
+    const mails = server.mailbox.mails.splice(0).filter(({ subject }) => subject?.includes("waiting"));
+    return mails.map(({ recipient, subject }) => `${recipient}: ${subject}`);
   };
 
   expect(await subjectsAfter(0)).toEqual([]);
