@@ -8,7 +8,9 @@ export const systemRoutes = {
     summary: "200 while the server can reach its database, else 503",
     access: "public",
     reply: z.object({
-      status: z.literal("ok"),
+      /** `degraded` while members who are signed in are served, but something needs the operator. */
+      status: z.enum(["ok", "degraded"]),
+      problem: z.string().optional(),
       /** True under `demo`, where codes are printed in the terminal and not mailed. */
       demo: z.boolean(),
     }),

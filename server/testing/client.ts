@@ -13,9 +13,9 @@ import { WebSocket } from "ws";
 
 type LooseInput = { params?: Record<string, unknown>; query?: Record<string, unknown>; body?: unknown };
 
-/** Calls the API over real HTTP, as one device would. */
-export function apiClient(url: string, token?: string) {
-  const authorization: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
+/** Calls the API over real HTTP, as one device would. `ip` is its address as a proxy on loopback would report it. */
+export function apiClient(url: string, token?: string, ip?: string) {
+  const headers = { ...(token && { authorization: `Bearer ${token}` }), ...(ip && { "x-forwarded-for": ip }) };
 
   function send(route: Route, { params, query = {}, body }: LooseInput = {}) {
     const search = new URLSearchParams(
@@ -24,7 +24,7 @@ export function apiClient(url: string, token?: string) {
     const isJson = body !== undefined && !(body instanceof FormData);
     return fetch(`${url}${fillPath(route.path, params)}?${search}`, {
       method: route.method,
-      headers: { ...authorization, ...(isJson && { "content-type": "application/json" }) },
+      headers: { ...headers, ...(isJson && { "content-type": "application/json" }) },
       body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
     });
   }
@@ -47,7 +47,7 @@ export function apiClient(url: string, token?: string) {
       if (response.ok) throw new Error(`${route.method} ${route.path} was not refused.`);
       return { status: response.status, ...((await response.json()) as ErrorReply).error };
     },
-    connect: (serverUrl = url) => connectSocket(serverUrl, authorization),
+    connect: (serverUrl = url) => connectSocket(serverUrl, headers),
   };
 }
 

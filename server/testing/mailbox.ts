@@ -1,9 +1,9 @@
 import type { AddressInfo } from "node:net";
 import { simpleParser, type ParsedMail } from "mailparser";
-import { SMTPServer } from "smtp-server";
+import { SMTPServer, type SMTPServerOptions } from "smtp-server";
 
 /** A real SMTP server on loopback. A mail is in `mails` by the time its sender hears that it was taken. */
-export async function startMailbox(port = 0) {
+export async function startMailbox(port = 0, behaviour: SMTPServerOptions = {}) {
   const mails: (ParsedMail & { recipient: string })[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
@@ -15,6 +15,7 @@ export async function startMailbox(port = 0) {
         done();
       }, done);
     },
+    ...behaviour,
   });
   smtp.on("error", () => undefined);
   await new Promise<void>((resolve) => smtp.listen(port, "127.0.0.1", resolve));

@@ -4,12 +4,20 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { onTestFinished } from "vitest";
 import { apiClient } from "./client";
+import { startMailbox } from "./mailbox";
 import { cliArguments, startServerProcess } from "./serverProcess";
 
 export async function scratchFolder() {
   const folder = await mkdtemp(join(tmpdir(), "meetup-operator-"));
   onTestFinished(() => rm(folder, { recursive: true, force: true }));
   return folder;
+}
+
+/** An SMTP server that lives as long as the calling test. */
+export async function workingMailbox(...options: Parameters<typeof startMailbox>) {
+  const mailbox = await startMailbox(...options);
+  onTestFinished(mailbox.stop);
+  return mailbox;
 }
 
 /** A `serve` process that lives as long as the calling test. */

@@ -5,9 +5,11 @@ import type { ServerFrame } from "@meetup/contract";
 import { productFeatures } from "../src/features";
 import { announceEventChanges } from "../src/features/notifications";
 import { openDatabase, sql } from "../src/infrastructure/database";
+import { REQUEST_DEADLINES, type Deadlines } from "../src/infrastructure/deadlines";
 import type { Feature } from "../src/infrastructure/feature";
 import { createLog } from "../src/infrastructure/log";
 import { smtpMailer } from "../src/infrastructure/mail";
+import { LOOPBACK_RANGES } from "../src/infrastructure/networks";
 import type { Settings } from "../src/infrastructure/services";
 import { shifted } from "../src/infrastructure/time";
 import { startServer } from "../src/server";
@@ -20,6 +22,9 @@ import { freePort } from "./ports";
 
 export const TEST_SECRET = "a secret that only tests use, 32+";
 
+/** For a test that stages a race: a request then waits at a held lock, with its own locks, until it is let go. */
+export const WAITING_AT_LOCKS: TestServerOptions = { deadlines: { lock: undefined, statementMs: 60_000 } };
+
 export type TestServerOptions = {
   /** Where the clock stands still. Without it, the clock runs. */
   now?: string;
@@ -28,6 +33,7 @@ export type TestServerOptions = {
   features?: Feature[];
   settings?: Partial<Settings>;
   scheduled?: boolean;
+  deadlines?: Partial<Deadlines>;
 };
 
 /** The real server on loopback, with a database, a data folder and an SMTP server of its own. */
@@ -54,12 +60,12 @@ export async function startTestServer({
   const server = await startServer({
     db: openDatabase(options.databaseUrl ?? (await createDatabase()), log),
     clock: () => shifted(now ? new Date(now) : new Date(), skippedMs),
-    sendMail: smtpMailer(mailbox.url, "hello@example.org", log),
+    mailer: smtpMailer(mailbox.url, "hello@example.org", log),
     settings: {
       dataDir,
       publicUrl: url,
       contactEmail: "help@example.org",
-      trustedProxies: [],
+      trustedProxies: LOOPBACK_RANGES,
       demo: false,
       ...options.settings,
     },
@@ -69,6 +75,7 @@ export async function startTestServer({
     log,
     features,
     scheduled,
+    requestDeadlines: { ...REQUEST_DEADLINES, ...options.deadlines },
   });
   const { services } = server;
 
@@ -76,6 +83,8 @@ export async function startTestServer({
     url,
     services,
     db: services.db,
+    /** The pool that requests use, which has deadlines. */
+    requestDb: server.requestDb,
     mailbox,
     logLines,
     stranger: apiClient(url),

@@ -1,6 +1,7 @@
 import { resolve } from "node:path";
-import { emailAddress } from "@meetup/contract";
+import { emailAddress, signInCode } from "@meetup/contract";
 import * as z from "zod";
+import { LOOPBACK_RANGES } from "../infrastructure/networks";
 import { CommandFailure } from "./failure";
 
 function need(example: string): { error: string } {
@@ -15,6 +16,13 @@ const CONTACT = need("the address at which members reach you");
 // A range of length 0 would believe everyone.
 const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith("/0"));
 
+function parsedAs(schema: z.ZodType<string, string>, example: string): z.ZodType<string, string> {
+  return z
+    .string()
+    .refine((value) => schema.safeParse(value).success, need(example))
+    .pipe(schema);
+}
+
 /** What `demo` and `serve` both read. */
 export const commonVariables = z.object({
   PORT: z.coerce.number(PORT).int(PORT).min(0, PORT).max(65535, PORT).default(3000),
@@ -27,12 +35,14 @@ export const commonVariables = z.object({
   TICKETMASTER_API_KEY: z.string().optional(),
   TRUSTED_PROXIES: z
     .string()
-    .default("")
-    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .default(LOOPBACK_RANGES.join())
+    .transform((list) => (list === "none" ? [] : list.split(/[\s,]+/).filter(Boolean)))
     .refine(
       (list) => list.every((range) => addressOrRange.safeParse(range).success),
-      need("addresses or ranges, like 127.0.0.1,10.0.0.0/8"),
+      need("addresses or ranges, like 127.0.0.1,10.0.0.0/8, or none"),
     ),
+  REVIEW_EMAIL: parsedAs(emailAddress, "the address that the stores' reviewers sign in with").optional(),
+  REVIEW_CODE: parsedAs(signInCode, "six random digits").optional(),
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error", "silent"], need("debug, info, warn, error or silent"))
     .optional(),

@@ -7,7 +7,7 @@ import type { commonVariables } from "./environment";
 import { CommandFailure } from "./failure";
 import { readSources } from "./importing";
 
-type Launch = Pick<ServerParts, "db" | "sendMail" | "log" | "secretKey" | "features" | "beforeListening"> &
+type Launch = Pick<ServerParts, "db" | "mailer" | "log" | "secretKey" | "features" | "beforeListening"> &
   Pick<Settings, "publicUrl" | "contactEmail" | "demo">;
 
 /** Starts a server on the operator's settings. */
@@ -15,7 +15,10 @@ export async function launch(
   env: z.output<typeof commonVariables>,
   { publicUrl, contactEmail, demo, ...parts }: Launch,
 ): Promise<RunningServer> {
+  const { REVIEW_EMAIL: email, REVIEW_CODE: code } = env;
+  if (!email !== !code) throw new CommandFailure("Set both REVIEW_EMAIL and REVIEW_CODE, or neither.");
   const settings: Settings = {
+    storeReview: email && code ? { email, code } : undefined,
     dataDir: env.DATA_DIR,
     trustedProxies: env.TRUSTED_PROXIES,
     sourcesFile: env.SOURCES_FILE,

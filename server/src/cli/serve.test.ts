@@ -8,7 +8,7 @@ import { testServer } from "../../testing";
 import { addPair, say } from "../../testing/chats";
 import { createDatabase, quietLog, startCluster } from "../../testing/cluster";
 import { feedHost, record } from "../../testing/importing";
-import { runCommand, scratchFolder, servedProcess } from "../../testing/operator";
+import { runCommand, scratchFolder, servedProcess, workingMailbox } from "../../testing/operator";
 import { freePort } from "../../testing/ports";
 import { TEST_SECRET } from "../../testing/testServer";
 import { productFeatures } from "../features";
@@ -26,7 +26,8 @@ function inspect(url: string) {
 
 test("two servers start at once on an empty database, run every job, and add no samples", async () => {
   const DATABASE_URL = await createDatabase(undefined, "template0");
-  const servers = await Promise.all([servedProcess({ DATABASE_URL }), servedProcess({ DATABASE_URL })]);
+  const env = { DATABASE_URL, SMTP_URL: (await workingMailbox()).url };
+  const servers = await Promise.all([servedProcess(env), servedProcess(env)]);
   const db = inspect(DATABASE_URL);
   const jobNames = productFeatures.flatMap(({ jobs = [] }) => jobs.map(({ name }) => name));
   const finished = sql`SELECT DISTINCT name FROM pgboss.job WHERE state = 'completed' AND name = ANY (${jobNames})`;
@@ -46,7 +47,11 @@ test("health is 503 while the database is down, and a job that the outage cut sh
   onTestFinished(cluster.stop);
   const asked = new Promise<{ end: (body: string) => void }>((resolve) => feeds.serve("slow", resolve));
   await feeds.list(feeds.entryOf("slow"));
-  const env = { DATABASE_URL: await createDatabase(cluster.url), SOURCES_FILE: feeds.sourcesFile };
+  const env = {
+    DATABASE_URL: await createDatabase(cluster.url),
+    SOURCES_FILE: feeds.sourcesFile,
+    SMTP_URL: (await workingMailbox()).url,
+  };
   const server = await servedProcess(env);
   const heldReply = await asked;
 
@@ -118,7 +123,8 @@ test("every log line is JSON, and a request's line holds its route but not its a
 });
 
 test.each([
-  { TRUSTED_PROXIES: "", networks: 1 },
+  { TRUSTED_PROXIES: "", networks: 2 },
+  { TRUSTED_PROXIES: "none", networks: 1 },
   { TRUSTED_PROXIES: "10.0.0.0/8", networks: 1 },
   { TRUSTED_PROXIES: "10.0.0.0/8, 127.0.0.1", networks: 2 },
 ])("with TRUSTED_PROXIES=$TRUSTED_PROXIES, callers count as $networks", async ({ TRUSTED_PROXIES, networks }) => {
@@ -163,7 +169,13 @@ describe("refuses to start, with the cause and the remedy", () => {
   });
 
   test("with wrong ones, whose values it does not print", async () => {
-    const wrong = { SECRET_KEY: "too-short", PORT: "eighty", TRUSTED_PROXIES: "10.0.0.0/80", PUBLIC_URL: "meet.org" };
+    const wrong = {
+      SECRET_KEY: "too-short",
+      PORT: "eighty",
+      TRUSTED_PROXIES: "10.0.0.0/80",
+      PUBLIC_URL: "meet.org",
+      REVIEW_CODE: "sesame",
+    };
     const stderr = await refusal(wrong);
     for (const name of Object.keys(wrong)) expect(stderr).toContain(`  ${name}: set it to `);
     expect(stderr).not.toContain("too-short");

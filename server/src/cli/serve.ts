@@ -11,7 +11,7 @@ export async function serve(): Promise<void> {
   const db = await connectDatabase(env.DATABASE_URL, log);
   const starting = launch(env, {
     db,
-    sendMail: smtpMailer(env.SMTP_URL, env.MAIL_FROM, log),
+    mailer: smtpMailer(env.SMTP_URL, env.MAIL_FROM, log),
     log,
     secretKey: env.SECRET_KEY,
     features: productFeatures,
@@ -19,7 +19,9 @@ export async function serve(): Promise<void> {
     contactEmail: env.CONTACT_EMAIL,
     demo: false,
   });
-  // Requests arrive before the schedule has started, so signals are heard from now on.
+  // A signal may come in the moment that the server begins to listen, so it is heard from now on.
   await Promise.all([starting, runUntilSignal(async () => (await starting).stop())]);
   log.info("stopped");
+  // A connection to a silent mail server or database may not close by itself.
+  setTimeout(() => process.exit(0), 500).unref();
 }

@@ -4,16 +4,26 @@ import { shifted } from "./time";
 
 export type Allowance = { name: string; limit: number; windowMs: number; message: string };
 
-/** Counts one use in PostgreSQL, so the limit holds across servers. A rolled-back transaction gives it back. */
-export async function spend(db: Queries, allowance: Allowance, subject: string, now: Date): Promise<void> {
-  const counted = await db.run(sql`
+/**
+ * Counts one use in PostgreSQL, so the limit holds across servers, and resolves to the uses so far. A rolled-back
+ * transaction gives it back.
+ */
+export async function spend(db: Queries, allowance: Allowance, subject: string, now: Date): Promise<number> {
+  const counted = await db.maybe<{ spent: number }>(sql`
     INSERT INTO allowances AS a (key, spent, resets_at)
     VALUES (${`${allowance.name}:${subject}`}, 1, ${shifted(now, allowance.windowMs)})
     ON CONFLICT (key) DO UPDATE SET
       spent = CASE WHEN a.resets_at <= ${now} THEN 1 ELSE a.spent + 1 END,
       resets_at = CASE WHEN a.resets_at <= ${now} THEN excluded.resets_at ELSE a.resets_at END
-    WHERE a.resets_at <= ${now} OR a.spent < ${allowance.limit}`);
+    WHERE a.resets_at <= ${now} OR a.spent < ${allowance.limit}
+    RETURNING spent`);
   if (!counted) throw new Refusal("rate_limited", allowance.message);
+  return counted.spent;
+}
+
+/** Gives back a use whose work then failed outside the database. */
+export async function refund(db: Queries, { name }: Allowance, subject: string): Promise<void> {
+  await db.run(sql`UPDATE allowances SET spent = spent - 1 WHERE key = ${`${name}:${subject}`} AND spent > 0`);
 }
 
 export async function forgetSpentAllowances(db: Queries, now: Date): Promise<void> {

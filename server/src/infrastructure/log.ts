@@ -8,6 +8,17 @@ function describeError(error: unknown): object {
   return { type: error.name, code: (error as { code?: unknown }).code, message: error.message, stack: error.stack };
 }
 
-export function createLog(level: string, destination?: DestinationStream): Log {
+const MAX_UNWRITTEN_BYTES = 4 * 1024 * 1024;
+
+function dropFailedWrite(): void {}
+
+/** Drops the lines that a full disk or a stalled reader does not take. Pino's own writer would wait for them for ever. */
+function standardOutput(): DestinationStream {
+  const { stdout } = process;
+  stdout.off("error", dropFailedWrite).on("error", dropFailedWrite);
+  return { write: (line) => void (stdout.writableLength < MAX_UNWRITTEN_BYTES && stdout.write(line)) };
+}
+
+export function createLog(level: string, destination = standardOutput()): Log {
   return pino({ level, timestamp: pino.stdTimeFunctions.isoTime, serializers: { err: describeError } }, destination);
 }

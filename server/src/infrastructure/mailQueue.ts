@@ -58,6 +58,8 @@ export async function forgetMail(
 const MAX_TRIES = 78;
 // Leaves most connections to the mail server free for sign-in codes.
 const MAILS_AT_ONCE = 4;
+// Shorter than the first pause, so that no other server takes the mail meanwhile.
+const SEND_DEADLINE_MS = 50_000;
 
 type DueMail = QueuedMail & { kind: string; email: string; deliverable: boolean };
 
@@ -82,14 +84,14 @@ function claimDue({ db, clock, mailKinds }: Services): Promise<DueMail[]> {
 }
 
 async function deliver(services: Services, { kind: name, email, deliverable, ...mail }: DueMail): Promise<void> {
-  const { db, clock, log, mailKinds } = services;
+  const { db, clock, log, mailer, mailKinds } = services;
   const kind = mailKinds.find((known) => known.name === name)!;
   const composing = deliverable ? kind.compose(services, mail) : Promise.resolve(undefined);
   const content = await composing.catch((err: unknown) => {
     log.error({ err, kind: name }, "could not write a mail");
     throw err;
   });
-  if (content) await services.sendMail({ ...content, to: email });
+  if (content) await mailer.send({ ...content, to: email }, SEND_DEADLINE_MS);
   const row = sql`user_id = ${mail.userId} AND subject_id = ${mail.subjectId} AND kind = ${name}
     AND created_at = ${mail.queuedAt}`;
   await db.run(
@@ -101,7 +103,7 @@ async function deliver(services: Services, { kind: name, email, deliverable, ...
 
 /** Any number of servers may run this at once. No transaction is open while the mail server is spoken to. */
 export async function sendQueuedMail(services: Services): Promise<void> {
-  for (;;) {
+  while (!services.stopping.aborted) {
     const outcomes = await Promise.allSettled((await claimDue(services)).map((due) => deliver(services, due)));
     // Nothing is due, or the mail server is down.
     if (outcomes.every(({ status }) => status === "rejected")) return;

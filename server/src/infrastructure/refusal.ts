@@ -1,6 +1,6 @@
 import { fieldErrors, type ErrorCode, type FieldErrors } from "@meetup/contract";
 import type * as z from "zod";
-import { isOutage, sqlState } from "./database";
+import { isPassing, SQL_STATE, sqlState } from "./database";
 
 /** An answer of "no" that is safe to show to the caller. */
 export class Refusal extends Error {
@@ -24,13 +24,15 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   throw new Refusal("invalid_input", Object.values(fields).join(" "), fields);
 }
 
-const FOREIGN_KEY_VIOLATION = "23503";
+export function unavailable(): Refusal {
+  return new Refusal("unavailable", "The service is briefly unavailable. Try again in a moment.");
+}
 
 /** What the caller is told about any failure. */
 export function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
-  if (isOutage(error)) return new Refusal("unavailable", "The service is briefly unavailable. Try again in a moment.");
+  if (isPassing(error)) return unavailable();
   // An account was deleted between a request's checks and its write.
-  if (sqlState(error) === FOREIGN_KEY_VIOLATION) return new Refusal("conflict", "That has just been deleted.");
+  if (sqlState(error) === SQL_STATE.foreignKeyViolation) return new Refusal("conflict", "That has just been deleted.");
   return new Refusal("internal", "Something went wrong on our side. Try again.");
 }

@@ -1,10 +1,11 @@
 import { setTimeout as pause } from "node:timers/promises";
 import pg from "pg";
 import { ANNOUNCEMENT_CHANNEL } from "./announcements";
+import { SILENCE_MS } from "./deadlines";
 import type { Log } from "./log";
 
 const RETRY_MS = 500;
-const PROBE_MS = 10_000;
+const PROBE_MS = 4000;
 
 export type Subscriber = {
   onText: (text: string) => void;
@@ -20,7 +21,11 @@ export async function subscribe(url: string, log: Log, { onText, onLost }: Subsc
   let closed = false;
 
   async function connect(): Promise<void> {
-    const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: PROBE_MS, query_timeout: PROBE_MS });
+    const client = new pg.Client({
+      connectionString: url,
+      connectionTimeoutMillis: SILENCE_MS,
+      query_timeout: SILENCE_MS,
+    });
     let text = "";
     // One transaction's notifications arrive together and in order.
     client.on("notification", ({ payload = "" }) => {

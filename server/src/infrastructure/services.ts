@@ -1,8 +1,9 @@
+import type { Admission } from "./admission";
 import type { Throttle } from "./allowances";
 import type { Database } from "./database";
 import type { Hub } from "./hub";
 import type { Log } from "./log";
-import type { SendMail } from "./mail";
+import type { Mailer } from "./mail";
 import type { MailKind } from "./mailQueue";
 import type { KeyedHash } from "./secrets";
 import type { Clock } from "./time";
@@ -15,6 +16,8 @@ export type Settings = {
   contactEmail: string;
   /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
+  /** An address that signs in with a fixed code, for the stores' reviewers. */
+  storeReview?: { email: string; code: string };
   sourcesFile?: string;
   ticketmasterApiKey?: string;
   /** Private addresses that feeds may lead to. Only tests, whose servers are on loopback, give any. */
@@ -25,13 +28,17 @@ export type Settings = {
 /** Everything outside the process, and the clock. Features get it as their first argument. */
 export type Services = {
   db: Database;
+  /** The queue in front of the database. Requests and handshakes pass it before any feature sees them. */
+  admit: Admission;
   clock: Clock;
   hub: Hub;
   /** Sends at once, for a request that waits for it. All other mail goes through `queueMail`. */
-  sendMail: SendMail;
+  mailer: Mailer;
   mailKinds: MailKind[];
   keyedHash: KeyedHash;
   throttle: Throttle;
+  /** Aborted when the server begins to stop. */
+  stopping: AbortSignal;
   log: Log;
   settings: Settings;
 };

@@ -1,64 +1,67 @@
-import { randomInt } from "node:crypto";
 import { bounds } from "@meetup/contract";
-import { spend, type Allowance } from "../../infrastructure/allowances";
 import { sql, type Queries } from "../../infrastructure/database";
-import { refuseField } from "../../infrastructure/refusal";
+import { networkOf } from "../../infrastructure/networks";
 import type { KeyedHash } from "../../infrastructure/secrets";
 import type { Services } from "../../infrastructure/services";
 import { DAY, MINUTE, shifted } from "../../infrastructure/time";
 import { identityOf } from "../members";
 
-const { digits, minutes, tries } = bounds.signInCode;
+const NETWORK_KNOWN_MS = 90 * DAY;
 
-const ADDRESS_ALLOWANCES: Allowance[] = [
-  {
-    name: "codes",
-    limit: 5,
-    windowMs: 10 * MINUTE,
-    message: "At most 5 codes in 10 minutes. Use the last one, or wait a little.",
-  },
-  { name: "codes-a-day", limit: 20, windowMs: DAY, message: "At most 20 codes a day. Try again tomorrow." },
-];
+/** An address, and the network from which someone wants to sign in to it, both as keyed hashes. */
+export type Applicant = { address: string; network: string };
 
-// Loose, because a whole venue can share one address.
-const NETWORK_ALLOWANCE: Allowance = {
-  name: "network-codes",
-  limit: 2000,
-  windowMs: 10 * MINUTE,
-  message: "At most 2,000 codes in 10 minutes from one network. Try again shortly.",
-};
+export function applicantOf(keyedHash: KeyedHash, email: string, ip: string): Applicant {
+  return {
+    address: keyedHash("address", email),
+    // Mixed with the identity, so that the database does not tell which members share a network.
+    network: keyedHash("sign-in network", `${identityOf(keyedHash, email)} ${networkOf(ip)}`),
+  };
+}
 
-/** Does the same whether or not the address has an account. */
-export async function mailCode({ db, clock, keyedHash, sendMail }: Services, email: string, ip: string): Promise<void> {
-  const now = clock();
-  const identity = identityOf(keyedHash, email);
-  await spend(db, NETWORK_ALLOWANCE, keyedHash("network", ip), now);
-  for (const allowance of ADDRESS_ALLOWANCES) await spend(db, allowance, identity, now);
+/** The reviewers' code is hashed apart from mailed ones, so that a stored one ends with its setting. */
+export function codeHashOf(services: Services, email: string, code: string): string {
+  return services.keyedHash(isStoreReviewer(services, email) ? "review code" : "code", email + code);
+}
 
-  const code = String(randomInt(10 ** digits)).padStart(digits, "0");
+export function isStoreReviewer({ settings }: Services, email: string): boolean {
+  return settings.storeReview?.email === email;
+}
+
+/** Replaces the code that the same network asked for earlier, and no other network's. */
+export async function storeCode(
+  db: Queries,
+  { address, network }: Applicant,
+  codeHash: string,
+  now: Date,
+): Promise<void> {
   await db.run(sql`
-    INSERT INTO sign_in_codes (address_hash, code_hash, expires_at)
-    VALUES (${keyedHash("address", email)}, ${keyedHash("code", email + code)}, ${shifted(now, minutes * MINUTE)})
-    ON CONFLICT (address_hash) DO UPDATE SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`);
-  await sendMail({
-    to: email,
-    subject: `${code} is your Event Meetup code`,
-    text: `Your code is ${code}.\n\nIt works once, for ${minutes} minutes. If you did not ask for it, ignore this mail.\n`,
-  });
+    INSERT INTO sign_in_codes (address_hash, network, code_hash, expires_at)
+    VALUES (${address}, ${network}, ${codeHash}, ${shifted(now, bounds.signInCode.minutes * MINUTE)})
+    ON CONFLICT (address_hash, network)
+    DO UPDATE SET id = DEFAULT, code_hash = excluded.code_hash, expires_at = excluded.expires_at`);
 }
 
-/** Uses up the address's code, or refuses. */
-export async function redeemCode({ db, clock, keyedHash }: Services, email: string, code: string): Promise<void> {
-  // One statement counts the try and, for the right code, uses up all the rest, so parallel guesses gain nothing.
-  const codeHash = keyedHash("code", email + code);
-  const attempt = await db.maybe<{ right: boolean }>(sql`
-    UPDATE sign_in_codes SET tries = CASE WHEN code_hash = ${codeHash} THEN ${tries} ELSE tries + 1 END
-    WHERE address_hash = ${keyedHash("address", email)} AND tries < ${tries} AND expires_at > ${clock()}
-    RETURNING code_hash = ${codeHash} AS "right"`);
-  if (!attempt) throw refuseField("code", "That code no longer works. Ask for a new one.", "wrong_code");
-  if (!attempt.right) throw refuseField("code", "That code is not right. Check the latest e-mail.", "wrong_code");
+/** Whether the address has signed in from this network before. */
+export async function isKnownNetwork(db: Queries, { address, network }: Applicant): Promise<boolean> {
+  return (await db.run(sql`SELECT FROM known_networks WHERE address_hash = ${address} AND network = ${network}`)) > 0;
 }
 
+export async function rememberNetwork(db: Queries, { address, network }: Applicant, now: Date): Promise<void> {
+  await db.run(sql`
+    INSERT INTO known_networks (address_hash, network, signed_in_at) VALUES (${address}, ${network}, ${now})
+    ON CONFLICT (address_hash, network) DO UPDATE SET signed_in_at = excluded.signed_in_at`);
+}
+
+/** For a deleted account. Wrong guesses stay for their day, since the address can sign up again. */
 export async function forgetCode(db: Queries, keyedHash: KeyedHash, email: string): Promise<void> {
-  await db.run(sql`DELETE FROM sign_in_codes WHERE address_hash = ${keyedHash("address", email)}`);
+  const address = keyedHash("address", email);
+  await db.run(sql`DELETE FROM sign_in_codes WHERE address_hash = ${address}`);
+  await db.run(sql`DELETE FROM known_networks WHERE address_hash = ${address}`);
+}
+
+export async function forgetOldCodes(db: Queries, now: Date): Promise<void> {
+  await db.run(sql`DELETE FROM sign_in_codes WHERE expires_at <= ${now}`);
+  await db.run(sql`DELETE FROM wrong_guesses WHERE created_at <= ${shifted(now, -DAY)}`);
+  await db.run(sql`DELETE FROM known_networks WHERE signed_in_at <= ${shifted(now, -NETWORK_KNOWN_MS)}`);
 }

@@ -3,16 +3,18 @@ import { sql } from "../../infrastructure/database";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import type { Services } from "../../infrastructure/services";
-import { mailCode } from "./codes";
+import { forgetOldCodes } from "./codes";
+import { mailCode } from "./mailCode";
 import { closeSession, rotateSession } from "./sessions";
 
 export { mailCode };
 export { authorize } from "./authorize";
-export { forgetCode, redeemCode } from "./codes";
+export { forgetCode, isStoreReviewer } from "./codes";
+export { redeemCode } from "./redeemCode";
 export { closeSessionsOf, openSession } from "./sessions";
 
 async function forgetExpired({ db, clock }: Services): Promise<void> {
-  await db.run(sql`DELETE FROM sign_in_codes WHERE expires_at <= ${clock()}`);
+  await forgetOldCodes(db, clock());
   await db.run(sql`DELETE FROM sessions WHERE refresh_expires_at <= ${clock()}`);
 }
 

@@ -70,13 +70,13 @@ export function addDeletionPage(app: FastifyInstance, services: Services): void 
     }),
   );
 
-  app.post(CONFIRM_PATH, (_, reply) =>
+  app.post(CONFIRM_PATH, (request, reply) =>
     answerForm(reply, codeForm, async (typed) => {
       const { email, code } = parseInput(
         z.object({ email: emailAddress, code: signInCode, word: deletionWord }),
         typed,
       );
-      await redeemCode(services, email, code);
+      await redeemCode(services, email, code, request.ip);
       const user = await services.db.maybe<{ id: string }>(sql`SELECT id FROM users WHERE email = ${email}`);
       if (!user) return html`<p>No account has the address ${email}, so there is nothing to delete.</p>`;
       await deleteAccount(services, user.id);

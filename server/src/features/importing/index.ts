@@ -2,7 +2,7 @@ import { routes } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import { readEventImage, sweepEventImages } from "./images";
-import { importDueSources, retireRemovedSources, stopperOf } from "./running/scheduled";
+import { importDueSources, retireRemovedSources } from "./running/scheduled";
 import { NOTICE_JOB, sendNotices } from "./store/notices";
 import { endPastEvents } from "./store/pastEvents";
 
@@ -23,10 +23,4 @@ export const importingFeature: Feature = {
     { name: "sweep-event-images", cron: "*/15 * * * *", run: sweepEventImages },
     { name: "retire-sources", cron: "23 * * * *", run: retireRemovedSources },
   ],
-  extend(app, services) {
-    app.addHook("preClose", (done) => {
-      stopperOf(services).abort();
-      done();
-    });
-  },
 };

@@ -1,6 +1,7 @@
 import { routes } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
+import { settleCounts } from "./counts";
 import { markEvent, unmarkEvent } from "./marking";
 
 export { markEvent };
@@ -12,4 +13,5 @@ export const interestsFeature: Feature = {
     endpoint(routes.markEvent, (services, { viewer, params, body }) => markEvent(services, viewer.id, params.id, body)),
     endpoint(routes.unmarkEvent, (services, { viewer, params }) => unmarkEvent(services, viewer.id, params.id)),
   ],
+  jobs: [{ name: "settle-counts", cron: "* * * * *", run: settleCounts }],
 };

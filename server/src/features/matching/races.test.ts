@@ -1,6 +1,6 @@
 import { routes } from "@meetup/contract";
 import { expect, test } from "vitest";
-import { testServer, type TestServer } from "../../../testing";
+import { testServer, WAITING_AT_LOCKS, type TestServer } from "../../../testing";
 import { addCrowd } from "../../../testing/crowd";
 import { decide, mark, matchUp, wholeDeck } from "../../../testing/matching";
 import { addModerator, block, suspend } from "../../../testing/safety";
@@ -36,7 +36,7 @@ async function overlap<Result>(
 }
 
 async function benLikesAda() {
-  const server = await testServer();
+  const server = await testServer(WAITING_AT_LOCKS);
   const [eventId, ada, ben] = await Promise.all([
     server.addEvent(),
     server.addMember({ gender: "woman" }),
@@ -49,7 +49,7 @@ async function benLikesAda() {
 
 type Scene = Awaited<ReturnType<typeof benLikesAda>>;
 
-const THE_COUNT = sql`SELECT FROM events FOR NO KEY UPDATE`;
+const THE_COUNT = sql`SELECT FROM count_backlog FOR NO KEY UPDATE`;
 const THE_CHAT = sql`LOCK conversations IN SHARE MODE`;
 const becomeSelective = (member, showMe) =>
   member.call(routes.saveProfile, { body: { ...member.profile, showMe, onlyPeopleIWouldSee: true } });

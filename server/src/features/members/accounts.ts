@@ -32,9 +32,17 @@ export async function storeBirthDate(tx: Queries, userId: string, birthDate: str
   await tx.run(sql`UPDATE users SET birth_date = ${birthDate}, terms_accepted_at = ${now} WHERE id = ${userId}`);
 }
 
-/** False when no account has the address. */
-export async function setRole(db: Queries, email: string, role: Role): Promise<boolean> {
-  return (await db.run(sql`UPDATE users SET role = ${role} WHERE email = ${email}`)) > 0;
+/** Anyone who has the reviewers' code may hold this account's tokens, so it can never be a moderator's. */
+export async function reserveForStoreReview(tx: Queries, userId: string): Promise<void> {
+  await tx.run(sql`UPDATE users SET for_store_review = true, role = 'member' WHERE id = ${userId}`);
+}
+
+/** Resolves to the role that the account now has, or to nothing when no account has the address. */
+export async function setRole(db: Queries, email: string, role: Role): Promise<Role | undefined> {
+  const account = await db.maybe<{ role: Role }>(sql`
+    UPDATE users SET role = CASE WHEN for_store_review THEN 'member' ELSE ${role} END WHERE email = ${email}
+    RETURNING role`);
+  return account?.role;
 }
 
 /** For every account of the identity. Resolves to those that changed. */

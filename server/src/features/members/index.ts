@@ -3,6 +3,7 @@ export {
   announceAccountChange,
   createAccount,
   removeAccount,
+  reserveForStoreReview,
   setRole,
   setStatus,
   setUnderReview,

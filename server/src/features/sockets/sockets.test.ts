@@ -83,8 +83,8 @@ test("signing out ends the member's sockets on another server, and their other d
 test("a sign-out between the handshake's check and its upgrade still ends the socket", async () => {
   const server = await testServer();
   const member = await server.addMember();
-  const { maybe } = server.db;
-  vi.spyOn(server.db, "maybe").mockImplementationOnce(async (query) => {
+  const { maybe } = server.requestDb;
+  vi.spyOn(server.requestDb, "maybe").mockImplementationOnce(async (query) => {
     const caller = await maybe(query);
     await member.call(routes.signOut, { body: { refreshToken: member.refreshToken } });
     return caller;

@@ -16,7 +16,7 @@ test("/openapi.json describes every route that is served, and no other", async (
   for (const { method, path, access, body, upload, reply, query } of served) {
     const operation = paths[path.replace(/:(\w+)/g, "{$1}")][method.toLowerCase()];
     const names = [...(path.match(/(?<=:)\w+/g) ?? []), ...Object.keys(query?.shape ?? {})];
-    expect(operation.parameters, path).toMatchObject(names.map((name) => ({ name })));
+    expect((operation.parameters ?? []).map(({ name }: { name: string }) => name).sort(), path).toEqual(names.sort());
     expect(operation.security, path).toHaveLength(access === "public" ? 0 : 1);
     expect(Boolean(operation.requestBody), path).toBe(Boolean(body ?? upload));
     expect(Boolean(operation.responses[200]?.content["application/json"]), path).toBe(Boolean(reply));
@@ -32,7 +32,7 @@ test("replies, pages, refusals and malformed addresses all carry the security he
       "referrer-policy": "no-referrer",
       "strict-transport-security": "max-age=31536000",
     });
-    expect(headers["content-security-policy"]!.split("; ")).toEqual(
+    expect(headers["content-security-policy"]!.split(";")).toEqual(
       expect.arrayContaining(["default-src 'none'", "script-src 'self'", "base-uri 'none'", "frame-ancestors 'none'"]),
     );
     expect(headers).not.toHaveProperty("access-control-allow-origin");
@@ -44,4 +44,18 @@ test("a member's data is not cached, and plain http asks for no HSTS", async () 
   const { headers } = await member.send(routes.readAccount);
   expect(headers.get("cache-control")).toBe("no-store");
   expect(headers.has("strict-transport-security")).toBe(false);
+});
+
+test("large replies are compressed, but none that holds a token", async () => {
+  const server = await testServer();
+  const member = await server.addMember({ bio: "🎷".repeat(300) });
+  const encodingOf = async (route: Route) => {
+    const response = await member.send(route);
+    expect((await response.arrayBuffer()).byteLength).toBeGreaterThan(1400);
+    return response.headers.get("content-encoding");
+  };
+
+  expect(await encodingOf(routes.listTags)).toBe("gzip");
+  expect(await encodingOf(routes.readAccount)).toBeNull();
+  expect(await encodingOf(routes.exportAccount)).toBeNull();
 });

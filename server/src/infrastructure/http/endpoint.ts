@@ -34,6 +34,9 @@ declare module "fastify" {
   interface FastifyRequest {
     viewer: Viewer | undefined;
   }
+  interface FastifyContextConfig {
+    contract?: Route;
+  }
 }
 
 export function jsonSchema(schema: z.ZodType, io: "input" | "output"): object {
@@ -47,11 +50,15 @@ export function addEndpoint(
   { route, handle }: Endpoint,
 ): void {
   const { method, path, access = "member" } = route;
+  const replySchema = route.reply && jsonSchema(route.reply, "output");
   app.route({
     method,
     url: path,
+    config: { contract: route },
+    // A compressed reply's length can betray a secret that stands beside text which an attacker chose.
+    compress: /token":/i.test(JSON.stringify(replySchema ?? {})) ? false : undefined,
     // The serializer writes only declared fields, so nothing else in a row can leak.
-    schema: route.reply ? { response: { 200: jsonSchema(route.reply, "output") } } : undefined,
+    schema: replySchema && { response: { 200: replySchema } },
     // Before the body is read, so a stranger cannot make the server parse one.
     onRequest: async (request) => {
       ignoreTypeOfEmptyBody(request);

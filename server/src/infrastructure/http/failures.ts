@@ -2,6 +2,8 @@ import { bounds, errorStatus, type ErrorReply } from "@meetup/contract";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { asRefusal, Refusal } from "../refusal";
 
+export const RETRY_AFTER_SECONDS = "2";
+
 // Fastify and its plug-ins mark the caller's mistakes with a 4xx `statusCode`.
 function fromFramework(error: unknown): Refusal | undefined {
   const { statusCode = 500, message } = error as { statusCode?: number; message: string };
@@ -14,5 +16,6 @@ export function sendFailure(error: unknown, request: FastifyRequest, reply: Fast
   const { code, message, fields } = fromFramework(error) ?? asRefusal(error);
   const status = errorStatus[code];
   if (status >= 500 && !(error instanceof Refusal)) request.log.error({ err: error }, "request failed");
+  if (code === "unavailable") reply.header("retry-after", RETRY_AFTER_SECONDS);
   void reply.code(status).send({ error: { code, message, fields } } satisfies ErrorReply);
 }

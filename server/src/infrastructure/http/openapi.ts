@@ -1,51 +1,51 @@
-import { errorReply, type Route, type RouteTable } from "@meetup/contract";
-import type * as z from "zod";
+import fastifySwagger from "@fastify/swagger";
+import { errorReply, routes, type Route } from "@meetup/contract";
+import type { FastifyInstance, FastifySchema } from "fastify";
 import { jsonSchema } from "./endpoint";
 
-function parameters(place: "path" | "query", fields: z.ZodObject | undefined): object[] {
-  return Object.entries<z.ZodType>(fields?.shape ?? {}).map(([name, schema]) => ({
-    name,
-    in: place,
-    required: !schema.safeParse(undefined).success,
-    schema: jsonSchema(schema, "input"),
-  }));
-}
-
-function json(schema: z.ZodType, io: "input" | "output"): object {
-  return { "application/json": { schema: jsonSchema(schema, io) } };
-}
-
-function requestBody({ body, upload }: Route): object | undefined {
-  if (body) return { required: true, content: json(body, "input") };
-  if (!upload) return undefined;
-  const schema = { type: "object", required: [upload], properties: { [upload]: { type: "string", format: "binary" } } };
-  return { required: true, content: { "multipart/form-data": { schema } } };
-}
+const BYTES = { type: "string", format: "binary" };
 
 function success({ reply, produces }: Route): object {
-  if (reply) return { 200: { description: "Done", content: json(reply, "output") } };
-  return produces ? { 200: { description: "Done", content: { [produces]: {} } } } : { 204: { description: "Done" } };
+  if (reply) return { 200: { ...jsonSchema(reply, "output"), description: "Done" } };
+  if (produces) return { 200: { content: { [produces]: { schema: BYTES } }, description: "Done" } };
+  return { 204: { type: "null", description: "Done" } };
 }
 
-export function openApiDocument(table: RouteTable, version: string): object {
-  const paths: Record<string, Record<string, object>> = {};
-  for (const [operationId, route] of Object.entries(table)) {
-    (paths[route.path.replace(/:(\w+)/g, "{$1}")] ??= {})[route.method.toLowerCase()] = {
-      operationId,
-      summary: route.summary,
-      security: route.access === "public" ? [] : [{ bearer: [] }],
-      parameters: [...parameters("path", route.params), ...parameters("query", route.query)],
-      requestBody: requestBody(route),
-      responses: { ...success(route), default: { $ref: "#/components/responses/error" } },
-    };
-  }
+// Fastify is given no schema for a route's input, because zod checks it.
+function schemaOf(route: Route): FastifySchema {
+  const { summary, access, params, query, body, upload } = route;
   return {
-    openapi: "3.0.3",
-    info: { title: "Event Meetup Dating", version },
-    paths,
-    components: {
-      securitySchemes: { bearer: { type: "http", scheme: "bearer" } },
-      responses: { error: { description: "Refused or failed", content: json(errorReply, "output") } },
-    },
+    operationId: Object.entries(routes).find(([, listed]) => listed === route)?.[0],
+    summary,
+    security: access === "public" ? [] : [{ bearer: [] }],
+    params: params && jsonSchema(params, "input"),
+    querystring: query && jsonSchema(query, "input"),
+    body: body && jsonSchema(body, "input"),
+    ...(upload && {
+      consumes: ["multipart/form-data"],
+      body: { type: "object", required: [upload], properties: { [upload]: BYTES } },
+    }),
+    response: { ...success(route), default: { $ref: "error#", description: "Refused or failed" } },
   };
+}
+
+/** Serves `/openapi.json`, which describes the endpoints that are added after this. */
+export async function describeApi(app: FastifyInstance, version: string): Promise<void> {
+  app.addSchema({ $id: "error", ...jsonSchema(errorReply, "output") });
+  await app.register(fastifySwagger, {
+    openapi: {
+      openapi: "3.0.3",
+      info: { title: "Event Meetup Dating", version },
+      components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
+    },
+    refResolver: { buildLocalReference: ({ $id }) => String($id) },
+    transform: ({ url, route: { config } }) => ({
+      url,
+      schema: config?.contract ? schemaOf(config.contract) : { hide: true },
+    }),
+  });
+  let document: string | undefined;
+  app.get("/openapi.json", (_, reply) =>
+    reply.type("application/json").send((document ??= JSON.stringify(app.swagger()))),
+  );
 }

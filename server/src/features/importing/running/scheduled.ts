@@ -12,15 +12,6 @@ import type { Outcome, SourceReport } from "./outcome";
 import type { Reading, ReadRequest } from "./readSource";
 import { dueSources } from "./sourceRuns";
 
-const stoppers = new WeakMap<Services, AbortController>();
-
-/** Aborted when its server closes, which ends an import that is under way. */
-export function stopperOf(services: Services): AbortController {
-  const stopper = stoppers.get(services) ?? new AbortController();
-  stoppers.set(services, stopper);
-  return stopper;
-}
-
 /** Reads the sources file afresh, so that an edit needs no restart, and imports the sources that are due. */
 export async function importDueSources(services: Services): Promise<void> {
   const { db, clock, log } = services;
@@ -29,7 +20,7 @@ export async function importDueSources(services: Services): Promise<void> {
   const settings: SourceSettings = { ticketmasterApiKey, allowedAddresses: allowedFeedAddresses };
   const listed = await loadSourcesFile(sourcesFile);
   const entries = await dueSources(db, listed, settings, clock());
-  const { signal } = stopperOf(services);
+  const signal = services.stopping;
 
   const announcements: Promise<void>[] = [];
   function onOutcome(source: string, outcome: Outcome): void {
