@@ -6,13 +6,7 @@ import typescript from "typescript-eslint";
 
 const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**"];
 
-function forbidImports(files, ...patterns) {
-  return { files, ignores: TESTS, rules: { "no-restricted-imports": ["error", { patterns }] } };
-}
-
-const infrastructureOnly = { group: ["**/features/**"], message: "Infrastructure knows nothing of features." };
-const noApiClient = { group: ["**/services/api/client", "axios"], message: "Go through a hook and a feature service." };
-
+// The boundaries between folders are in scripts/check-imports.mjs.
 export default defineConfig(
   globalIgnores(["**/dist/", "**/.expo/", ".data/", ".cache/", "mobile/{ios,android}/"]),
   js.configs.recommended,
@@ -34,17 +28,23 @@ export default defineConfig(
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
-  forbidImports(["server/src/infrastructure/**"], infrastructureOnly),
-  forbidImports(["server/src/features/*/*.ts"], {
-    regex: "^\\.\\./[^./]+/",
-    message: "Use another feature through its index.",
-  }),
   { files: ["mobile/**/*.{ts,tsx}"], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ["mobile/**/*.{ts,tsx}"],
     rules: { "@typescript-eslint/consistent-type-definitions": ["error", "type"] },
   },
   { files: ["mobile/**/*.js"], rules: { "@typescript-eslint/no-require-imports": "off" } },
-  forbidImports(["mobile/src/services/**", "mobile/src/components/**"], infrastructureOnly),
-  forbidImports(["mobile/src/features/*/{screens,components}/**"], noApiClient),
+  {
+    files: ["mobile/src/**/*.{ts,tsx}"],
+    ignores: ["mobile/src/components/ui/Overlay.tsx", ...TESTS],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [{ regex: "^\\.\\./(?!.*package\\.json$)", message: "Start at the alias: @/…" }],
+          paths: [{ name: "react-native", importNames: ["Modal"], message: "Use Overlay: two modals can freeze iOS." }],
+        },
+      ],
+    },
+  },
 );

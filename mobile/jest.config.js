@@ -23,5 +23,5 @@ module.exports = {
   globalSetup: "<rootDir>/testing/globalSetup.js",
   globalTeardown: "<rootDir>/testing/globalTeardown.js",
   testTimeout: 180_000,
-  maxWorkers: 2,
+  maxWorkers: "50%",
 };

@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { findChromium, findPostgres } from "./programs.mjs";
 import { ensureBuilt } from "./ready.mjs";
@@ -15,9 +16,19 @@ if (missing.length > 0) {
 }
 
 ensureBuilt();
-run("npm", ["run", "lint"]);
-run("npm", ["run", "types"]);
-run(process.execPath, ["scripts/check-phones.mjs"]);
-run("npx", ["tsx", "scripts/check-install.ts"]);
-run("npx", ["jest"], { cwd: join(root, "mobile") });
-run("npx", ["vitest", "run"]);
+// Only now, because it needs an installed package.
+const { runStages } = await import("./stages.mjs");
+
+// Vitest takes longest and often waits for a browser or a database. The others fill the cores beside it, longest first.
+const cores = availableParallelism();
+await runStages(
+  [
+    { name: "server and Chromium", command: `npx vitest run --maxWorkers ${Math.max(2, Math.ceil(cores * 0.75))}` },
+    { name: "iOS and Android presets", command: "npx jest", cwd: join(root, "mobile") },
+    { name: "phone builds", command: "node scripts/check-phones.mjs" },
+    { name: "lint", command: "npm run --silent lint" },
+    { name: "types", command: "npm run --silent types" },
+    { name: "installed package", command: "npx tsx scripts/check-install.ts" },
+  ],
+  1 + Math.ceil(cores / 2),
+);
