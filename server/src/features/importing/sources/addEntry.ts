@@ -1,7 +1,8 @@
 import { mkdir, readFile } from "node:fs/promises";
 import { dirname } from "node:path";
+import { writeFile as writeFileAtomic } from "atomically";
 import { lock } from "proper-lockfile";
-import writeFileAtomic from "write-file-atomic";
+
 import { decodeText } from "../fetching/text";
 import { SourceFailure, type SourceEntry } from "./eventSource";
 import { loadSourcesFile } from "./sourcesFile";

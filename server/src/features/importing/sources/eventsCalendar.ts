@@ -59,12 +59,13 @@ function toRecord(event: JsonObject): RawRecord {
 }
 
 /** Reads one REST reply of the WordPress plug-in The Events Calendar. */
-export function readRestReply(bytes: Buffer, { charset }: FeedContext): Reply {
+export function readRestReply(bytes: Buffer, { charset, url }: FeedContext): Reply {
   const reply = parseJson(bytes, "The reply", charset);
   const events = isObject(reply) ? (reply.events ?? (reply.start_date ? [reply] : undefined)) : undefined;
   if (!isObject(reply) || !Array.isArray(events))
     throw new SourceFailure(`The reply is not The Events Calendar's. Its address ends in /${REST_PATH}.`);
   const next = textOf(reply.next_rest_url);
   const shown = events.filter((event) => !isObject(event) || event.hide_from_listings !== true);
-  return { ...readEach(shown, toRecord), extent: next ? "partial" : "whole", next };
+  const baseUrl = url ?? URL.parse(textOf(reply.rest_url) ?? "")?.href;
+  return { ...readEach(shown, toRecord), extent: next ? "partial" : "whole", next, baseUrl };
 }
