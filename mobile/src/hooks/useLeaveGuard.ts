@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { ask } from "@/services/questions";
 
 /** Asks before the member leaves a screen on which they have typed something unsaved. */
-export function useLeaveGuard(unsaved: boolean): void {
+export function useLeaveGuard(unsaved: boolean, onDiscard?: () => void): void {
   const navigation = useNavigation();
   usePreventRemove(unsaved, ({ data }) => {
     void ask({
@@ -11,6 +11,10 @@ export function useLeaveGuard(unsaved: boolean): void {
       yes: "Discard",
       no: "Keep editing",
       danger: true,
-    }).then((discard) => discard && navigation.dispatch(data.action));
+    }).then((discard) => {
+      if (!discard) return;
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    });
   });
 }

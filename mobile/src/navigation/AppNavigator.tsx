@@ -1,8 +1,9 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { palette } from "@/constants/tokens";
 import { useStage } from "@/features/account/hooks/useStage";
 import { StartingScreen } from "@/features/account/screens/StartingScreen";
+import { finishSignOuts } from "@/features/auth/services/signOut.service";
 import { linking, navigationRef } from "./linking";
 import { MemberFlow } from "./MemberFlow";
 import { OnboardingFlow } from "./OnboardingFlow";
@@ -18,6 +19,8 @@ const documentTitle = { enabled: false };
 /** The only place that picks a flow. Links are read once the member is in, so a shared one survives sign-in. */
 export function AppNavigator(): ReactElement {
   const stage = useStage();
+  // At each stage, since signing in or out empties the cache and with it a try that is waiting for the network.
+  useEffect(() => void finishSignOuts(), [stage]);
   if (stage === "starting") return <StartingScreen />;
   if (stage === "ready") {
     return (

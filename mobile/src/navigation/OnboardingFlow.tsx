@@ -19,6 +19,8 @@ export function OnboardingFlow({ step }: { step: "age" | "profile" | "location" 
           <Stack.Screen name="CityPicker" component={later("CityPickerScreen")} />
         </>
       )}
+
+      <Stack.Screen name="DeleteAccount" component={later("DeleteAccountScreen")} />
     </Stack.Navigator>
   );
 }

@@ -14,6 +14,7 @@ export type SetupRoutes = {
   Age: undefined;
   ProfileSetup: undefined;
   LocationPrompt: undefined;
+  DeleteAccount: undefined;
   CityPicker: undefined;
 };
 

@@ -1,6 +1,7 @@
 import { fillPath, routes, type Route, type RouteInput, type RouteReply, type Tokens } from "@meetup/contract";
 import { onlineManager } from "@tanstack/react-query";
 import type { AxiosRequestConfig } from "axios";
+import { wasDeletionAsked } from "@/services/deletionAsked";
 import { endSession, keepTokens, useSession } from "@/services/session";
 import { checkInput, failedWith, toApiError } from "./apiError";
 import { http } from "./http";
@@ -27,7 +28,8 @@ async function renew({ refreshToken }: Tokens): Promise<void> {
     if (stillCurrent()) await keepTokens(tokens);
   } catch (error) {
     // Only the server's own "no" signs a member out.
-    if (failedWith(error, "unauthenticated") && stillCurrent()) await endSession("expired");
+    if (failedWith(error, "unauthenticated") && stillCurrent())
+      await endSession((await wasDeletionAsked()) ? "deleted" : "expired");
     throw error;
   }
 }

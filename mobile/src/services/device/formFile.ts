@@ -1,4 +1,6 @@
+import type { PictureFile } from "./photoLibrary";
+
 /** React Native's FormData reads the file at `uri` itself. */
-export function jpegPart(uri: string): Promise<Blob> {
-  return Promise.resolve({ uri, name: "photo.jpg", type: "image/jpeg" } as unknown as Blob);
+export function picturePart({ uri, format }: PictureFile): Promise<Blob> {
+  return Promise.resolve({ uri, name: `photo.${format}`, type: `image/${format}` } as unknown as Blob);
 }

@@ -1,3 +1,3 @@
-export async function jpegPart(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
-}
+import type * as Phone from "./formFile";
+
+export const picturePart: typeof Phone.picturePart = async ({ uri }) => (await fetch(uri)).blob();

@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
 const KEY = "tokens";
+const ENDED_KEY = "endedSessions";
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** The keychain outlives an uninstall and the app's storage does not, so tokens count only beside something stored. */
@@ -23,4 +24,15 @@ export async function storeTokens(tokens: Tokens): Promise<void> {
 
 export function eraseTokens(): Promise<void> {
   return SecureStore.deleteItemAsync(KEY, OPTIONS);
+}
+
+/** The refresh tokens of sessions that were signed out of before the server could be told. */
+export async function loadEndedSessions(): Promise<string[]> {
+  return JSON.parse((await SecureStore.getItemAsync(ENDED_KEY, OPTIONS).catch(() => null)) ?? "[]") as string[];
+}
+
+export function storeEndedSessions(refreshTokens: string[]): Promise<void> {
+  return refreshTokens.length > 0
+    ? SecureStore.setItemAsync(ENDED_KEY, JSON.stringify(refreshTokens), OPTIONS)
+    : SecureStore.deleteItemAsync(ENDED_KEY, OPTIONS);
 }

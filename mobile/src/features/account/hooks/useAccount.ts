@@ -1,6 +1,6 @@
 import type { Account } from "@meetup/contract";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { keptOffline } from "@/services/queryCache";
 import { useSession } from "@/services/session";
 import { accountKey, fetchAccount } from "@/features/account/services/account.service";
@@ -18,4 +18,13 @@ export function useAccount(): Account {
   const account = data ?? atMount;
   if (!account) throw new Error("useAccount was called before sign-in.");
   return account;
+}
+
+/** Reads the account again when a screen opens. `fresh` turns true once that read has succeeded, and stays so. */
+export function useFreshAccount(): { query: UseQueryResult<Account>; fresh: boolean } {
+  const query = useAccountQuery();
+  const [openedAt] = useState(() => Date.now());
+  const { refetch } = query;
+  useEffect(() => void refetch(), [refetch]);
+  return { query, fresh: query.dataUpdatedAt >= openedAt };
 }

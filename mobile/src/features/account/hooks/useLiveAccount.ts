@@ -1,12 +1,7 @@
 import { useEffect } from "react";
 import { useServerEvent } from "@/hooks/useServerEvent";
-import { queryClient } from "@/services/queryCache";
 import { connectMember } from "@/services/socket/memberSocket";
-import { accountKey } from "@/features/account/services/account.service";
-
-function refetchAccount(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: accountKey });
-}
+import { refetchAccount } from "@/features/account/services/account.service";
 
 /** Holds the member's socket open, and keeps their account current through it. */
 export function useLiveAccount(): void {

@@ -5,12 +5,13 @@ import { Copy } from "@/components/ui/Copy";
 import { Labelled } from "@/components/ui/Labelled";
 import { Page } from "@/components/ui/Page";
 import { useSubmit } from "@/hooks/useSubmit";
+import type { SetupProps } from "@/navigation/types";
 import { PageLinks } from "@/features/auth/components/PageLinks";
-import { signOut } from "@/features/auth/services/signIn.service";
+import { signOut } from "@/features/auth/services/signOut.service";
 import { BirthDateFields, type DateParts } from "@/features/account/components/BirthDateFields";
 import { confirmAge } from "@/features/account/services/account.service";
 
-export function AgeScreen(): ReactElement {
+export function AgeScreen({ navigation }: SetupProps<"Age">): ReactElement {
   const [parts, setParts] = useState<DateParts>({ day: "", month: "", year: "" });
   const [accepted, setAccepted] = useState(false);
   const birthDate = `${parts.year}-${parts.month.padStart(2, "0")}-${parts.day.padStart(2, "0")}`;
@@ -35,6 +36,7 @@ export function AgeScreen(): ReactElement {
         />
       </Labelled>
       <PageLinks pages={["Terms", "Privacy"]} />
+      <Button kind="link" label="Delete account" onPress={() => navigation.navigate("DeleteAccount")} />
     </Page>
   );
 }

@@ -6,15 +6,18 @@ import { Page } from "@/components/ui/Page";
 import { TextField } from "@/components/ui/TextField";
 import { useSubmit } from "@/hooks/useSubmit";
 import type { SignInProps } from "@/navigation/types";
+import { failedWith } from "@/services/api/apiError";
 import { useIsDemo } from "@/features/auth/hooks/useIsDemo";
 import { requestCode } from "@/features/auth/services/signIn.service";
 
 export function EmailScreen({ navigation, route }: SignInProps<"Email">): ReactElement {
   const [email, setEmail] = useState("");
   const demo = useIsDemo();
+  const [limitedFor, setLimitedFor] = useState<string>();
   const request = useSubmit({ email }, requestCode, {
     shownFields: ["email"],
     onSuccess: (sentTo) => navigation.navigate("Code", { email: sentTo }),
+    onError: (error) => failedWith(error, "rate_limited") && setLimitedFor(email),
   });
   const submit = (): void => request.run();
 
@@ -37,6 +40,13 @@ export function EmailScreen({ navigation, route }: SignInProps<"Email">): ReactE
         enterKeyHint="send"
         autoFocus
       />
+      {limitedFor === email && (
+        <Button
+          kind="outline"
+          label="Enter the code I have"
+          onPress={() => navigation.navigate("Code", { email: email.trim() })}
+        />
+      )}
       {demo && <Notice title="This is a demo" text="Any address works, such as you@example.org. No mail is sent." />}
     </Page>
   );

@@ -3,7 +3,7 @@ import { Blank } from "@/components/feedback/Blank";
 import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
 import { PageLinks } from "@/features/auth/components/PageLinks";
-import { signOut } from "@/features/auth/services/signIn.service";
+import { signOut } from "@/features/auth/services/signOut.service";
 
 const WORDS = {
   underage: {

@@ -1,7 +1,7 @@
 import { routes } from "@meetup/contract";
 import { api } from "@/services/api/client";
 import { queryClient } from "@/services/queryCache";
-import { endSession, keepTokens, useSession } from "@/services/session";
+import { keepTokens } from "@/services/session";
 
 /** Resolves to the address that the code went to. */
 export async function requestCode({ email }: { email: string }): Promise<string> {
@@ -14,13 +14,6 @@ export async function verifyCode(body: { email: string; code: string }): Promise
   // A phone restored from a backup has an earlier member's cache without their tokens.
   queryClient.clear();
   await keepTokens(tokens);
-}
-
-/** Works offline too: the phone forgets the tokens whether or not the server hears of it. */
-export async function signOut(): Promise<void> {
-  const refreshToken = useSession.getState().tokens?.refreshToken;
-  await endSession("signedOut");
-  if (refreshToken) await api(routes.signOut, { body: { refreshToken } }).catch(() => undefined);
 }
 
 export async function isDemoServer(): Promise<boolean> {

@@ -46,6 +46,9 @@ export function LocationPromptScreen({ navigation }: SetupProps<"LocationPrompt"
         icon="lock-closed-outline"
         text="It is rounded to about 1 km, and no member ever sees it. You can turn it off in Settings, which erases it."
       />
+      {!ONE_BUTTON && (
+        <Button kind="link" label="Delete account" onPress={() => navigation.navigate("DeleteAccount")} />
+      )}
     </Page>
   );
 }

@@ -27,7 +27,7 @@ const SHOW_ME: Option<ShowMe>[] = [
 ];
 
 export function ProfileForm({ form }: { form: ProfileFormState }): ReactElement {
-  const { draft, change, errors } = form;
+  const { draft, change, errors, uploads } = form;
   const toggleTag = (tag: string): void =>
     change({ tags: draft.tags.includes(tag) ? draft.tags.filter((other) => other !== tag) : [...draft.tags, tag] });
   const age = { inputMode: "numeric", maxLength: 3, placeholder: "Any", boxStyle: styles.age } as const;
@@ -37,9 +37,9 @@ export function ProfileForm({ form }: { form: ProfileFormState }): ReactElement 
       <Labelled
         label="Photos"
         hint={`Add up to ${bounds.photos.max}. Tap one to make it your main photo.`}
-        error={errors.photo ?? errors.photoIds}
+        error={uploads.error ?? errors.photoIds}
       >
-        <PhotoGrid photoIds={draft.photoIds} add={form.addPhotos} onChange={(photoIds) => change({ photoIds })} />
+        <PhotoGrid photoIds={draft.photoIds} uploads={uploads} onChange={(photoIds) => change({ photoIds })} />
       </Labelled>
       <TextField
         label="Display name"
@@ -99,9 +99,9 @@ export function ProfileForm({ form }: { form: ProfileFormState }): ReactElement 
 
 /** The form is long, so the first mistake is repeated where the member is looking. */
 export function SaveProfileButton({ form, label }: { form: ProfileFormState; label: string }): ReactElement {
-  const { save } = form;
+  const { save, errors } = form;
   return (
-    <Labelled error={Object.values(save.fields)[0]}>
+    <Labelled error={Object.values(errors)[0]}>
       <Button label={label} busy={save.busy} disabled={save.disabled} onPress={() => save.run()} />
     </Labelled>
   );

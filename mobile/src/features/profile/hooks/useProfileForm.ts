@@ -1,70 +1,57 @@
-import { bounds, profileInput, type FieldErrors } from "@meetup/contract";
+import { fieldErrors, profileInput, type FieldErrors } from "@meetup/contract";
 import { useState } from "react";
-import { useAction, type Action } from "@/hooks/useAction";
+import type { Action } from "@/hooks/useAction";
 import { useSubmit } from "@/hooks/useSubmit";
-import { openAppSettings } from "@/services/device/links";
-import { pickPictures, type LibraryPicture } from "@/services/device/photoLibrary";
-import { ask } from "@/services/questions";
-import { showToast } from "@/services/toasts";
 import { useAccount } from "@/features/account/hooks/useAccount";
-import { draftOf, saveProfile, uploadPhoto, type ProfileDraft } from "@/features/profile/services/profile.service";
+import { inputOf, saveProfile } from "@/features/profile/services/profile.service";
+import {
+  draftOf,
+  editProfile,
+  useProfileEdits,
+  type ProfileDraft,
+  type ProfileEdits,
+} from "@/features/profile/services/profileDraft";
+import { usePhotoUploads, type PhotoUploads } from "./usePhotoUploads";
 
 export type ProfileFormState = {
   draft: ProfileDraft;
-  change: (change: Partial<ProfileDraft>) => void;
+  change: (change: ProfileEdits) => void;
   errors: FieldErrors;
-  addPhotos: Action<void>;
+  uploads: PhotoUploads;
   save: Action<void>;
   unsaved: boolean;
   saved: boolean;
 };
 
-async function offerSettings(): Promise<void> {
-  const text = "Allow access to your photos in Settings, then add one here.";
-  if (await ask({ title: "Photos are not allowed", text, yes: "Open Settings", no: "Not now" }))
-    await openAppSettings?.();
-}
+const NO_EDITS: ProfileEdits = {};
 
 export function useProfileForm(): ProfileFormState {
-  const { profile } = useAccount();
-  const [initial] = useState(() => draftOf(profile));
-  const [draft, setDraft] = useState(initial);
+  const { id, profile } = useAccount();
+  const edits = useProfileEdits((stored) => (stored.ownerId === id ? stored.edits : NO_EDITS));
   const [saved, setSaved] = useState(false);
+  const base = draftOf(profile);
+  const draft = { ...base, ...edits };
+  const editedFields = Object.keys(edits);
 
-  // The queue is emptied as it goes, so Retry sends only the pictures that are still missing.
-  const upload = useAction(
-    async (queue: LibraryPicture[]) => {
-      for (let next = queue[0]; next; queue.shift(), next = queue[0]) {
-        const id = await uploadPhoto(next);
-        setDraft((current) => ({ ...current, photoIds: [...current.photoIds, id] }));
-      }
-    },
-    { shownFields: ["photo"] },
+  const uploads = usePhotoUploads(draft.photoIds.length, (photoId) =>
+    editProfile(id, base, ({ photoIds }) => ({ photoIds: [...photoIds, photoId] })),
   );
-
-  async function pick(): Promise<void> {
-    const room = bounds.photos.max - draft.photoIds.length;
-    const picked = await pickPictures(room);
-    if (picked === "denied") return offerSettings();
-    if (picked.length > room) showToast(`A profile has at most ${bounds.photos.max} photos.`);
-    upload.run(picked.slice(0, room));
-  }
-
-  const save = useSubmit(draft, saveProfile, {
+  const save = useSubmit(draft, (values) => saveProfile(values, profile ? editedFields : undefined), {
     shownFields: Object.keys(profileInput.shape),
+    ready: !uploads.busy,
     onSuccess: () => setSaved(true),
   });
 
+  // The oldest age's error can also be mended in the other field.
+  const { maxAge, ...otherErrors } = save.fields;
+  const mistakes = maxAge && profileInput.safeParse(inputOf(draft)).error;
   return {
     draft,
-    change: (change) => setDraft((current) => ({ ...current, ...change })),
-    errors: { ...save.fields, ...upload.fields },
-    addPhotos: {
-      ...upload,
-      run: () => void pick().catch(() => showToast("That file is not a picture that we can read.")),
-    },
-    save: { ...save, disabled: save.disabled || upload.busy },
-    unsaved: !saved && JSON.stringify(draft) !== JSON.stringify(initial),
+    change: (change) => editProfile(id, base, () => change),
+    errors: mistakes && fieldErrors(mistakes).maxAge ? save.fields : otherErrors,
+    uploads,
+    save,
+    unsaved: !saved && (editedFields.length > 0 || uploads.waiting.length > 0),
     saved,
   };
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
-import { signOut } from "@/features/auth/services/signIn.service";
+import type { SetupProps } from "@/navigation/types";
+import { signOut } from "@/features/auth/services/signOut.service";
 import { ProfileForm, SaveProfileButton } from "@/features/profile/components/ProfileForm";
 import { useProfileForm } from "@/features/profile/hooks/useProfileForm";
 
-export function ProfileSetupScreen(): ReactElement {
+export function ProfileSetupScreen({ navigation }: SetupProps<"ProfileSetup">): ReactElement {
   const form = useProfileForm();
   return (
     <Page
@@ -15,6 +16,7 @@ export function ProfileSetupScreen(): ReactElement {
       footer={<SaveProfileButton form={form} label="Save profile" />}
     >
       <ProfileForm form={form} />
+      <Button kind="link" label="Delete account" onPress={() => navigation.navigate("DeleteAccount")} />
     </Page>
   );
 }

@@ -1,14 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
-import { useAction } from "@/hooks/useAction";
-import { signOut } from "@/features/auth/services/signIn.service";
-import { downloadOwnData } from "@/features/settings/services/ownData.service";
+import type { Action } from "@/hooks/useAction";
 
-export function AccountSection({ email }: { email: string }): ReactElement {
-  const navigation = useNavigation();
-  const download = useAction(downloadOwnData);
+type Props = { email: string; download: Action<void>; onSignOut: () => void; onDelete: () => void };
+
+export function AccountSection({ email, download, onSignOut, onDelete }: Props): ReactElement {
   return (
     <Section title="Account">
       <Row
@@ -18,8 +15,8 @@ export function AccountSection({ email }: { email: string }): ReactElement {
         disabled={download.disabled}
         onPress={() => download.run()}
       />
-      <Row icon="log-out-outline" label="Sign out" detail={email} trailing={null} onPress={signOut} />
-      <Row danger icon="trash-outline" label="Delete account" onPress={() => navigation.navigate("DeleteAccount")} />
+      <Row icon="log-out-outline" label="Sign out" detail={email} trailing={null} onPress={onSignOut} />
+      <Row danger icon="trash-outline" label="Delete account" onPress={onDelete} />
     </Section>
   );
 }

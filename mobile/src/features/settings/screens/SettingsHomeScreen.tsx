@@ -6,9 +6,11 @@ import { Icon } from "@/components/ui/Icon";
 import { Page } from "@/components/ui/Page";
 import { Portrait } from "@/components/ui/Portrait";
 import { size } from "@/constants/tokens";
+import { useAction } from "@/hooks/useAction";
 import type { SettingsTabProps } from "@/navigation/types";
 import { useHomeScreenOffer } from "@/services/device/homeScreen";
 import { useAccount } from "@/features/account/hooks/useAccount";
+import { signOut } from "@/features/auth/services/signOut.service";
 import { LocationSection } from "@/features/location/components/LocationSection";
 import { ModerationSection } from "@/features/moderation/components/ModerationSection";
 import { NotificationSection } from "@/features/notifications/components/NotificationSection";
@@ -16,10 +18,12 @@ import { SafetySection } from "@/features/safety/components/SafetySection";
 import { AboutSection } from "@/features/settings/components/AboutSection";
 import { AccountSection } from "@/features/settings/components/AccountSection";
 import { HomeScreenSection } from "@/features/settings/components/HomeScreenSection";
+import { downloadOwnData } from "@/features/settings/services/ownData.service";
 
 export function SettingsHomeScreen({ navigation }: SettingsTabProps<"Settings">): ReactElement {
   const { email, role, profile } = useAccount();
   const homeScreen = useHomeScreenOffer();
+  const download = useAction(downloadOwnData);
   return (
     <Page root title="Settings">
       <Card style={styles.profile} onPress={() => navigation.navigate("EditProfile")}>
@@ -39,7 +43,12 @@ export function SettingsHomeScreen({ navigation }: SettingsTabProps<"Settings">)
       <LocationSection />
       <SafetySection />
       <AboutSection />
-      <AccountSection email={email} />
+      <AccountSection
+        email={email}
+        download={download}
+        onSignOut={signOut}
+        onDelete={() => navigation.navigate("DeleteAccount")}
+      />
     </Page>
   );
 }
