@@ -93,11 +93,33 @@ test("a match made while the earlier liker was away is shown once, on whichever 
   await expect(matchModal(second)).toBeHidden();
 });
 
+test("a second match waits behind the first one's chat, and no toast repeats either", async () => {
+  const { server, eventId, ada, ben } = await twoGoing();
+  const cleo = await server.addMember({ displayName: "Cleo" });
+  await mark(cleo, eventId);
+  for (const other of [ben, cleo]) await decide(ada, "like", other, eventId);
+  const page = await openPhone(server, { as: ada, path: "matches" });
+  const listening = sql`SELECT FROM presence JOIN notification_prefs USING (user_id) WHERE push_token <> ''`;
+  await expect.poll(() => server.db.many(listening)).toHaveLength(1);
+  for (const other of [ben, cleo]) await decide(other, "like", ada, eventId);
+
+  await expect(matchModal(page)).toContainText("Ben");
+  await button(page, "Send message").dblclick();
+  await expect(heading(page, "Ben")).toBeVisible();
+  await expect(matchModal(page)).toBeHidden();
+  const unseen = async () => (await ada.call(routes.listMatches, { query: { unseen: true } })).items;
+  await expect.poll(unseen).toMatchObject([{ person: { id: cleo.id } }]);
+  await button(page, "Back").click();
+  await expect(matchModal(page)).toContainText("Cleo");
+  expect(await page.getByRole("alert").count()).toBe(0);
+});
+
 test("a match's profile can tell a friend and unmatch, after which the card does not come back", async () => {
   const { server, eventId, ada, ben, people } = await twoGoing();
   await decide(ben, "like", ada, eventId);
   await decide(ada, "like", ben, eventId);
   const page = await openPhone(server, { as: ada, path: `people/${ben.id}` });
+  await button(page, "Keep browsing").click();
   await expect(heading(page, /^Ben, \d+$/)).toBeVisible();
   await inspect(page, "person");
 

@@ -3,9 +3,10 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components/ui/Icon";
-import { palette, size, typeScale } from "@/constants/tokens";
+import { palette, size, space, typeScale } from "@/constants/tokens";
 import { useUnreadChatCount } from "@/features/chat/hooks/useChats";
 import { StandingNotices } from "@/features/safety/components/StandingNotices";
+import { EventNewsBar } from "@/features/notifications/screens/EventNewsBar";
 import { EventsTab } from "./tabs/EventsTab";
 import { MatchesTab } from "./tabs/MatchesTab";
 import { SettingsTab } from "./tabs/SettingsTab";
@@ -31,6 +32,7 @@ export function HomeTabs(): ReactElement {
       layout={({ children }) => (
         <>
           <StandingNotices />
+          <EventNewsBar />
           {children}
         </>
       )}
@@ -60,4 +62,13 @@ export function HomeTabs(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ badge: { backgroundColor: palette.primary } });
+// Off the icon and ringed, since the chosen icon is the same blue.
+const styles = StyleSheet.create({
+  badge: {
+    end: -space.gap,
+    backgroundColor: palette.primary,
+    outlineColor: palette.page,
+    outlineWidth: space.hair,
+    outlineStyle: "solid",
+  },
+});

@@ -4,7 +4,8 @@ import { useLiveAccount } from "@/features/account/hooks/useLiveAccount";
 import { useLiveChats } from "@/features/chat/hooks/useLiveChats";
 import { useLiveEvents } from "@/features/events/hooks/useEvents";
 import { useFreshPosition } from "@/features/location/hooks/useFreshPosition";
-import { MatchModal } from "@/features/matching/components/MatchModal";
+import { useSwipeOutbox } from "@/features/matching/hooks/useSwipeOutbox";
+import { NewMatchScreen } from "@/features/matching/screens/NewMatchScreen";
 import { useBackgroundCheck } from "@/features/notifications/hooks/useBackgroundCheck";
 import { usePush } from "@/features/notifications/hooks/usePush";
 import { useReminders } from "@/features/notifications/hooks/useReminders";
@@ -20,6 +21,7 @@ export function MemberFlow(): ReactElement {
   useFreshPosition();
   useLiveEvents();
   useLiveChats();
+  useSwipeOutbox();
   usePush();
   useReminders();
   useBackgroundCheck();
@@ -40,7 +42,7 @@ export function MemberFlow(): ReactElement {
         <Stack.Screen name="Review" component={later("ReviewScreen")} />
         <Stack.Screen name="DeleteAccount" component={later("DeleteAccountScreen")} />
       </Stack.Navigator>
-      <MatchModal />
+      <NewMatchScreen />
     </>
   );
 }

@@ -28,14 +28,16 @@ type Rules<Item> = {
   onRefused: (entry: Outgoing<Item>, error: Error) => void;
 };
 
+type Stored<Item> = { ownerId?: string; entries: Outgoing<Item>[] };
+
 export type Outbox<Item> = {
-  useStore: UseBoundStore<StoreApi<{ entries: Outgoing<Item>[] }>>;
+  useStore: UseBoundStore<StoreApi<Stored<Item>>>;
   add: (item: Item, earlier?: Pick<Outgoing<Item>, "id" | "failure">) => void;
   remove: (isGone: (entry: Outgoing<Item>) => boolean) => void;
   /** Tries a queue again now, from its first entry. */
   retry: (queue: string) => void;
-  /** Sends what is stored, and what is added later. Returns the function that stops it. */
-  start: () => () => void;
+  /** Sends what this member left in storage, and what is added later. Returns the function that stops it. */
+  start: (ownerId: string) => () => void;
 };
 
 export const NOT_SENT = "Not sent. Check your connection.";
@@ -52,7 +54,7 @@ export function createOutbox<Item>(
   name: string,
   { queueOf, deliver, tryForMs = Infinity, onRefused }: Rules<Item>,
 ): Outbox<Item> {
-  const useStore = remembered<{ entries: Outgoing<Item>[] }>(name, { entries: [] });
+  const useStore = remembered<Stored<Item>>(name, { entries: [] });
   const entries = (): Outgoing<Item>[] => useStore.getState().entries;
   const draining = new Set<string>();
   const pauses = new Map<string, { end: () => void; forNetwork: boolean }>();
@@ -142,9 +144,15 @@ export function createOutbox<Item>(
       pauses.get(queue)?.end();
       void drain(queue);
     },
-    start() {
-      run = new AbortController();
-      void whenRestored(useStore).then(drainAll);
+    start(ownerId) {
+      const started = (run = new AbortController());
+      void whenRestored(useStore).then(() => {
+        if (started.signal.aborted) return;
+        // A phone restored from a backup has an earlier member's storage without their tokens.
+        const isAnothers = (useStore.getState().ownerId ?? ownerId) !== ownerId;
+        useStore.setState({ ownerId, ...(isAnothers && { entries: [] }) });
+        drainAll();
+      });
       const endings = [
         stop,
         onServerEvent("connected", onNetworkBack),

@@ -38,7 +38,7 @@ export function watchChats(ownId: string): () => void {
       const fetched = event.type === "updated" && event.action.type === "success" && !event.action.manual;
       if (fetched && event.query.queryHash === hashKey(chatKeys.list)) void fetchAhead(listedChats());
     }),
-    messageOutbox.start(),
+    messageOutbox.start(ownId),
   ];
   return () => endings.forEach((end) => end());
 }

@@ -1,16 +1,14 @@
 import type { ListedEvent } from "@meetup/contract";
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SectionHeading } from "@/components/ui/Section";
 import { space } from "@/constants/tokens";
 import { EventTile } from "@/features/events/components/EventTile";
 import { useNow } from "@/features/events/hooks/useNow";
-import { useBusierEvents } from "@/features/matching/hooks/useBusierEvents";
 
-export function BusierEvents({ than }: { than: ListedEvent | undefined }): ReactElement | null {
-  const navigation = useNavigation();
-  const events = useBusierEvents(than);
+type Props = { events: ListedEvent[]; onOpen: (eventId: string) => void };
+
+export function BusierEvents({ events, onOpen }: Props): ReactElement | null {
   const now = useNow();
   if (events.length === 0) return null;
   return (
@@ -18,12 +16,7 @@ export function BusierEvents({ than }: { than: ListedEvent | undefined }): React
       <SectionHeading>Nearby, with more people</SectionHeading>
       <View>
         {events.map((event) => (
-          <EventTile
-            key={event.id}
-            event={event}
-            now={now}
-            onPress={() => navigation.navigate("Event", { eventId: event.id })}
-          />
+          <EventTile key={event.id} event={event} now={now} onPress={() => onOpen(event.id)} />
         ))}
       </View>
     </View>

@@ -1,3 +1,4 @@
+import type { Match } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -5,48 +6,33 @@ import { Toast } from "@/components/feedback/Toast";
 import { Button } from "@/components/ui/Button";
 import { Copy } from "@/components/ui/Copy";
 import { Icon } from "@/components/ui/Icon";
+import type { MenuItem } from "@/components/ui/MenuButton";
 import { MeetInPublic } from "@/components/ui/Notice";
 import { Overlay } from "@/components/ui/Overlay";
 import { Page } from "@/components/ui/Page";
 import { Portrait } from "@/components/ui/Portrait";
 import { palette, size, space } from "@/constants/tokens";
-import { navigationRef } from "@/navigation/linking";
-import { useAccount } from "@/features/account/hooks/useAccount";
 import { longDate } from "@/features/events/services/eventTimes";
-import { useNewMatch } from "@/features/matching/hooks/useNewMatch";
-import { withdrawNews } from "@/features/matching/services/matchNews";
-import { tellAFriend } from "@/features/matching/services/tellAFriend";
 
 const TITLE = "It's a match";
 
-/** Covers whichever screen is open. */
-export function MatchModal(): ReactElement | null {
-  const match = useNewMatch();
-  const { profile } = useAccount();
+type Props = { match: Match; ownPhoto?: string; tellAFriend: MenuItem; onWrite: () => void; onClose: () => void };
+
+export function MatchModal({ match: { person, event }, ownPhoto, tellAFriend, onWrite, onClose }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
-  if (!match) return null;
-  const { person, event, conversationId } = match;
-
-  const close = (): void => withdrawNews(({ id }) => id === match.id);
-  function openChat(): void {
-    // Any others are still unseen, and come back when the app is next opened.
-    withdrawNews(() => true);
-    navigationRef.navigate("Chat", { conversationId });
-  }
-
   const footer = (
     <>
-      <Button label="Send message" onPress={openChat} />
-      <Button kind="outline" label="Keep browsing" onPress={close} />
+      <Button label="Send message" onPress={onWrite} />
+      <Button kind="outline" label="Keep browsing" onPress={onClose} />
     </>
   );
   return (
-    <Overlay fades label={TITLE} onEscape={close}>
+    <Overlay fades label={TITLE} onEscape={onClose}>
       <View style={[styles.column, { paddingTop: top }]}>
         <Page footer={footer}>
           <View style={styles.centre}>
             <View role="img" accessible aria-label={`You and ${person.displayName}`} style={styles.pair}>
-              <Portrait photo={profile?.photos[0]} size={size.matchPortrait} />
+              <Portrait photo={ownPhoto} size={size.matchPortrait} />
               <Icon name="heart" tone="primary" size={size.chip} />
               <Portrait photo={person.photos[0]} size={size.matchPortrait} />
             </View>
@@ -58,7 +44,7 @@ export function MatchModal(): ReactElement | null {
               <Copy variant="strong">{event.title}</Copy> on {longDate(event)}.
             </Copy>
             <MeetInPublic />
-            <Button kind="link" {...tellAFriend(match)} />
+            <Button kind="link" {...tellAFriend} />
           </View>
         </Page>
         {/* The app's own is under this modal. */}

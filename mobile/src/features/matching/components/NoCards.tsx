@@ -1,13 +1,9 @@
-import type { ListedEvent } from "@meetup/contract";
-import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Blank } from "@/components/feedback/Blank";
 import { NotLoaded } from "@/components/feedback/Loaded";
 import { Button } from "@/components/ui/Button";
-import { useOnline } from "@/hooks/useOnline";
 import type { Deck, DeckState } from "@/features/matching/services/deck";
-import { BusierEvents } from "./BusierEvents";
 
 const REASONS = {
   nobody: {
@@ -27,10 +23,15 @@ const REASONS = {
   },
 } as const;
 
+type Props = {
+  deck: Deck & DeckState;
+  online: boolean;
+  onChangePreferences: () => void;
+  /** Where else to look. */ children: ReactNode;
+};
+
 /** Why there is no card: more are on their way, they failed to come, or there are none. */
-export function NoCards({ deck, event }: { deck: Deck & DeckState; event: ListedEvent | undefined }): ReactElement {
-  const navigation = useNavigation();
-  const online = useOnline();
+export function NoCards({ deck, online, onChangePreferences, children }: Props): ReactElement {
   const { emptyReason, error, loading, refill } = deck;
   if (!emptyReason) {
     return <NotLoaded query={{ data: undefined, error, isPaused: !online, isFetching: loading, refetch: refill }} />;
@@ -39,12 +40,12 @@ export function NoCards({ deck, event }: { deck: Deck & DeckState; event: Listed
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       <Blank {...REASONS[emptyReason]}>
         {emptyReason === "preferences" ? (
-          <Button kind="outline" label="Change preferences" onPress={() => navigation.navigate("EditProfile")} />
+          <Button kind="outline" label="Change preferences" onPress={onChangePreferences} />
         ) : (
           <Button kind="outline" label="Look again" busy={loading} disabled={!online} onPress={refill} />
         )}
       </Blank>
-      <BusierEvents than={event} />
+      {children}
     </ScrollView>
   );
 }

@@ -16,14 +16,14 @@ type Props = {
 
 /** One photo at a time. A tap on the right half shows the next one, and on the left half the one before. */
 export function PhotoPager({ person: { displayName, photos }, style, still, isDragged }: Props): ReactElement {
-  const [turns, setTurns] = useState(0);
-  const shown = turns % photos.length;
+  const [step, setStep] = useState(0);
+  const shown = step % photos.length;
   const following = still ? undefined : photos[shown + 1];
   useEffect(() => {
     if (following) prefetchPicture(following);
   }, [following]);
 
-  const turnBy = (steps: number) => () => isDragged?.() || setTurns(shown + steps);
+  const moveBy = (steps: number) => () => isDragged?.() || setStep(shown + steps);
   return (
     <View style={style}>
       <Picture
@@ -36,8 +36,8 @@ export function PhotoPager({ person: { displayName, photos }, style, still, isDr
       {photos.length > 1 && (
         <>
           <View style={styles.bars}>
-            {photos.map((photo, place) => (
-              <View key={photo} style={[styles.bar, place !== shown && styles.otherBar]} />
+            {photos.map((photo, index) => (
+              <View key={photo} style={[styles.bar, index !== shown && styles.otherBar]} />
             ))}
           </View>
           <View style={styles.halves}>
@@ -46,9 +46,9 @@ export function PhotoPager({ person: { displayName, photos }, style, still, isDr
               role="button"
               aria-label="Previous photo"
               style={styles.half}
-              onPress={turnBy(photos.length - 1)}
+              onPress={moveBy(photos.length - 1)}
             />
-            <Pressable disabled={still} role="button" aria-label="Next photo" style={styles.half} onPress={turnBy(1)} />
+            <Pressable disabled={still} role="button" aria-label="Next photo" style={styles.half} onPress={moveBy(1)} />
           </View>
         </>
       )}

@@ -12,6 +12,7 @@ export function useBusierEvents(than: ListedEvent | undefined): ListedEvent[] {
   const { data } = useQuery({
     queryKey: [...eventKeys.all, "withPeople", location],
     queryFn: () => fetchEventPage({ withPeople: true }),
+    enabled: than !== undefined,
   });
   if (!than || !data) return [];
 

@@ -4,14 +4,27 @@ import { useStore } from "zustand";
 import { useOnline } from "@/hooks/useOnline";
 import { useServerEvent } from "@/hooks/useServerEvent";
 import { prefetchPicture } from "@/services/device/pictures";
-import { createDeck, openDecks, type Deck, type DeckState } from "@/features/matching/services/deck";
+import {
+  createDeck,
+  openDecks,
+  undoableIn,
+  useLastPass,
+  type Deck,
+  type DeckState,
+} from "@/features/matching/services/deck";
+import { onSwipeRefused, swipeOutbox } from "@/features/matching/services/swipeOutbox";
 
 const PHOTOS_AHEAD = 5;
 
+export type OpenDeck = Deck &
+  DeckState & { canUndo: boolean; /** How many choices wait for the network, once a try has failed. */ heldUp: number };
+
 /** A deck of the calling component's own: give that a new key to start again. */
-export function useDeck(eventId: string): Deck & DeckState {
+export function useDeck(eventId: string): OpenDeck {
   const [deck] = useState(() => createDeck(eventId));
   const state = useStore(deck.store);
+  const canUndo = useLastPass(({ pass }) => undoableIn(eventId, pass) !== undefined);
+  const heldUp = swipeOutbox.useStore(({ entries }) => (entries[0]?.delayed ? entries.length : 0));
   const online = useOnline();
   const focused = useIsFocused();
 
@@ -25,10 +38,11 @@ export function useDeck(eventId: string): Deck & DeckState {
   }, [deck, online, focused]);
 
   useServerEvent("event:changed", (changed) => changed.eventId === eventId && deck.recheck());
+  useEffect(() => onSwipeRefused((swipe) => swipe.eventId === eventId && deck.recheck()), [deck, eventId]);
 
   useEffect(() => {
     for (const { photos } of state.cards.slice(0, PHOTOS_AHEAD)) photos.slice(0, 1).forEach(prefetchPicture);
   }, [state.cards]);
 
-  return { ...deck, ...state };
+  return { ...deck, ...state, canUndo, heldUp };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Blank } from "@/components/feedback/Blank";
 import { Button } from "@/components/ui/Button";
 import { MenuButton } from "@/components/ui/MenuButton";
+import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { space } from "@/constants/tokens";
 import { useOnline } from "@/hooks/useOnline";
@@ -12,9 +13,11 @@ import { useAccount } from "@/features/account/hooks/useAccount";
 import { useEvent } from "@/features/events/hooks/useEvents";
 import { shortDate } from "@/features/events/services/eventTimes";
 import { useSafetyActions } from "@/features/safety/hooks/useSafetyActions";
+import { BusierEvents } from "@/features/matching/components/BusierEvents";
 import { CardStack } from "@/features/matching/components/CardStack";
 import { DeckIntro } from "@/features/matching/components/DeckIntro";
 import { NoCards } from "@/features/matching/components/NoCards";
+import { useBusierEvents } from "@/features/matching/hooks/useBusierEvents";
 import { useDeck } from "@/features/matching/hooks/useDeck";
 import { useDeckIntro } from "@/features/matching/hooks/useDeckIntro";
 
@@ -22,6 +25,7 @@ function PeopleGoing({ eventId }: { eventId: string }): ReactElement {
   const navigation = useNavigation();
   const event = useEvent(eventId).data;
   const deck = useDeck(eventId);
+  const busier = useBusierEvents(deck.emptyReason ? event : undefined);
   const online = useOnline();
   const safetyItems = useSafetyActions();
   const top = deck.refusal ? undefined : deck.cards[0];
@@ -45,13 +49,21 @@ function PeopleGoing({ eventId }: { eventId: string }): ReactElement {
       ) : (
         <View style={styles.content}>
           {intro.shown && <DeckIntro onDismiss={intro.dismiss} />}
+          {deck.heldUp > 0 && (
+            <Notice
+              icon="cloud-offline-outline"
+              text={`${deck.heldUp === 1 ? "1 choice is" : `${deck.heldUp} choices are`} not sent yet. The app keeps trying, also after a restart.`}
+            />
+          )}
           <CardStack
             cards={deck.cards}
             disabled={!online}
             onDecide={deck.decide}
-            onUndo={deck.lastPass ? deck.undo : undefined}
+            onUndo={deck.canUndo ? deck.undo : undefined}
           >
-            <NoCards deck={deck} event={event} />
+            <NoCards deck={deck} online={online} onChangePreferences={() => navigation.navigate("EditProfile")}>
+              <BusierEvents events={busier} onOpen={(id) => navigation.navigate("Event", { eventId: id })} />
+            </NoCards>
           </CardStack>
         </View>
       )}

@@ -1,14 +1,15 @@
 import { routes, type Card, type Decision, type EmptyReason } from "@meetup/contract";
 import { createStore, type StoreApi } from "zustand";
-import { failedWith, isRetryable } from "@/services/api/apiError";
+import { failedWith } from "@/services/api/apiError";
 import { api } from "@/services/api/client";
-import { hideToast, showToast, useToast } from "@/services/toasts";
-import { announceMatches } from "./matchNews";
-import { lineAnswered, sendInLine } from "./swipeLine";
+import { remembered } from "@/services/remembered";
+import { decidedButUnsent, swipeOutbox, type Swipe } from "./swipeOutbox";
 
 /** The next page is fetched once this few cards are left. */
 const LOW_CARDS = 12;
 const CLOSING_CODES = ["interest_required", "event_cancelled", "event_past", "forbidden", "not_found"] as const;
+/** After this, the stored card may no longer be true. */
+const UNDO_MS = 24 * 60 * 60 * 1000;
 
 export type DeckState = {
   /** The top card first. */
@@ -20,7 +21,6 @@ export type DeckState = {
   error: Error | null;
   /** The server's word that this member cannot browse this event. */
   refusal: Error | null;
-  lastPass: Card | null;
 };
 
 export type Deck = {
@@ -34,9 +34,16 @@ export type Deck = {
   drop: (userId: string) => void;
 };
 
-type Choice = { card: Card; decision: Decision; failed: boolean };
+type LastPass = { eventId: string; card: Card; at: number };
 
-/** Decisions take effect at once and are sent in the background; one that fails brings its card back. */
+/** A member has one, as on the server, and it outlives the deck's screen. */
+export const useLastPass = remembered<{ pass: LastPass | null }>("lastPass", { pass: null });
+
+export function undoableIn(eventId: string, pass: LastPass | null): Card | undefined {
+  return pass?.eventId === eventId && Date.now() - pass.at < UNDO_MS ? pass.card : undefined;
+}
+
+/** Decisions take effect at once, and the outbox sees them to the server. */
 export function createDeck(eventId: string): Deck {
   const params = { id: eventId };
   const store = createStore<DeckState>(() => ({
@@ -45,42 +52,39 @@ export function createDeck(eventId: string): Deck {
     loading: false,
     error: null,
     refusal: null,
-    lastPass: null,
   }));
   const { getState: now, setState: update } = store;
   /** Undefined before a walk through the pages, and null at its end. */
   let cursor: string | null | undefined;
+  /** Who must not come again in this walk: they were dealt, or decided on before the server knew. */
   let dealt = new Set<string>();
-  /** The member's latest choice on each card, unless they took it back. */
-  const choices = new Map<string, Choice>();
-  /** Cards that came back. The server may still hold the first choice, so the next one goes as a correction. */
+  let walkFoundAny = false;
+  /** Cards that Undo brought back. */
   const returned = new Set<string>();
 
-  const holds = (card: Card): boolean => now().cards.some(({ id }) => id === card.id);
   const others = (userId: string): Card[] => now().cards.filter(({ id }) => id !== userId);
 
-  function putOnTop(card: Card): void {
-    dealt.add(card.id);
-    returned.add(card.id);
-    update({ cards: [card, ...others(card.id)], ...(now().lastPass?.id === card.id && { lastPass: null }) });
+  function closeIfRefused(error: Error): void {
+    if (failedWith(error, ...CLOSING_CODES)) update({ refusal: error });
   }
 
-  function fail(error: Error, otherwise?: () => void): void {
-    if (failedWith(error, ...CLOSING_CODES)) update({ refusal: error });
-    else if (!failedWith(error, "suspended", "unauthenticated")) otherwise?.();
+  function send({ id, displayName }: Card, decision: Swipe["decision"]): void {
+    swipeOutbox.add({ eventId, person: { id, displayName }, decision, correction: returned.has(id) });
   }
 
   async function fetchPage(): Promise<void> {
     if (!cursor) {
-      // A new walk finds those who joined behind the last one. It waits, lest it deal those just decided on.
-      dealt = new Set();
-      await lineAnswered();
+      // A new walk finds those who joined behind the last one.
+      dealt = decidedButUnsent();
+      walkFoundAny = false;
     }
     const page = await api(routes.listPeople, { params, query: { cursor: cursor ?? undefined } });
     const fresh = page.items.filter(({ id }) => !dealt.has(id));
     for (const { id } of fresh) dealt.add(id);
+    walkFoundAny ||= fresh.length > 0;
     cursor = page.nextCursor;
-    update({ cards: [...now().cards, ...fresh], emptyReason: page.emptyReason, refusal: null });
+    const emptyReason = page.emptyReason ?? (cursor || walkFoundAny ? null : "all_seen");
+    update({ cards: [...now().cards, ...fresh], emptyReason, refusal: null });
   }
 
   function refill(): void {
@@ -98,65 +102,33 @@ export function createDeck(eventId: string): Deck {
       },
       (error: Error) => {
         update({ loading: false, error });
-        fail(error);
+        closeIfRefused(error);
       },
     );
-  }
-
-  const failedChoices = (): Choice[] => [...choices.values()].filter(({ failed }) => failed);
-
-  function retry(): void {
-    for (const { card, decision } of failedChoices()) decide(card, decision);
-  }
-
-  function bringBack(choice: Choice, error: Error): void {
-    const { card, decision } = choice;
-    if (choices.get(card.id) !== choice) return;
-    choice.failed = true;
-    putOnTop(card);
-    const count = failedChoices().length;
-    const lost = count > 1 ? `${count} choices were` : `Your ${decision} for ${card.displayName} was`;
-    showToast(`${lost} not saved. ${error.message}`, retry);
-  }
-
-  function decide(card: Card, decision: Decision): void {
-    if (!holds(card)) return;
-    const choice = { card, decision, failed: false };
-    choices.set(card.id, choice);
-    if (useToast.getState()?.retry === retry && failedChoices().length === 0) hideToast();
-    update({ cards: others(card.id), emptyReason: null, ...(decision === "pass" && { lastPass: card }) });
-    const body = { toUserId: card.id, decision, correction: returned.has(card.id) };
-    sendInLine(() => api(routes.swipe, { params, body }), {
-      onReply: ({ match }) => match && announceMatches([match]),
-      onFailure: (error) => fail(error, () => bringBack(choice, error)),
-    });
-    refill();
-  }
-
-  function sendUndo(card: Card): void {
-    sendInLine(() => api(routes.undoPass, { params: { id: card.id } }), {
-      onFailure(error) {
-        const again = isRetryable(error) ? () => holds(card) && sendUndo(card) : undefined;
-        if (holds(card)) showToast(`Could not undo your pass. ${error.message}`, again);
-      },
-    });
   }
 
   return {
     store,
     refill,
-    recheck: () => void api(routes.listPeople, { params }).catch((error: Error) => fail(error)),
-    decide,
+    recheck: () => void api(routes.listPeople, { params }).catch(closeIfRefused),
+    decide(card, decision) {
+      if (!now().cards.some(({ id }) => id === card.id)) return;
+      send(card, decision);
+      if (decision === "pass") useLastPass.setState({ pass: { eventId, card, at: Date.now() } });
+      update({ cards: others(card.id), emptyReason: null });
+      refill();
+    },
     undo() {
-      const { lastPass } = now();
-      if (!lastPass) return;
-      choices.delete(lastPass.id);
-      putOnTop(lastPass);
-      sendUndo(lastPass);
+      const card = undoableIn(eventId, useLastPass.getState().pass);
+      if (!card) return;
+      useLastPass.setState({ pass: null });
+      dealt.add(card.id);
+      returned.add(card.id);
+      send(card, "undo");
+      update({ cards: [card, ...others(card.id)] });
     },
     drop(userId) {
-      choices.delete(userId);
-      update({ cards: others(userId), ...(now().lastPass?.id === userId && { lastPass: null }) });
+      update({ cards: others(userId) });
       refill();
     },
   };
@@ -166,5 +138,6 @@ export function createDeck(eventId: string): Deck {
 export const openDecks = new Set<Deck>();
 
 export function dropFromDecks(userId: string): void {
+  if (useLastPass.getState().pass?.card.id === userId) useLastPass.setState({ pass: null });
   for (const deck of openDecks) deck.drop(userId);
 }

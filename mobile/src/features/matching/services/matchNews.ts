@@ -5,10 +5,17 @@ import { queryClient } from "@/services/queryCache";
 import { onSessionEnd } from "@/services/session";
 import { matchKeys } from "./matches.service";
 
-/** The matches that wait for the modal, and those it has shown: one match can arrive by reply, socket and fetch. */
-export const useMatchNews = create<{ waiting: Match[]; shownIds: string[] }>(() => ({ waiting: [], shownIds: [] }));
+type MatchNews = {
+  waiting: Match[];
+  /** One match can arrive by reply, socket and fetch. */
+  shownIds: string[];
+  /** The member went from a match to this chat, and the next match waits until they leave it. */
+  writingIn?: string;
+};
 
-onSessionEnd(() => useMatchNews.setState(useMatchNews.getInitialState()));
+export const useMatchNews = create<MatchNews>(() => ({ waiting: [], shownIds: [] }));
+
+onSessionEnd(() => useMatchNews.setState(useMatchNews.getInitialState(), true));
 
 export function announceMatches(matches: Match[]): void {
   const { waiting, shownIds } = useMatchNews.getState();
@@ -18,10 +25,20 @@ export function announceMatches(matches: Match[]): void {
   void queryClient.invalidateQueries({ queryKey: matchKeys.list });
 }
 
-/** If the server does not hear of it, the only harm is that the next opening shows the match again. */
+// If the server does not hear of it, the match is still listed as unseen at the next fetch, which tells it again.
+function tellServerShown(matchId: string): void {
+  api(routes.markMatchSeen, { params: { id: matchId } }).catch(() => undefined);
+}
+
+/** Takes the server's list of matches that no device has shown. */
+export function receiveUnseen(unseen: Match[]): void {
+  announceMatches(unseen);
+  for (const { id } of unseen) if (useMatchNews.getState().shownIds.includes(id)) tellServerShown(id);
+}
+
 export function recordShown(matchId: string): void {
   useMatchNews.setState(({ shownIds }) => ({ shownIds: [...shownIds, matchId] }));
-  api(routes.markMatchSeen, { params: { id: matchId } }).catch(() => undefined);
+  tellServerShown(matchId);
 }
 
 export function withdrawNews(isOver: (match: Match) => boolean): void {

@@ -13,7 +13,9 @@ function isLookingAt({ conversationId, eventId }: NotificationTarget): boolean {
   return Boolean(eventId) && route?.name === "Event" && route.params?.eventId === eventId;
 }
 
-function raise({ title, body, conversationId, eventId }: Push): void {
+function raise({ kind, title, body, conversationId, eventId }: Push): void {
+  // With the app in front, a match has its modal.
+  if (kind === "match" && focusManager.isFocused()) return;
   if (isLookingAt({ conversationId, eventId })) return;
   showNotification({ title, body, target: { conversationId, eventId } }).catch(reportCrash);
 }
