@@ -3,7 +3,7 @@ import { locationSetting } from "./location";
 import { notificationPrefs } from "./notifications";
 import { ownProfile } from "./profile";
 import type { RouteTable } from "./route";
-import { warning } from "./safety";
+import { removal, warning } from "./safety";
 import { id } from "./values";
 
 export const role = z.enum(["member", "moderator"]);
@@ -21,6 +21,7 @@ export const account = z.object({
   underReview: z.boolean(),
   /** Those that the member has yet to acknowledge. */
   warnings: z.array(warning),
+  removals: z.array(removal),
 });
 
 export type Account = z.infer<typeof account>;

@@ -23,6 +23,8 @@ const atEvent = dated.extend({ eventId: id, eventTitle: z.string() });
 export const accountExport = account.extend({
   createdAt: instant,
   termsAcceptedAt: instant.nullable(),
+  /** The profile's photos in order, as JPEG files in base64. */
+  photoFiles: z.array(z.object({ name: z.string(), base64: z.string() })),
   interests: z.array(atEvent.extend(interest.shape)),
   swipes: z.array(atEvent.extend({ toUserId: id, decision })),
   matches: z.array(atEvent.extend({ id, endedAt: instant.nullable() })),

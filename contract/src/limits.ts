@@ -34,5 +34,6 @@ export const bounds = {
   pickedMessages: 20,
   underageReports: { perDay: 2, perNetworkDay: 10, dismissals: 2, dismissalDays: 90 },
   pastMatchDays: 90,
+  newPhotoDays: 7,
   reportDaysAfterDeletion: 90,
 } as const;

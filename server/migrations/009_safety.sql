@@ -27,3 +27,141 @@ CREATE TABLE removed_hidden_marks (
   PRIMARY KEY (user_id, event_id)
 );
 CREATE INDEX removed_hidden_marks_by_event ON removed_hidden_marks (event_id);
+
+-- Whose card a member has been given, and where. Only these profiles open by id.
+CREATE TABLE dealt_cards (
+  viewer_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  person_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- No foreign key: reading a deck must not wait for the event's row.
+  event_id uuid NOT NULL,
+  dealt_at timestamptz NOT NULL,
+  PRIMARY KEY (viewer_id, person_id, event_id)
+);
+CREATE INDEX dealt_cards_by_person ON dealt_cards (person_id);
+
+-- Swipes and reports that were aimed at someone where they were not.
+CREATE TABLE wrong_event_guesses (
+  viewer_auth_id text NOT NULL,
+  person_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  guessed_at timestamptz NOT NULL
+);
+CREATE INDEX wrong_event_guesses_by_person ON wrong_event_guesses (person_id, viewer_auth_id);
+
+-- Who unmatched or blocked. Null for a match that ended before this column came.
+ALTER TABLE matches ADD COLUMN ended_by uuid REFERENCES users ON DELETE SET NULL;
+CREATE INDEX matches_by_ender ON matches (ended_by) WHERE ended_by IS NOT NULL;
+
+CREATE TABLE former_names (
+  id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  display_name text NOT NULL,
+  replaced_at timestamptz NOT NULL
+);
+CREATE INDEX former_names_by_user ON former_names (user_id, id);
+
+-- A deleted account, for as long as those who met it can report and block it. Its id is a keyed hash of the old one.
+CREATE TABLE former_members (
+  id uuid PRIMARY KEY,
+  auth_id text NOT NULL,
+  deleted_at timestamptz NOT NULL
+);
+
+CREATE TABLE former_contacts (
+  former_id uuid NOT NULL REFERENCES former_members ON DELETE CASCADE,
+  viewer_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- These two are null for someone who only had the card.
+  conversation_id uuid REFERENCES conversations ON DELETE CASCADE,
+  display_name text,
+  ended_at timestamptz NOT NULL,
+  -- The deleted member had unmatched or blocked the viewer.
+  cut_off boolean NOT NULL
+);
+CREATE INDEX former_contacts_by_member ON former_contacts (former_id);
+CREATE INDEX former_contacts_by_viewer ON former_contacts (viewer_id);
+CREATE INDEX former_contacts_by_conversation ON former_contacts (conversation_id);
+
+CREATE TABLE former_messages (
+  message_id uuid PRIMARY KEY REFERENCES messages ON DELETE CASCADE,
+  former_id uuid NOT NULL REFERENCES former_members ON DELETE CASCADE
+);
+CREATE INDEX former_messages_by_member ON former_messages (former_id);
+
+ALTER TABLE reports
+  DROP CONSTRAINT identity_only_while_open,
+  ADD COLUMN reporter_auth_id text,
+  -- Also true when the claim was filed as 'other', and so hides nobody.
+  ADD COLUMN claims_underage boolean NOT NULL DEFAULT false,
+  -- As they were when the report was made.
+  ADD COLUMN target_name text,
+  ADD COLUMN target_bio text,
+  ADD COLUMN group_name text,
+  ADD COLUMN closed_at timestamptz;
+UPDATE reports r SET
+  reporter_auth_id = (SELECT auth_id FROM users WHERE id = r.reporter_id),
+  target_auth_id = coalesce((SELECT auth_id FROM users WHERE id = r.target_id), target_auth_id),
+  claims_underage = reason = 'underage',
+  group_name = (SELECT name FROM conversations WHERE id = r.conversation_id),
+  closed_at = CASE WHEN status <> 'open' THEN
+    coalesce((SELECT min(created_at) FROM moderation_log WHERE report_id = r.id), created_at) END;
+DROP INDEX open_reports;
+CREATE INDEX open_reports ON reports ((NOT claims_underage), created_at, id) WHERE status = 'open';
+CREATE INDEX closed_reports ON reports (closed_at DESC, id) WHERE status <> 'open';
+CREATE INDEX reports_by_reporter_identity ON reports (reporter_auth_id);
+CREATE INDEX reports_by_target_identity ON reports (target_auth_id);
+
+ALTER TABLE report_evidence
+  ADD COLUMN picked boolean NOT NULL DEFAULT false,
+  -- Shown only when a moderator asks for earlier messages.
+  ADD COLUMN earlier boolean NOT NULL DEFAULT false;
+
+-- The sweep leaves a photo alone while it has a row here.
+CREATE TABLE report_photos (
+  report_id uuid NOT NULL REFERENCES reports ON DELETE CASCADE,
+  photo_id uuid NOT NULL REFERENCES photos ON DELETE CASCADE,
+  position smallint NOT NULL,
+  PRIMARY KEY (report_id, photo_id)
+);
+CREATE INDEX report_photos_by_photo ON report_photos (photo_id);
+CREATE INDEX photos_by_age ON photos (created_at DESC, id) WHERE in_profile;
+
+-- Warnings and hides move from the account to its identity.
+ALTER TABLE warnings ADD COLUMN auth_id text;
+UPDATE warnings SET auth_id = (SELECT auth_id FROM users WHERE id = user_id);
+ALTER TABLE warnings ALTER COLUMN auth_id SET NOT NULL, DROP COLUMN user_id;
+CREATE INDEX warnings_by_identity ON warnings (auth_id);
+
+ALTER TABLE restrictions
+  DROP CONSTRAINT restrictions_check,
+  DROP CONSTRAINT restrictions_auth_id_key,
+  ADD COLUMN report_id uuid REFERENCES reports ON DELETE SET NULL;
+UPDATE restrictions x SET
+  auth_id = coalesce(auth_id, (SELECT auth_id FROM users WHERE id = x.user_id)),
+  report_id = (SELECT report_id FROM moderation_log WHERE target_id = x.user_id AND action = x.kind ORDER BY id DESC LIMIT 1);
+DELETE FROM restrictions x WHERE auth_id IS NULL OR EXISTS (
+  SELECT FROM restrictions WHERE (auth_id, kind) = (x.auth_id, x.kind) AND (created_at, id) < (x.created_at, x.id));
+ALTER TABLE restrictions ALTER COLUMN auth_id SET NOT NULL, ADD UNIQUE (auth_id, kind);
+CREATE INDEX restrictions_by_report ON restrictions (report_id);
+
+UPDATE users SET under_review = true WHERE NOT under_review AND auth_id IN (
+  SELECT auth_id FROM restrictions WHERE kind = 'hide'
+  UNION ALL SELECT target_auth_id FROM reports WHERE reason = 'underage' AND status = 'open');
+
+-- Tells a member what a moderator removed, until they have read it.
+CREATE TABLE removal_notices (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  kind text NOT NULL CHECK (kind IN ('photo', 'bio', 'name', 'group_name', 'message')),
+  text text,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX removal_notices_by_user ON removal_notices (user_id);
+
+-- What an identity may not save again: a text's keyed hash, or a photo's colours on an 8 by 8 grid.
+CREATE TABLE barred_content (
+  auth_id text NOT NULL,
+  text_hash text,
+  colours bytea,
+  created_at timestamptz NOT NULL,
+  CHECK (num_nonnulls(text_hash, colours) = 1)
+);
+CREATE INDEX barred_content_by_identity ON barred_content (auth_id);

@@ -84,7 +84,8 @@ test.for(CALLERS)("every route and socket event answers %s as the table says, an
   const secrets = [ADA.email, ADA.birthDate, position, ADA.pushToken, ada.sessionToken, ada.refreshToken, code];
   for (const [name, text] of Object.entries(replies)) {
     for (const secret of secrets) expect.soft(text, name).not.toMatch(secret);
-    for (const shared of [ADA.displayName, ADA.bio, ADA.message])
+    // Someone whom Ada blocked keeps the name that they last saw, so that they can tell whom they report.
+    for (const shared of [ADA.bio, ADA.message, ...(name === "listPastMatches" ? [] : [ADA.displayName])])
       if (!welcome) expect.soft(text, name).not.toContain(shared);
   }
   if (welcome) expect(replies.listMessages).toContain(ADA.message);

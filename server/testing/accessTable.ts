@@ -64,6 +64,7 @@ export function routeRows(scene: Scene, own: OwnFacts): Record<keyof typeof rout
     saveNotifications: ["member", { body: toggles }],
     listEventNews: ["member", {}],
     dismissEventNews: ["member", at(ids.eventId)],
+    acknowledgeRemoval: ["member", at(ids.warningId)],
     acknowledgeWarning: ["member", at(ids.warningId), { unrelated: "not_found" }],
 
     listEvents: ["member", {}],
@@ -109,8 +110,11 @@ export function routeRows(scene: Scene, own: OwnFacts): Record<keyof typeof rout
     listReports: ["moderator", {}],
     readReport: ["moderator", at(ids.reportId)],
     actOnReport: ["moderator", at(ids.reportId, { body: { action: "warn" } })],
+    listNewPhotos: ["moderator", {}],
     listRestrictions: ["moderator", {}],
     liftRestriction: ["moderator", at(ids.restrictionId)],
+
+    removeNewPhoto: ["moderator", at(ids.cleosPhotoId)],
 
     markEvent: ["member", at(ids.eventId, { body: { kind: "interested" } })],
     unmarkEvent: ["member", at(ids.eventId)],

@@ -34,7 +34,8 @@ export function act(moderator: TestMember, reportId: string, body: ModeratorActi
 /** Suspends through the API, from a report that needs no reporter. */
 export async function suspend(server: TestServer, moderator: TestMember, target: { id: string }) {
   const { id } = await server.db.one<{ id: string }>(sql`
-    INSERT INTO reports (target_id, reason, created_at) VALUES (${target.id}, 'spam', ${server.services.clock()}) RETURNING id`);
+    INSERT INTO reports (target_id, target_auth_id, reason, created_at)
+    SELECT id, auth_id, 'spam', ${server.services.clock()} FROM users WHERE id = ${target.id} RETURNING id`);
   await act(moderator, id, { action: "suspend" });
 }
 

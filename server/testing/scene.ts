@@ -50,6 +50,7 @@ export async function setScene(server: TestServer) {
     eventId,
     adaId: ada.id,
     cleoId: cleo.id,
+    cleosPhotoId: cleo.profile.photoIds[0]!,
     hiddenId: hidden.id,
     photoId: photo.id,
     matchId: match.id,

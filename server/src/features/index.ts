@@ -16,6 +16,7 @@ import { pagesFeature } from "./pages";
 import { picksFeature } from "./picks";
 import { profileFeature } from "./profile";
 import { safetyFeature } from "./safety";
+import { screeningFeature } from "./screening";
 import { socketsFeature } from "./sockets";
 import { systemFeature } from "./system";
 
@@ -36,6 +37,7 @@ export const productFeatures: Feature[] = [
   importingFeature,
   pagesFeature,
   safetyFeature,
+  screeningFeature,
   moderationFeature,
   deletionFeature,
   chatFeature,

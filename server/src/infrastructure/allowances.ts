@@ -5,17 +5,17 @@ import { shifted } from "./time";
 export type Allowance = { name: string; limit: number; windowMs: number; message: string };
 
 /**
- * Counts one use in PostgreSQL, so the limit holds across servers, and resolves to the uses so far. A rolled-back
+ * Counts uses in PostgreSQL, so the limit holds across servers, and resolves to the uses so far. A rolled-back
  * transaction gives it back.
  */
-export async function spend(db: Queries, allowance: Allowance, subject: string, now: Date): Promise<number> {
+export async function spend(db: Queries, allowance: Allowance, subject: string, now: Date, uses = 1): Promise<number> {
   const counted = await db.maybe<{ spent: number }>(sql`
     INSERT INTO allowances AS a (key, spent, resets_at)
-    VALUES (${`${allowance.name}:${subject}`}, 1, ${shifted(now, allowance.windowMs)})
+    VALUES (${`${allowance.name}:${subject}`}, ${uses}, ${shifted(now, allowance.windowMs)})
     ON CONFLICT (key) DO UPDATE SET
-      spent = CASE WHEN a.resets_at <= ${now} THEN 1 ELSE a.spent + 1 END,
+      spent = CASE WHEN a.resets_at <= ${now} THEN 0 ELSE a.spent END + excluded.spent,
       resets_at = CASE WHEN a.resets_at <= ${now} THEN excluded.resets_at ELSE a.resets_at END
-    WHERE a.resets_at <= ${now} OR a.spent < ${allowance.limit}
+    WHERE a.resets_at <= ${now} OR a.spent + excluded.spent <= ${allowance.limit}
     RETURNING spent`);
   if (!counted) throw new Refusal("rate_limited", allowance.message);
   return counted.spent;
@@ -28,10 +28,6 @@ export async function refund(db: Queries, { name }: Allowance, subject: string):
 
 export async function forgetSpentAllowances(db: Queries, now: Date): Promise<void> {
   await db.run(sql`DELETE FROM allowances WHERE resets_at <= ${now}`);
-}
-
-export async function forgetAllowancesOf(db: Queries, subject: string): Promise<void> {
-  await db.run(sql`DELETE FROM allowances WHERE split_part(key, ':', 2) = ${subject}`);
 }
 
 export type Throttle = (allowance: Allowance, subject: string, now: Date) => void;

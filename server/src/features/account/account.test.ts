@@ -1,7 +1,9 @@
 import { ageOn, routes } from "@meetup/contract";
 import { expect, test } from "vitest";
-import { testServer } from "../../../testing";
+import { photoForm, plainPicture, testServer } from "../../../testing";
+import { mark } from "../../../testing/matching";
 import { sql } from "../../infrastructure/database";
+import { HOUR } from "../../infrastructure/time";
 
 const born = (birthDate: string) => ({ body: { birthDate, acceptTerms: true as const } });
 
@@ -51,4 +53,23 @@ test("an age refusal also holds for a +tag account that had signed in before it"
   await first.refused(routes.confirmAge, born("2010-01-01"));
 
   expect(await spare.refused(routes.confirmAge, born("1995-01-01"))).toMatchObject({ status: 403, code: "underage" });
+});
+
+test("age counts on the member's own date, and her card reads 18 while the server's date lags", async () => {
+  const server = await testServer({ now: "2026-06-01T20:00:00Z" });
+  const [inAuckland, inHonolulu] = [await server.addAccount(), await server.addAccount()];
+  const at = (birthDate: string, utcOffsetMinutes: number) => ({ body: { ...born(birthDate).body, utcOffsetMinutes } });
+  expect((await inAuckland.refused(routes.confirmAge, at("2008-06-03", 2000))).fields).toHaveProperty(
+    "utcOffsetMinutes",
+  );
+  await inAuckland.call(routes.confirmAge, at("2008-06-02", 720));
+
+  const [viewer, eventId] = [await server.addMember({ minAge: 18, maxAge: 25 }), await server.addEvent()];
+  const photo = await inAuckland.call(routes.uploadPhoto, { body: photoForm(await plainPicture().jpeg().toBuffer()) });
+  await inAuckland.call(routes.saveProfile, { body: { ...viewer.profile, photoIds: [photo.id] } });
+  await Promise.all([mark(viewer, eventId), mark(inAuckland, eventId)]);
+  expect((await viewer.call(routes.listPeople, { params: { id: eventId } })).items).toMatchObject([{ age: 18 }]);
+
+  await server.passTime(5 * HOUR);
+  expect(await inHonolulu.refused(routes.confirmAge, at("2008-06-02", -600))).toMatchObject({ code: "underage" });
 });

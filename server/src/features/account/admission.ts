@@ -1,11 +1,12 @@
-import type { Queries } from "../../infrastructure/database";
+import type { Transaction } from "../../infrastructure/database";
 import type { KeyedHash } from "../../infrastructure/secrets";
 import { createAccount, identityOf, lockIdentity, refusalFor, requireWelcomeIdentity } from "../members";
+import { updateReview } from "../moderation";
 import { createPrefs } from "../notifications";
 import { inheritBlocks } from "../safety";
 
-/** The id of the address's account, which is created if it is new. Refuses an underage or suspended identity. */
-export async function admit(tx: Queries, keyedHash: KeyedHash, email: string, now: Date): Promise<string> {
+/** The id of the address's account, which starts with what hangs on its identity if it is new. Refuses an underage or suspended identity. */
+export async function admit(tx: Transaction, keyedHash: KeyedHash, email: string, now: Date): Promise<string> {
   const authId = identityOf(keyedHash, email);
   await lockIdentity(tx, authId);
   await requireWelcomeIdentity(tx, authId);
@@ -13,5 +14,6 @@ export async function admit(tx: Queries, keyedHash: KeyedHash, email: string, no
   if (user.status === "suspended") throw refusalFor("suspended");
   await createPrefs(tx, user.id);
   await inheritBlocks(tx, authId, user.id);
+  await updateReview(tx, authId);
   return user.id;
 }

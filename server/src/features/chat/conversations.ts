@@ -4,6 +4,7 @@ import { empty, sql, type Queries, type Sql } from "../../infrastructure/databas
 import type { Services } from "../../infrastructure/services";
 import { isoInstant } from "../../infrastructure/sqlJson";
 import { eventBriefJson } from "../eventRules";
+import { identityOfMember } from "../members";
 import { maySee, personJson } from "../people";
 import {
   chatClosed,
@@ -15,6 +16,9 @@ import {
   visibleMessages,
 } from "./access";
 import { messageJson } from "./history";
+
+// A blocked member goes by the name that the blocker saw, and by this once that account is deleted.
+const UNNAMED_BLOCKED_MEMBER = "A former contact";
 
 const viewer = sql`membership.user_id`;
 const other = sql`other.user_id`;
@@ -85,9 +89,9 @@ export async function readConversation(
         WHERE other.conversation_id = c.id AND other.left_at IS NOT NULL AND ${maySee(viewer, other)}
         ORDER BY other.left_at)) AS departures,
       ARRAY(
-        SELECT display_name FROM blocks JOIN profiles ON user_id = blocked_id
-        WHERE blocker_id = ${viewer} AND blocked_id IN (SELECT ${other} FROM ${otherMembers(viewer)})
-        ORDER BY display_name) AS "blockedNames"
+        SELECT coalesce(barred.display_name, ${UNNAMED_BLOCKED_MEMBER}) FROM blocked_identities barred
+        WHERE barred.blocker_id = ${viewer} AND barred.auth_id IN (SELECT ${identityOfMember(other)} FROM ${otherMembers(viewer)})
+        ORDER BY 1) AS "blockedNames"
     FROM ${membershipOf(userId, conversationId)} AND ${isReadable()}`);
   if (!conversation) throw chatClosed();
   return { ...conversation, ...derive(conversation) };

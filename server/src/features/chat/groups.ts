@@ -9,6 +9,7 @@ import { isGoing } from "../interests";
 import { lockMembers, spendByIdentity } from "../members";
 import { notifyAddedToGroup } from "../notifications";
 import { maySee, maySeeAtEvent, personJson } from "../people";
+import { requireUnbarredText } from "../screening";
 import { accountHidden, noSuchChat, membershipOf } from "./access";
 import { announceToMembers, lockConversations, openConversation, membersIn, removeMembers } from "./membership";
 
@@ -49,7 +50,11 @@ async function findSameGroup(tx: Queries, userId: string, group: NewGroup): Prom
   return same?.id;
 }
 
-export async function createGroup({ db, clock }: Services, userId: string, group: NewGroup): Promise<string> {
+export async function createGroup(
+  { db, clock, keyedHash }: Services,
+  userId: string,
+  group: NewGroup,
+): Promise<string> {
   const { name, memberIds } = group;
   const now = clock();
   return db.transaction(async (tx) => {
@@ -62,6 +67,7 @@ export async function createGroup({ db, clock }: Services, userId: string, group
     }
     const sameId = await findSameGroup(tx, userId, { ...group, eventId });
     if (sameId) return sameId;
+    await requireUnbarredText(tx, keyedHash, userId, { name });
     await spendByIdentity(tx, NEW_GROUPS, userId, now);
     const id = await openConversation(tx, { type: "group", eventId, name, createdBy: userId }, memberIds, now);
     announceToMembers(tx, "conversation:changed", await membersIn(tx, [id]));

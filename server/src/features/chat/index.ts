@@ -10,6 +10,7 @@ import { GROUP_MAIL, MATCH_MAIL, MESSAGE_MAIL } from "./mails";
 
 export { withholdFromBlocked } from "./access";
 export { closeDirectConversation, openDirectConversation, refreshChatsWith, separateInGroups } from "./membership";
+export { REMOVED_MESSAGE, removeEmptiedChats, removeGroupName, removeMessageText } from "./removal";
 export { createMessageIntake, type MessageIntake } from "./sending";
 
 export const chatsFollower = followerOn(sql`conversations`);

@@ -2,7 +2,7 @@ import { routes } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import { addFormRoutes } from "../pages";
-import { deleteAccount, purgeReports } from "./deleteAccount";
+import { deleteAccount } from "./deleteAccount";
 import { exportAccount } from "./exportAccount";
 import { addDeletionPage } from "./webPage";
 
@@ -11,6 +11,5 @@ export const deletionFeature: Feature = {
     endpoint(routes.exportAccount, (services, { viewer }) => exportAccount(services, viewer.id)),
     endpoint(routes.deleteAccount, (services, { viewer }) => deleteAccount(services, viewer.id)),
   ],
-  jobs: [{ name: "purge-reports", cron: "43 * * * *", run: purgeReports }],
   extend: (app, services) => addFormRoutes(app, (scope) => addDeletionPage(scope, services)),
 };

@@ -57,3 +57,19 @@ test("bad settings are refused by field and change nothing", async () => {
   }
   expect((await member.call(routes.readAccount)).location).toEqual(saved);
 });
+
+test("a phone that changes only the radius, position or city never turns device location back on", async () => {
+  const member = await (await testServer()).addMember();
+  const save = (body: object) => member.call(routes.saveLocation, { body });
+  expect((await member.refused(routes.saveLocation, { body: { radiusKm: 50 } })).fields).toHaveProperty("mode");
+  await save({ mode: "device", ...POSITION });
+  expect(await save({ lat: 48.14, lng: 11.58 })).toMatchObject({ mode: "device", lat: 48.14 });
+  expect(await save({ cityId: "tokyo" })).toMatchObject({ mode: "city", lat: null, cityId: "tokyo" });
+  const otherPhone = await member.connect();
+
+  await save({ mode: "off" });
+
+  await otherPhone.next("account:changed");
+  expect(await save({ radiusKm: 50, ...POSITION })).toMatchObject({ mode: "off", lat: null, radiusKm: 50 });
+  expect(await save({ cityId: "lisbon" })).toMatchObject({ mode: "off", cityId: "lisbon" });
+});

@@ -68,6 +68,7 @@ test("hiding covers the profile and its photos too, until the hider likes the vi
     [404, 404],
   ]);
   await decide(shy, "like", viewer, eventId);
+  expect(await wholeDeck(viewer, eventId)).toEqual([shy.id]);
   expect(await statuses(shy)).toEqual([200, 200]);
 });
 

@@ -4,14 +4,30 @@ import type { Services } from "../../infrastructure/services";
 import { utcDate } from "../../infrastructure/time";
 import { isOpen } from "../eventRules";
 import { marksOf, marksOn } from "../interests";
-import { decidedOn, inDeck, ME, notBlocked, personJson, preferencesFit, showsTo, THEM } from "../people";
+import {
+  decidedOn,
+  inDeck,
+  ME,
+  notBlocked,
+  personJson,
+  preferencesFit,
+  recordDeal,
+  showsTo,
+  THEM,
+  wasDealtToday,
+} from "../people";
 import { openProgress, sealProgress } from "./deckCursor";
 import { requireBrowsing } from "./eligibility";
-import { dealPage, ADMIRERS_READ, START, turnOf, type Progress, type Waiting } from "./shuffle";
+import { dealPage, ADMIRERS_READ, START, rankOf, type Progress, type Waiting } from "./shuffle";
 
 const MY_EVENT = sql`me.event_id`;
 
-type Row = Waiting & { pile: "inTurn" | "admirers" | "stillEarly"; kind: InterestKind; person: Person };
+type Row = Waiting & {
+  pile: "inOrder" | "admirers" | "stillEarly";
+  kind: InterestKind;
+  person: Person;
+  recorded: boolean;
+};
 
 function readWaiting(
   db: Queries,
@@ -22,7 +38,7 @@ function readWaiting(
   now: Date,
 ): Promise<Row[]> {
   const toCome = (among: Sql): Sql => sql`(
-    SELECT them.user_id AS id, ${turnOf(seed, now)} AS turn FROM ${marksOn(MY_EVENT)} them
+    SELECT them.user_id AS id, ${rankOf(seed, now)} AS rank FROM ${marksOn(MY_EVENT)} them
     WHERE ${among} AND ${inDeck(now)} OFFSET 0) waiting`;
   // Kept apart, `me` hides the ids from the planner, which then reuses one plan: planning costs more than running.
   return db.many<Row>(sql`
@@ -32,18 +48,19 @@ function readWaiting(
       WHERE mine.event_id = ${eventId} AND mine.active AND mine.has_photo
         AND ${isOpen(sql`events`, now)})
     SELECT dealt.*, ${personJson(sql`me.user_id`, sql`dealt.id`, now)} AS person,
+           ${wasDealtToday(sql`me.user_id`, sql`dealt.id`, MY_EVENT, now)} AS recorded,
            (SELECT kind FROM ${marksOn(MY_EVENT)} theirs WHERE theirs.user_id = dealt.id)
     FROM me CROSS JOIN LATERAL (
-      (SELECT 'inTurn' AS pile, * FROM ${toCome(sql`them.user_id <> ALL (me.early)`)}
-       WHERE turn > me.after ORDER BY turn LIMIT ${raw(String(bounds.cardsPerPage + 1))})
+      (SELECT 'inOrder' AS pile, * FROM ${toCome(sql`them.user_id <> ALL (me.early)`)}
+       WHERE rank > me.after ORDER BY rank LIMIT ${raw(String(bounds.cardsPerPage + 1))})
       UNION ALL
       (SELECT 'admirers', waiting.* FROM swipes liked, LATERAL ${toCome(sql`them.user_id = liked.from_user_id`)}
        WHERE liked.to_user_id = me.user_id AND liked.decision = 'like' AND id <> ALL (me.early)
-         AND turn > me.after ORDER BY turn LIMIT ${raw(String(ADMIRERS_READ))})
+         AND rank > me.after ORDER BY rank LIMIT ${raw(String(ADMIRERS_READ))})
       UNION ALL
       SELECT 'stillEarly', waiting.* FROM unnest(me.early) early_id, LATERAL ${toCome(sql`them.user_id = early_id`)}
-      WHERE turn > me.after) dealt
-    ORDER BY turn`);
+      WHERE rank > me.after) dealt
+    ORDER BY rank`);
 }
 
 // Someone hiding on the event counts only once the viewer has decided on them: else the reason would betray their like.
@@ -75,13 +92,15 @@ export async function readDeck(
 
   const rows = await readWaiting(db, viewerId, eventId, seed, progress, now);
   const pile = (name: Row["pile"]): Row[] => rows.filter((row) => row.pile === name);
-  const table = { inTurn: pile("inTurn"), admirers: pile("admirers"), stillEarly: pile("stillEarly") };
+  const table = { inOrder: pile("inOrder"), admirers: pile("admirers"), stillEarly: pile("stillEarly") };
   const { ids, next } = dealPage(table, progress, seed, utcDate(now));
   if (ids.length === 0) {
     const meantId = await requireBrowsing(db, viewerId, eventId, now);
     if (meantId !== eventId) return readDeck(services, viewerId, meantId);
     return { items: [], nextCursor: null, emptyReason: cursor ? null : await whyEmpty(db, viewerId, eventId, now) };
   }
+  const personIds = ids.filter((id) => !rows.some((row) => row.id === id && row.recorded));
+  await recordDeal(db, { viewerId, eventId, personIds }, now);
   const cards = new Map(rows.map(({ id, person, kind }): [string, Card] => [id, { ...person, kind }]));
   return {
     items: ids.flatMap((id) => cards.get(id) ?? []),

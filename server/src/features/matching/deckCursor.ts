@@ -2,7 +2,7 @@ import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto";
 import { refuseField } from "../../infrastructure/refusal";
 import { MOST_EARLY, type Progress } from "./shuffle";
 
-// A turn would give away a weight, and the early list the likes. So a cursor is encrypted, and always equally long.
+// A rank would give away a weight, and the early list the likes. So a cursor is encrypted, and always equally long.
 const CIPHER = "aes-256-gcm";
 const NONCE = 12;
 const TAG = 16;

@@ -2,13 +2,13 @@ import { routes } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import { recordVisit } from "../events";
-import { readPerson } from "../people";
+import { forgetOldDeals, readPerson } from "../people";
 import { readDeck } from "./deck";
 import { listMatches, markMatchSeen, unmatch } from "./matches";
 import { forgetLapsedPasses, swipe, undoPass } from "./swipes";
 
 export { swipe };
-export { endMatchBetween, lockPair } from "./matches";
+export { endMatchBetween, endMatchesOf } from "./matches";
 export { moveToEvent } from "./merging";
 
 export const matchingFeature: Feature = {
@@ -27,5 +27,8 @@ export const matchingFeature: Feature = {
     endpoint(routes.markMatchSeen, (services, { viewer, params }) => markMatchSeen(services, viewer.id, params.id)),
     endpoint(routes.unmatch, (services, { viewer, params }) => unmatch(services, viewer.id, params.id)),
   ],
-  jobs: [{ name: "forget-lapsed-passes", cron: "41 3 * * *", run: forgetLapsedPasses }],
+  jobs: [
+    { name: "forget-lapsed-passes", cron: "41 3 * * *", run: forgetLapsedPasses },
+    { name: "forget-old-deals", cron: "42 3 * * *", run: forgetOldDeals },
+  ],
 };

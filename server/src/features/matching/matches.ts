@@ -2,7 +2,7 @@ import { bounds, id as idSchema, type Paged, type Match } from "@meetup/contract
 import { empty, sql, type Queries, type Sql, type Transaction } from "../../infrastructure/database";
 import { refuseField, Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
-import { closeDirectConversation } from "../chat";
+import { closeDirectConversation, removeEmptiedChats } from "../chat";
 import { eventBriefJson } from "../eventRules";
 import { lockMembers } from "../members";
 import { maySee, personJson } from "../people";
@@ -62,17 +62,17 @@ export async function markMatchSeen({ db }: Services, viewerId: string, matchId:
     WHERE id = ${matchId} AND ${viewerId}::uuid = ANY (unseen_by)`);
 }
 
-/** Swipes, unmatches and blocks between two members take turns on this lock. Take it before any other. */
+/** Swipes, unmatches and blocks between two members wait on this lock. Take it before any other. */
 export function lockPair(tx: Queries, one: string, other: string): Promise<void> {
   return lockMembers(tx, [one, other]);
 }
 
-/** Clears the likes between two members, even one-sided ones, and ends their match if they have one. Hold `lockPair`. */
+/** Clears the likes between two members, even one-sided ones, and has `one` end their match if they have one. Hold `lockPair`. */
 export async function endMatchBetween(tx: Transaction, one: string, other: string, now: Date): Promise<void> {
   await tx.run(sql`
     DELETE FROM swipes WHERE decision = 'like' AND (from_user_id, to_user_id) IN ((${one}::uuid, ${other}::uuid), (${other}, ${one}))`);
   const ended = await tx.maybe<{ id: string }>(sql`
-    UPDATE matches m SET status = 'unmatched', ended_at = ${now}, unseen_by = NULL
+    UPDATE matches m SET status = 'unmatched', ended_at = ${now}, ended_by = ${one}, unseen_by = NULL
     WHERE ${between(one, other)} AND status = 'active' RETURNING id`);
   if (ended) await closeDirectConversation(tx, ended.id, now);
 }
@@ -87,4 +87,12 @@ export async function unmatch({ db, clock }: Services, viewerId: string, matchId
     const stillActive = await tx.maybe(sql`SELECT FROM matches WHERE id = ${matchId} AND status = 'active'`);
     if (stillActive) await endMatchBetween(tx, viewerId, otherId, clock());
   });
+}
+
+/** For a deletion. The chats stay for the other member to read; one with nobody else in it goes, with its match. */
+export async function endMatchesOf(tx: Queries, userId: string, now: Date): Promise<void> {
+  await tx.run(sql`
+    UPDATE matches m SET status = 'unmatched', ended_at = ${now}, unseen_by = NULL
+    WHERE ${involving(userId)} AND status = 'active'`);
+  await tx.run(sql`DELETE FROM matches WHERE id = ANY (${await removeEmptiedChats(tx, userId)})`);
 }

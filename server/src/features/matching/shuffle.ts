@@ -13,16 +13,16 @@ const FAVOUR_CHANCE = 0.9;
 /** As shares of a page: how far down a favoured card may start, and how far any card may then slip. */
 const FAVOURED_REACH = 0.6;
 const SLIP = 0.3;
-/** How many people a cursor can remember as dealt before their turn. */
+/** How many people a cursor can remember as dealt before their rank. */
 export const MOST_EARLY = 18;
 
 const TAG_WEIGHTS = raw(`'{${Array.from({ length: 64 }, (_, shared) => TAG_WEIGHT ** shared).join()}}'::float8[]`);
 
 /**
- * When `them` comes up in the viewer's deck: an exponential draw over the weight, so that ascending turns are a
+ * When `them` comes up in the viewer's deck: an exponential draw over the weight, so that ascending ranks are a
  * weighted shuffle. The draw is fixed for a viewer and an event, since averaging fresh ones would reveal the weights.
  */
-export function turnOf(seed: Buffer, now: Date): Sql {
+export function rankOf(seed: Buffer, now: Date): Sql {
   const draw = sql`((uuid_hash_extended(them.user_id, ${seed.readBigInt64BE()}) & 9007199254740991) + 1)::float8`;
   return sql`(
     -ln(${draw} / 9007199254740992::float8)
@@ -30,11 +30,11 @@ export function turnOf(seed: Buffer, now: Date): Sql {
     / CASE WHEN ${preferencesFit(THEM, ME, now)} THEN ${raw(String(FIT_WEIGHT))} ELSE 1 END::float8)`;
 }
 
-/** How far a reader has come: everyone up to the turn `after` has been dealt, and so has everyone in `early`. */
+/** How far a reader has come: everyone up to the rank `after` has been dealt, and so has everyone in `early`. */
 export type Progress = { pages: number; after: number; early: string[] };
 export const START: Progress = { pages: 0, after: -1, early: [] };
 
-export type Waiting = { id: string; turn: number };
+export type Waiting = { id: string; rank: number };
 
 /** Numbers from 0 to 1 that only the seed's holder can foresee. */
 function drawsFor(seed: Buffer, occasion: string, count: number): (index: number) => number {
@@ -52,43 +52,43 @@ function arrange(ordinary: Waiting[], favoured: Waiting[], seed: Buffer): string
   return ids
     .map((id, index) => {
       const start = index < ordinary.length ? index / ordinary.length : FAVOURED_REACH * draw(ids.length + index);
-      return { id, place: start + SLIP * draw(index) };
+      return { id, position: start + SLIP * draw(index) };
     })
-    .sort((a, b) => a.place - b.place)
+    .sort((a, b) => a.position - b.position)
     .map(({ id }) => id);
 }
 
 type Table = {
-  /** The next people by turn, one more than a page holds if there are that many. */
-  inTurn: Waiting[];
-  /** The first of those still to come who like the viewer, by turn. */
+  /** The next people by rank, one more than a page holds if there are that many. */
+  inOrder: Waiting[];
+  /** The first of those still to come who like the viewer, by rank. */
   admirers: Waiting[];
-  /** Those of `progress.early` who are still in the deck with their turn to come. */
+  /** Those of `progress.early` who are still in the deck with their rank still to come. */
   stillEarly: Waiting[];
 };
 
 /**
  * Admirers are brought forward and not given a larger weight, which would count for less the larger the event. Those
- * past a page's quarter keep their ordinary turn, so the end of a deck tells no more than its start.
+ * past a page's quarter keep their ordinary rank, so the end of a deck tells no more than its start.
  */
 export function dealPage(
-  { inTurn, admirers, stillEarly }: Table,
+  { inOrder, admirers, stillEarly }: Table,
   progress: Progress,
   seed: Buffer,
   today: string,
 ): { ids: string[]; next: Progress | null } {
-  const isDue = ({ id }: Waiting): boolean => inTurn.some((next) => next.id === id);
+  const isDue = ({ id }: Waiting): boolean => inOrder.some((next) => next.id === id);
   const isLucky = ({ id }: Waiting): boolean =>
     drawsFor(seed, `${today} ${progress.pages} ${id}`, 1)(0) < FAVOUR_CHANCE;
   const favoured = admirers
     .filter((admirer) => isDue(admirer) || isLucky(admirer))
     .slice(0, Math.min(FAVOURED_PER_PAGE, MOST_EARLY - stillEarly.length));
-  const others = inTurn.filter(({ id }) => !favoured.some((admirer) => admirer.id === id));
+  const others = inOrder.filter(({ id }) => !favoured.some((admirer) => admirer.id === id));
   const ordinary = others.slice(0, bounds.cardsPerPage - favoured.length);
   const ids = arrange(ordinary, favoured, seed);
 
-  const after = ordinary.at(-1)?.turn;
+  const after = ordinary.at(-1)?.rank;
   if (after === undefined || ordinary.length === others.length) return { ids, next: null };
-  const early = [...stillEarly, ...favoured].filter(({ turn }) => turn > after).map(({ id }) => id);
+  const early = [...stillEarly, ...favoured].filter(({ rank }) => rank > after).map(({ id }) => id);
   return { ids, next: { pages: progress.pages + 1, after, early } };
 }

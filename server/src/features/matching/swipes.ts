@@ -5,9 +5,9 @@ import { refuseField, Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { MINUTE } from "../../infrastructure/time";
 import { openDirectConversation } from "../chat";
-import { marksOf } from "../interests";
+import { hasMarked, marksOf } from "../interests";
 import { notifyMatch } from "../notifications";
-import { inDeck, passesLapse } from "../people";
+import { inDeck, mayGuessAbout, noteWrongGuess, passesLapse, wasDealt } from "../people";
 import { requireBrowsing } from "./eligibility";
 import { lockPair, matchWith } from "./matches";
 
@@ -33,6 +33,7 @@ function store(tx: Queries, swipe: Swipe, now: Date): Promise<{ likedBack: boole
     SELECT me.user_id, them.user_id, me.event_id, ${decision}, ${now}
     FROM ${marksOf(fromUserId)} me JOIN ${marksOf(toUserId)} them USING (event_id)
     WHERE me.event_id = ${eventId} AND ${inDeck(now)}
+      AND (${wasDealt(fromUserId, toUserId, eventId)} OR ${mayGuessAbout(fromUserId, toUserId, now)})
     ON CONFLICT (from_user_id, to_user_id) DO UPDATE -- a pass that has lapsed
       SET event_id = excluded.event_id, made_on = NULL, decision = excluded.decision, created_at = excluded.created_at
     RETURNING ${likes(toUserId, fromUserId)} AS "likedBack"`);
@@ -85,6 +86,7 @@ export async function swipe(
     const made: Swipe = { fromUserId, toUserId, eventId, decision };
     if (correction) await withdrawOpposite(tx, made);
     const stored = await store(tx, made, now);
+    if (!stored) await noteWrongGuess(tx, fromUserId, toUserId, now, sql`NOT ${hasMarked(toUserId, eventId)}`);
     if (decision === "pass") {
       if (stored) await rememberPass(tx, made);
       return undefined;

@@ -18,10 +18,16 @@ export function identityOfMember(member: Who): Sql {
 }
 
 /** Counts against the member's identity, so that neither a `+tag` nor a new account brings a new allowance. */
-export async function spendByIdentity(db: Queries, allowance: Allowance, userId: string, now: Date): Promise<void> {
+export async function spendByIdentity(
+  db: Queries,
+  allowance: Allowance,
+  userId: string,
+  now: Date,
+  uses = 1,
+): Promise<void> {
   const { authId } = await db.one<{ authId: string | null }>(sql`SELECT ${identityOfMember(userId)} AS "authId"`);
   if (!authId) throw new Refusal("unauthenticated", "Sign in to continue.");
-  await spend(db, allowance, authId, now);
+  await spend(db, allowance, authId, now, uses);
 }
 
 /** Sign-ups, blocks, reports, moderation and deletion of one person wait for each other. Take it before any other lock. */

@@ -1,63 +1,56 @@
-import type { ModeratorAction, ReportReason, ReportStatus } from "@meetup/contract";
+import type { ModeratorAction, ReportStatus } from "@meetup/contract";
 import { sql, type Queries, type Transaction } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
-import { announceAccountChange, lockIdentity } from "../members";
+import { lockIdentity } from "../members";
 import { sweepPhotos } from "../profile";
-import { removeMessage, removePhoto, removeProfileText } from "./content";
+import { restrict, suspendIdentity, updateReview } from "./accountStatus";
+import { removePhoto, removeText, type ReportedContent } from "./content";
 import { logAction } from "./log";
-import { isSomeoneElse, noSuchReport, TARGET_IDENTITY } from "./queue";
-import { suspendIdentity, updateReview } from "./standing";
+import { warn } from "./notices";
+import { isSomeoneElse, noSuchReport } from "./queue";
+import { dropSpentCopies } from "./retention";
 
-type Case = { id: string; targetId: string | null; authId: string | null; reason: ReportReason; status: ReportStatus };
+type Case = ReportedContent & { status: ReportStatus; claimsUnderage: boolean };
 
 async function lockCase(tx: Queries, moderatorId: string, reportId: string): Promise<Case> {
   const query = sql`
-    SELECT r.id, r.target_id AS "targetId", ${TARGET_IDENTITY} AS "authId", r.reason, r.status
-    FROM reports r WHERE r.id = ${reportId} AND ${isSomeoneElse(TARGET_IDENTITY, moderatorId)}`;
-  const glance = await tx.maybe<Case>(query);
-  if (glance?.authId) await lockIdentity(tx, glance.authId);
+    SELECT r.id, r.target_id AS "targetId", r.target_auth_id AS "authId", r.reason, r.status,
+           r.claims_underage AS "claimsUnderage", r.conversation_id AS "conversationId",
+           r.target_name AS name, r.target_bio AS bio, r.group_name AS "groupName"
+    FROM reports r WHERE r.id = ${reportId} AND ${isSomeoneElse(sql`r.target_auth_id`, moderatorId)}`;
+  const glance = await tx.maybe<{ authId: string | null }>(query);
+  if (!glance) throw noSuchReport();
+  if (!glance.authId) throw new Refusal("conflict", "This member has deleted their account.");
+  await lockIdentity(tx, glance.authId);
   const report = await tx.maybe<Case>(sql`${query} FOR NO KEY UPDATE`);
   if (!report) throw noSuchReport();
   return report;
 }
 
-function present(reference: string | null): string {
-  if (!reference) throw new Refusal("conflict", "This member has deleted their account.");
-  return reference;
-}
-
-async function carryOut(tx: Transaction, report: Case, order: ModeratorAction, now: Date): Promise<void> {
-  const { id, targetId, authId, reason } = report;
+async function carryOut(tx: Transaction, services: Services, report: Case, order: ModeratorAction): Promise<void> {
+  const now = services.clock();
   switch (order.action) {
     case "dismiss":
       return;
     case "warn":
-      await tx.run(sql`
-        INSERT INTO warnings (user_id, report_id, reason, created_at)
-        VALUES (${present(targetId)}, ${id}, ${reason}, ${now}) ON CONFLICT DO NOTHING`);
-      return announceAccountChange(tx, present(targetId));
+      return warn(tx, report, now);
     case "hide":
-      await tx.run(sql`
-        INSERT INTO restrictions (kind, user_id, reason, created_at)
-        VALUES ('hide', ${present(targetId)}, ${reason}, ${now}) ON CONFLICT DO NOTHING`);
-      return;
+      return restrict(tx, "hide", report, now);
     case "suspend":
-      return suspendIdentity(tx, { authId: present(authId), userId: targetId, reason }, now);
+      return suspendIdentity(tx, report, now);
     case "remove_photo":
-      return removePhoto(tx, present(targetId), order.photoId);
+      return removePhoto(tx, services, report, order.photoId);
     case "remove_text":
-      return order.field === "message"
-        ? removeMessage(tx, id, order.messageId)
-        : removeProfileText(tx, present(targetId), order.field);
+      return removeText(tx, services, report, order);
   }
 }
 
-function statusAfter({ reason, status, targetId }: Case, { action }: ModeratorAction): ReportStatus {
+function statusAfter({ claimsUnderage, status, targetId }: Case, { action }: ModeratorAction): ReportStatus {
   if (action === "dismiss") return "dismissed";
-  // Taking content down does not say how old someone is, nor whether a deleted account may come back.
-  const undecided = action.startsWith("remove_") && (reason === "underage" || !targetId);
-  return undecided ? status : "actioned";
+  if (action === "hide" || action === "suspend") return "actioned";
+  // Neither a warning nor a removal says how old someone is. Nor does a removal say whether a deleted account may return.
+  return claimsUnderage || (!targetId && action !== "warn") ? status : "actioned";
 }
 
 export async function actOnReport(
@@ -73,12 +66,13 @@ export async function actOnReport(
     if (report.status === "dismissed" || (report.status === "actioned" && order.action === "dismiss")) {
       throw new Refusal("conflict", `This report has already been ${report.status}.`);
     }
-    await carryOut(tx, report, order, now);
+    await carryOut(tx, services, report, order);
     const status = statusAfter(report, order);
-    if (status !== "open") {
-      await tx.run(sql`UPDATE reports SET status = ${status}, target_auth_id = NULL WHERE id = ${reportId}`);
+    if (status !== report.status) {
+      await tx.run(sql`UPDATE reports SET status = ${status}, closed_at = ${now} WHERE id = ${reportId}`);
+      await dropSpentCopies(tx, sql`r.id = ${reportId}`, now);
     }
-    if (report.targetId) await updateReview(tx, report.targetId);
+    await updateReview(tx, report.authId);
     const action = order.action === "remove_text" ? `remove_${order.field}` : order.action;
     await logAction(tx, { moderatorId, action, targetId: report.targetId, reportId }, now);
   });

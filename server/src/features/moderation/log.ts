@@ -1,6 +1,6 @@
 import { sql, type Queries } from "../../infrastructure/database";
 
-type Entry = { moderatorId: string; action: string; targetId: string | null; reportId?: string };
+type Entry = { moderatorId: string; action: string; targetId: string | null; reportId?: string | null };
 
 export async function logAction(tx: Queries, entry: Entry, now: Date): Promise<void> {
   await tx.run(sql`

@@ -34,7 +34,7 @@ test("a warning waits for its member to acknowledge it, and shows in the next re
 test("a decided report cannot be dismissed, and a dismissed one takes no action", async () => {
   const server = await testServer();
   const { ada, ben, moderator } = await matchedPair(server);
-  const [warned, dismissed] = [await report(ada, ben), await report(ada, ben)];
+  const [warned, dismissed] = [await report(ada, ben), await report(ada, ben, { reason: "spam" })];
   await act(moderator, warned, { action: "warn" });
   await act(moderator, dismissed, { action: "dismiss" });
   const refusal = (id: string, body: object) => moderator.refused(routes.actOnReport, { params: { id }, body });
@@ -93,11 +93,12 @@ test("a suspension ends every account of the identity on every server, and lifti
   expect((await ada.call(routes.listConversations)).items).toHaveLength(1);
 });
 
-test("a moderator sees a member's photos only after a report, and removing the last hides them until they add one", async () => {
+test("a moderator sees a member's older photos only after a report, and removing the last hides them until they add one", async () => {
   const server = await testServer();
   const { ada, ben, moderator } = await matchedPair(server);
   const photoId = ben.profile.photoIds[0]!;
   const look = async () => (await moderator.send(routes.readPhoto, { params: { id: photoId } })).status;
+  await server.passTime(7 * DAY);
   expect(await look()).toBe(404);
   const id = await report(ada, ben, { reason: "inappropriate_photos" });
   expect(await look()).toBe(200);
@@ -111,7 +112,9 @@ test("a moderator sees a member's photos only after a report, and removing the l
   await expect(readPhotoFile(server.services.settings.dataDir, photoId, "large")).rejects.toThrow("ENOENT");
   expect((await ada.call(routes.listMatches)).items).toEqual([]);
   expect(await ben.refused(routes.saveProfile, { body: ben.profile })).toMatchObject({ status: 400 });
-  const added = await ben.call(routes.uploadPhoto, { body: photoForm(await plainPicture().jpeg().toBuffer()) });
+  const added = await ben.call(routes.uploadPhoto, {
+    body: photoForm(await plainPicture({ background: "#15803d" }).jpeg().toBuffer()),
+  });
   await ben.call(routes.saveProfile, { body: { ...ben.profile, photoIds: [added.id] } });
   expect((await ada.call(routes.listMatches)).items).toHaveLength(1);
 });
@@ -133,7 +136,9 @@ test("a bio, a name and a reported message can be removed, and no other message"
   const { evidence } = await act(moderator, id, { action: "remove_text", field: "message", messageId: rude! });
 
   expect(evidence[0]).toMatchObject({ text: "Something rude", removed: true });
-  expect((await ben.call(routes.readAccount)).profile).toMatchObject({ displayName: "Member", bio: "" });
+  const { profile, removals } = await ben.call(routes.readAccount);
+  expect(profile).toMatchObject({ displayName: "Member", bio: "" });
+  expect(removals.map(({ text }) => text).sort()).toEqual(["Ben", "Plays the tuba.", "Something rude"]);
   const { items } = await ada.call(routes.listMessages, { params: { id: conversationId } });
   expect(items.map(({ text }) => text)).toEqual(["[Removed by a moderator]", "Stop", "Sorry"]);
   expect(await moderator.refused(routes.listMessages, { params: { id: conversationId } })).toMatchObject({

@@ -1,4 +1,6 @@
 export type { Who } from "../members";
+export { forgetOldDeals, mayGuessAbout, noteWrongGuess, recordDeal, wasDealt, wasDealtToday } from "./dealtCards";
+export { isEvidence, isNewPhoto, moderatorMaySee } from "./moderatorView";
 export { decidedOn, deckOf, inDeck, ME, passesLapse, THEM } from "./deck";
 export { preferencesFit, showsTo } from "./marks";
 export { ageOf, personJson, readPerson } from "./person";

@@ -2,6 +2,7 @@ import { sql, type Sql } from "../../infrastructure/database";
 import { isOpen } from "../eventRules";
 import { marksOf } from "../interests";
 import type { Who } from "../members";
+import { wasDealt } from "./dealtCards";
 import { notHiding, showsTo } from "./marks";
 
 /** Everyone whom a member blocks or is blocked by, as a query of ids. */
@@ -15,7 +16,7 @@ export function notBlocked(one: Who, other: Who): Sql {
   return sql`NOT EXISTS (SELECT FROM (${blockedWith(one)}) barred (id) WHERE barred.id = ${other})`;
 }
 
-/** The rule behind every list, photo and socket event: no block either way, and the other is in good standing. */
+/** The rule behind every list, photo and socket event: no block either way, and the other is active. */
 export function maySee(viewer: Who, other: Who): Sql {
   // OFFSET keeps it a look-up by key. Under an OR, the planner would otherwise hash every member.
   return sql`(
@@ -55,9 +56,12 @@ export function maySeeAtEvent(viewer: Who, other: Who, eventId: string | Sql, no
   return sql`(${markedTogether(viewer, other, now, here)} AND ${notBlocked(viewer, other)})`;
 }
 
-/** `maySee`, and the two have somewhere to meet: an open chat, or a coming event where the other is not hiding. */
+/**
+ * `maySee`, and the two share an open chat, or the other's card was dealt on a coming event where it still shows. No
+ * other event has a say, or marking one would tell whether the other is going.
+ */
 export function mayViewProfile(viewer: Who, other: Who, now: Date): Sql {
-  const stillOn = sql`EXISTS (
+  const dealtAndOpen = sql`${wasDealt(viewer, other, sql`viewer_mark.event_id`)} AND EXISTS (
     SELECT FROM events met_at WHERE met_at.id = viewer_mark.event_id AND ${isOpen(sql`met_at`, now)})`;
   return sql`(${maySee(viewer, other)} AND (
     EXISTS (
@@ -66,5 +70,5 @@ export function mayViewProfile(viewer: Who, other: Who, now: Date): Sql {
       JOIN conversations shared ON shared.id = mine.conversation_id
       WHERE mine.user_id = ${viewer} AND theirs.user_id = ${other}
         AND mine.left_at IS NULL AND theirs.left_at IS NULL AND shared.closed_at IS NULL)
-    OR ${markedTogether(viewer, other, now, stillOn)}))`;
+    OR ${markedTogether(viewer, other, now, dealtAndOpen)}))`;
 }

@@ -2,13 +2,16 @@ import fastifyMultipart from "@fastify/multipart";
 import { allTags, photoUrl, routes } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
+import { forgetFormerNames } from "./formerNames";
 import { loadPhoto, storePhoto, sweepPhotos } from "./photos";
 import { changeProfile, saveProfile } from "./profiles";
 import { readUploadedPhoto } from "./upload";
 
 export { saveProfile, storePhoto, sweepPhotos };
+export { nameAt } from "./formerNames";
 export { readPhotoFile } from "./photoFiles";
 export { readOwnProfile, tagMask } from "./profiles";
+export { removeProfilePhoto, removeProfileText } from "./removal";
 
 export const profileFeature: Feature = {
   endpoints: [
@@ -23,7 +26,10 @@ export const profileFeature: Feature = {
     endpoint(routes.saveProfile, (services, { viewer, body }) => saveProfile(services, viewer.id, body)),
     endpoint(routes.changeProfile, (services, { viewer, body }) => changeProfile(services, viewer.id, body)),
   ],
-  jobs: [{ name: "sweep-photos", cron: "*/5 * * * *", run: sweepPhotos }],
+  jobs: [
+    { name: "sweep-photos", cron: "*/5 * * * *", run: sweepPhotos },
+    { name: "forget-former-names", cron: "46 3 * * *", run: forgetFormerNames },
+  ],
   extend: async (app) => {
     await app.register(fastifyMultipart);
   },

@@ -88,7 +88,7 @@ test("what is no whole JPEG or PNG within the limits is refused by name", async 
   expect((await ada.refused(routes.uploadPhoto, { body: {} })).fields).toHaveProperty("photo");
 });
 
-test("others get a photo only while it is in the profile and they share an event", async () => {
+test("others get a photo only while it is in the profile and they were dealt its card", async () => {
   const server = await testServer();
   const [ada, ben, id] = [await server.addMember(), await server.addMember(), await server.addEvent()];
   const [first, second] = [ada.profile.photoIds[0]!, await upload(ada)];
@@ -96,6 +96,7 @@ test("others get a photo only while it is in the profile and they share an event
   expect(await seenByBen()).toEqual([404, 404]);
 
   for (const member of [ada, ben]) await member.call(routes.markEvent, { params: { id }, body: { kind: "going" } });
+  await ben.call(routes.listPeople, { params: { id } });
   expect(await seenByBen()).toEqual([200, 404]);
   await ada.call(routes.saveProfile, { body: { ...ada.profile, photoIds: [second] } });
   expect(await seenByBen()).toEqual([404, 200]);
@@ -115,4 +116,24 @@ test("replaced photos, and uploads that no profile took within a day, leave the 
   expect(await storedAfterSweep()).toEqual(new Set([kept, abandoned]));
   await server.passTime(DAY + 1000);
   expect(await storedAfterSweep()).toEqual(new Set([kept]));
+});
+
+test("a phone with an old copy undoes no hiding: a change touches only its fields, and a save keeps the switch", async () => {
+  const ada = await (await testServer()).addMember({ gender: "woman", minAge: 30 });
+  await ada.call(routes.changeProfile, { body: { onlyPeopleIWouldSee: true, showMe: "women" } });
+
+  const changed = await ada.call(routes.changeProfile, { body: { bio: "New" } });
+
+  expect(changed).toEqual({ ...ada.profile, bio: "New", onlyPeopleIWouldSee: true, showMe: "women" });
+  expect((await ada.refused(routes.changeProfile, { body: { maxAge: 25 } })).fields).toHaveProperty("maxAge");
+  const withoutTheSwitch = { ...changed, onlyPeopleIWouldSee: undefined };
+  expect(await ada.call(routes.saveProfile, { body: withoutTheSwitch })).toEqual(changed);
+});
+
+test("what is transparent in a PNG turns white", async () => {
+  const ada = await (await testServer()).addMember();
+  const clear = sharp({ create: { width: 40, height: 40, channels: 4, background: { r: 0, g: 0, b: 0, alpha: 0 } } });
+  const params = await ada.call(routes.uploadPhoto, { body: photoForm(await clear.png().toBuffer()) });
+  const served = Buffer.from(await (await ada.send(routes.readPhoto, { params })).arrayBuffer());
+  expect(Math.min(...(await sharp(served).raw().toBuffer()))).toBe(255);
 });

@@ -5,8 +5,11 @@ import { parseInput, refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { refreshChatsWith } from "../chat";
 import { announceAccountChange, lockMembers } from "../members";
+import { requireUnbarredPhotos, requireUnbarredText } from "../screening";
+import { keepFormerName } from "./formerNames";
+import { readPhotoFile } from "./photoFiles";
 
-const TAG_BITS = new Map(allTags.map(({ id }, place) => [id, 1n << BigInt(place)]));
+const TAG_BITS = new Map(allTags.map(({ id }, index) => [id, 1n << BigInt(index)]));
 
 export function tagMask(tags: readonly string[]): bigint {
   return tags.reduce((mask, tag) => mask | (TAG_BITS.get(tag) ?? 0n), 0n);
@@ -38,8 +41,13 @@ async function keepOnlyPhotos(tx: Queries, userId: string, photoIds: string[]): 
   );
 }
 
+function newText(saved: OwnProfile | null, input: WholeProfile): Record<string, string> {
+  const changed = (["displayName", "bio"] as const).filter((field) => input[field] !== saved?.[field]);
+  return Object.fromEntries(changed.map((field) => [field, input[field]]));
+}
+
 function storeProfile(
-  { db, clock }: Services,
+  { db, clock, keyedHash, settings }: Services,
   userId: string,
   next: (saved: OwnProfile | null) => WholeProfile,
 ): Promise<OwnProfile> {
@@ -50,6 +58,12 @@ function storeProfile(
     const input = next(saved);
     const selective = input.onlyPeopleIWouldSee ?? saved?.onlyPeopleIWouldSee ?? false;
     await keepOnlyPhotos(tx, userId, input.photoIds);
+    await requireUnbarredText(tx, keyedHash, userId, newText(saved, input));
+    const addedIds = input.photoIds.filter((id) => !saved?.photoIds.includes(id));
+    await requireUnbarredPhotos(tx, userId, () =>
+      Promise.all(addedIds.map((id) => readPhotoFile(settings.dataDir, id, "small"))),
+    );
+    if (saved && saved.displayName !== input.displayName) await keepFormerName(tx, userId, saved.displayName, clock());
     const row = await tx.one<ProfileRow>(sql`
       INSERT INTO profiles (user_id, display_name, bio, photo_ids, tags, tag_mask, gender, show_me, min_age, max_age,
                             only_people_i_would_see, updated_at)

@@ -28,7 +28,7 @@ test("a report reaches the queue with the messages as they were, and its target 
       target: {
         displayName: "Ben",
         bio: "Plays the tuba.",
-        standing: "active",
+        accountStatus: "active",
         photos: [{ url: ben.profile.photos[0] }],
       },
       evidence: [
@@ -87,7 +87,7 @@ test("only someone whom the reporter could have seen can be reported, and only w
   await report(ada, passed);
 });
 
-test("someone who unmatched, blocked or left is listed by event and date only, and can be reported", async () => {
+test("someone who unmatched, blocked or left is listed by name, event and times, and can be reported", async () => {
   const server = await testServer();
   const { ada, ben, moderator, eventId, matchId, conversationId } = await matchedPair(server);
   const [cleo, dev] = await Promise.all([server.addMember(), server.addMember()]);
@@ -103,10 +103,15 @@ test("someone who unmatched, blocked or left is listed by event and date only, a
   await dev.call(routes.leaveGroup, { params: group });
 
   const { items } = await ada.call(routes.listPastMatches);
-  const when = { event: expect.objectContaining({ title: "Jazz Night" }), createdAt: expect.any(String) };
+  const when = {
+    event: expect.objectContaining({ title: "Jazz Night" }),
+    createdAt: expect.any(String),
+    endedAt: expect.any(String),
+    blocked: false,
+  };
   expect(items).toEqual([
-    { targetId: dev.id, conversationId: group.id, inGroup: true, ...when },
-    { targetId: ben.id, conversationId, inGroup: false, ...when },
+    { targetId: dev.id, displayName: "Sample", conversationId: group.id, inGroup: true, ...when },
+    { targetId: ben.id, displayName: "Ben", conversationId, inGroup: false, ...when },
   ]);
   const id = await report(ada, ben, { conversationId });
   expect((await moderator.call(routes.readReport, { params: { id } })).evidence).toMatchObject([
@@ -117,7 +122,8 @@ test("someone who unmatched, blocked or left is listed by event and date only, a
 test("the eleventh report of a day is refused, even when they are sent at once, and hides nobody", async () => {
   const server = await testServer();
   const { ada, ben, moderator } = await matchedPair(server);
-  const send = (reason: string) => ada.send(routes.report, { body: { targetId: ben.id, reason } });
+  const send = (reason: string) =>
+    ada.send(routes.report, { body: { targetId: ben.id, reason, note: crypto.randomUUID() } });
 
   const answers = await Promise.all(Array.from({ length: 12 }, () => send("spam")));
 

@@ -16,7 +16,7 @@ async function addMember(services: Services, place: number, { born, ...profile }
   const email = SAMPLE_ADDRESSES.replace("%", letter.toLowerCase());
   if (await db.maybe(sql`SELECT FROM users JOIN profiles ON user_id = id WHERE email = ${email}`)) return;
 
-  const id = await admit(db, keyedHash, email, clock());
+  const id = await db.transaction((tx) => admit(tx, keyedHash, email, clock()));
   await confirmAge(services, id, `${born}-06-15`);
   const photoIds = await Promise.all(
     [0, 1].map(async (take) => storePhoto(services, id, await drawPortrait(place, take))),
@@ -34,6 +34,6 @@ export async function addSampleMembers(services: Services): Promise<void> {
   const { members } = await readSampleData();
   await Promise.all(members.map((member, place) => addMember(services, place, member)));
   if (await setRole(db, DEMO_MODERATOR, "moderator")) return;
-  await admit(db, keyedHash, DEMO_MODERATOR, clock());
+  await db.transaction((tx) => admit(tx, keyedHash, DEMO_MODERATOR, clock()));
   await setRole(db, DEMO_MODERATOR, "moderator");
 }

@@ -27,7 +27,7 @@ export function ReportSummary({ report, onPress }: { report: QueuedReport; onPre
       <View style={styles.badges}>
         <Badge kind={reason === "underage" ? "danger" : "tint"} label={reasonLabels[reason]} />
         <Badge kind="quiet" label={statusLabels[status]} />
-        {target && target.standing !== "active" && <Badge kind="quiet" label={`Member ${target.standing}`} />}
+        {target && target.accountStatus !== "active" && <Badge kind="quiet" label={`Member ${target.accountStatus}`} />}
       </View>
       {note ? <Copy numberOfLines={onPress && 2}>{note}</Copy> : null}
     </Card>
