@@ -140,6 +140,8 @@ export const PAGE_STATUSES = {
   "GET /e/:id/picture.jpg": 404,
   "GET /city/:id": 404,
   "GET /picture.jpg": 200,
+  "GET /.well-known/apple-app-site-association": 404,
+  "GET /.well-known/assetlinks.json": 404,
   "GET /terms": 200,
   "GET /privacy": 200,
   "GET /child-safety": 200,

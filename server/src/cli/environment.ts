@@ -43,6 +43,16 @@ export const commonVariables = z.object({
     ),
   REVIEW_EMAIL: parsedAs(emailAddress, "the address that the stores' reviewers sign in with").optional(),
   REVIEW_CODE: parsedAs(signInCode, "six random digits").optional(),
+  APP_ID: parsedAs(z.string().regex(/^[\w-]+(\.[\w-]+)+$/), "the store apps' id, like org.example.meetup").optional(),
+  APPLE_TEAM_ID: parsedAs(z.string().regex(/^[A-Z0-9]{10}$/), "your Apple team's id, like ABCDE12345").optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) => list.toUpperCase().split(/[\s,]+/))
+    .refine(
+      (list) => list.every((fingerprint) => /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/.test(fingerprint)),
+      need("the SHA-256 fingerprints of the app's signing keys, like AB:12:…, with commas between"),
+    )
+    .optional(),
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error", "silent"], need("debug, info, warn, error or silent"))
     .optional(),

@@ -17,7 +17,13 @@ export async function launch(
 ): Promise<RunningServer> {
   const { REVIEW_EMAIL: email, REVIEW_CODE: code } = env;
   if (!email !== !code) throw new CommandFailure("Set both REVIEW_EMAIL and REVIEW_CODE, or neither.");
+  const { APP_ID: id, APPLE_TEAM_ID: appleTeamId, ANDROID_CERT_SHA256: androidFingerprints } = env;
+  if (!id && (appleTeamId ?? androidFingerprints))
+    throw new CommandFailure(
+      "APPLE_TEAM_ID and ANDROID_CERT_SHA256 need APP_ID, the id that the apps were built with.",
+    );
   const settings: Settings = {
+    storeApps: id ? { id, appleTeamId, androidFingerprints } : undefined,
     storeReview: email && code ? { email, code } : undefined,
     dataDir: env.DATA_DIR,
     trustedProxies: env.TRUSTED_PROXIES,

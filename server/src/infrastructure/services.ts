@@ -18,6 +18,8 @@ export type Settings = {
   trustedProxies: string[];
   /** An address that signs in with a fixed code, for the stores' reviewers. */
   storeReview?: { email: string; code: string };
+  /** The published phone apps, which this server's links may open. */
+  storeApps?: { id: string; appleTeamId?: string; androidFingerprints?: string[] };
   sourcesFile?: string;
   ticketmasterApiKey?: string;
   /** Private addresses that feeds may lead to. Only tests, whose servers are on loopback, give any. */

@@ -1,5 +1,6 @@
 import { publicPages } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
+import { addAppLinks } from "./appLinks";
 import { sendPage } from "./layout";
 import { childSafetyPage, contactPage, privacyPage, termsPage } from "./policies";
 
@@ -15,6 +16,7 @@ const POLICIES = [
 
 export const pagesFeature: Feature = {
   extend(app, { settings }) {
+    addAppLinks(app, settings);
     for (const { path, title, write } of POLICIES) {
       app.get(path, (_, reply) => sendPage(reply, title, write(settings.contactEmail)));
     }

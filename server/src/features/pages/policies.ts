@@ -67,9 +67,12 @@ export function privacyPage(contactEmail: string): Html {
     </dl>
     <h2>Logs, crash reports and backups</h2>
     <p>
-      Server logs hold no address, position or message. When the phone app crashes, it may send the error, the phone's
-      model and an installation id to Firebase Crashlytics, a service of Google. Deleted data can remain in a backup
-      until that backup is replaced.
+      Server logs hold no address, position or message. The phone app, where it is built with crash reports, tells
+      Firebase Crashlytics, a service of Google, each time that it is opened, even if nothing goes wrong: an
+      installation id, the time, the app's version, the phone's model and system, and its kind of network. Google sees
+      your IP address then. After a fault it also sends where in the program that happened, and the phone's state, such
+      as its free memory. We attach no name, address, position or message. The web app sends Google nothing. Deleted
+      data can remain in a backup until that backup is replaced.
     </p>
     <h2>Your choices</h2>
     <p>
