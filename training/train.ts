@@ -1,4 +1,4 @@
-// Usage: npm run train -- FOLDER-OF-CITIES. See docs/classification.md.
+// Usage: npx tsx training/train.ts FOLDER-OF-CITIES. See docs/classification.md.
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { classify } from "../server/src/features/classification";

@@ -4,13 +4,12 @@ import { SCORED, type Weights } from "./categories/features";
 import { guessCategories, type Guess } from "./categories/guess";
 import { categoryNamedBy } from "./categories/stated";
 import { bundledWeights } from "./categories/weights";
-import { findHolds } from "./holds";
-import { operatorFilter } from "./operatorWords";
+import { findHolds, operatorFilter } from "./holds";
 import { isForeign, isInEnglish, readListings } from "./reading";
 import type { Evidence, SourceHints, Verdict } from "./verdict";
 
 /** Changes with the rules or the weights, so that the next import judges every stored listing again. */
-export const CLASSIFIER_VERSION = "2";
+export const CLASSIFIER_VERSION = "3";
 
 /** These give whatever tags an editor typed. Other sources state an event's category. */
 const FREELY_TAGGED = ["ical", "squarespace", "events-calendar"];
@@ -27,9 +26,9 @@ function likeliest({ chances }: Guess): Choice {
 /** A verdict on each of one source's listings, in their order. It reads no clock, database or network. */
 export function classify(listings: Evidence[], source: SourceHints, weights: Weights = bundledWeights()): Verdict[] {
   const { readings, readingIndexes } = readListings(listings, source.label);
-  const inEnglish = isInEnglish(readings);
+  const inEnglish = isInEnglish(readings.map(({ passages: [, , text] }) => text));
   const guesses = guessCategories(readings, weights, inEnglish);
-  const holds = findHolds(readings, guesses);
+  const findings = findHolds(readings, guesses);
   const filter = operatorFilter(source);
   const namedBy = memoized<Category | null>(categoryNamedBy);
   const weighsTags = inEnglish && !source.defaultCategory && FREELY_TAGGED.includes(source.type);
@@ -47,6 +46,7 @@ export function classify(listings: Evidence[], source: SourceHints, weights: Wei
   return listings.map((listing, position) => {
     const index = readingIndexes[position] ?? 0;
     const { category, confidence } = choose(listing, index);
-    return { category, confidence, hold: filter(listing) ?? holds[index] ?? null };
+    const finding = findings[index];
+    return { category, confidence, ...finding, hold: filter(listing) ?? finding?.hold ?? null };
   });
 }

@@ -25,15 +25,19 @@ export type SourceHints = {
   exclude?: string[];
 };
 
-/** Why something is no outing. `reason` is a sentence for staff. */
-export type Hold = { kind: "children" | "sensitive" | "errand" | "excluded"; reason: string };
+/** Why something is no outing. `reason` is a sentence for staff. `bySource`: its own words would not have held it. */
+export type Hold = { kind: "children" | "sensitive" | "errand" | "excluded"; reason: string; bySource?: true };
 
 /** Stored as JSON beside its listing. `confidence` in the category runs from 0 to 1. */
-export type Verdict = { category: Category; confidence: number; hold: Hold | null };
+export type Verdict = { category: Category; confidence: number; hold: Hold | null; forAdults?: true };
 
 /** One source's word that it is for children or sensitive is enough. An errand takes half of them. */
 function agreedHold(verdicts: Verdict[]): Hold | null {
-  const holds = verdicts.flatMap(({ hold }) => hold ?? []);
+  // A library may put one event in its teens' and its adults' calendars.
+  const isForAdults = verdicts.some(({ forAdults }) => forAdults);
+  const holds = verdicts.flatMap(({ hold }) =>
+    !hold || (isForAdults && hold.kind === "children" && hold.bySource) ? [] : hold,
+  );
   const unsafe = holds.find(({ kind }) => kind === "children" || kind === "sensitive");
   if (unsafe) return unsafe;
   // A source's own filter says nothing about what other sources list.

@@ -1,6 +1,6 @@
 import { category, type Category } from "@meetup/contract";
 import { CUES, FIELDS, type Cue, type Field } from "../lexicon";
-import { hashedWords, type Passage } from "../reading";
+import { hashedWords, type Passage, type Reading } from "../reading";
 
 /** The categories that are scored, in the order of a row of weights. `other` is what is left when nothing speaks. */
 export const SCORED: Category[] = category.options.filter((name) => name !== "other");
@@ -10,8 +10,12 @@ export type Weights = Map<number, number[]>;
 
 export type FeatureVisitor = (feature: number, value: number) => void;
 
-const TOPIC_TRUST: Record<Field, number> = { title: 1, tags: 0.8, text: 0.45, venue: 0.25, host: 0.6 };
+const TOPIC_TRUST: Record<Field, number> = { title: 1, tags: 1, text: 0.45, venue: 0.25, host: 0.5 };
 const PLACE_TRUST: Record<Field, number> = { title: 0.3, tags: 0.2, text: 0.15, venue: 0.9, host: 0.8 };
+const [TITLE, TAGS, VENUE] = [FIELDS.indexOf("title"), FIELDS.indexOf("tags"), FIELDS.indexOf("venue")];
+const OUTSPOKEN = new Set(CUES.filter(({ leans = {}, isPlace }) => !isPlace && Math.max(...Object.values(leans)) >= 3));
+const OUTSPOKEN_TRUST = { title: 0.4, tags: 0.6 };
+const FEW_TAG_WORDS = 6;
 const WORDS_WEIGHED = 60;
 const HOURS_IN_A_BAND = 2;
 
@@ -20,28 +24,45 @@ const inField = (field: number, hash: number): number => (hash ^ Math.imul(field
 const LEANING = new Map(CUES.filter(({ leans }) => leans).map((cue): [Cue, number] => [cue, named(`cue${cue.name}`)]));
 const [ALL_DAY, HOUR_BAND] = [named("featureAllDay"), named("featureHour")];
 
+/** How much the venue, the host and the rest of the source count: less when a listing says itself what it is. */
+export function backgroundTrust({ passages: [title, tags] }: Reading): number {
+  const isOutspoken = ({ phrases }: Passage): boolean =>
+    phrases.some(({ cues }) => cues.some((cue) => OUTSPOKEN.has(cue)));
+  return (isOutspoken(title) ? OUTSPOKEN_TRUST.title : 1) * (isOutspoken(tags) ? OUTSPOKEN_TRUST.tags : 1);
+}
+
 /** Each further phrase of a cue adds less. */
-export function visitCues(field: number, { phrases }: Passage, visit: FeatureVisitor): void {
-  const seen: Cue[] = [];
-  for (const { cues } of phrases)
-    for (const cue of cues) {
-      const hash = LEANING.get(cue);
-      if (hash === undefined) continue;
-      let times = 1;
-      for (const earlier of seen) if (earlier === cue) times++;
-      seen.push(cue);
-      visit(inField(field, hash), 1 / times);
-    }
+export function visitCues(reading: Reading, visit: FeatureVisitor): void {
+  const background = backgroundTrust(reading);
+  reading.passages.forEach(({ phrases, words }, field) => {
+    const seen: Cue[] = [];
+    const trust =
+      field >= VENUE ? background : field === TAGS ? Math.min(1, Math.sqrt(FEW_TAG_WORDS / words.length)) : 1;
+    for (const { cues } of phrases)
+      for (const cue of cues) {
+        const hash = LEANING.get(cue);
+        if (hash === undefined) continue;
+        let times = 1;
+        for (const earlier of seen) if (earlier === cue) times++;
+        seen.push(cue);
+        visit(inField(field, hash), trust / times);
+      }
+  });
 }
 
-export function visitWords(field: number, { words }: Passage, visit: FeatureVisitor): void {
-  const count = Math.min(words.length, WORDS_WEIGHED);
-  const value = 1 / Math.sqrt(count);
-  for (let index = 0; index < count; index++) visit(inField(field, words[index] ?? 0), value);
+/** The words of venues and hosts are left out: they are local names, and teach nothing about another city. */
+export function visitWords({ passages }: Reading, visit: FeatureVisitor): void {
+  for (let field = 0; field < VENUE; field++) {
+    const words = passages[field]?.words ?? [];
+    // A title's first and last words only mark its edges.
+    const [from, until] = field === TITLE ? [1, words.length - 1] : [0, Math.min(words.length, WORDS_WEIGHED)];
+    const value = 1 / Math.sqrt(until - from);
+    for (let index = from; index < until; index++) visit(inField(field, words[index] ?? 0), value);
+  }
 }
 
-export function hourFeature(hour: number | null): number {
-  return hour === null ? ALL_DAY : HOUR_BAND + Math.floor(hour / HOURS_IN_A_BAND);
+export function hourFeature({ hours }: Reading): number {
+  return hours ? HOUR_BAND + Math.floor(hours.latest / HOURS_IN_A_BAND) : ALL_DAY;
 }
 
 /** What the lexicon believes before any training. */

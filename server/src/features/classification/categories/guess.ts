@@ -1,6 +1,6 @@
 import type { Passage, Reading } from "../reading";
 import { isForeign } from "../reading";
-import { chancesFrom, hourFeature, SCORED, visitCues, visitWords, type Weights } from "./features";
+import { backgroundTrust, chancesFrom, hourFeature, SCORED, visitCues, visitWords, type Weights } from "./features";
 
 /** `chances` follow `SCORED`. A guess without grounds rests on nothing that was understood. */
 export type Guess = { chances: number[]; hasGrounds: boolean };
@@ -12,6 +12,7 @@ const [SOURCE_PULL, VENUE_PULL] = [2.5, 2];
 /** So many other listings count half as much as very many. */
 const HALF_TRUSTED = 2;
 const TELLING_COMPANY = 4;
+const TELLING_WORDS = 8;
 const TELLING_SCORE = 1;
 
 const noScores = (): number[] => SCORED.map(() => 0);
@@ -21,13 +22,13 @@ function addTo(sum: number[], row: number[] | undefined, times = 1): void {
 }
 
 /** The learnt words are English, so in another language only the lexicon counts. */
-function scoresOf({ passages, hour }: Reading, weights: Weights, inEnglish: boolean): Scores {
+function scoresOf(reading: Reading, weights: Weights, inEnglish: boolean): Scores {
   const scores = noScores();
   const weigh = (feature: number, value: number): void => addTo(scores, weights.get(feature), value);
-  passages.forEach((passage, field) => visitCues(field, passage, weigh));
+  visitCues(reading, weigh);
   const hasCue = scores.some((score) => score >= TELLING_SCORE);
-  if (inEnglish) passages.forEach((passage, field) => visitWords(field, passage, weigh));
-  weigh(hourFeature(hour), 1);
+  if (inEnglish) visitWords(reading, weigh);
+  weigh(hourFeature(reading), 1);
   return { scores, hasCue };
 }
 
@@ -51,11 +52,21 @@ export function guessCategories(readings: Reading[], weights: Weights, inEnglish
       company.size++;
       addTo(company.chances, chances);
     }
-    return { scores, hasCue, chances, venue };
+    return {
+      scores,
+      hasCue,
+      hasText: text.words.length >= TELLING_WORDS && !isForeign(text),
+      chances,
+      venue,
+      trust: backgroundTrust(reading),
+    };
   });
-  return alone.map(({ scores, hasCue, chances, venue }) => {
-    pull(scores, chances, source, SOURCE_PULL);
-    pull(scores, chances, venue, VENUE_PULL);
-    return { chances: chancesFrom(scores), hasGrounds: hasCue || (inEnglish && source.size >= TELLING_COMPANY) };
+  return alone.map(({ scores, hasCue, hasText, chances, venue, trust }) => {
+    pull(scores, chances, source, trust * SOURCE_PULL);
+    pull(scores, chances, venue, trust * VENUE_PULL);
+    return {
+      chances: chancesFrom(scores),
+      hasGrounds: hasCue || (inEnglish && (hasText || source.size >= TELLING_COMPANY)),
+    };
   });
 }

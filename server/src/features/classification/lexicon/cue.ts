@@ -7,12 +7,15 @@ export type Field = (typeof FIELDS)[number];
 export const CONCERNS = ["children", "sensitive", "errand"] as const;
 export type Concern = (typeof CONCERNS)[number];
 
+/** `nowhere`: the listing has no venue or address. */
+export type Setting = "nowhere" | "libraryByDay";
+
 /** Points towards a hold, or against one, for each of `FIELDS` in order. */
 export type Points = readonly [title: number, tags: number, text: number, venue: number, host: number];
 
 /**
  * Phrases that mean the same to the classifier. Commas part them, `a/b` offers either word, and the last word may take an s.
- * A phrase hides the shorter ones inside it: "board game" is no board.
+ * `^` and `$` are the start and the end of a title. A phrase hides the shorter ones inside it: "board game" is no board.
  */
 export type Cue = {
   name: string;
@@ -21,6 +24,8 @@ export type Cue = {
   leans?: Partial<Record<Category, number>>;
   /** It names a kind of place or host, and so says little in a title. */
   isPlace?: true;
+  /** Its points count only there. */
+  onlyIn?: Setting;
   /** It counts only beside a positive cue of the same concern. */
   confirms?: Partial<Record<Concern, Points>>;
 } & Partial<Record<Concern, Points>>;

@@ -5,16 +5,13 @@ import { PLACES } from "./places";
 import { SENSITIVE } from "./sensitive";
 import { TOPICS } from "./topics";
 
-export { CONCERNS, FIELDS, type Concern, type Cue, type Field } from "./cue";
+export { CONCERNS, FIELDS, type Concern, type Cue, type Field, type Setting } from "./cue";
 
 /** Only a text with one of these is searched for ages, which is slower than reading it. */
 export const AGE_WORDS: Cue = {
   name: "ageWords",
   phrases:
-    "age, aged, grade, grader, gr, year, yr, month, mos, under, 18, 19, 21, u8, u9, u10, u11, u12, u13, u14, u15, u16, u17, u18",
+    "age, aged, grade, grader, gr, k, year, yr, old, month, mos, under, 18, 19, 21, u8, u9, u10, u11, u12, u13, u14, u15, u16, u17, u18",
 };
-
-/** A longer text with few of these is not in English. */
-export const ENGLISH_WORDS = "the and of to for with at is on you your our will this by from are we be or it that join";
 
 export const CUES: Cue[] = [...TOPICS, ...PLACES, ...CHILDREN, ...SENSITIVE, ...ERRANDS, AGE_WORDS];

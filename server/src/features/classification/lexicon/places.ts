@@ -70,13 +70,13 @@ const KINDS: Cue[] = [
   {
     name: "outdoors",
     leans: { community: 1, sports: 0.8 },
-    phrases:
-      "park, preserve, arboretum, botanical, botanic, nature center/centre, conservancy, land trust, audubon, forest, greenway, sierra club",
+    phrases: `park, preserve, arboretum, botanical, botanic, nature center/centre, conservancy, land trust, audubon, forest, greenway, sierra club,
+      wildlife, riverkeeper, watershed`,
   },
   {
     name: "library",
     leans: { community: 1.6, arts: 0.4 },
-    confirms: { children: [0, 0, 0, 1.5, 1.5], sensitive: [0, 0, 0, 0.5, 0.5], errand: [0, 0, 0, 0.5, 0.5] },
+    confirms: { children: [0, 0, 0, 1.5, 1.5], sensitive: [0, 0, 0, 0.5, 0.5], errand: [0, 0, 0, 1, 1] },
     phrases: "library, libraries, branch, bibliothek, bucherei, bibliotheque, biblioteca",
   },
   {
@@ -87,11 +87,15 @@ const KINDS: Cue[] = [
       synagogue, mosque, fellowship hall, methodist, baptist, lutheran, presbyterian, episcopal, unitarian, umc, ministry, ministries`,
   },
   {
+    name: "club",
+    leans: { community: 1 },
+    phrases: "chamber of commerce, association, society, alliance, foundation, coalition",
+  },
+  {
     name: "campus",
     leans: { community: 1 },
     confirms: { errand: [0, 0, 0, 0.5, 1] },
-    phrases:
-      "university, college, campus, department, faculty, institute, school of, chamber of commerce, association, society",
+    phrases: "university, college, campus, department, faculty, institute, school of",
   },
 ];
 

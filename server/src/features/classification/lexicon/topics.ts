@@ -29,9 +29,15 @@ export const TOPICS: Cue[] = [
   {
     name: "billing",
     leans: { concert: 1.2 },
-    phrases: `w, feat, ft, featuring, special guest, with support, live, live at/in/on, world/anniversary/farewell/american/us/fall/summer/spring/winter tour,
+    phrases: `w, feat, ft, featuring, special guest, with support, live, live at/in/on, fall/summer/spring/winter tour,
       the tour, tour 2025/2026/2027/2028/2029/2030, an evening with, and/n friends, and the, doors, standing room, seated show, presents,
-      rock, country, pop, sounds, sessions, brothers, boys, all ages show, no cover, headliner, opener, sold out`,
+      rock, country, pop, sounds, sessions, brothers, boys, all ages show, no cover, headliner, opener, sold out,
+      tour, performs`,
+  },
+  {
+    name: "onTour",
+    leans: { concert: 2, comedy: 0.5 },
+    phrases: "tour $, on tour, world/anniversary/farewell/american/us tour",
   },
   {
     name: "nightlife",
@@ -39,7 +45,8 @@ export const TOPICS: Cue[] = [
     phrases: `nightlife, club night, clubnight, clubbing, dj, djs, deejay, rave, disco, karaoke, dance party/night/floor, dancefloor, burlesque,
       drag, drag show/queen/king/brunch/bingo, techno, house music, deep/tech house, edm, dubstep, drum and/n bass, dance electronic,
       afterparty, after party, bar/pub crawl, ladies night, latin/salsa/bachata/emo/goth/80s/90s/2000s/reggaeton/throwback night/nite/party,
-      open decks, vinyl night, day/rooftop/boat/halloween/costume party, reggaeton, perreo, amapiano, dancehall, fetish, kink, go go, soiree dansante, tanzparty`,
+      open decks, vinyl night, day/rooftop/boat/halloween/costume party, reggaeton, perreo, amapiano, dancehall, fetish, kink, go go, soiree dansante, tanzparty,
+      all night long, last call, dress code, bottle service, b2b, resident dj, dj set, bpm, ladies free, queer party, sapphic, pageant, silent disco`,
   },
   {
     name: "socialDance",
@@ -59,13 +66,14 @@ export const TOPICS: Cue[] = [
     errand: [-2, 0, 0, 0, 0],
     phrases: `festival, fest, carnival, parade, street/county/state/town/harvest/fall/spring/country/renaissance/community/agricultural fair,
       faire, oktoberfest, octoberfest, block/street party, fiesta, powwow, pow wow, fireworks, jamboree, mardi gras, open streets, porchfest,
-      comic con, comicon, tree lighting, night/holiday/christmas market, stadtfest, strassenfest, volksfest, sommerfest, weihnachtsmarkt, feria, fete, kermesse`,
+      comic con, comicon, tree lighting, night/holiday/christmas market, stadtfest, strassenfest, volksfest, sommerfest, weihnachtsmarkt, feria, fete, kermesse,
+      festa, palooza, festivities, harvest/heritage/founders day`,
   },
   {
     name: "celebration",
     leans: { festival: 1.5, community: 1 },
-    phrases: `fair, celebration, annual, expo, convention, pride, homecoming, heritage/founders/harvest/community day/weekend, first/final friday, vendors,
-      corn maze, pumpkin patch, hayride, car/auto/air show, cruise in, diwali, lunar new year, mid autumn, juneteenth, dia de los muertos, jubilee`,
+    phrases: `fair, celebration, annual, expo, convention, pride, homecoming, first/final friday, vendors, corn maze, pumpkin patch, hayride, car/auto/air show, cruise in, diwali, lunar new year, mid autumn, juneteenth, dia de los muertos, jubilee,
+      heritage/harvest weekend, community day`,
   },
   {
     name: "comedy",
@@ -76,23 +84,21 @@ export const TOPICS: Cue[] = [
   {
     name: "laughter",
     leans: { comedy: 1.5 },
-    phrases:
-      "laugh, laughter, funny, funniest, hilarious, joke, comic, comedic, netflix special, snl, tonight show, podcast, satire",
+    phrases: `laugh, laughter, funny, funniest, hilarious, joke, comic, comedic, netflix special, snl, tonight show, podcast, satire,
+      lol, one man/woman show, comedy central/special, headlining comic, humor`,
   },
   {
     name: "stage",
     leans: { arts: 3.5 },
-    phrases: `theatre, theater, theaterevent, theatrical, musical, the musical, opera, operetta, ballet, broadway, playwright, shakespeare, a play, new play, the play, play by,
-      one/two act, staged/play reading, monologue, drama, tony award, music and lyrics, choreography, choreographer, danceevent, dance company/performance/theatre/theater,
-      contemporary/modern dance, circus, cirque, magic show, magician, illusionist, performing arts, performance art, murder mystery, nutcracker, hamlet, macbeth,
-      teatro, schauspiel, oper, spectacle`,
+    phrases: `theatre, theater, theaterevent, theatrical, musical, the musical, opera, operetta, ballet, broadway, playwright, shakespeare, a play, new play, the play, play by, one/two act, staged/play reading, monologue, drama, tony award, music and lyrics, choreography, choreographer, danceevent, dance company/performance/theatre/theater, contemporary/modern dance, circus, cirque, magic show, magician, illusionist, performing arts, performance art, murder mystery, nutcracker, hamlet, macbeth, teatro, schauspiel, oper, touring, best musical, revue, sideshow, vaudeville, romeo, onstage, farce, cast, pulitzer prize winning play, dance concert/recital, variety show`,
   },
   {
     name: "visualArt",
     leans: { arts: 3.2 },
     phrases: `art, artwork, exhibition, exhibitionevent, exhibit, gallery, museum, visual/fine art, visualartsevent, opening/closing/artist/artists reception, artist/gallery/curator/art talk,
       gallery/museum/studio/exhibition/highlights/docent/collection tour, curator, curatorial, art walk/show/crawl/fair, open studio, sculpture, mural, portrait,
-      photography, photographer, photo walk, retrospective, on view, ausstellung, vernissage, kunst, exposition, exposicion, arte, mostra`,
+      photography, photographer, photo walk, retrospective, on view, ausstellung, vernissage, kunst, exposition, exposicion, arte, mostra,
+      gallery/museum/studio/art tour $`,
   },
   {
     name: "making",
@@ -102,13 +108,13 @@ export const TOPICS: Cue[] = [
       collage, mosaic, calligraphy, craft, crafting, crafternoon, crafter, knit, knitting, knitter, crochet, quilt, quilting, quilter, sewing, sew, stitch, stitching, embroidery,
       needlework, weaving, felting, fiber/fibre art, yarn, jewelry, jewellery, beading, stained glass, glassblowing, glass blowing, woodworking, woodturning, carving,
       blacksmithing, origami, zine, bookbinding, papermaking, scrapbooking, macrame, wreath, flower/floral arranging, ikebana, coloring, colouring, diy, make your own,
-      paint and/n sip, sip and/n paint, candle/card/soap making, mending, dyeing`,
+      paint and/n sip, sip and/n paint, candle/card/soap making, mending, dyeing,
+      screenprinting, screen/block printing, lithography, etching, cyanotype, quilling, journaling, junk journal, henna, batik, indigo, fused glass, metalsmithing, silversmithing, pendant, leatherwork, basketry, basket weaving, floral design, sketchbook, sculpting, cross stitch, needlepoint, amigurumi, decorating, ornament, terrarium`,
   },
   {
     name: "letters",
     leans: { arts: 2.4, community: 1.4 },
-    phrases: `poetry, poet, poem, poetry open mic, spoken word, slam, literary, literaryevent, literature, author, book launch/signing/release/talk/tour, novelist, memoir,
-      writer, writing, write, storytelling, storyteller, lesung`,
+    phrases: `poetry, poet, poem, poetry open mic, spoken word, slam, literary, literaryevent, literature, author, book launch/signing/release/talk/tour, novelist, memoir, writer, writing, write, storytelling, storyteller, lesung, novel, bestselling, in conversation, debut novel/collection, creative writing, signing, launch of`,
   },
   {
     name: "culture",
@@ -120,7 +126,9 @@ export const TOPICS: Cue[] = [
     name: "film",
     leans: { film: 4.5 },
     phrases: `film, movie, cinema, screening, screeningevent, documentary, double feature, film festival/fest/series/club/society, movie night, short film, 35mm, 70mm, 16mm,
-      4k restoration, imax, on screen, flick, drive in, kino, cine, pelicula`,
+      4k restoration, imax, on screen, flick, drive in, kino, cine, pelicula,
+      film forum, outdoor movie, movies in the park,
+      theatrical premiere/release`,
   },
   {
     name: "filmCredits",
@@ -135,7 +143,8 @@ export const TOPICS: Cue[] = [
     phrases: `sport, sportsevent, athletic, football, soccer, basketball, baseball, softball, volleyball, hockey, tennis, rugby, cricket, lacrosse, golf, pickleball, badminton,
       ping pong, wrestling, boxing, mma, ufc, wwe, roller derby, rodeo, gymnastics, cross country, track and field, track field, swimming, swim, water polo, rowing, regatta,
       fencing, archery, bowling, curling, skating, skate, skiing, dodgeball, kickball, frisbee, cornhole, bocce, racing, motocross, nascar, monster truck/jam, equestrian,
-      martial art, karate, judo, jiu jitsu, taekwondo, self defense/defence, nba, nhl, nfl, mlb, mls, wnba, ncaa, fc, open gym, fussball, futbol, deporte`,
+      martial art, karate, judo, jiu jitsu, taekwondo, self defense/defence, nba, nhl, nfl, mlb, mls, wnba, ncaa, fc, open gym, fussball, futbol, deporte,
+      padel, squash, racquetball, handball, futsal, pick up game, pickup game/soccer/basketball/volleyball, ballpark, preseason, home opener, doubleheader, tailgate party, disc golf, golf tournament/classic/scramble`,
   },
   {
     name: "exercise",
@@ -144,13 +153,23 @@ export const TOPICS: Cue[] = [
     phrases: `yoga, pilates, fitness, zumba, barre, tai chi, taichi, qigong, qi/chi gong, workout, exercise, aerobics, hiit, crossfit, bootcamp, cardio, strength training,
       jazzercise, stretching, marathon, 5k, 10k, triathlon, parkrun, run/running/walking club/group, fun/group/trail/social run, runner, hike, hiking, hiker, backpacking,
       cycling, cyclist, bike/group/bicycle/gravel ride, biking, bicycle, bicycling, kayak, kayaking, canoe, canoeing, paddle, paddling, paddleboard, stand up paddle/paddleboard/paddleboarding,
-      sailing, rafting, climbing, rock climbing, bouldering, snowshoe, orienteering, wanderung, lauf`,
+      sailing, rafting, climbing, rock climbing, bouldering, snowshoe, orienteering, wanderung, lauf,
+      conditioning, keep fit, yogi, vinyasa, snorkel, trek, ramble, walking group, dance fitness, silver sneakers, silversneakers, water walking, lap swim`,
   },
+  {
+    // Schools have boys' and girls' teams. A theme night changes nothing about a grown-ups' match.
+    name: "adultTeam",
+    leans: { sports: 4.5 },
+    children: [-8.5, -2, 0, 0, 0],
+    sensitive: [-4, 0, 0, 0, 0],
+    phrases:
+      "mens/womens soccer/volleyball/basketball/golf/tennis/lacrosse/hockey/rugby/swimming/wrestling/rowing/cross/track/water/ice",
+  },
+  { name: "fixture", leans: { sports: 3.2 }, phrases: "vs, versus" },
   {
     name: "contest",
     leans: { sports: 1.8 },
-    phrases:
-      "vs, versus, tournament, invitational, championship, league, playoff, scrimmage, race, run, running, walk, walking, ride, bike, trail, miles, km, pace, elevation, trailhead, stroll, fishing, camping, stretch, mens",
+    phrases: `tournament, invitational, championship, league, playoff, scrimmage, race, run, running, walk, walking, ride, bike, trail, miles, km, pace, elevation, trailhead, stroll, fishing, camping, stretch, mens`,
   },
   {
     name: "food",
@@ -158,7 +177,10 @@ export const TOPICS: Cue[] = [
     phrases: `food, foodevent, tasting, dinner, brunch, supper, culinary, cooking, cook off, cookoff, baking, chef, dining, bbq, barbecue, cookout, wine, whiskey, whisky, bourbon,
       tequila, mezcal, sake, cocktail, mixology, sommelier, pairing, beer release/dinner, tap takeover, craft beer, afternoon/high tea, tea ceremony, fish fry, pancake breakfast,
       oyster, crawfish, clambake, pig roast, taste of, restaurant week, farm to table, charcuterie, sourdough, fermentation, canning, cuisine, food truck rally/rodeo/festival,
-      brewery/winery/distillery/food tour, weinprobe, degustation, cata, gastronomia`,
+      brewery/winery/distillery/food tour, weinprobe, degustation, cata, gastronomia,
+      foodie, tea/wine/beer tasting, wine/beer dinner, cooking class, sip and savor, luau, spaghetti, lobster, crab feed,
+      food truck friday/fridays/night/roundup,
+      brewery/winery/distillery/food tour $`,
   },
   {
     name: "farmersMarket",
@@ -187,14 +209,16 @@ export const TOPICS: Cue[] = [
     leans: { community: 3 },
     errand: [-1.5, 0, 0, 0, 0],
     phrases:
-      "meetup, meet up, networking, mixer, mingle, social, singles, speed dating/friending, hangout, get together, business after hours, new friends, coworking, hackathon, demo/pitch night, reunion",
+      "meetup, meet up, networking, mixer, mingle, social, singles, speed dating/friending, hangout, get together, business after hours, new friends, coworking, hackathon, demo/pitch night, reunion, club de lecture, social club",
   },
   {
     name: "learning",
     leans: { community: 2.8 },
     phrases: `lecture, talk, seminar, conference, symposium, colloquium, summit, forum, panel, keynote, speaker, discussion, fireside chat, lunch and learn, lunch learn, education, educational,
       educationevent, businessevent, socialevent, business, entrepreneur, startup, founder, ai, tech, technology, developer, coding, data, science, research, professor, philosophy, history, historical,
-      politics, climate, finance, investing, marketing, leadership, civic, walking/history/ghost/cemetery/guided/historic/garden/farm/house tour, vortrag, charla, conferencia`,
+      politics, climate, finance, investing, marketing, leadership, civic, walking/history/ghost/cemetery/guided/historic/garden/farm/house tour, vortrag, charla, conferencia,
+      grand rounds, roundtable, candidate forum, living history, reenactment, commemoration, heritage, archaeology, cybersecurity, software, agents, economy, democracy, psychology, humanities, planetarium, eclipse, presentation,
+      bus/boat/public/home tour $, walking/history/ghost/guided/garden/farm/house tour $`,
   },
   {
     name: "lesson",
@@ -207,7 +231,8 @@ export const TOPICS: Cue[] = [
     name: "neighbours",
     leans: { community: 2.8 },
     phrases: `community, volunteer, volunteering, cleanup, clean up, workday, work day/party, planting, stewardship, fundraiser, fundraising, gala, luncheon, auction, charity, rally, protest, vigil,
-      open house, grand opening, ribbon cutting, market, flea, bazaar, swap, yard/garage/rummage/book/plant/estate sale, neighborhood, neighbourhood, ceremony, awards, meeting, flohmarkt`,
+      open house, grand opening, ribbon cutting, market, flea, bazaar, swap, yard/garage/rummage/book/plant/estate sale, neighborhood, neighbourhood, ceremony, awards, meeting, flohmarkt,
+      invasive, litter, day of service, adoption event, dedication, activist, solidarity, mutual aid, canvass`,
   },
   {
     name: "nature",
@@ -218,7 +243,7 @@ export const TOPICS: Cue[] = [
   {
     name: "spirit",
     leans: { community: 3, sports: 0.6 },
-    phrases:
-      "meditation, mindfulness, sound bath/healing/meditation, breathwork, reiki, wellness, spiritual, tarot, astrology, psychic, retreat, dharma, buddhist, buddhism, prayer, bible, faith, interfaith, forest bathing",
+    phrases: `meditation, mindfulness, sound bath/healing/meditation, breathwork, reiki, wellness, spiritual, tarot, astrology, psychic, retreat, dharma, buddhist, buddhism, prayer, bible, faith, interfaith, forest bathing,
+      ritual, ceremony circle, satsang, kirtan, chakra, intuition, intuitive, shamanic, cacao, sacred, bodywork, manifestation, consciousness`,
   },
 ];

@@ -1,7 +1,7 @@
 /** Whom the stated ages let in. `fromChildhood` is "5 and up": a child's age, with no upper end. */
 export type StatedAges = { group: "minors" | "fromChildhood" | "adults"; text: string };
 
-const TO = String.raw` ?(?:-|–|—|to|through|thru|and|&) ?`;
+const TO = String.raw`-? ?(?:-|–|—|to|through|thru|and|&) ?`;
 const UNIT = String.raw`(?: ?(?:months?|mos?\.?|years?|yrs?\.?))?`;
 const AGES = String.raw`\bage[sd]?(?: group| range)?:? ?\(?`;
 const UPWARDS = String.raw` ?(?:\+|(?:years? )?(?:and|&|or) (?:up|over|older|above))`;
@@ -14,19 +14,27 @@ const STATEMENT = new RegExp(
     String.raw`${AGES}(?<upToAge>\d\d?) (?:and|&|or) (?:under|younger)`,
     String.raw`${AGES}(?<from>\d\d?)${UPWARDS}`,
     String.raw`\b(?<adult>18|19|21)${UPWARDS}`,
-    String.raw`(?<school>\b(?:grades?|gr\.) ?${GRADE}\b(?:${TO}${GRADE}\b)?|\b\d\d?(?:st|nd|rd|th)[ -]grade(?:rs?)?\b|\bu(?:[89]|1[0-8])\b)`,
+    String.raw`(?<bare>\((?:[2-9]|1[0-5]) ?[-–] ?(?:[6-9]|1[0-8])\))`,
+    String.raw`(?<school>\bk ?[-–] ?\d\d?\b|\b(?:grades?|gr\.) ?${GRADE}\b(?:${TO}${GRADE}\b)?|\b\d\d?(?:st|nd|rd|th)[ -]grade(?:rs?)?\b|\bu(?:[89]|1[0-8])\b)`,
   ].join("|"),
   "gi",
 );
 
 // "Free for ages 3-12" and "ages 12-15 need an adult" are terms of entry to something for everyone.
-const TERMS_BEFORE = /(?:[$€£]\d[\d.]* ?|free |admission |tickets? |discount )(?:for |per |\/ ?)?(?:\w+ )?\(?$/i;
+const TERMS_BEFORE = /(?:[$€£]\d[\d.]* ?|free |under |admission |tickets? |discount )(?:for |per |\/ ?)?(?:\w+ )?\(?$/i;
 const TERMS_AFTER =
   /^[^.\n]{0,12}?(?:[$€£] ?\d|\bfree\b|\bmust\b|\bneed\b|\brequire|\bwelcome\b|\bwith (?:an? )?(?:adult|parent|guardian))/i;
+const NUMBERS =
+  "one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen".split(
+    " ",
+  );
+const NUMBER_WORD = new RegExp(String.raw`\b(?:${NUMBERS.join("|")})\b`, "gi");
 const OLDEST_MINOR = 19;
 
 function groupOf(found: Record<string, string | undefined>): StatedAges["group"] | undefined {
   if (found.school || found.inMonths || found.months) return "minors";
+  // "(8-12)" may as well be hours.
+  if (found.bare) return "fromChildhood";
   const oldest = Number(found.upTo ?? found.upToYears ?? found.upToAge);
   if (oldest) return oldest <= OLDEST_MINOR ? "minors" : "adults";
   const youngest = Number(found.from ?? found.adult);
@@ -34,7 +42,8 @@ function groupOf(found: Record<string, string | undefined>): StatedAges["group"]
 }
 
 /** The ages or school grades that a text says an event is for. */
-export function agesIn(text: string): StatedAges[] {
+export function agesIn(written: string): StatedAges[] {
+  const text = written.replace(NUMBER_WORD, (word) => String(NUMBERS.indexOf(word.toLowerCase()) + 1));
   const stated: StatedAges[] = [];
   for (const match of text.matchAll(STATEMENT)) {
     const group = groupOf(match.groups ?? {});

@@ -1,22 +1,24 @@
-import { CONCERNS, FIELDS, type Concern, type Cue } from "../lexicon";
+import { CONCERNS, FIELDS, type Concern, type Cue, type Setting } from "../lexicon";
 import { hashedWords } from "./words";
 
 /** What a phrase counts towards one concern, by field. */
-type Stake = { points: number[]; confirming: number[] };
+type Stake = { points: number[]; confirming: number[]; onlyIn: Setting | undefined };
 
-export type Phrase = { text: string; length: number; cues: Cue[]; stakes: Record<Concern, Stake | null> };
+export type Phrase = { text: string; length: number; cues: Cue[]; stakes: Record<Concern, Stake[]> };
+
+/** A word that no text has, put on both sides of a title. */
+export const TITLE_EDGE = "zzedgezz";
 
 type Branch = { phrase?: Phrase; next?: Map<number, Branch> };
 
 function spellings(pattern: string): string[] {
-  const singular = pattern
-    .split(/\s+/)
-    .reduce((starts, choice) => starts.flatMap((start) => choice.split("/").map((word) => `${start} ${word}`)), [""]);
-  return singular.flatMap((text) => [text.trim(), ...(/[a-z][a-rt-z]$/.test(text) ? [`${text.trim()}s`] : [])]);
+  const choices = pattern.split(/\s+/).map((choice) => choice.split("/"));
+  const texts = choices.reduce((starts, words) => starts.flatMap((start) => words.map((word) => `${start} ${word}`)));
+  return texts.flatMap((text) => (/[a-z][a-rt-z]$/.test(text) ? [text, `${text}s`] : text));
 }
 
 /** A phrase that belongs to two cues counts once. */
-function weightiest(one: readonly number[] = [], other: readonly number[] = []): number[] {
+function weightiest(one: readonly number[], other: readonly number[] = []): number[] {
   return FIELDS.map((_, field) => {
     const [first, second] = [one[field] ?? 0, other[field] ?? 0];
     return Math.abs(second) > Math.abs(first) ? second : first;
@@ -24,23 +26,30 @@ function weightiest(one: readonly number[] = [], other: readonly number[] = []):
 }
 
 function add(root: Branch, text: string, cue: Cue): void {
-  const words = hashedWords(text);
+  const words = hashedWords(text.replace("^", TITLE_EDGE).replace("$", TITLE_EDGE));
   let branch = root;
   for (const word of words) {
     const next = (branch.next ??= new Map<number, Branch>());
     branch = next.get(word) ?? {};
     next.set(word, branch);
   }
-  branch.phrase ??= { text, length: words.length, cues: [], stakes: { children: null, sensitive: null, errand: null } };
+  branch.phrase ??= {
+    text: text.replace(/[$^]/g, "").trim(),
+    length: words.length,
+    cues: [],
+    stakes: { children: [], sensitive: [], errand: [] },
+  };
   const { cues, stakes } = branch.phrase;
   if (cues.includes(cue)) return;
   cues.push(cue);
-  for (const concern of CONCERNS)
-    if (cue[concern] ?? cue.confirms?.[concern])
-      stakes[concern] = {
-        points: weightiest(stakes[concern]?.points, cue[concern]),
-        confirming: weightiest(stakes[concern]?.confirming, cue.confirms?.[concern]),
-      };
+  for (const concern of CONCERNS) {
+    if (!cue[concern] && !cue.confirms?.[concern]) continue;
+    const earlier = stakes[concern].find(({ onlyIn }) => onlyIn === cue.onlyIn);
+    const stake = earlier ?? { points: [], confirming: [], onlyIn: cue.onlyIn };
+    stake.points = weightiest(stake.points, cue[concern]);
+    stake.confirming = weightiest(stake.confirming, cue.confirms?.[concern]);
+    if (!earlier) stakes[concern].push(stake);
+  }
 }
 
 /** Finds the cues' phrases among hashed words, each once, leaving out any that lies inside a longer one. */

@@ -1,5 +1,5 @@
-import { foldText } from "../../infrastructure/text";
-import type { Evidence, Hold, SourceHints } from "./verdict";
+import { foldText } from "../../../infrastructure/text";
+import type { Evidence, Hold, SourceHints } from "../verdict";
 
 const spaced = (text: string): string => ` ${foldText(text)} `;
 // These scripts put no spaces between words.
