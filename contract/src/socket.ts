@@ -16,6 +16,8 @@ export const closeCodes = {
   catchUp: 1012,
   /** One of the member's sessions ended, perhaps this one. */
   checkSession: 4001,
+  /** The socket sent too many frames that were no message to store. */
+  flooding: 1008,
 } as const;
 
 export const appEvents = {

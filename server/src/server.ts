@@ -54,7 +54,8 @@ export async function startServer({
   const services: Services = {
     ...parts,
     admit: createAdmission(requestDb.pool),
-    hub: createHub(db, log),
+    // A job's statement may take minutes, so its own deadline would be slow to tell that it has gone silent too.
+    hub: createHub(db, log, jobDb.interrupt),
     keyedHash: keyedHasher(secretKey),
     mailKinds: features.flatMap((feature) => feature.mails ?? []),
     throttle: createThrottle(),
@@ -78,6 +79,7 @@ export async function startServer({
       stopper.abort();
       await Promise.all([app.close(), schedule?.stop()]);
       mailer.close();
+      if (!db.embedded) jobDb.interrupt();
       await services.hub.close();
       await Promise.all([...new Set([db, requestDb, jobDb])].map(({ close }) => close()));
     },

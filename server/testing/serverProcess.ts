@@ -11,20 +11,24 @@ export function cliArguments(built = false) {
   return entries ? [`${entries}/cli.js`] : ["--import", "tsx", packagePath("server/src/entries/cli.ts")];
 }
 
-/** `serve` as a process of its own. `env` needs DATABASE_URL, and DATA_DIR and SMTP_URL where they matter. */
-export async function startServerProcess(env: Record<string, string>, { built = false, program = "" } = {}) {
-  const port = env.PORT ?? String(await freePort());
-  const url = `http://127.0.0.1:${port}`;
-  const defaults = {
+/** All that `serve` requires but a database. Nothing listens at its SMTP_URL. */
+export async function serveSettings(port: string) {
+  return {
     PORT: port,
-    PUBLIC_URL: url,
+    PUBLIC_URL: `http://127.0.0.1:${port}`,
     SECRET_KEY: TEST_SECRET,
     SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
     MAIL_FROM: "hello@example.org",
     CONTACT_EMAIL: "help@example.org",
   };
+}
+
+/** `serve` as a process of its own. `env` needs DATABASE_URL, and DATA_DIR and SMTP_URL where they matter. */
+export async function startServerProcess(env: Record<string, string>, { built = false, program = "" } = {}) {
+  const port = env.PORT ?? String(await freePort());
+  const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [...(program ? [program] : cliArguments(built)), "serve"], {
-    env: { ...process.env, ...defaults, ...env },
+    env: { ...process.env, ...(await serveSettings(port)), ...env },
     stdio: ["ignore", "pipe", "inherit"],
   });
   const exited = once(child, "exit");

@@ -23,27 +23,27 @@ const SWEEP_MS = 50;
  * Keeps the wait for the database in one queue in front of the work, where giving up costs nothing. It goes by that
  * queue alone and never by how slow the machine is, so a burst that has finished arriving is served whole.
  */
-export function createAdmission(pool: pg.Pool, limits = ADMISSION): Admission {
+export function createAdmission(pool: pg.Pool): Admission {
   const queue: (Arrival & { since: number })[] = [];
   let standingSince = 0;
   let longSince = Infinity;
   let sweep: NodeJS.Timeout | undefined;
   let isDue = false;
 
-  const hasRoom = (): boolean => pool.waitingCount < limits.poolBacklog;
+  const hasRoom = (): boolean => pool.waitingCount < ADMISSION.poolBacklog;
 
   function admit(): void {
     isDue = false;
     const now = performance.now();
-    while (queue[0] && now - queue[0].since > limits.longestWaitMs) refuseOldest();
+    while (queue[0] && now - queue[0].since > ADMISSION.longestWaitMs) refuseOldest();
     // A few at a time, since work that first reads its body does not show in the pool's backlog at once.
-    for (let started = 0; started < limits.poolBacklog && queue.length > 0 && hasRoom();) {
-      const next = now - standingSince > limits.burstMs ? queue.pop()! : queue.shift()!;
+    for (let started = 0; started < ADMISSION.poolBacklog && queue.length > 0 && hasRoom();) {
+      const next = now - standingSince > ADMISSION.burstMs ? queue.pop()! : queue.shift()!;
       if (next.isGone()) continue;
       next.start();
       started++;
     }
-    if (queue.length < limits.overloadLength / 2) longSince = Infinity;
+    if (queue.length < ADMISSION.overloadLength / 2) longSince = Infinity;
     if (queue.length === 0) clearInterval(sweep);
     else if (hasRoom()) admitSoon();
   }
@@ -69,10 +69,10 @@ export function createAdmission(pool: pg.Pool, limits = ADMISSION): Admission {
       clearInterval(sweep);
       sweep = setInterval(admit, SWEEP_MS).unref();
     }
-    if (queue.push({ ...arrival, since: now }) <= limits.overloadLength) return;
+    if (queue.push({ ...arrival, since: now }) <= ADMISSION.overloadLength) return;
     longSince = Math.min(longSince, now);
-    if (now - longSince < limits.overloadMs) return;
+    if (now - longSince < ADMISSION.overloadMs) return;
     // Two, so that what piled up before the overload was noticed goes too.
-    for (let refused = 0; refused < 2 && queue.length > limits.overloadLength; refused++) refuseOldest();
+    for (let refused = 0; refused < 2 && queue.length > ADMISSION.overloadLength; refused++) refuseOldest();
   };
 }

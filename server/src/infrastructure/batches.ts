@@ -1,5 +1,7 @@
 export type Batcher<Item> = {
   add: (item: Item) => void;
+  /** Puts items that `work` could not take yet ahead of all that wait. */
+  putBack: (items: Item[]) => void;
   /** Resolves once nothing is waiting or at work. */
   drained: () => Promise<void>;
 };
@@ -9,7 +11,7 @@ export type Batcher<Item> = {
  * share the next batch, so load makes batches larger and never adds a wait. `work` must not reject.
  */
 export function createBatcher<Item>(maxSize: number, work: (batch: Item[]) => Promise<void>): Batcher<Item> {
-  const waiting: Item[] = [];
+  let waiting: Item[] = [];
   let running: Promise<void> | undefined;
 
   async function run(): Promise<void> {
@@ -21,6 +23,11 @@ export function createBatcher<Item>(maxSize: number, work: (batch: Item[]) => Pr
   return {
     add(item) {
       waiting.push(item);
+      running ??= run();
+    },
+    putBack(items) {
+      if (items.length === 0) return;
+      waiting = items.concat(waiting);
       running ??= run();
     },
     drained: () => running ?? Promise.resolve(),

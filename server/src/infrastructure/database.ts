@@ -36,6 +36,8 @@ export type Database = Queries & {
   embedded: boolean;
   /** Carries the announcements of an embedded database, in place of NOTIFY. */
   embeddedCommits: EventEmitter<{ announced: [text: string] }>;
+  /** Closes the connections that are in use, which fails the work on them. */
+  interrupt: () => void;
   close: () => Promise<void>;
 };
 
@@ -110,6 +112,8 @@ export function openDatabase(
   pool.on("error", (err) => log.warn({ err }, "idle database connection lost"));
 
   const embeddedCommits: Database["embeddedCommits"] = new EventEmitter();
+  const inUse = new Set<pg.PoolClient>();
+  pool.on("acquire", (client) => inUse.add(client)).on("release", (_, client) => inUse.delete(client));
   const lockWaiters = pLimit(LOCK_WAITERS_AT_ONCE);
 
   function execute(client: pg.PoolClient, { text, values }: Sql): Promise<pg.QueryResult> {
@@ -169,6 +173,7 @@ export function openDatabase(
     url,
     embedded,
     embeddedCommits,
+    interrupt: () => inUse.forEach((client) => void client.end()),
     close: () => pool.end(),
   };
 }

@@ -11,6 +11,8 @@ export type Hub = {
   /** False while announcements would be missed. Take no sockets then. */
   isListening: () => boolean;
   attach: (userId: string, socket: WebSocket) => void;
+  /** Those on this server. */
+  openSocketsOf: (userId: string) => number;
   close: () => Promise<void>;
 };
 
@@ -22,7 +24,8 @@ export function writeTo(socket: WebSocket, text: string): void {
   else socket.send(text);
 }
 
-export function createHub(db: Database, log: Log): Hub {
+/** `onDatabaseLost` is called when the hub's own connection, which is probed all the time, breaks or falls silent. */
+export function createHub(db: Database, log: Log, onDatabaseLost: () => void): Hub {
   const socketsByUser = new Map<string, Set<WebSocket>>();
   let subscription: Subscription | undefined;
 
@@ -39,6 +42,7 @@ export function createHub(db: Database, log: Log): Hub {
 
   function onLost(): void {
     socketsByUser.forEach((sockets) => sockets.forEach((socket) => socket.close(closeCodes.catchUp)));
+    onDatabaseLost();
   }
 
   return {
@@ -55,6 +59,8 @@ export function createHub(db: Database, log: Log): Hub {
         if (sockets.size === 0) socketsByUser.delete(userId);
       });
     },
+    openSocketsOf: (userId) =>
+      [...(socketsByUser.get(userId) ?? [])].filter((socket) => socket.readyState === socket.OPEN).length,
     close: async () => subscription?.close(),
   };
 }

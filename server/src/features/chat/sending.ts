@@ -1,42 +1,12 @@
-import { randomUUID } from "node:crypto";
-import { bounds, type Conversation, type Message } from "@meetup/contract";
+import { bounds } from "@meetup/contract";
 import type { Allowance } from "../../infrastructure/allowances";
 import { createBatcher } from "../../infrastructure/batches";
-import { sql, sqlState, type Queries, type Transaction } from "../../infrastructure/database";
-import { queueMail, type MailAddressee } from "../../infrastructure/mailQueue";
-import { asRefusal, type Refusal } from "../../infrastructure/refusal";
+import { isOutage } from "../../infrastructure/database";
+import { fileUnder } from "../../infrastructure/memo";
+import { asRefusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { MINUTE } from "../../infrastructure/time";
-import { messagePush, wantsPush } from "../notifications";
-import { maySee, notBlocked } from "../people";
-import { accountHidden, chatClosed, isReadable, noSuchChat, otherMembers, membershipOf } from "./access";
-import { messageJson } from "./history";
-import { GROUP_MAIL, MESSAGE_MAIL } from "./mails";
-import { lockConversations } from "./membership";
-
-/** A message on its way in. `refuse` reaches only the socket that it came on. */
-export type Submission = {
-  senderId: string;
-  conversationId: string;
-  text: string;
-  clientId?: string;
-  refuse: (refusal: Refusal) => void;
-};
-
-/** What the database says of one submission. */
-type Standing = {
-  type: Conversation["type"];
-  groupName: string | null;
-  lastPosition: number;
-  readable: boolean;
-  senderShown: boolean;
-  senderName: string;
-  recipients: { id: string; push: boolean }[] | null;
-  /** The message that this `clientId` already stored. */
-  earlier: Message | null;
-};
-
-type Refused = [Submission, Refusal][];
+import { storeBatch, type Submission } from "./storing";
 
 const MESSAGE_RATE: Allowance = {
   name: "messages",
@@ -45,106 +15,8 @@ const MESSAGE_RATE: Allowance = {
   message: `You can send ${bounds.messagesPerMinute} messages a minute. Wait a moment, then try again.`,
 };
 const MESSAGES_PER_COMMIT = 200;
-const FOREIGN_KEY_VIOLATION = "23503";
-
-/** In the batch's order, with null where the sender was never a member. */
-async function readStandings(tx: Queries, batch: Submission[]): Promise<(Standing | null)[]> {
-  const sender = sql`membership.user_id`;
-  const recipient = sql`other.user_id`;
-  const kind = sql`CASE c.type WHEN 'group' THEN 'group' ELSE 'message' END`;
-  const rows = await tx.many<{ standing: Standing | null }>(sql`
-    SELECT (
-      SELECT json_build_object(
-        'type', c.type, 'groupName', c.name, 'lastPosition', c.last_position, 'readable', ${isReadable()},
-        'senderShown', ${maySee(sender, sender)},
-        'senderName', (SELECT display_name FROM profiles WHERE user_id = ${sender}),
-        'recipients', (
-          SELECT json_agg(json_build_object('id', ${recipient}, 'push', ${wantsPush(recipient, kind)}))
-          FROM ${otherMembers(sender)} AND (c.type = 'direct' OR ${notBlocked(sender, recipient)})),
-        'earlier', (
-          SELECT ${messageJson()} FROM messages m
-          WHERE m.sender_id = ${sender} AND m.conversation_id = c.id AND m.client_id = given.client_id))
-      FROM ${membershipOf(sql`given.sender_id`, sql`given.conversation_id`)}) AS standing
-    FROM unnest(
-      ${batch.map(({ senderId }) => senderId)}::uuid[],
-      ${batch.map(({ conversationId }) => conversationId)}::uuid[],
-      ${batch.map(({ clientId }) => clientId)}::text[]
-    ) WITH ORDINALITY given (sender_id, conversation_id, client_id, turn)
-    ORDER BY turn`);
-  return rows.map(({ standing }) => standing);
-}
-
-function refusalOf({ readable, type, recipients, senderShown }: Standing): Refusal | undefined {
-  // A direct chat with no recipient is one whose other member deleted their account.
-  if (!readable || (type === "direct" && !recipients)) return chatClosed();
-  return senderShown ? undefined : accountHidden();
-}
-
-async function insertMessages(tx: Queries, messages: Message[], now: Date): Promise<void> {
-  await tx.run(sql`
-    WITH stored AS (
-      INSERT INTO messages (id, conversation_id, position, sender_id, client_id, text, created_at)
-      SELECT *, ${now}::timestamptz FROM json_to_recordset(${JSON.stringify(messages)})
-        AS given (id uuid, "conversationId" uuid, position integer, "senderId" uuid, "clientId" text, text text)
-      RETURNING conversation_id, position)
-    UPDATE conversations c SET last_position = newest.position, last_activity_at = ${now}
-    FROM (SELECT conversation_id, max(position) AS position FROM stored GROUP BY conversation_id) newest
-    WHERE c.id = newest.conversation_id AND c.id = ANY (${messages.map(({ conversationId }) => conversationId)})`);
-}
-
-function announceMessage(tx: Transaction, own: Message, senderId: string, { recipients, groupName }: Standing): void {
-  const { clientId, ...shared } = own;
-  const recipientIds = recipients?.map(({ id }) => id) ?? [];
-  const pushIds = recipients?.flatMap(({ id, push }) => (push ? id : [])) ?? [];
-  tx.announce([senderId], { type: "message:new", data: own });
-  tx.announce(recipientIds, { type: "message:new", data: shared });
-  if (pushIds.length > 0) tx.announce(pushIds, messagePush(shared, groupName));
-}
-
-/** Positions are handed out under each chat's lock, so they follow commit order and `?after=` can skip none. */
-async function storeBatch(tx: Transaction, batch: Submission[], now: Date): Promise<Refused> {
-  await lockConversations(tx, sql`c.id = ANY (${batch.map(({ conversationId }) => conversationId)})`);
-  const standings = await readStandings(tx, batch);
-  const refusals: Refused = [];
-  const accepted = new Map<string, Message>();
-  const lastPositions = new Map<string, number>();
-  const toMail: Record<Conversation["type"], MailAddressee[]> = { direct: [], group: [] };
-
-  batch.forEach((submission, turn) => {
-    const { senderId, conversationId, text, clientId } = submission;
-    const standing = standings[turn];
-    if (!standing) return refusals.push([submission, noSuchChat()]);
-    const id = randomUUID();
-    const key = clientId ? senderId + conversationId + clientId : id;
-    const stored = standing.earlier ?? accepted.get(key);
-    // Announced like any other message, or it could overtake those before it.
-    if (stored) return tx.announce([senderId], { type: "message:new", data: stored });
-    const refusal = refusalOf(standing);
-    if (refusal) return refusals.push([submission, refusal]);
-
-    const { senderName, lastPosition, recipients, type } = standing;
-    const position = (lastPositions.get(conversationId) ?? lastPosition) + 1;
-    const message = {
-      id,
-      conversationId,
-      position,
-      senderId,
-      senderName,
-      text,
-      createdAt: now.toISOString(),
-      clientId,
-    };
-    lastPositions.set(conversationId, position);
-    accepted.set(key, message);
-    announceMessage(tx, message, senderId, standing);
-    for (const recipient of recipients ?? []) toMail[type].push({ userId: recipient.id, subjectId: conversationId });
-  });
-
-  if (accepted.size > 0) await insertMessages(tx, [...accepted.values()], now);
-  await queueMail(tx, MESSAGE_MAIL, toMail.direct, now);
-  await queueMail(tx, GROUP_MAIL, toMail.group, now);
-  return refusals;
-}
+// A commit that takes longer than this no longer keeps other chats' messages waiting.
+const OVERTAKEN_AFTER_MS = 250;
 
 export type MessageIntake = {
   /** Throws only when the sender is over their rate. Every other outcome comes later, by a frame or `refuse`. */
@@ -152,29 +24,67 @@ export type MessageIntake = {
   drained: () => Promise<void>;
 };
 
-/** Messages that arrive while one commit is on its way share the next. */
+/** Messages that arrive while one commit is on its way share the next. A chat that is held up delays only itself. */
 export function createMessageIntake({ db, clock, throttle, log }: Services): MessageIntake {
-  const commit = (batch: Submission[]): Promise<Refused> => db.transaction((tx) => storeBatch(tx, batch, clock()));
+  /** Each chat that has a write under way, with the messages that came for it since. This keeps them in order. */
+  const waitingByChat = new Map<string, Submission[]>();
+  const writes = new Set<Promise<void>>();
 
-  const { add, drained } = createBatcher<Submission>(MESSAGES_PER_COMMIT, async (batch) => {
+  async function commit(batch: Submission[], retryLocks: boolean): Promise<void> {
+    const refusals = await db.transaction((tx) => storeBatch(tx, batch, clock()), { retryLocks });
+    for (const [submission, refusal] of refusals) submission.refuse(refusal);
+  }
+
+  function refuseAll(batch: Submission[], err: unknown): void {
+    log.error({ err }, "could not store messages");
+    for (const submission of batch) submission.refuse(asRefusal(err));
+  }
+
+  function release(chatId: string): void {
+    batcher.putBack(waitingByChat.get(chatId) ?? []);
+    waitingByChat.delete(chatId);
+  }
+
+  async function writeAlone([chatId, submissions]: [string, Submission[]]): Promise<void> {
+    await commit(submissions, true).catch((error: unknown) => refuseAll(submissions, error));
+    release(chatId);
+  }
+
+  async function write(batch: Submission[]): Promise<void> {
+    const byChat = new Map<string, Submission[]>();
+    for (const submission of batch) fileUnder(byChat, submission.conversationId, submission);
+    for (const chatId of byChat.keys()) waitingByChat.set(chatId, []);
     try {
-      const refusals = await commit(batch).catch((error: unknown) => {
-        // Someone in the batch was deleted just now. The others' messages must not fail with theirs.
-        if (sqlState(error) === FOREIGN_KEY_VIOLATION) return commit(batch);
-        throw error;
-      });
-      for (const [submission, refusal] of refusals) submission.refuse(refusal);
-    } catch (err) {
-      log.error({ err }, "could not store messages");
-      for (const submission of batch) submission.refuse(asRefusal(err));
+      await commit(batch, false);
+    } catch (error) {
+      // One chat's held row or deleted member failed them all, so each goes again by itself.
+      if (!isOutage(error)) return void (await Promise.all([...byChat].map(writeAlone)));
+      refuseAll(batch, error);
     }
+    for (const chatId of byChat.keys()) release(chatId);
+  }
+
+  const batcher = createBatcher<Submission>(MESSAGES_PER_COMMIT, async (arrived) => {
+    const batch = arrived.filter((submission) => !waitingByChat.get(submission.conversationId)?.push(submission));
+    if (batch.length === 0) return;
+    await new Promise((proceed) => {
+      const overtaking = setTimeout(proceed, OVERTAKEN_AFTER_MS);
+      const written = write(batch).then(() => {
+        clearTimeout(overtaking);
+        proceed(writes.delete(written));
+      });
+      writes.add(written);
+    });
   });
 
   return {
     submit(submission) {
       throttle(MESSAGE_RATE, submission.senderId, clock());
-      add(submission);
+      batcher.add(submission);
     },
-    drained,
+    async drained() {
+      do await Promise.all(writes).then(batcher.drained);
+      while (writes.size > 0);
+    },
   };
 }

@@ -3,6 +3,7 @@ import type { RawData } from "ws";
 import * as z from "zod";
 import { writeTo } from "../../infrastructure/hub";
 import { asRefusal, parseInput, Refusal } from "../../infrastructure/refusal";
+import type { Clock } from "../../infrastructure/time";
 import type { MessageIntake } from "../chat";
 import type { MemberSocket } from "./memberSocket";
 
@@ -18,12 +19,15 @@ function parseJson(bytes: RawData): unknown {
   }
 }
 
-/** Acts on one frame from the app. A bad frame is answered with `error`, and the socket stays open. */
-export function handleFrame(intake: MessageIntake, socket: MemberSocket, bytes: RawData): void {
+/** Acts on one frame from the app. A bad frame is answered with `error`, and the socket stays open unless they keep coming. */
+export function handleFrame(intake: MessageIntake, clock: Clock, socket: MemberSocket, bytes: RawData): void {
   // A client can keep sending after it was told to close.
   if (socket.readyState !== socket.OPEN) return;
   const frame = parseJson(bytes);
-  const reply = (answer: ServerFrame): void => writeTo(socket, JSON.stringify(answer));
+  function reply(answer: ServerFrame): void {
+    writeTo(socket, JSON.stringify(answer));
+    socket.countStrayFrame(clock());
+  }
   const refuse = ({ code, message }: Refusal): void =>
     reply({ type: "error", data: { code, message, clientId: namesClientId.safeParse(frame).data?.data.clientId } });
   try {

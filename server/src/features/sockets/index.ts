@@ -6,16 +6,18 @@ import type { Feature } from "../../infrastructure/feature";
 import type { Services } from "../../infrastructure/services";
 import { createMessageIntake } from "../chat";
 import { handleFrame } from "./frames";
-import { admitHandshake, declineUpgrade, refuseHandshake } from "./handshake";
+import { admitHandshake, declineUpgrade } from "./handshake";
 import { checkSessions, MemberSocket } from "./memberSocket";
 
 export const HEARTBEAT_MS = 30_000;
 const SESSIONS_PER_CHECK = 1000;
 
-const options: ServerOptions<typeof MemberSocket> & { closeTimeout: number } = {
+const options: ServerOptions<typeof MemberSocket> & { closeTimeout: number; maxFragments: number } = {
   noServer: true,
   WebSocket: MemberSocket,
   maxPayload: bounds.bodyBytes,
+  // Fragments raise no event, so they would escape the count of stray frames.
+  maxFragments: 64,
   closeTimeout: 2000,
   handleProtocols: (offered) => offered.has(BEARER_PROTOCOL) && BEARER_PROTOCOL,
 };
@@ -30,12 +32,17 @@ function serveSockets(app: FastifyInstance, services: Services): void {
   const sessionChecks = createBatcher<MemberSocket>(SESSIONS_PER_CHECK, (batch) => checkSessions(services, batch));
 
   function onMessage(this: WebSocket, bytes: RawData): void {
-    handleFrame(intake, this as MemberSocket, bytes);
+    handleFrame(intake, services.clock, this as MemberSocket, bytes);
+  }
+
+  function onPing(this: WebSocket): void {
+    (this as MemberSocket).countStrayFrame(services.clock());
   }
 
   function onPong(this: WebSocket): void {
     const socket = this as MemberSocket;
-    if (!socket.answeredPing) sessionChecks.add(socket);
+    if (socket.answeredPing) socket.countStrayFrame(services.clock());
+    else sessionChecks.add(socket);
     socket.answeredPing = true;
   }
 
@@ -44,16 +51,14 @@ function serveSockets(app: FastifyInstance, services: Services): void {
       return declineUpgrade(app.server, request, stream, head);
     }
     stream.on("error", ignoreError);
-    admitHandshake(services, request).then(
-      ({ id, sessionId }) =>
-        server.handleUpgrade(request, stream, head, (socket) => {
-          socket.userId = id;
-          socket.sessionId = sessionId;
-          socket.on("message", onMessage).on("pong", onPong).on("error", ignoreError);
-          services.hub.attach(id, socket);
-          sessionChecks.add(socket);
-        }),
-      (error) => refuseHandshake(stream, error),
+    admitHandshake(services, request, stream, ({ id, sessionId }) =>
+      server.handleUpgrade(request, stream, head, (socket) => {
+        socket.userId = id;
+        socket.sessionId = sessionId;
+        socket.on("message", onMessage).on("ping", onPing).on("pong", onPong).on("error", ignoreError);
+        services.hub.attach(id, socket);
+        sessionChecks.add(socket);
+      }),
     );
   });
 

@@ -2,13 +2,28 @@ import { closeCodes } from "@meetup/contract";
 import { WebSocket } from "ws";
 import { sql } from "../../infrastructure/database";
 import type { Services } from "../../infrastructure/services";
+import { MINUTE } from "../../infrastructure/time";
 import { recordPresence } from "../notifications";
+
+const STRAY_FRAMES_A_MINUTE = 1000;
 
 /** Its state is fields and not closures, which would cost every idle socket memory. */
 export class MemberSocket extends WebSocket {
   userId = "";
   sessionId = "";
   answeredPing = true;
+  private strayFrames = 0;
+  private strayMinute = 0;
+
+  /** Counts a frame that stored no message: a refused one, a malformed one or a ping. Too many close the socket. */
+  countStrayFrame(now: Date): void {
+    const minute = Math.floor(now.getTime() / MINUTE);
+    if (minute !== this.strayMinute) [this.strayMinute, this.strayFrames] = [minute, 0];
+    if (++this.strayFrames <= STRAY_FRAMES_A_MINUTE) return;
+    this.close(closeCodes.flooding, `At most ${STRAY_FRAMES_A_MINUTE} refused frames a minute.`);
+    // What it has sent since is not even read.
+    this.pause();
+  }
 }
 
 /**
