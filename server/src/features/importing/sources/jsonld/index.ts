@@ -12,7 +12,7 @@ import { hasDate, joinPages, parsePage, type Page } from "./page";
 const MOST_LIST_PAGES = 20;
 const MOST_LINKS = 1000;
 const LINKED_PAGE = { maxBytes: 5 * MEGABYTE, timeoutMs: 20_000 };
-// Links of one kind are given up when this many of them have led to no event.
+// Links of one kind are given up when this many of them have led to no event, and all at four times as many.
 const TRIES_OF_A_KIND = 12;
 // Each run looks again at this many pages that nothing says have changed. If one has, it looks at all.
 const SPOT_CHECKS = 2;
@@ -113,6 +113,7 @@ class Crawl {
   }
 
   private isPromising(url: string): boolean {
+    if (this.linked.size >= 4 * TRIES_OF_A_KIND && this.pages.every(({ events }) => events.length === 0)) return false;
     const kind = this.kindOf(url);
     const tried = [...this.linked].filter(([other]) => this.kindOf(other) === kind);
     return tried.length < TRIES_OF_A_KIND || tried.some(([, { events }]) => events.length > 0);

@@ -58,7 +58,7 @@ test("an unchanged site costs a few conditional requests, and every page is chec
 test("a link whose words change is read at once, and one that leaves the list takes its event along", async () => {
   const { read, pages } = await programme();
   await read();
-  pages["/whats-on?page=2"] = `${linksTo("/e/3")}<a href="/e/5">Moved</a>`;
+  pages["/whats-on?page=2"] = `${linksTo("/e/3")}<li>${linksTo("/e/5")} Moved!</li>`;
   pages["/e/5"] = gig(5, { startDate: "2030-06-20T20:00" });
   const { events, titles } = await read(HOUR);
   expect(titles).not.toContain("The Swifts");
@@ -161,4 +161,15 @@ test("a host gets one request at a time, from all its sources, a Crawl-delay apa
   expect([arrivals.length, open.most]).toEqual([6, 1]);
   // A floor, which a busy machine can only raise.
   expect(Math.min(...arrivals.slice(1).map((time, index) => time - arrivals[index]!))).toBeGreaterThanOrEqual(50);
+});
+
+test("an event that the list gives in full is not fetched, and one that it only names or dates is", async () => {
+  const { read, pages, takeAsked } = await programme();
+  const preview = (index: number, startDate?: string) =>
+    gig(index, { url: `/e/${index}`, startDate, location: undefined });
+  pages["/whats-on"] =
+    gig(0, { url: "/e/0" }) + preview(1, "2030-06-11") + preview(2) + linksTo("/e/0", "?genre=jazz", "/contact");
+  const full = { hasTime: true, venueName: "Blue Hall", otherProviderIds: [] };
+  expect(await read()).toMatchObject({ events: [full, full, full], skipped: [] });
+  expect(takeAsked()).toEqual(["/robots.txt", "/whats-on", "/e/1", "/e/2"]);
 });

@@ -1,9 +1,10 @@
 import { isTag, type Element } from "domhandler";
+import { memoized } from "../../../../infrastructure/memo";
 import { siteOf } from "../../fetching/hosts";
 import { digest } from "../feed";
-import { linksOf, pageAddress, type Html, type Link } from "../html";
+import { linksOf, pageAddress, textIn, type Html, type Link } from "../html";
 
-/** `wording` changes when a link's words do, as when "Sold out" or "Cancelled" is added. */
+/** `wording` changes when the words on a link's card do, as when "Sold out" or "Cancelled" is added. */
 export type ProgrammeLinks = { pages: { url: string; wording: string }[]; next?: string };
 
 export const PROGRAMME_WORDS =
@@ -14,19 +15,35 @@ const NO_PAGE = /\.(?:jpe?g|png|gif|webp|avif|svg|ico|pdf|zip|mp[34]|mov|docx?|x
 const NOT_TO_FOLLOW =
   /\/(?:wp-(?:admin|login|json)|log-?(?:in|out)|sign-?(?:in|out|up)|cart|basket|checkout|account|unsubscribe|search|feed|tags?|category|author|cdn-cgi)(?:[/.?]|$)|[?&](?:add-to-cart|action|share|replytocom|ical|outlook-ical|format|print|lang)=/i;
 const NEXT_WORDS =
-  /^(?:next|more|later|(?:load|show|see|view) more|weiter|nächste|mehr|suivante?|page suivante|siguiente|volgende)(?: (?:page|events|shows|month|seite|veranstaltungen))?\W*$|^[›»→>]$/i;
+  /^(?:(?:next|later|nächste|suivante?|page suivante|siguiente|volgende)(?: (?:page|events|shows|month|seite))?|(?:(?:load|show|see|view) )?more (?:events|shows))\W*$/i;
+// These also stand on each event's card.
+const MORE_WORDS = /^(?:(?:(?:load|show|see|view) )?more|weiter|mehr|[›»→>])\W*$/i;
+const EVENT_PARAMETER = /[?&](?:\w*id|p|e|event|show|slug)=/i;
 const PAGE_NUMBER = /(?<=\/(?:page|seite)\/|[?&](?:page|paged|pg|seite|tribe_paged)=)\d+/i;
 
 /** Pages that are probably of one kind: `/events/a` and `/events/b`, or `/show.php?id=1` and `?id=2`. */
 export function kindOf(url: string): string {
   const { pathname, searchParams } = new URL(url);
-  const segments = pathname.split("/").filter(Boolean);
-  const folders = segments.slice(0, -1).slice(0, 2);
-  const path =
-    searchParams.size > 0 && segments.length < 2
-      ? pathname
-      : `/${folders.filter((name) => !/[\d-]/.test(name) || name === folders[0]).join("/")}`;
-  return `${path.replace(/\d+/g, "0")}?${[...searchParams.keys()].join()}`;
+  const [first = "", second = "", ...deeper] = pathname.split("/").filter(Boolean);
+  // At the top, "/about" is a fixed page and "/jazz-night-with-owls" may be an event.
+  const atTop = searchParams.size > 0 ? first : /\d|-.*-/.test(first) ? "*" : "";
+  const path = !second ? atTop : deeper.length > 0 && !/[\d-]/.test(second) ? `${first}/${second}` : first;
+  return `/${path.replace(/\d+/g, "0")}?${[...searchParams.keys()].join()}`;
+}
+
+/** The same for every page and filter of one list. */
+function listOf(url: string): string {
+  return new URL(url).pathname.replace(/\/(?:(?:page|seite)\/\d+\/?)?$/, "");
+}
+
+/** The list item or card that holds a link, where "Sold out" may stand beside it. */
+function cardOf(link: Element): Element {
+  const [parent, grandparent] = [link.parent, link.parent?.parent];
+  return (
+    [parent, grandparent].find((up): up is Element =>
+      Boolean(up && isTag(up) && /^(?:li|tr|article)$/.test(up.name)),
+    ) ?? link
+  );
 }
 
 /** Whether it stands in the site's menus. An article's own header and footer are none. */
@@ -45,11 +62,14 @@ function nextPage(links: Link[], url: string): string | undefined {
   const following = Number(PAGE_NUMBER.exec(url)?.[0] ?? 1) + 1;
   const ways: ((link: Link) => boolean)[] = [
     ({ element }) => /\bnext\b/i.test(element.attribs.rel ?? ""),
-    ({ text }) => NEXT_WORDS.test(text) && links.filter((other) => other.text === text).length <= 2,
+    ({ text }) => NEXT_WORDS.test(text),
     (link) => Number(PAGE_NUMBER.exec(link.url)?.[0]) === following,
-    ({ element }) => /(?:^|[\s_-])next(?:$|[\s_-])/i.test(element.attribs.class ?? ""),
+    ({ url: link, text, element }) =>
+      (MORE_WORDS.test(text) || /(?:^|[\s_-])next(?:$|[\s_-])/i.test(element.attribs.class ?? "")) &&
+      listOf(link) === listOf(url) &&
+      !EVENT_PARAMETER.test(link),
   ];
-  const candidates = links.filter(({ text }) => text.length < 40).slice(-2000);
+  const candidates = links.filter(({ text }) => text.length < 40);
   return ways.map((way) => candidates.find(way)).find(Boolean)?.url;
 }
 
@@ -71,32 +91,28 @@ export function programmeLinks(html: Html, url: string, data: PageData): Program
 
   const [stated, described] = [new Set(addresses(data.stated)), new Set(addresses(data.described))];
   const eventKinds = new Set([...stated, ...described].map(kindOf));
-  const folder = pathname.replace(/\/(?:page\/\d+\/?)?$/, "");
-  const isLikely = (link: string): boolean => {
-    const target = new URL(link);
-    return (
+  const list = listOf(url);
+  const isLikely = memoized(
+    (link) =>
       eventKinds.has(kindOf(link)) ||
-      (folder !== "" && target.pathname.startsWith(`${folder}/`)) ||
-      PROGRAMME_WORDS.test(kindOf(link))
-    );
-  };
+      (list !== "" && listOf(link).startsWith(`${list}/`)) ||
+      PROGRAMME_WORDS.test(kindOf(link)),
+  );
+  const isAnotherView = (link: string): boolean =>
+    link === next || PAGE_NUMBER.test(link) || ([list, ""].includes(listOf(link)) && !EVENT_PARAMETER.test(link));
 
-  const words = new Map([...stated].map((link) => [link, ""]));
-  for (const { url: link, text, element } of links) {
-    const isWanted =
-      element.name === "a" && !PAGE_NUMBER.test(link) && (isLikely(link) || (!data.hasEvents && !isInMenu(element)));
-    if (isWanted) words.set(link, (words.get(link) ?? "") + text);
+  const cards = new Map([...stated].filter((link) => !described.has(link)).map((link) => [link, new Set<Element>()]));
+  for (const { url: link, element } of links) {
+    if (element.name !== "a" || described.has(link) || isAnotherView(link)) continue;
+    if (isLikely(link) || (!data.hasEvents && !isInMenu(element)))
+      cards.set(link, (cards.get(link) ?? new Set<Element>()).add(cardOf(element)));
   }
-  const pages = [...words]
-    .filter(
-      ([link]) =>
-        link !== next &&
-        !described.has(link) &&
-        (stated.has(link) || new URL(link).pathname !== "/" || link.includes("?")),
-    )
-    .map(([link, text]) => ({ url: link, wording: digest(text).slice(0, 8) }));
-  return {
-    pages: [...pages.filter((page) => isLikely(page.url)), ...pages.filter((page) => !isLikely(page.url))],
-    next,
-  };
+  const wordings = new Map<Element, string>();
+  for (const card of [...cards.values()].flatMap((some) => [...some]))
+    if (!wordings.has(card)) wordings.set(card, digest(textIn(card)).slice(0, 8));
+  const pages = [...cards].map(([link, some]) => ({
+    url: link,
+    wording: [...some].map((card) => wordings.get(card)).join(""),
+  }));
+  return { pages: pages.toSorted((a, b) => Number(isLikely(b.url)) - Number(isLikely(a.url))), next };
 }

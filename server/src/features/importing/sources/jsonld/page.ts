@@ -28,6 +28,11 @@ export function hasDate({ start, schedules }: PageEvent): boolean {
   return start !== undefined || schedules.length > 0;
 }
 
+/** Whether a list says when and where, so that the event's own page need not be read. */
+function isGivenInFull({ start = "", schedules, venueName, address, location, online }: PageEvent): boolean {
+  return (start.includes(":") || schedules.length > 0) && [venueName, address, location, online].some(Boolean);
+}
+
 function isStated(value: unknown): boolean {
   return Array.isArray(value) ? value.length > 0 : Boolean(value);
 }
@@ -59,11 +64,10 @@ export function parsePage(bytes: Buffer, { charset, url }: FeedContext): Page {
     events.map((event) => toPageEvent(event, resolve, html.baseUrl)),
   );
   const events = joinForms(inJson, inMicrodata);
-  const stated = [
-    ...forms.flatMap(({ listedLinks }) => listedLinks),
-    ...events.flatMap((event) => (hasDate(event) ? [] : (event.officialUrl ?? []))),
-  ];
-  const described = events.flatMap((event) => (hasDate(event) ? (event.officialUrl ?? []) : []));
+  const linksOfThose = (wanted: boolean): string[] =>
+    events.flatMap((event) => (isGivenInFull(event) === wanted ? (event.officialUrl ?? []) : []));
+  const stated = [...forms.flatMap(({ listedLinks }) => listedLinks), ...linksOfThose(false)];
+  const described = linksOfThose(true);
   const links = url ? programmeLinks(html, url, { stated, described, hasEvents: events.some(hasDate) }) : undefined;
   return { url, events, skipped, isWhole: skipped.length === 0 && !html.isCut, picture: sharePictureOf(html), links };
 }
@@ -80,6 +84,16 @@ function withPagePictures(pages: Page[]): PageEvent[] {
     const isOwn = imageUrl && isOneShow && titles.get(imageUrl)?.size === 1 && !isNamedAsLogo(imageUrl);
     return isOwn ? events.map((event) => ({ ...event, imageUrl: event.imageUrl ?? imageUrl })) : events;
   });
+}
+
+/** Drops what a list says of an event whose own page says it in full. `events` are the pages', in their order. */
+function withoutPreviews(pages: Page[], events: PageEvent[]): PageEvent[] {
+  const isOnList = pages.flatMap((page) => page.events.map(() => page.links !== undefined));
+  const keyOf = ({ officialUrl }: PageEvent, start?: string): string => `${officialUrl}|${start?.slice(0, 10)}`;
+  const known = new Set(
+    events.flatMap((event, index) => (isOnList[index] ? [] : [keyOf(event), keyOf(event, event.start)])),
+  );
+  return events.filter((event, index) => !isOnList[index] || !known.has(keyOf(event, event.start)));
 }
 
 function datesOf(events: PageEvent[], now: Date): Pick<FeedContent, "records" | "skipped"> {
@@ -113,12 +127,8 @@ function datesOf(events: PageEvent[], now: Date): Pick<FeedContent, "records" | 
 
 /** The records of a site's pages together. Where two state the same event, the later page counts. */
 export function joinPages(pages: Page[], now: Date): FeedContent {
-  const events = withPagePictures(pages);
-  const dated = new Set(events.filter(hasDate).flatMap(({ officialUrl }) => officialUrl ?? []));
-  const dates = datesOf(
-    events.filter((event) => hasDate(event) || !dated.has(event.officialUrl ?? "")),
-    now,
-  );
+  const events = withoutPreviews(pages, withPagePictures(pages));
+  const dates = datesOf(events, now);
   const skipped = [...pages.flatMap((page) => page.skipped), ...dates.skipped];
   const isEmpty = events.length + skipped.length === 0;
   const isWhole = pages.every((page) => page.isWhole) && dates.skipped.every(({ cause }) => cause === "past");
