@@ -1,9 +1,11 @@
+import { readFileSync } from "node:fs";
 import { routes } from "@meetup/contract";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { allCities, citiesNamed, cityById, nearestCity } from ".";
+import { allCities, citiesNamed, cityById, nearestCity, postcodeArea, townsNamed } from ".";
 import { testServer } from "../../../testing";
 import { distanceKm } from "../../infrastructure/geo";
+import { packagePath } from "../../infrastructure/paths";
 import { searchCities } from "./searchCities";
 
 const idsFor = (query: string) => searchCities(query).map(({ id }) => id);
@@ -52,6 +54,22 @@ test("the list has unique ids, zones that exist, and no districts", () => {
   }
   for (const district of ["kreuzberg", "queens", "islington", "mokotow"]) expect(cityById(district)).toBeUndefined();
   expect(citiesNamed("Venice")[0]).toMatchObject({ countryCode: "IT" });
+});
+
+test("a district that was once offered keeps its id, but is neither found nor nearest", () => {
+  const district = cityById("anderlecht")!;
+  expect(district).toMatchObject({ name: "Anderlecht", partOf: "brussels" });
+  expect(idsFor("anderlecht")).not.toContain("anderlecht");
+  expect(idsFor("marseille")).toEqual(["marseille"]);
+  expect(nearestCity(district.lat, district.lng).id).toBe("brussels");
+});
+
+test("the first, the last and the other rows of the towns and postcodes are found", () => {
+  const keysIn = (name: string) => readFileSync(packagePath(`server/data/${name}`), "utf8").match(/^[^\t\n]+/gm)!;
+  const sample = (keys: string[]) => [...keys.filter((_, index) => index % 97 === 0), keys.at(-1)!];
+  expect(sample(keysIn("towns.tsv")).filter((key) => townsNamed(key).length === 0)).toEqual([]);
+  expect(sample(keysIn("postcodes.tsv")).filter((code) => !postcodeArea(code))).toEqual([]);
+  expect([townsNamed(""), townsNamed("berli"), postcodeArea("00000")]).toEqual([[], [], undefined]);
 });
 
 test("the nearest city is the one that a scan of all finds", () => {

@@ -10,6 +10,8 @@ export type BundledCity = City & {
   population: number;
   /** Other names, folded and joined with `|`. */
   spellings: string;
+  /** For a district, its city's id. A district keeps its own id for those who chose it, but is no longer offered. */
+  partOf?: string;
 };
 
 /** Makes its value at the first call, so that a command which needs no city reads no list. */
@@ -19,16 +21,15 @@ export function lazily<Value>(make: () => Value): () => Value {
 }
 
 // As scripts/generate-cities.ts writes them.
-type Columns = [string, string, string, string, string, string, string, string, string, string, string];
+type Columns = [string, string, string, string, string, string, string, string, string, string, string, string?];
 
-/** Largest first. */
-export const allCities = lazily((): BundledCity[] => {
+const citiesAndDistricts = lazily((): BundledCity[] => {
   const englishNames = new Intl.DisplayNames("en", { type: "region" });
   const countries: Record<string, string> = {};
   const lines = readFileSync(packagePath("server/data/cities.tsv"), "utf8").split("\n").slice(0, -1);
   return lines.map((line) => {
     const columns = line.split("\t") as Columns;
-    const [id, , name, region, regionCode, countryCode, lat, lng, timeZone, population, spellings] = columns;
+    const [id, , name, region, regionCode, countryCode, lat, lng, timeZone, population, spellings, partOf] = columns;
     return {
       id,
       name,
@@ -41,11 +42,15 @@ export const allCities = lazily((): BundledCity[] => {
       timeZone,
       population: Number(population),
       spellings,
+      partOf,
     };
   });
 });
 
-const citiesById = lazily(() => new Map(allCities().map((city) => [city.id, city])));
+/** Largest first. */
+export const allCities = lazily(() => citiesAndDistricts().filter(({ partOf }) => !partOf));
+
+const citiesById = lazily(() => new Map(citiesAndDistricts().map((city) => [city.id, city])));
 
 export function cityById(id: string): BundledCity | undefined {
   return citiesById().get(id);

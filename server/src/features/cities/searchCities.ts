@@ -8,18 +8,12 @@ const LONGEST_QUALIFIER_WORDS = 4;
 
 // How people abbreviate a place where the list has no such code.
 const COUNTRY_NICKNAMES: Record<string, string> = { GB: "uk", US: "usa", AE: "uae" };
-const REGION_CODES: Record<string, string> = {
-  Alberta: "ab", "British Columbia": "bc", Manitoba: "mb", "New Brunswick": "nb", "Newfoundland and Labrador": "nl",
-  "Nova Scotia": "ns", Ontario: "on", "Prince Edward Island": "pe", Quebec: "qc", Saskatchewan: "sk",
-  "New South Wales": "nsw", Queensland: "qld", "South Australia": "sa", "Western Australia": "wa",
-  "Northern Territory": "nt", "Australian Capital Territory": "act",
-}; // prettier-ignore
 
 /** Whether every word, such as "me" or "united st", begins a word of the city's region or country. */
 function liesIn(city: BundledCity, qualifiers: string[]): boolean {
   if (qualifiers.length === 0) return true;
   const { region, regionCode, country, countryCode } = city;
-  const labels = [region, regionCode, REGION_CODES[region ?? ""], country, countryCode, COUNTRY_NICKNAMES[countryCode]];
+  const labels = [region, regionCode, country, countryCode, COUNTRY_NICKNAMES[countryCode]];
   const words = foldText(labels.join(" ")).split(" ");
   return qualifiers.every((qualifier) => words.some((word) => word.startsWith(qualifier)));
 }
