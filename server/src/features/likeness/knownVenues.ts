@@ -1,6 +1,7 @@
 import { distanceKm, type Point } from "../../infrastructure/geo";
-import { foldText } from "../../infrastructure/text";
 import { fileUnder } from "../../infrastructure/memo";
+import { houseNumbersDiffer, streetKey } from "./streets";
+import { readVenueName, venueKey } from "./venueNames";
 
 export type KnownVenue = Point & { venueName: string; addressText: string };
 
@@ -10,28 +11,17 @@ const SAME_SPOT_KM = 1;
 // A name in more places than this is a chain's or a room's, and places nothing.
 const MOST_NAMESAKES = 50;
 
-export function venueKey(name: string): string {
-  return foldText(name).replace(/^the /, "");
-}
-
-/** "12 Main St" and "12 Main Street, Springfield" have one key. Empty for an address with no house number. */
-export function streetKey(address: string): string {
-  const street = foldText(address.split(",", 1)[0] ?? "");
-  return /^\d{1,5}\w? (?:\w )?\p{L}+|^\D+ \d{1,4}\b/u.exec(street)?.[0].replace(/strasse\b/, "str") ?? "";
-}
-
-export function houseNumbersDiffer(one: string, other: string): boolean {
-  const [first, second] = [one, other].map((address) => /\d+/.exec(streetKey(address))?.[0]);
-  return first !== undefined && second !== undefined && first !== second;
-}
-
 function keysOf({ venueName, addressText }: Named): string[] {
-  return [venueKey(venueName), streetKey(addressText)].filter(Boolean);
+  // "Auditorium" or "Library" could be anywhere.
+  const name = readVenueName(venueName).telling.length > 0 ? venueKey(venueName) : "";
+  return [name, streetKey(addressText)].filter(Boolean);
 }
 
 /** Finds a venue's position by its name or street address, among venues that have one. */
-export function venueFinder(known: Iterable<KnownVenue>): (venue: Named, near: Point, km: number) => Point | undefined {
-  const byKey = new Map<string, KnownVenue[]>();
+export function venueFinder<Known extends KnownVenue>(
+  known: Iterable<Known>,
+): (venue: Named, near: Point, km: number) => Known | undefined {
+  const byKey = new Map<string, Known[]>();
   for (const venue of known) {
     for (const key of keysOf(venue)) {
       if ((byKey.get(key)?.length ?? 0) <= MOST_NAMESAKES) fileUnder(byKey, key, venue);

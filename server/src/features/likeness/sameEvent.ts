@@ -1,138 +1,153 @@
 import { distanceKm } from "../../infrastructure/geo";
-import { DAY, HOUR, MINUTE } from "../../infrastructure/time";
-import { houseNumbersDiffer, streetKey, venueKey } from "./knownVenues";
 import { fileUnder } from "../../infrastructure/memo";
-import { extendsTitle, isCommonplace, isWithin, titleWords, type TitleWords } from "./titleWords";
+import { DAY } from "../../infrastructure/time";
+import type { Comparable } from "./comparable";
+import { isUnplaced, SAME_EVENT_KM, weighPlaces, type PlaceEvidence } from "./placeEvidence";
+import { streetKey } from "./streets";
+import { areDoorsAndShow, blockingKey, weighTimes, type TimeEvidence } from "./timeEvidence";
+import { isBilledIn, setsApart, weighTitles, type TitleEvidence } from "./titleEvidence";
+import { isBill, titleWords, type TitleWords } from "./titleWords";
 
-/** What the rule looks at. */
-export type Comparable = {
-  title: string;
-  startsAt: number;
-  hasTime: boolean;
-  utcOffsetMinutes: number;
-  venueName: string;
-  addressText: string;
-  lat: number;
-  lng: number;
-  precision: "exact" | "postcode" | "town" | "source";
+// Title, time and place each earn points, so that strong agreement in two makes up for doubt in the third.
+const TITLE_POINTS: Record<TitleEvidence["fit"], number> = {
+  same: 5,
+  extends: 4,
+  overlaps: 3,
+  touches: 1,
+  different: 0,
 };
-
-/** One source gives the time of the doors, and another that of the show. */
-export const DOORS_TO_SHOW_MS = HOUR;
-/** No two listings of one event lie further apart, even when one is placed only by its city. */
-export const SAME_EVENT_KM = 60;
-const SAME_BUILDING_KM = 0.1;
-// Providers place one venue this far apart, some by its postcode.
-const SAME_VENUE_KM = 3;
+const TIME_POINTS: Record<TimeEvidence, number> = {
+  same: 3,
+  near: 2,
+  unknown: 2,
+  late: 1,
+  halfDay: 0,
+  different: -Infinity,
+};
+const PLACE_POINTS: Record<PlaceEvidence, number> = {
+  same: 5,
+  beside: 3,
+  linked: 2,
+  unknown: 2,
+  doubtful: 0,
+  different: -Infinity,
+};
+const MOST_TELLING = 4;
+// "Pub Quiz" at one hour proves nothing unless the place is the same.
+const COMMONPLACE_POINTS = -1;
+const SAME_EVENT_POINTS = 11;
+const LIKELY_POINTS = 9;
 const KM_PER_DEGREE = 111;
 
-/** The venue's date, in days since 1970. Listings of one event always share it. */
-export function blockingKey({ startsAt, utcOffsetMinutes }: Pick<Comparable, "startsAt" | "utcOffsetMinutes">): number {
-  return Math.floor((startsAt + utcOffsetMinutes * MINUTE) / DAY);
+type Entry<Event = Comparable> = { event: Event; title?: TitleWords };
+
+function titleOf(entry: Entry): TitleWords {
+  return (entry.title ??= titleWords(entry.event.title));
 }
 
-function gapMs(a: Comparable, b: Comparable): number {
-  return a.hasTime && b.hasTime ? Math.abs(a.startsAt - b.startsAt) : 0;
+/** One source gives a show by its headliner, and another by an act further down the bill. */
+function shareABill(one: Entry, other: Entry): boolean {
+  const street = streetKey(one.event.addressText);
+  if (!street || street !== streetKey(other.event.addressText)) return false;
+  const [a, b] = [titleOf(one), titleOf(other)];
+  return (isBilledIn(a, other.event) || isBilledIn(b, one.event)) && !setsApart(a, b) && !setsApart(b, a);
 }
 
-function venueWords(name: string): Set<string> {
-  return new Set(
-    venueKey(name)
-      .replace(/\btheatre\b/, "theater")
-      .replace(/\bcentre\b/, "center")
-      .split(" "),
-  );
+function pointsAcrossSources(one: Entry, other: Entry): number {
+  const time = weighTimes(one.event, other.event);
+  if (time === "different") return 0;
+  const { fit, telling } = weighTitles(titleOf(one), titleOf(other), one.event, other.event);
+  if (TITLE_POINTS[fit] < TITLE_POINTS.overlaps && time === "same" && shareABill(one, other))
+    return weighPlaces(one.event, other.event) === "same" ? SAME_EVENT_POINTS : 0;
+  if (fit === "different") return 0;
+  const place = weighPlaces(one.event, other.event);
+  const tellingPoints = telling > 0 ? Math.min(telling, MOST_TELLING) : place === "same" ? 0 : COMMONPLACE_POINTS;
+  const points = TITLE_POINTS[fit] + TIME_POINTS[time] + PLACE_POINTS[place] + tellingPoints;
+  const mayBeTwoShowings = time === "late" && !isBill(titleOf(one)) && !isBill(titleOf(other));
+  const needsDoor = (time === "late" || time === "halfDay") && place !== "same";
+  return fit === "touches" || mayBeTwoShowings || needsDoor ? Math.min(points, SAME_EVENT_POINTS - 1) : points;
 }
 
-function namesAgree(a: Comparable, b: Comparable): boolean {
-  if (houseNumbersDiffer(a.addressText, b.addressText)) return false;
-  const street = streetKey(a.addressText);
-  if (street && street === streetKey(b.addressText)) return true;
-  if (!a.venueName || !b.venueName) return false;
-  const [one, other] = [venueWords(a.venueName), venueWords(b.venueName)];
-  return isWithin(one, other) || isWithin(other, one);
+/** A source that gives two times means two showings, and one that gives two titles or places mostly means two events. */
+function pointsInOneSource(one: Entry, other: Entry): number {
+  const [a, b] = [one.event, other.event];
+  if (blockingKey(a) !== blockingKey(b)) return 0;
+  const twoTimes = a.hasTime && b.hasTime && a.startsAt !== b.startsAt;
+  const isMistyped = Math.abs(a.startsAt - b.startsAt) === DAY / 2 && isBill(titleOf(one)) && isBill(titleOf(other));
+  if (twoTimes && !isMistyped && !areDoorsAndShow(a, b)) return 0;
+  const { fit, telling } = weighTitles(titleOf(one), titleOf(other), a, b);
+  if ((fit !== "same" && fit !== "extends") || (twoTimes && telling === 0)) return 0;
+  const place = weighPlaces(a, b);
+  const nowhere = isUnplaced(a) && isUnplaced(b) && a.lat === b.lat && a.lng === b.lng;
+  const isCopy =
+    place === "same" ||
+    (place === "beside" && telling > 0) ||
+    (place === "unknown" && (fit === "same" ? nowhere || telling > 0 : telling >= 3));
+  return isCopy ? SAME_EVENT_POINTS + TITLE_POINTS[fit] + Number(a.hasTime === b.hasTime) : 0;
 }
 
-function isUnplaced({ precision, venueName, addressText }: Comparable): boolean {
-  return precision !== "exact" && !venueName && !streetKey(addressText);
+function pointsOf(one: Entry, other: Entry, oneSource: boolean): number {
+  if (Math.abs(one.event.lat - other.event.lat) * KM_PER_DEGREE > SAME_EVENT_KM) return 0;
+  return oneSource ? pointsInOneSource(one, other) : pointsAcrossSources(one, other);
 }
 
-type Listing<Event> = { event: Event; title?: TitleWords };
-
-function titleOf(listing: Listing<Comparable>): TitleWords {
-  return (listing.title ??= titleWords(listing.event.title));
-}
-
-function agree(one: Listing<Comparable>, other: Listing<Comparable>, oneSource: boolean): boolean {
-  const a = one.event;
-  const b = other.event;
-  // A source that gives two times means two showings.
-  if (gapMs(a, b) > (oneSource ? 0 : DOORS_TO_SHOW_MS)) return false;
-  if (
-    Math.abs(a.lat - b.lat) * KM_PER_DEGREE >
-    (a.precision !== "exact" || b.precision !== "exact" ? SAME_EVENT_KM : SAME_VENUE_KM)
-  )
-    return false;
-  const sharedBits = titleOf(one).bits & titleOf(other).bits;
-  if (sharedBits !== titleOf(one).bits && sharedBits !== titleOf(other).bits) return false;
-
-  const [shorter, longer] = titleOf(one).words.size <= titleOf(other).words.size ? [one, other] : [other, one];
-  const [short, long] = [titleOf(shorter), titleOf(longer)];
-  if (!extendsTitle(short, long, longer.event.title)) return false;
-
-  const km = distanceKm(a, b);
-  if (a.precision === "exact" && b.precision === "exact")
-    return km <= SAME_BUILDING_KM || (km <= SAME_VENUE_KM && namesAgree(a, b));
-  if (km > SAME_EVENT_KM) return false;
-  if (!isUnplaced(a) && !isUnplaced(b)) return namesAgree(a, b);
-
-  // With no venue to go by, the title and the time must carry the proof.
-  const sameWords = short.words.size === long.words.size;
-  if (oneSource && sameWords && isUnplaced(a) && isUnplaced(b)) return km === 0;
-  return gapMs(a, b) === 0 && !isCommonplace(short) && (sameWords || short.words.size >= 3);
-}
-
-/** Whether two listings are one real event. In doubt they are not, since a merge cannot be undone. */
+/** Whether two listings are one real event. */
 export function sameEvent(a: Comparable, b: Comparable, { oneSource = false } = {}): boolean {
-  return blockingKey(a) === blockingKey(b) && agree({ event: a }, { event: b }, oneSource);
+  return pointsOf({ event: a }, { event: b }, oneSource) >= SAME_EVENT_POINTS;
 }
 
-// Keeps the work linear when a feed puts everything in one hour.
-const MOST_COMPARED = 2000;
-const NO_TIME = -Infinity;
-
-function hourOf({ hasTime, startsAt }: Comparable): number {
-  return hasTime ? Math.floor(startsAt / DOORS_TO_SHOW_MS) : NO_TIME;
+/** Whether two events are alike enough for staff to have a look. It holds for all that `sameEvent` accepts. */
+export function likelyDouble(a: Comparable, b: Comparable): boolean {
+  if (pointsOf({ event: a }, { event: b }, false) >= LIKELY_POINTS) return true;
+  if (blockingKey(a) !== blockingKey(b)) return false;
+  const { fit, telling } = weighTitles(titleWords(a.title), titleWords(b.title), a, b);
+  const nearby = distanceKm(a, b) <= SAME_EVENT_KM;
+  return TITLE_POINTS[fit] >= TITLE_POINTS.extends && telling > 1 && nearby && weighTimes(a, b) !== "different";
 }
 
-/** Finds the listings of the same real event among many, without comparing every pair. */
+// Keeps the work linear when a feed gives one word to every title of a day.
+const MOST_COMPARED = 500;
+
+type Filed<Event> = Entry<Event> & { lastSoughtBy?: Entry<Event> };
+
+/** Finds the listings of the same real event among many. Only those that share a day and a word or a street are weighed. */
 export class SameEventIndex<Event extends Comparable> {
-  /** By day, then by hour. */
-  private readonly days = new Map<number, Map<number, Listing<Event>[]>>();
+  private readonly days = new Map<number, Map<string, Filed<Event>[]>>();
   /** Kept so that an event which is looked up and then added has its title read once. */
-  private latest?: Listing<Event>;
+  private latest?: Entry<Event>;
 
   constructor(private readonly options = { oneSource: false }) {}
 
   add(event: Event): void {
-    const hours = this.days.get(blockingKey(event)) ?? new Map<number, Listing<Event>[]>();
-    this.days.set(blockingKey(event), hours);
-    fileUnder(hours, hourOf(event), this.latest?.event === event ? this.latest : { event });
+    const entry: Filed<Event> = { event, title: this.latest?.event === event ? this.latest.title : undefined };
+    const day = blockingKey(event);
+    let drawers = this.days.get(day);
+    if (!drawers) this.days.set(day, (drawers = new Map<string, Filed<Event>[]>()));
+    for (const key of this.keysOf(entry)) fileUnder(drawers, key, entry);
   }
 
-  /** Nearest in time first. Two showings can both match one listing from another source: take only one. */
+  /** Likeliest first, then nearest in time. Two showings can both match one listing from another source: take only one. */
   matches(event: Event): Event[] {
-    const listing = (this.latest = { event });
-    const { oneSource } = this.options;
-    const ownHour = hourOf(event);
-    const found: Event[] = [];
-    for (const [hour, drawer] of this.days.get(blockingKey(event)) ?? []) {
-      if (event.hasTime && hour !== NO_TIME && Math.abs(hour - ownHour) > (oneSource ? 0 : 1)) continue;
+    const drawers = this.days.get(blockingKey(event));
+    if (!drawers) return [];
+    const entry = (this.latest = { event });
+    const found: { event: Event; points: number }[] = [];
+    for (const key of this.keysOf(entry)) {
+      const drawer = drawers.get(key) ?? [];
       for (let index = Math.max(0, drawer.length - MOST_COMPARED); index < drawer.length; index++) {
         const other = drawer[index];
-        if (other && other.event !== event && agree(listing, other, oneSource)) found.push(other.event);
+        if (!other || other.event === event || other.lastSoughtBy === entry) continue;
+        other.lastSoughtBy = entry;
+        const points = pointsOf(entry, other, this.options.oneSource);
+        if (points >= SAME_EVENT_POINTS) found.push({ event: other.event, points });
       }
     }
-    return found.sort((a, b) => Math.abs(a.startsAt - event.startsAt) - Math.abs(b.startsAt - event.startsAt));
+    const gap = (other: Event): number => Math.abs(other.startsAt - event.startsAt);
+    return found.sort((a, b) => b.points - a.points || gap(a.event) - gap(b.event)).map((match) => match.event);
+  }
+
+  private keysOf(entry: Entry): string[] {
+    const street = this.options.oneSource ? "" : streetKey(entry.event.addressText);
+    return street ? [...titleOf(entry).words, street] : titleOf(entry).words;
   }
 }
