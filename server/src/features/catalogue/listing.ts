@@ -1,4 +1,4 @@
-/** How closely a position is known, best first. `source` is the centre of the source's city, for want of any other. */
+/** How closely a position is known, best first. `source` is the source's city or its usual town, for want of any other. */
 export const PRECISIONS = ["exact", "postcode", "town", "source"] as const;
 export type Precision = (typeof PRECISIONS)[number];
 
@@ -28,6 +28,8 @@ export type Listing = {
   lng: number;
   precision: Precision;
   cityId: string;
+  /** The name of the town that it is in, which may be too small for the list of cities. */
+  town: string;
   imageUrl: string | null;
   /** Empty only when a record from a file has no link and its source has no `pageUrl`. */
   officialUrl: string;

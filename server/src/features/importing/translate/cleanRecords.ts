@@ -5,13 +5,15 @@ import { SourceFailure, type Fetched, type RawRecord, type Skipped, type SourceE
 import type { Listing } from "../../catalogue";
 import { withoutDuplicates } from "./duplicates";
 import { HORIZON_DAYS, importWindow, type Span } from "./horizon";
-import { streetKey } from "../../likeness";
+import { hostIn, withoutBoilerplate } from "./description";
 import { webLink } from "./links";
 import { memoized } from "../../../infrastructure/memo";
-import { placeFinder } from "./places";
+import { soundsOnline } from "./online";
+import { placeRecords, type Place } from "./places";
 import { plainLine, plainText } from "./plainText";
+import { daysOf, LONGEST_SPAN_DAYS } from "./spans";
 import { isZone, parseTime, settleTimes } from "./times";
-import { readNotice, soundsOnline, whyUnwanted } from "./titles";
+import { readNotice, whyUnwanted, withNoticeInBrackets, withoutLinks } from "./titles";
 
 export type CleanInput = Pick<Fetched, "records"> & Partial<Pick<Fetched, "skipped" | "extent" | "baseUrl">>;
 
@@ -28,10 +30,18 @@ export type Cleaned = {
 const LONGEST_TITLE = 200;
 const LONGEST_DESCRIPTION = 5000;
 const MOST_GENRES = 20;
+const ONLINE = "It is online only.";
+const PAST = "It started more than a day ago.";
 
 /** The id under which a record is stored: its own, unless that is too long for an index or not storable. */
 function storableId(id: string): string {
   return /^[^\0\p{Surrogate}]{1,300}$/u.test(id) ? id : createHash("sha256").update(id).digest("base64url");
+}
+
+function readTitle(given: string): ReturnType<typeof readNotice> {
+  // Stars that set a notice apart must not be taken for Markdown.
+  const marked = given.includes("*") ? withNoticeInBrackets(given) : given;
+  return readNotice(withoutLinks(plainLine(marked, LONGEST_TITLE)));
 }
 
 /** A feed's own address may hold a secret, so members are sent to its site. A page is its own link. */
@@ -42,21 +52,19 @@ function sourcePage({ type, url, pageUrl }: SourceEntry): string {
   return (type === "jsonld" && webLink(url)) || `${new URL(url).origin}/`;
 }
 
-function recordCleaner(input: CleanInput, context: CleanContext): (record: RawRecord) => Listing | Skipped {
-  const { entry, now } = context;
-  const home = cityById(entry.cityId);
-  if (!home) throw new SourceFailure(`There is no city "${entry.cityId}".`);
+type RecordCleaner = (record: RawRecord, place: Place) => Listing[] | Skipped;
+
+function recordCleaner(input: CleanInput, { entry, now }: CleanContext): RecordCleaner {
   const window = importWindow(now);
   const page = sourcePage(entry);
   const baseUrl = input.baseUrl ?? entry.pageUrl;
-  const placeOf = placeFinder(entry, home, input.records);
   const descriptionOf = memoized((given) => plainText(given, LONGEST_DESCRIPTION));
   const lineOf = memoized((given) => plainLine(given, LONGEST_TITLE));
   const wordsOf = (given: string[] = []): string[] => given.slice(0, MOST_GENRES).map(lineOf).filter(Boolean);
 
-  return (record) => {
+  return (record, place) => {
     const providerId = storableId(record.providerId);
-    const { title, status: noticed } = readNotice(plainLine(record.title, LONGEST_TITLE));
+    const { title, status: noticed } = readTitle(record.title);
     const status = record.status === "cancelled" ? "cancelled" : (noticed ?? record.status ?? "scheduled");
     const skip = (cause: Skipped["cause"], reason: string): Skipped => ({ providerId, title, cause, reason });
 
@@ -71,27 +79,28 @@ function recordCleaner(input: CleanInput, context: CleanContext): (record: RawRe
     const start = parseTime(record.start);
     if (!start) return skip("unreadable", `Its start "${plainLine(record.start, 40)}" is not like 2027-06-01T19:00.`);
 
-    const place = placeOf(record);
-    const hasNoDoor = place.precision !== "exact" && !streetKey(place.addressText);
-    if (record.online || place.online || (hasNoDoor && soundsOnline(title)))
-      return skip("online", "It is online only.");
+    if (record.online || place.online) return skip("online", ONLINE);
     const timeZone = record.venueZone && isZone(record.venueZone) ? record.venueZone : place.timeZone;
     // Years of history are common, and no zone is a day from UTC: those far off are spared the zone's rules.
-    const isFarOff = start.wallMs < window.from - 2 * DAY || start.wallMs > window.until + 2 * DAY;
-    const times = isFarOff ? null : settleTimes(record, start, timeZone, entry.localTimes);
+    const isFarOff =
+      start.wallMs < window.from - (LONGEST_SPAN_DAYS + 2) * DAY || start.wallMs > window.until + 2 * DAY;
+    const times = isFarOff ? null : settleTimes(record, start, timeZone, entry);
     const startsAt = times?.startsAt ?? start.wallMs;
     if (startsAt >= window.until) return skip("beyond_horizon", `It is more than ${HORIZON_DAYS} days away.`);
-    if (!times || startsAt <= window.from) return skip("past", "It started more than a day ago.");
+    if (!times) return skip("past", PAST);
 
-    return {
+    const description = descriptionOf(record.description ?? "");
+    const organiser = withoutLinks(lineOf(record.organiser ?? "")) || (place.venueName ? "" : hostIn(description));
+    const officialUrl = webLink(record.officialUrl, baseUrl) ?? page;
+    const listing: Listing = {
       providerId,
       otherProviderIds: [],
       title,
-      description: descriptionOf(record.description ?? ""),
+      description: withoutBoilerplate(description, { title, organiser, officialUrl }),
       genres: wordsOf(record.genres),
       weakGenre: lineOf(record.weakGenre ?? ""),
       audience: wordsOf(record.audience),
-      organiser: lineOf(record.organiser ?? ""),
+      organiser,
       startsAt,
       endsAt: times.endsAt,
       hasTime: times.hasTime,
@@ -103,10 +112,14 @@ function recordCleaner(input: CleanInput, context: CleanContext): (record: RawRe
       lng: place.lng,
       precision: place.precision,
       cityId: place.cityId,
+      town: place.town,
       imageUrl: webLink(record.imageUrl, baseUrl),
-      officialUrl: webLink(record.officialUrl, baseUrl) ?? page,
+      officialUrl,
       status,
     };
+    if (soundsOnline(listing)) return skip("online", ONLINE);
+    const days = daysOf(listing).filter((day) => day.startsAt > window.from && day.startsAt < window.until);
+    return days.length > 0 ? days : skip("past", PAST);
   };
 }
 
@@ -120,6 +133,8 @@ function coverage(extent: Fetched["extent"], events: Listing[], now: Date): Span
 
 /** Turns one source's records into events, each real one once. It reads no clock, file or network. */
 export function cleanRecords(input: CleanInput, context: CleanContext): Cleaned {
+  const home = cityById(context.entry.cityId);
+  if (!home) throw new SourceFailure(`There is no city "${context.entry.cityId}".`);
   const clean = recordCleaner(input, context);
   const skipped = (input.skipped ?? []).map((skip): Skipped => ({
     ...skip,
@@ -129,17 +144,19 @@ export function cleanRecords(input: CleanInput, context: CleanContext): Cleaned 
   }));
   const byId = new Map<string, Listing>();
   const notices = new Set<string>();
-  for (const record of input.records) {
-    const result = clean(record);
+  for (const { record, place } of placeRecords(input.records, context.entry, home)) {
+    const result = clean(record, place);
     if ("cause" in result) {
       skipped.push(result);
       continue;
     }
-    const earlier = byId.get(result.providerId);
-    if (earlier && (earlier.title !== result.title || earlier.startsAt !== result.startsAt))
-      skipped.push({ title: earlier.title, cause: "unreadable", reason: "A later record has the same id." });
-    byId.set(result.providerId, result);
-    if (result.status === "cancelled" && record.status !== "cancelled") notices.add(result.providerId);
+    for (const day of result) {
+      const earlier = byId.get(day.providerId);
+      if (earlier && (earlier.title !== day.title || earlier.startsAt !== day.startsAt))
+        skipped.push({ title: earlier.title, cause: "unreadable", reason: "A later record has the same id." });
+      byId.set(day.providerId, day);
+      if (day.status === "cancelled" && record.status !== "cancelled") notices.add(day.providerId);
+    }
   }
   const events = withoutDuplicates([...byId.values()], sourcePage(context.entry), notices);
   return { events, skipped, covers: coverage(input.extent ?? "whole", events, context.now) };

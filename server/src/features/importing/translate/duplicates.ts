@@ -1,6 +1,7 @@
 import type { Listing } from "../../catalogue";
 import { fileUnder } from "../../../infrastructure/memo";
 import { sameEvent, SameEventIndex } from "../../likeness";
+import { isLaterDay } from "./spans";
 
 const ONE_SOURCE = { oneSource: true };
 
@@ -10,9 +11,14 @@ function worth(event: Listing, sourcePage: string): number {
     event.officialUrl !== sourcePage,
     event.status === "scheduled",
     event.hasTime,
+    !isLaterDay(event.providerId),
     event.precision === "exact",
   ];
   return merits.reduce((sum, merit) => sum * 2 + Number(merit), 0);
+}
+
+function placeWorth({ precision, venueName }: Listing): number {
+  return { exact: 6, postcode: 4, town: 2, source: 0 }[precision] + Number(venueName !== "");
 }
 
 /** The best listing speaks for the event, whatever the feed's order, and the others fill its gaps. */
@@ -21,11 +27,16 @@ function combine(first: Listing, copies: Listing[], sourcePage: string, notices:
     (a, b) => worth(b, sourcePage) - worth(a, sourcePage) || (a.providerId < b.providerId ? -1 : 1),
   );
   const best = listings[0] ?? first;
-  const { lat, lng, cityId, precision, venueName, addressText } =
-    listings.find((one) => one.precision === "exact") ?? best;
+  const placed = [...listings].sort((a, b) => placeWorth(b) - placeWorth(a))[0] ?? best;
+  const { lat, lng, cityId, town, precision, addressText } = placed;
+  const venueName = placed.venueName || (listings.find((one) => one.venueName)?.venueName ?? "");
   return {
     ...best,
-    ...{ lat, lng, cityId, precision, venueName, addressText },
+    ...{ lat, lng, cityId, town, precision, venueName, addressText },
+    endsAt:
+      best.endsAt ??
+      listings.find(({ endsAt }) => endsAt !== null && endsAt > best.startsAt && !best.hasTime)?.endsAt ??
+      null,
     // A notice beside a series' date calls it off, whereas a listing cancelled by status may have been replaced.
     status: listings.some(({ providerId }) => notices.has(providerId)) ? "cancelled" : best.status,
     otherProviderIds: [...new Set(listings.map(({ providerId }) => providerId))].slice(1),

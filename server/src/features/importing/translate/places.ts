@@ -1,114 +1,129 @@
 import zoneAt from "@photostructure/tz-lookup";
 import { distanceKm, type Point } from "../../../infrastructure/geo";
-import { cityById, nearestCity, type BundledCity } from "../../cities";
-import type { RawRecord, SourceEntry } from "../sources/eventSource";
-import { cityInAddress } from "./addressCity";
+import { fileUnder, memoized } from "../../../infrastructure/memo";
 import type { Listing } from "../../catalogue";
+import { cityById, nearestCity, type BundledCity } from "../../cities";
 import { venueFinder, venueKey, type KnownVenue } from "../../likeness";
-import { memoized } from "../../../infrastructure/memo";
-import { readVenueText, type VenueText } from "./venueText";
+import type { RawRecord, SourceEntry } from "../sources/eventSource";
+import { REGION_KM } from "./addressTown";
+import { believedPosition } from "./coordinates";
+import { locate, type Whereabouts } from "./locate";
+import { readVenueText, statedLocation, type VenueText } from "./venueText";
 
-export type Place = VenueText & Pick<Listing, "lat" | "lng" | "precision" | "cityId" | "timeZone">;
+type Position = Pick<Listing, "lat" | "lng" | "precision" | "cityId" | "town" | "timeZone">;
+export type Place = VenueText & Position;
 
-const REGION_KM = 150;
 const CITY_KM = 30;
 // The zone map is coarse near borders, where the zone of a town this close is the safer one.
 const TOWN_KM = 10;
+// A source is at home in a town when this many of its placed events, and this share of them, are there.
+const USUAL_TOWN = { events: 3, share: 0.9 };
 
-function isOnEarth({ lat, lng }: Point): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);
-}
-
-/** Coordinates are swapped back when they are impossible, or when only that brings them near their city. */
-function ownPosition({ lat, lng }: RawRecord, home: Point, namedCity: () => Point | undefined): Point | undefined {
-  if (lat === undefined || lng === undefined) return undefined;
-  const given = { lat, lng };
-  const swapped = { lat: lng, lng: lat };
-  if (!isOnEarth(given)) return isOnEarth(swapped) ? swapped : undefined;
-  if (!isOnEarth(swapped) || distanceKm(given, home) <= REGION_KM) return given;
-  const city = namedCity() ?? home;
-  return distanceKm(given, city) > REGION_KM && distanceKm(swapped, city) <= REGION_KM ? swapped : given;
-}
-
-function exactPlace(text: VenueText, { lat, lng }: Point, home: BundledCity, statedCityId = ""): Place {
+function positionAt({ lat, lng }: Point, precision: Position["precision"], stated?: BundledCity): Position {
   // The nearest centre to Madison Square Garden is Hoboken's.
-  const stated = cityById(statedCityId) ?? (text.addressText.includes(home.name) ? home : undefined);
   const city = stated && distanceKm(stated, { lat, lng }) <= CITY_KM ? stated : nearestCity(lat, lng);
   const timeZone = distanceKm(city, { lat, lng }) <= TOWN_KM ? city.timeZone : zoneAt(lat, lng);
-  const { venueName, addressText, online } = text;
-  return { venueName, addressText, online, lat, lng, precision: "exact", cityId: city.id, timeZone };
+  return { lat, lng, precision, cityId: city.id, town: city.name, timeZone };
 }
 
-/** Makes the function that places each of a source's records. It learns venues from all of them first. */
-export function placeFinder(entry: SourceEntry, home: BundledCity, records: RawRecord[]): (record: RawRecord) => Place {
-  const texts = new Map<string, VenueText>();
-  function textOf(record: RawRecord): VenueText {
-    const key = `${record.venueName}\n${record.address}\n${record.location}`;
-    let text = texts.get(key);
-    if (!text) texts.set(key, (text = readVenueText(record)));
-    return text;
-  }
+/** The best that an address gives, with no coordinates. */
+function positionByAddress({ town, postcode }: Whereabouts, stated?: BundledCity): Position | undefined {
+  const named = town && (!stated || distanceKm(stated, town) <= REGION_KM) ? town : undefined;
+  const city = cityById(named?.cityId ?? "") ?? stated;
+  const area = town && !named ? undefined : postcode;
+  const point = area ?? (named?.cityId ? city : named) ?? stated;
+  if (!point) return undefined;
+  const position = positionAt(point, area ? "postcode" : "town", city);
+  const timeZone = named ? (named.timeZone ?? zoneAt(named.lat, named.lng)) : position.timeZone;
+  return { ...position, town: named?.name ?? (area?.townName || position.town), timeZone };
+}
 
-  const cityNamedIn = memoized((address) => cityInAddress(address, home) ?? null);
-  function namedCity({ cityId = "" }: RawRecord, { venueName, addressText }: VenueText): BundledCity | undefined {
-    // "Hamburg, Germany" on one line is read as a name and an address, so the name gets a second look.
-    const inName = (): BundledCity | null => (addressText ? cityNamedIn(`${venueName}, ${addressText}`) : null);
-    return cityById(cityId) ?? cityNamedIn(addressText) ?? inName() ?? undefined;
-  }
+/** One way in which a source writes a venue, and how many of its records use it. */
+type Venue = { record: RawRecord; text: VenueText; uses: number; own?: Position; place?: Place };
 
-  function positionOf(record: RawRecord): Point | undefined {
-    return ownPosition(record, home, () => namedCity(record, textOf(record)));
-  }
+function isWrittenAlike(a: RawRecord, b: RawRecord): boolean {
+  return a.lat === b.lat && a.lng === b.lng && a.address === b.address && a.cityId === b.cityId;
+}
 
-  function* venuesInFeed(): Generator<KnownVenue> {
-    const seen = new Set<string>();
-    for (const record of records) {
-      const position = positionOf(record);
-      const { venueName, addressText } = textOf(record);
-      const key = `${venueName}\n${addressText}\n${record.lat}\n${record.lng}`;
-      if (position && !seen.has(key)) yield { venueName, addressText, ...position };
-      seen.add(key);
-    }
-  }
+function usualTown(venues: Venue[]): Position | undefined {
+  const placed = venues.filter(({ own }) => own);
+  const count = (some: Venue[]): number => some.reduce((sum, { uses }) => sum + uses, 0);
+  const busiest = placed.toSorted((a, b) => b.uses - a.uses)[0]?.own;
+  const there = count(placed.filter(({ own }) => own && busiest && distanceKm(own, busiest) <= TOWN_KM));
+  const named = count(venues.filter(({ text }) => text.venueName || text.addressText));
+  return there >= Math.max(USUAL_TOWN.events, USUAL_TOWN.share * count(placed), named / 2) ? busiest : undefined;
+}
 
+/** Places each of a source's records, in their order. A venue that one record places is placed for all. */
+export function placeRecords(
+  records: RawRecord[],
+  entry: SourceEntry,
+  home: BundledCity,
+): { record: RawRecord; place: Place }[] {
+  const whereabouts = memoized((text) => locate(text, home));
   const configured = [entry.defaultVenue, ...(entry.venues ?? [])].flatMap((venue) =>
     venue?.lat === undefined || venue.lng === undefined
       ? []
       : { key: venueKey(venue.name), lat: venue.lat, lng: venue.lng },
   );
-  let findVenue: ReturnType<typeof venueFinder> | undefined;
 
-  function placeByText(record: RawRecord, given: VenueText): Place {
-    const { name = "", address = "" } = entry.defaultVenue ?? {};
-    const text = given.venueName || given.addressText ? given : { ...given, venueName: name, addressText: address };
-    const words = ` ${venueKey(`${text.venueName} ${text.addressText}`)} `;
-    const city = namedCity(record, text);
-    findVenue ??= venueFinder(venuesInFeed());
-    const position =
-      configured.find(({ key }) => words.includes(` ${key} `)) ??
-      findVenue(text, city ?? home, city ? CITY_KM : REGION_KM);
-    if (position) return exactPlace(text, position, home, record.cityId);
-    const { id: cityId, lat, lng, timeZone } = city ?? home;
-    return { ...text, lat, lng, precision: city ? "town" : "source", cityId, timeZone };
-  }
-
-  function place(record: RawRecord): Place {
-    const position = positionOf(record);
-    return position ? exactPlace(textOf(record), position, home, record.cityId) : placeByText(record, textOf(record));
+  function readVenue(record: RawRecord, location: string | undefined): Venue {
+    let text = readVenueText(record.venueName, record.address, location);
+    const hasOwnText = Boolean(text.venueName || text.addressText);
+    const stated = cityById(record.cityId ?? "");
+    const lineOf = ({ venueName, addressText }: VenueText): string =>
+      [venueName, addressText].filter(Boolean).join(", ");
+    let point = believedPosition(record, lineOf(text), home, stated);
+    if (!point && !hasOwnText && entry.defaultVenue)
+      text = { ...text, venueName: entry.defaultVenue.name, addressText: entry.defaultVenue.address ?? "" };
+    const line = lineOf(text);
+    if (!point && configured.length > 0)
+      point = configured.find(({ key }) => ` ${venueKey(line)} `.includes(` ${key} `));
+    // "Hamburg, Germany" on one line looks like a name and an address.
+    const mayBeArea = record.venueName === undefined && text.venueName && !/^\d/.test(text.addressText);
+    if (mayBeArea && (text.venueName === home.region || whereabouts(line).opensWithArea))
+      text = { ...text, venueName: "", addressText: line };
+    const own = point
+      ? positionAt(point, "exact", stated ?? (text.addressText.includes(home.name) ? home : undefined))
+      : positionByAddress(whereabouts(line), stated);
+    return { record, text, uses: 0, own };
   }
 
   // Most records repeat the venue of an earlier one, word for word.
-  const latestAt = new Map<VenueText, { record: RawRecord; place: Place }>();
-  return (record) => {
-    const text = textOf(record);
-    let latest = latestAt.get(text);
-    if (
-      !latest ||
-      latest.record.lat !== record.lat ||
-      latest.record.lng !== record.lng ||
-      latest.record.cityId !== record.cityId
-    )
-      latestAt.set(text, (latest = { record, place: place(record) }));
-    return latest.place;
+  const byName = new Map<string, Venue[]>();
+  const venues: Venue[] = [];
+  const venueOfEach = records.map((record) => {
+    const isBare = !record.location && !record.venueName && !record.address && !entry.defaultVenue;
+    const location = isBare ? statedLocation(record.description) : record.location;
+    const name = record.venueName === undefined ? `\n${location ?? record.address}` : record.venueName;
+    let venue = byName.get(name)?.findLast((known) => isWrittenAlike(known.record, record));
+    if (!venue) {
+      venues.push((venue = readVenue(record, location)));
+      if ((byName.get(name)?.length ?? 0) < 20) fileUnder(byName, name, venue);
+    }
+    venue.uses++;
+    return { record, venue };
+  });
+
+  const finders = (["exact", "postcode", "town"] as const).map((precision) => {
+    const known = venues.flatMap(({ text, own }) => (own?.precision === precision ? { ...text, ...own } : []));
+    return { precision, find: venueFinder<KnownVenue & Position>(known) };
+  });
+  const usual = usualTown(venues);
+  const fallback: Position = {
+    ...(usual && distanceKm(usual, home) > TOWN_KM && distanceKm(usual, home) <= REGION_KM
+      ? usual
+      : positionAt(home, "source", home)),
+    precision: "source",
   };
+
+  function settle({ text, own }: Venue): Place {
+    for (const { precision, find } of finders) {
+      if (own?.precision === precision) break;
+      const learnt = find(text, own ?? home, own ? CITY_KM : REGION_KM);
+      if (learnt) return { ...learnt, ...text };
+    }
+    return { ...text, ...(own ?? fallback) };
+  }
+  return venueOfEach.map(({ record, venue }) => ({ record, place: (venue.place ??= settle(venue)) }));
 }

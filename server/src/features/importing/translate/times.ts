@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from "../../../infrastructure/time";
 import { fromWallClock, toWallClock, utcOffsetMinutes } from "../../../infrastructure/zones";
-import type { RawRecord } from "../sources/eventSource";
+import type { RawRecord, SourceEntry } from "../sources/eventSource";
 import type { Listing } from "../../catalogue";
 import { memoized } from "../../../infrastructure/memo";
 
@@ -44,6 +44,19 @@ export function startOfDay(wallMs: number): number {
   return Math.floor(wallMs / DAY) * DAY;
 }
 
+/** The instant under which a date with no time is stored. */
+export function dayWithoutTime(zone: string, dayMs: number): number {
+  return fromWallClock(zone, dayMs + LAST_MINUTE);
+}
+
+/** Sites write "all day" as 00:00 or 00:01 until 23:59, or until a midnight: the next, or the very same. */
+function wholeDays(startMs: number, endMs: number): { first: number; last: number } | null {
+  const first = startOfDay(startMs);
+  const endClock = endMs - startOfDay(endMs);
+  if (startMs - first > MINUTE || endMs < first || (endClock > MINUTE && endClock < DAY - 15 * MINUTE)) return null;
+  return { first, last: Math.max(first, startOfDay(endMs - 2 * MINUTE)) };
+}
+
 /** Whether a zone has this offset in the other half of the year only. Zero is left alone, as it may mean UTC. */
 function isOutOfSeason(zone: string, wallMs: number, offset: number): boolean {
   const offsetAfter = (days: number): number => utcOffsetMinutes(zone, wallMs + days * DAY);
@@ -51,12 +64,19 @@ function isOutOfSeason(zone: string, wallMs: number, offset: number): boolean {
   return [90, 180, 270].some((days) => offsetAfter(days) === offset);
 }
 
+const AT_MIDNIGHT = /midnight|mitternacht|minuit|medianoche|late[- ]night|after[- ]?(?:party|hours)/i;
+
 type Timing = Pick<Listing, "startsAt" | "endsAt" | "hasTime" | "utcOffsetMinutes">;
 
 /** Fixes a record's times, given its venue's zone. An end that is unreadable or not after the start is dropped. */
-export function settleTimes(record: RawRecord, start: WrittenTime, zone: string, localTimes = false): Timing {
+export function settleTimes(
+  record: RawRecord,
+  start: WrittenTime,
+  zone: string,
+  { localTimes, type }: SourceEntry,
+): Timing {
   function instantOf({ wallMs, hasTime, offsetMinutes }: WrittenTime): number {
-    if (!hasTime) return fromWallClock(zone, wallMs + LAST_MINUTE);
+    if (!hasTime) return dayWithoutTime(zone, wallMs);
     if (localTimes) return fromWallClock(zone, wallMs);
     if (offsetMinutes === undefined) return fromWallClock(record.timeZone ?? zone, wallMs);
     if (record.doubtfulOffset && isOutOfSeason(zone, wallMs, offsetMinutes)) return fromWallClock(zone, wallMs);
@@ -66,13 +86,18 @@ export function settleTimes(record: RawRecord, start: WrittenTime, zone: string,
   const end = record.end ? parseTime(record.end) : null;
   let startsAt = instantOf(start);
   // A date alone says nothing of when an evening ends, unless it is a later date.
-  const endsAt = end && (end.hasTime || end.wallMs > start.wallMs) ? instantOf(end) : null;
+  let endsAt = end && (end.hasTime || end.wallMs > start.wallMs) ? instantOf(end) : null;
 
-  // Sites write "all day" as 00:00 to 23:59.
-  const localStart = toWallClock(zone, startsAt);
-  const allDay = localStart % DAY === 0 && endsAt !== null && toWallClock(zone, endsAt) % DAY >= LAST_MINUTE;
-  if (allDay) startsAt = fromWallClock(zone, localStart + LAST_MINUTE);
-  const hasTime = start.hasTime && !allDay;
+  // A midnight with no end is how calendars and pages write a date. Our own records and Ticketmaster's have a form for that.
+  const mayMeanDate = type !== "json" && type !== "ticketmaster" && !AT_MIDNIGHT.test(record.title);
+  const lastsUntil = endsAt ?? (mayMeanDate ? startsAt : null);
+  const days =
+    start.hasTime && lastsUntil !== null && wholeDays(toWallClock(zone, startsAt), toWallClock(zone, lastsUntil));
+  if (days) {
+    startsAt = dayWithoutTime(zone, days.first);
+    endsAt = dayWithoutTime(zone, days.last);
+  }
+  const hasTime = start.hasTime && !days;
   return {
     startsAt,
     endsAt: endsAt !== null && endsAt >= startsAt + MINUTE ? endsAt : null,

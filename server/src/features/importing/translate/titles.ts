@@ -24,6 +24,12 @@ const NOTICES = [
   ...noticePatterns(POSTPONED).map((pattern) => ({ pattern, status: "postponed" as const })),
 ];
 
+const STARRED_NOTICE = new RegExp(`\\*{1,9} ?((?:${CANCELLED}|${POSTPONED})[^*]{0,80})\\*+`, "i");
+
+export function withNoticeInBrackets(title: string): string {
+  return title.replace(STARRED_NOTICE, " ($1) ");
+}
+
 /** Parts a title from a notice in it, so that the event is still known by its name. */
 export function readNotice(title: string): { title: string; status?: "cancelled" | "postponed" } {
   const notice = ANY_NOTICE.test(title) && NOTICES.find(({ pattern }) => pattern.test(title));
@@ -43,7 +49,7 @@ const UNWANTED: Unwanted[] = [
     cause: "add_on",
     reason: "It is a suite or premium seating, not an event.",
     pattern:
-      /\bsuites? (?:pass|rental|ticket|package|only|seat|\/ loge)|[-–|(] ?(?:(?:luxury|private|vip) )?suites?\)?$|^suites?:|\bpremium (?:space|seat)|\b(?:box|logen)[ -]seat/i,
+      /\bsuites? (?:pass|rental|ticket|package|only|seat|\/ loge)|[-–|(] ?(?:luxury|private|vip|executive) suites?\)?$|\b(?:vs?|versus)\b.*[-–|(] ?suites?\)?$|^suites:|\bpremium (?:space|seat)|\b(?:box|logen)[ -]seat/i,
   },
   {
     cause: "add_on",
@@ -53,20 +59,22 @@ const UNWANTED: Unwanted[] = [
   },
   {
     cause: "placeholder",
-    reason: "It is a calendar's filler, a closure or a private booking.",
+    reason: "It is a calendar's filler.",
     pattern:
-      /^(?:free|busy|tentative|private|reserved|booked|blocked|untitled|no title|tb[acd]|empty slot|available|closed|geschlossen)$|^closed(?: ?[-–:(]| for | today)|\b(?:room|winery|office|library|museum|cent(?:er|re)|venue|bar|lab|shop|is|are) closed\b|\bgeschlossen[!)]*(?:$|:)|\bprivate (?:event|party|hire|booking|function|rental)\b/i,
+      /^(?:free|busy|tentative|private|reserved|booked|blocked|untitled(?: event)?|\(?no title\)?|new event|event title|tb[acd]|empty slot|available|null|undefined)$/i,
   },
 ];
 
-/** Why a title is not that of an event to go to, if it is not. */
-export function whyUnwanted(title: string): Pick<Skipped, "cause" | "reason"> | undefined {
-  const found = UNWANTED.find(({ pattern }) => pattern.test(title));
-  return found && { cause: found.cause, reason: found.reason };
+const ANY_UNWANTED = new RegExp(UNWANTED.map(({ pattern }) => pattern.source).join("|"), "i");
+const LINK = /[-–|:( ]*(?:https?:\/\/|www\.)\S+/gi;
+
+/** A link in a title cannot be opened, and a title that is only a link is none. */
+export function withoutLinks(title: string): string {
+  return title.includes(".") ? title.replace(LINK, "").replace(/^[-–|: ]+/, "") : title;
 }
 
-export function soundsOnline(title: string): boolean {
-  const online =
-    /\bwebinar\b|\bvirtual(?:es)?\b(?! reality)|\b(?:on|via) zoom\b|^online ?[-–:|]|[-–:|([] ?online(?: only| event)?[)\]]?(?:$|(?<=[)\]]))/i;
-  return online.test(title) && !/hybrid|in[- ]person/i.test(title);
+/** Why a title is not that of an event to go to, if it is not. */
+export function whyUnwanted(title: string): Pick<Skipped, "cause" | "reason"> | undefined {
+  const found = ANY_UNWANTED.test(title) ? UNWANTED.find(({ pattern }) => pattern.test(title)) : undefined;
+  return found && { cause: found.cause, reason: found.reason };
 }

@@ -6,35 +6,34 @@ import { SourceFailure, type RawRecord, type Skipped } from "../eventSource";
 import type { FeedReader } from "../feed";
 import { parseCalendar, textIn, type Component } from "./document";
 import { RuleRefusal } from "./repeats";
-import { seriesRecords, singleRecord, type SeriesContext } from "./series";
+import { currentEvents, sequenceOf } from "./revisions";
+import { seriesRecords, singleRecord, type SeriesContent, type SeriesContext } from "./series";
+import { settleZones } from "./settleZones";
 import { zoneNamed } from "./zones";
 
 // Each rule's work is bounded, but a feed can hold very many rules.
 const MOST_REPEATED_DATES = 200_000;
 const RULES_TIME_MS = 10_000;
 
-function sequenceOf(event: Component): number {
-  return Number(textIn(event, "sequence")) || 0;
-}
-
 function repeats(event: Component): boolean {
   return event.has("dtstart") && (event.has("rrule") || event.has("rdate"));
 }
 
-/** A UID's entries: later revisions replace earlier ones, and equal revisions are separate events that share it. */
-function recordsOf(uid: string, entries: Component[], context: SeriesContext): RawRecord[] {
+function contentOf(uid: string, entries: Component[], context: SeriesContext): SeriesContent[] {
   const revisions = entries.toSorted((a, b) => sequenceOf(a) - sequenceOf(b));
   const overrides = revisions.filter((event) => event.has("recurrence-id"));
-  const plain = revisions.filter((event) => !event.has("recurrence-id"));
-  const newest = plain.at(-1);
-  const current = newest ? plain.filter((event) => sequenceOf(event) === sequenceOf(newest)) : [];
-  const owner = current.find(repeats) ?? newest;
-  const records = current.flatMap((event) => {
-    const own = event === owner ? overrides : [];
-    const id = current.length > 1 ? [uid, textIn(event, "dtstart"), textIn(event, "summary")].join("|") : uid;
-    return repeats(event) || own.length > 0 ? seriesRecords(id, event, own, context) : [singleRecord(id, event)];
+  const events = currentEvents(
+    uid,
+    revisions.filter((event) => !event.has("recurrence-id")),
+  );
+  if (events.length === 0) return [seriesRecords(uid, undefined, overrides, context)];
+  const owner = events.find(({ event }) => repeats(event)) ?? events.findLast(({ isNewest }) => isNewest);
+  return events.map(({ id, event }) => {
+    const own = event === owner?.event ? overrides : [];
+    return repeats(event) || own.length > 0
+      ? seriesRecords(id, event, own, context)
+      : { records: [singleRecord(id, event)], removed: [] };
   });
-  return newest ? records : seriesRecords(uid, undefined, overrides, context);
 }
 
 /** Meetup stops at 10 entries and The Events Calendar at 30. From any producer, a round number suggests a cap. */
@@ -43,7 +42,8 @@ function looksCapped(entries: number): boolean {
 }
 
 export const readCalendar: FeedReader = (bytes, { now, entry, charset }) => {
-  const { header, events } = parseCalendar(bytes, charset);
+  const calendar = parseCalendar(bytes, charset);
+  const { header, events } = calendar;
   const { from, until } = importWindow(now);
   const context: SeriesContext = {
     span: { from: from - DAY, until: until + DAY },
@@ -55,16 +55,14 @@ export const readCalendar: FeedReader = (bytes, { now, entry, charset }) => {
   // A Meetup calendar is one group's. Another calendar's name may be a listing site's, or just "Events".
   const group = textIn(header, "prodid")?.includes("//Meetup") ? textIn(header, "x-wr-calname") : undefined;
 
+  const unknownZones = settleZones(calendar, context.cityZone, now);
   const byUid = new Map<string, Component[]>();
-  const unknownZones = new Set<string>();
   for (const event of events) {
     fileUnder(
       byUid,
       textIn(event, "uid") ?? [textIn(event, "summary"), textIn(event, "dtstart"), textIn(event, "location")].join("|"),
       event,
     );
-    const tzid = event.get("dtstart")?.[0]?.parameters.tzid;
-    if (tzid && !zoneNamed(tzid)) unknownZones.add(JSON.stringify(tzid.slice(0, 60)));
   }
 
   const records: RawRecord[] = [];
@@ -78,8 +76,10 @@ export const readCalendar: FeedReader = (bytes, { now, entry, charset }) => {
     }
     const began = performance.now();
     try {
-      const found = recordsOf(uid, entries, context);
-      for (const record of found) records.push({ ...record, organiser: record.organiser ?? group });
+      const content = contentOf(uid, entries, context);
+      const found = content.flatMap((one) => one.records);
+      for (const record of found) records.push(group ? { ...record, organiser: record.organiser ?? group } : record);
+      for (const { removed } of content) skipped.push(...removed);
       if (found.length === 0)
         skipped.push({ title, cause: "past", reason: `Its series has no date in the next ${HORIZON_DAYS} days.` });
     } catch (error) {
@@ -93,8 +93,8 @@ export const readCalendar: FeedReader = (bytes, { now, entry, charset }) => {
       );
   }
 
-  const warnings = [...unknownZones]
+  const warnings = unknownZones
     .slice(0, 5)
-    .map((name) => `The zone ${name} is unknown, so its times are read as the venue's.`);
+    .map((name) => `The zone ${JSON.stringify(name.slice(0, 60))} is unknown, so its times are read as the venue's.`);
   return { records, skipped, extent: looksCapped(events.length) ? "capped" : "whole", warnings };
 };

@@ -1,8 +1,8 @@
 import { RRuleTemporal } from "rrule-temporal";
-import { DAY } from "../../../../infrastructure/time";
+import { DAY, MINUTE } from "../../../../infrastructure/time";
 import type { Span } from "../../translate/horizon";
-import { writeTime } from "../../translate/times";
-import { parseStamp, wallClockIn } from "./stamps";
+import { startOfDay, writeTime } from "../../translate/times";
+import { parseStamp, wallClockIn, type Stamp } from "./stamps";
 
 export const MOST_DATES = 400;
 // Days, weeks, months or years since the first date, and the dates tried in them.
@@ -42,12 +42,19 @@ function asUtc(wallMs: number): string {
   return `${writeTime(wallMs, true).replace(/[-:]/g, "")}Z`;
 }
 
+/** A series of whole days has no zone, so an end at the start or the close of a UTC day means that date. */
+function endOfRule(until: Stamp, zone: string, allDay: boolean): number {
+  const clock = until.wallMs - startOfDay(until.wallMs);
+  const meansDate = !until.hasTime || (allDay && (clock === 0 || clock >= DAY - MINUTE));
+  return meansDate ? startOfDay(until.wallMs) + DAY - 1000 : wallClockIn(zone, until);
+}
+
 /** A rule's dates within a span. All times are readings of the clock in `zone`, so summer time moves none. */
-export function expandRule(rule: string, startMs: number, zone: string, span: Span): number[] {
+export function expandRule(rule: string, startMs: number, zone: string, span: Span, allDay = false): number[] {
   const { COUNT: countText, UNTIL: untilText, ...parts } = withStartsWeek(partsOf(rule), startMs);
   const until = untilText ? parseStamp(untilText) : undefined;
   if (until === null) throw new RuleRefusal("Its repeat rule cannot be read.");
-  const ruleEnd = until ? wallClockIn(zone, until) + (until.hasTime ? 0 : DAY - 1000) : Infinity;
+  const ruleEnd = until ? endOfRule(until, zone, allDay) : Infinity;
   const lastMs = Math.min(span.until, ruleEnd);
   if (lastMs < Math.max(startMs, span.from)) return [];
 

@@ -1,9 +1,11 @@
 import { DAY } from "../../../../infrastructure/time";
 import type { Span } from "../../translate/horizon";
+import { LONGEST_SPAN_DAYS } from "../../translate/spans";
 import { parseDuration, startOfDay, writeTime } from "../../translate/times";
-import type { RawRecord } from "../eventSource";
+import type { RawRecord, Skipped } from "../eventSource";
 import { detailsOf } from "./details";
 import { textIn, type Component } from "./document";
+import { sequenceOf } from "./revisions";
 import { expandRule, MOST_DATES, RuleRefusal } from "./repeats";
 import { stampsIn, wallClockIn, type Stamp } from "./stamps";
 import { zoneNamed } from "./zones";
@@ -18,6 +20,10 @@ export type SeriesContext = {
   localTimes?: boolean;
 };
 
+export type SeriesContent = { records: RawRecord[]; removed: Skipped[] };
+
+const ALL_DAY_FLAGS = ["x-microsoft-cdo-alldayevent", "x-microsoft-msncalendar-alldayevent", "x-funambol-allday"];
+
 function lengthOf(event: Component, start: Stamp): number | undefined {
   const [end] = stampsIn(event, "dtend");
   const length = end
@@ -31,11 +37,16 @@ function lengthOf(event: Component, start: Stamp): number | undefined {
 function recordMaker(event: Component, start: Stamp): (providerId: string, wallMs: number) => RawRecord {
   const details = detailsOf(event);
   const length = lengthOf(event, start);
+  const isFlagged = ALL_DAY_FLAGS.some((name) => /^(?:true|1)$/i.test(textIn(event, name) ?? ""));
+  // The date as written is meant, whichever zone's midnight it is.
+  const asDates = start.hasTime && isFlagged && start.wallMs % DAY === 0;
+  const hasTime = start.hasTime && !asDates;
+  const toEnd = asDates && length ? length - 1 : length;
   return (providerId, wallMs) => ({
     providerId,
     ...details,
-    start: writeTime(wallMs, start.hasTime),
-    end: length ? writeTime(wallMs + length, start.hasTime) : undefined,
+    start: writeTime(wallMs, hasTime),
+    end: toEnd !== undefined ? writeTime(wallMs + toEnd, hasTime) : undefined,
     timeZone: start.zone,
   });
 }
@@ -74,7 +85,7 @@ export function seriesRecords(
   series: Component | undefined,
   overrides: Component[],
   context: SeriesContext,
-): RawRecord[] {
+): SeriesContent {
   const written = series && stampsIn(series, "dtstart")[0];
   const start = series && written && seriesStart(series, written, context);
   const zone = start?.zone ?? context.cityZone;
@@ -89,12 +100,16 @@ export function seriesRecords(
       : stamp.wallMs + (start ? start.wallMs - startOfDay(start.wallMs) : 0);
   }
 
+  // A date that began days ago may still be running.
+  const length = (series && start && lengthOf(series, start)) || 0;
+  const from = context.span.from - (length >= DAY && length <= LONGEST_SPAN_DAYS * DAY ? length : 0);
+  const { until } = context.span;
+
   const records = new Map<number, RawRecord>();
   if (series && start) {
-    const { from, until } = context.span;
     const ruled = (series.get("rrule") ?? [])
       .slice(0, 5)
-      .flatMap(({ value }) => expandRule(value, start.wallMs, zone, context.span));
+      .flatMap(({ value }) => expandRule(value, start.wallMs, zone, { from, until }, !start.hasTime));
     const dates = new Set(
       [start.wallMs, ...ruled, ...stampsIn(series, "rdate").map(slotOf)].filter(
         (date) => date >= from && date <= until,
@@ -110,19 +125,39 @@ export function seriesRecords(
       .slice(0, 1)
       .map((stamp) => ({ slot: slotOf(stamp), override })),
   );
-  for (const { slot, override } of placed.sort((a, b) => a.slot - b.slot)) {
+  const excluded = new Set(series ? stampsIn(series, "exdate").map(slotOf) : []);
+  const lastDate = Math.max(...records.keys());
+  const hasEnd = /UNTIL|COUNT/i.test((series && textIn(series, "rrule")) ?? "");
+  // Some producers exclude each date that they override. Only a later revision of the series deletes an override.
+  const isDeleted = ({ slot, override }: (typeof placed)[number]): boolean =>
+    series !== undefined &&
+    sequenceOf(override) < sequenceOf(series) &&
+    (excluded.has(slot) || (hasEnd && slot >= lastDate + DAY && slot <= until));
+  const removed = new Set([...excluded].filter((slot) => records.has(slot)));
+  for (const { slot } of placed.filter(isDeleted)) removed.add(slot);
+
+  for (const { slot, override } of placed.filter((one) => !isDeleted(one)).sort((a, b) => a.slot - b.slot)) {
+    removed.delete(slot);
     const event = inheriting(override, series);
     const [moved] = stampsIn(event, "dtstart");
     if (moved && override.get("recurrence-id")?.[0]?.parameters.range?.toUpperCase() === "THISANDFUTURE") {
       const recordAt = recordMaker(event, moved);
       for (const date of records.keys())
-        if (date > slot && date <= context.span.until)
-          records.set(date, recordAt(idOf(date), date + moved.wallMs - slot));
+        if (date > slot && date <= until) records.set(date, recordAt(idOf(date), date + moved.wallMs - slot));
     }
     records.set(slot, singleRecord(idOf(slot), event));
   }
-  const overridden = new Set(placed.map(({ slot }) => slot));
-  for (const slot of series ? stampsIn(series, "exdate").map(slotOf) : [])
-    if (!overridden.has(slot)) records.delete(slot);
-  return [...records.values()];
+  for (const slot of removed) records.delete(slot);
+  const title = (series && textIn(series, "summary")) ?? "";
+  return {
+    records: [...records.values()],
+    removed: [...removed]
+      .filter((slot) => slot >= from)
+      .map((slot) => ({
+        providerId: idOf(slot),
+        title,
+        cause: "cancelled_without_date",
+        reason: "One of its dates was removed from the series.",
+      })),
+  };
 }

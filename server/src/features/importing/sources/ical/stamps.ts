@@ -2,17 +2,16 @@ import { fromWallClock, toWallClock } from "../../../../infrastructure/zones";
 import { MINUTE } from "../../../../infrastructure/time";
 import { parseTime } from "../../translate/times";
 import type { Component } from "./document";
-import { zoneNamed } from "./zones";
 
 /** A date or a clock time. With no zone it is floating, and so the venue's. */
 export type Stamp = { wallMs: number; hasTime: boolean; zone?: string };
 
-export function parseStamp(value: string, tzid?: string): Stamp | null {
+export function parseStamp(value: string, zone?: string): Stamp | null {
   const time = parseTime(value.trim());
   if (!time) return null;
   const { wallMs, hasTime, offsetMinutes } = time;
   if (offsetMinutes !== undefined) return { wallMs: wallMs - offsetMinutes * MINUTE, hasTime, zone: "UTC" };
-  return { wallMs, hasTime, zone: (hasTime && tzid && zoneNamed(tzid)) || undefined };
+  return { wallMs, hasTime, zone: hasTime ? zone : undefined };
 }
 
 /** Every readable time in a property that may be repeated and hold a list. Of a period, its start. */
