@@ -68,7 +68,8 @@ const seats = new Map(large.toReversed().map((city) => [municipalityOf(city), ci
 const listed = large.filter(({ name }) => name in CITY_AREAS || name in NAMED_DISTRICTS);
 
 function isListedIn(city: Place, place: Place): boolean {
-  const inArea = (one: Place): boolean => (CITY_AREAS[city.name] ?? []).some((code) => `${one.area}.`.startsWith(`${code}.`));
+  const inArea = (one: Place): boolean =>
+    (CITY_AREAS[city.name] ?? []).some((code) => `${one.area}.`.startsWith(`${code}.`));
   if (place.countryCode !== city.countryCode || place.name === city.name) return false;
   if (NAMED_DISTRICTS[city.name]?.includes(place.name)) return distanceKm(city, place) <= NAMED_KM;
   return inArea(place) && distanceKm(city, place) <= 4 * NAMED_KM;
