@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { routes } from "@meetup/contract";
 import type { Page } from "@playwright/test";
 import { test } from "vitest";
+import { correct } from "../server/testing/catalogue";
 import { sql, type Sql } from "../server/src/infrastructure/database";
 import { DAY, HOUR, MINUTE } from "../server/src/infrastructure/time";
 import { button, expect, field, heading, inspect, openPhone, signUp, testServer, words } from "./testing";
@@ -141,7 +142,7 @@ test("banners follow a move, an unlisting and a cancellation live, and Your even
     await server.announceEventChanges(id);
   }
 
-  await importChange(sql`starts_at = ${after(2 * DAY)}, venue_name = 'Red Hall'`);
+  await correct(server, id, { start: { startsAt: after(2 * DAY).getTime(), hasTime: true }, venueName: "Red Hall" });
   await expect(words(page, "The time was Saturday 8 June, 12:00. The place was Blue Hall")).toBeVisible();
   await inspect(page, "event-moved");
   await importChange(sql`listed = false`);

@@ -90,7 +90,6 @@ export async function importNow(server: TestServer, ...entries: object[]) {
     },
     entries.map((entry) => sourceEntry.parse(entry)),
   );
-  await server.runJob("announce-event-changes");
   return reports;
 }
 

@@ -1,6 +1,6 @@
+import { changeKinds } from "../features/catalogue";
 import type { ChangeCounts, Outcome, SourceReport } from "../features/importing/running/outcome";
 import type { SourceRun } from "../features/importing/running/sourceRuns";
-import { changeKinds } from "../features/importing/store/changes";
 import { fileUnder } from "../infrastructure/memo";
 
 // Enough to spot a mistake. `preview` lists every record.

@@ -94,8 +94,8 @@ test("an import that is killed half-way leaves nothing, and the next one does it
   feeds.serve("club", [record({ startsAt: inDays(3) })]);
 
   await server.db.transaction(async (tx) => {
-    // Venues are written after the events, so the import halts with those written and not committed.
-    await tx.run(sql`LOCK known_venues IN SHARE MODE`);
+    // Listings are written after the events, so the import halts with those written and not committed.
+    await tx.run(sql`LOCK listings IN SHARE MODE`);
     const importing = run("import");
     await vi.waitUntil(
       () =>

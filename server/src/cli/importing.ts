@@ -1,11 +1,7 @@
-import { id as eventId } from "@meetup/contract";
 import { collectGarbageEarly, importSources } from "../features/importing/running/importSources";
 import { countChanges, type ChangeCounts } from "../features/importing/running/outcome";
 import { listSourceRuns } from "../features/importing/running/sourceRuns";
 import { loadSourcesFile, SourceFailure, type SourceEntry } from "../features/importing/sources";
-import { NOTICE_JOB } from "../features/importing/store/notices";
-import { setTakenDown } from "../features/importing/store/takeDown";
-import { requestJob } from "../infrastructure/schedule";
 import { withDatabase } from "./database";
 import { commonVariables, readEnvironment } from "./environment";
 import { CommandFailure } from "./failure";
@@ -57,7 +53,6 @@ export async function importNow(onlyId?: string): Promise<void> {
       },
       entries,
     );
-    await requestJob(db, NOTICE_JOB);
   });
 
   console.log(`Imported ${imported} of ${counted(entries.length, "source")}: ${describeChanges(totals)}.`);
@@ -80,17 +75,5 @@ export async function showSources(): Promise<void> {
       ...waiting.map(({ id, label }) => `${id} (${label})\n  never run`),
     ];
     console.log(blocks.join("\n\n") || "No source has run. List some in SOURCES_FILE, then run `import`.");
-  });
-}
-
-export async function changeEvent(typedId: string, action: "hide" | "show"): Promise<void> {
-  const id = eventId.safeParse(typedId.trim()).data;
-  const unknown = `There is no event "${typedId}". Its id ends the address of its page in the web app.`;
-  if (!id) throw new CommandFailure(unknown);
-  await withDatabase(async (db) => {
-    const title = await setTakenDown(db, id, action === "hide");
-    if (title === undefined) throw new CommandFailure(unknown);
-    await requestJob(db, NOTICE_JOB);
-    console.log(action === "hide" ? `"${title}" is taken down. No import brings it back.` : `"${title}" is restored.`);
   });
 }

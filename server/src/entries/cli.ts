@@ -62,15 +62,17 @@ withSourceOptions(sources.command("add <address>"))
     (await import("../cli/addSource")).addSource(address, options),
   );
 
-const event = program.command("event").description("take an event down, or restore it");
-event
-  .command("hide <id>")
-  .description("take an event down, whatever its sources say")
-  .action(async (id: string) => (await import("../cli/importing")).changeEvent(id, "hide"));
-event
-  .command("show <id>")
-  .description("restore an event that was taken down")
-  .action(async (id: string) => (await import("../cli/importing")).changeEvent(id, "show"));
+const event = program.command("event").description("take events down, or restore them");
+for (const [action, description] of [
+  ["hide", "take events down, whatever their sources say"],
+  ["show", "restore events that were taken down"],
+  ["erase", "take events down for good, and erase their providers' text and pictures"],
+] as const) {
+  event
+    .command(`${action} <ids-or-links...>`)
+    .description(description)
+    .action(async (ids: string[]) => (await import("../cli/events")).changeEvents(ids, action));
+}
 
 try {
   await program.parseAsync();

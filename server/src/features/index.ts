@@ -1,6 +1,7 @@
 import type { Feature } from "../infrastructure/feature";
 import { accountFeature } from "./account";
 import { authFeature } from "./auth";
+import { catalogueFeature } from "./catalogue";
 import { citiesFeature } from "./cities";
 import { deletionFeature } from "./deletion";
 import { eventPagesFeature } from "./eventPages";
@@ -34,6 +35,7 @@ export const productFeatures: Feature[] = [
   eventsFeature,
   picksFeature,
   eventPagesFeature,
+  catalogueFeature,
   importingFeature,
   pagesFeature,
   safetyFeature,

@@ -35,3 +35,13 @@ export type Listing = {
   officialUrl: string;
   status: "scheduled" | "cancelled";
 };
+
+export type Position = Pick<Listing, "lat" | "lng" | "precision" | "cityId" | "town">;
+
+export function positionOf({ lat, lng, precision, cityId, town }: Position): Position {
+  return { lat, lng, precision, cityId, town };
+}
+
+export function isCloser(one: Pick<Position, "precision">, other: Pick<Position, "precision">): boolean {
+  return PRECISIONS.indexOf(one.precision) < PRECISIONS.indexOf(other.precision);
+}

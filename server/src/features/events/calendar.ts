@@ -35,14 +35,15 @@ export async function calendarFile({ db, keyedHash, settings }: Services, id: st
   if (!sameSecret(key, keyedHash("calendar", id))) {
     throw new Refusal("unauthenticated", "Open the event in the app to add it to a calendar.");
   }
-  const event = await db.maybe<EventRow>(sql`
-    SELECT ${EVENT_COLUMNS} FROM events e ${joinMark(null)} WHERE e.id = ${eventMeantBy(id)} AND NOT e.withdrawn`);
+  const event = await db.maybe<EventRow & { sequence: number }>(sql`
+    SELECT ${EVENT_COLUMNS}, e.sequence FROM events e ${joinMark(null)} WHERE e.id = ${eventMeantBy(id)} AND NOT e.withdrawn`);
   if (!event) throw noSuchEvent();
 
   const entry = new ICAL.Component("vevent");
   const properties = {
     uid: `${id}@${new URL(settings.publicUrl).hostname}`,
     dtstamp: utcTime(Date.parse(event.lastSyncedAt)),
+    sequence: event.sequence,
     ...timesOf(event),
     summary: event.title,
     location: [event.venueName, event.addressText].filter(Boolean).join(", "),
@@ -51,8 +52,9 @@ export async function calendarFile({ db, keyedHash, settings }: Services, id: st
     status: event.status === "cancelled" ? "CANCELLED" : "CONFIRMED",
   };
   for (const [name, value] of Object.entries(properties)) {
+    if (value === undefined || value === "") continue;
     // The library escapes a line feed but not a carriage return, which would end the property.
-    if (value) entry.addPropertyWithValue(name, typeof value === "string" ? value.replace(/\r\n?/g, "\n") : value);
+    entry.addPropertyWithValue(name, typeof value === "string" ? value.replace(/\r\n?/g, "\n") : value);
   }
   const calendar = new ICAL.Component("vcalendar");
   calendar.addPropertyWithValue("version", "2.0");

@@ -2,7 +2,8 @@ import { routes } from "@meetup/contract";
 import ICAL from "ical.js";
 import { expect, test } from "vitest";
 import { testServer, type TestMember } from "../../../testing";
-import { sql, type Sql } from "../../infrastructure/database";
+import { correct } from "../../../testing/catalogue";
+import { sql } from "../../infrastructure/database";
 import { DAY, HOUR } from "../../infrastructure/time";
 
 const NOW = "2030-06-05T10:00:00.000Z";
@@ -43,33 +44,31 @@ test("an event that was taken down stays only with those who marked it, as unlis
 test("each member is told of a move from the plan that they marked", async () => {
   const server = await testServer({ now: NOW });
   const [early, late, id] = await Promise.all([server.addMember(), server.addMember(), server.addEvent()]);
-  async function importChange(change: Sql) {
-    await server.passTime(HOUR);
-    await server.db.run(sql`UPDATE events SET ${change}, last_synced_at = ${server.services.clock()}`);
-    await server.passTime(HOUR);
-  }
   await mark(early, id);
-  await importChange(sql`title = 'Jazz Night II'`);
+  await correct(server, id, { title: "Jazz Night II" });
   expect((await read(early, id)).movedFrom).toBeNull();
 
-  await importChange(sql`starts_at = ${after(3 * DAY)}`);
+  await correct(server, id, { start: { startsAt: after(3 * DAY).getTime(), hasTime: true } });
   await mark(late, id);
   expect((await read(late, id)).movedFrom).toBeNull();
-  await importChange(sql`venue_name = 'Red Hall'`);
+  await correct(server, id, { venueName: "Red Hall" });
   expect((await read(early, id)).movedFrom).toMatchObject({
     startsAt: after(DAY).toISOString(),
     venueName: "Blue Hall",
   });
   expect((await read(late, id)).movedFrom).toMatchObject({ startsAt: after(3 * DAY).toISOString() });
 
-  await importChange(sql`venue_name = 'Blue Hall'`);
+  await correct(server, id, { venueName: null });
   expect((await read(late, id)).movedFrom).toBeNull();
 
-  await server.runJob("forget-event-moves");
+  const formerStarts = async () => {
+    await server.runJob("forget-event-moves");
+    return server.db.many(sql`SELECT FROM event_moves`);
+  };
+  expect(await formerStarts()).toHaveLength(1);
   expect((await read(early, id)).movedFrom).not.toBeNull();
   await server.passTime(4 * DAY);
-  await server.runJob("forget-event-moves");
-  expect((await read(early, id)).movedFrom).toBeNull();
+  expect(await formerStarts()).toHaveLength(0);
 });
 
 test("own events put what is under way or coming first, cancelled or not, and then the past", async () => {

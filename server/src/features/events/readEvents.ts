@@ -11,27 +11,23 @@ import { openCursor, sealCursor } from "../../infrastructure/cursors";
 import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
 import type { Point } from "../../infrastructure/geo";
 import type { Services } from "../../infrastructure/services";
-import { isoInstant } from "../../infrastructure/sqlJson";
-import { eventMeantBy, isOpen, noSuchEvent, pastCutoff } from "../eventRules";
+import { eventMeantBy, hasMoved, isOpen, noSuchEvent, pastCutoff, type Plan } from "../eventRules";
 import { keepsHiding, marksOf } from "../interests";
 import { anchorOf, readLocation, type Anchor } from "../location";
 import { calendarUrl } from "./calendar";
 import { describeEvent, EVENT_COLUMNS, joinMark, type EventRow } from "./eventRows";
 import { bandToMeet, newPeople } from "./peopleToMeet";
 
-type FullRow = EventRow & Pick<FullEvent, "movedFrom" | "withdrawn" | "toMeet" | "startsHidden">;
+type FullRow = EventRow & Pick<FullEvent, "withdrawn" | "toMeet" | "startsHidden"> & { knownPlan: Plan | null };
 
-// What held when the member marked the event, unless it has since moved back. Filling in a blank is no move.
-const MOVED_FROM = sql`(
-  SELECT json_build_object(
-    'startsAt', ${isoInstant(sql`known.starts_at`)}, 'utcOffsetMinutes', known.utc_offset_minutes,
-    'hasTime', known.has_time, 'venueName', known.venue_name, 'addressText', known.address_text)
-  FROM (SELECT * FROM event_moves WHERE event_id = e.id AND moved_at >= mark.created_at ORDER BY ordinal LIMIT 1) known
-  WHERE (known.starts_at, known.has_time) <> (e.starts_at, e.has_time)
-     OR known.venue_name NOT IN ('', e.venue_name) OR known.address_text NOT IN ('', e.address_text)) AS "movedFrom"`;
+/** What held when the member marked the event, unless it has since moved back. */
+function movedFrom({ knownPlan, ...event }: FullRow): FullEvent["movedFrom"] {
+  if (!knownPlan || !hasMoved(knownPlan, { ...event, startsAt: Date.parse(event.startsAt) })) return null;
+  return { ...knownPlan, startsAt: new Date(knownPlan.startsAt).toISOString() };
+}
 
 function fullColumns(viewerId: string, now: Date): Sql {
-  return sql`${EVENT_COLUMNS}, ${MOVED_FROM}, e.withdrawn, ${keepsHiding(viewerId, sql`e.id`)} AS "startsHidden",
+  return sql`${EVENT_COLUMNS}, mark.known_plan AS "knownPlan", e.withdrawn, ${keepsHiding(viewerId, sql`e.id`)} AS "startsHidden",
     CASE WHEN ${isOpen(sql`e`, now)} THEN ${bandToMeet(viewerId, sql`e.id`, now)} ELSE 0 END AS "toMeet"`;
 }
 
@@ -42,6 +38,7 @@ function describeInFull<Row extends FullRow>(
 ): Row & FullEvent {
   return {
     ...describeEvent(row, from, clock()),
+    movedFrom: movedFrom(row),
     shareUrl: settings.publicUrl + fillPath(sharedPages.event, row),
     calendarUrl: calendarUrl(keyedHash, row.id),
   };

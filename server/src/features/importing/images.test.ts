@@ -4,10 +4,10 @@ import { routes } from "@meetup/contract";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { plainPicture } from "../../../testing";
+import { correct } from "../../../testing/catalogue";
 import { importScene, record } from "../../../testing/importing";
 import type { TestServerOptions } from "../../../testing/testServer";
 import { DAY, HOUR } from "../../infrastructure/time";
-import { setTakenDown } from "./store/takeDown";
 
 async function pictured(options?: TestServerOptions) {
   const scene = await importScene(options);
@@ -54,7 +54,7 @@ test.each(["past", "taken down"])("the image of an event that is %s is refused a
   const { ask, server, id, sweptFiles } = await pictured();
   await ask();
   expect(await sweptFiles()).toHaveLength(1);
-  await (state === "past" ? server.passTime(6 * DAY) : setTakenDown(server.db, id, true));
+  await (state === "past" ? server.passTime(6 * DAY) : correct(server, id, { takenDown: true }));
   expect((await ask()).status).toBe(404);
   expect(await sweptFiles()).toEqual([]);
 });

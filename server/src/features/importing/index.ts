@@ -3,10 +3,10 @@ import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import { readEventImage, sweepEventImages } from "./images";
 import { importDueSources, retireRemovedSources } from "./running/scheduled";
-import { NOTICE_JOB, sendNotices } from "./store/notices";
-import { endPastEvents } from "./store/pastEvents";
 
 export { importRecords } from "./running/scheduled";
+
+export const IMAGE_SWEEP_JOB = "sweep-event-images";
 
 export const importingFeature: Feature = {
   endpoints: [
@@ -18,9 +18,7 @@ export const importingFeature: Feature = {
   ],
   jobs: [
     { name: "import-events", cron: "* * * * *", run: importDueSources },
-    { name: NOTICE_JOB, cron: "* * * * *", run: sendNotices },
-    { name: "end-past-events", cron: "*/5 * * * *", run: endPastEvents },
-    { name: "sweep-event-images", cron: "*/15 * * * *", run: sweepEventImages },
+    { name: IMAGE_SWEEP_JOB, cron: "*/15 * * * *", run: sweepEventImages },
     { name: "retire-sources", cron: "23 * * * *", run: retireRemovedSources },
   ],
 };

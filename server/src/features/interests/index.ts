@@ -5,6 +5,7 @@ import { settleCounts } from "./counts";
 import { markEvent, unmarkEvent } from "./marking";
 
 export { markEvent };
+export { forgetPlans, markersOf, marksFollower, rememberPlans } from "./following";
 export { addMarks } from "./marking";
 export { hasMarked, hasMarks, isGoing, keepsHiding, marksOf, marksOn, traitsOf } from "./queries";
 

@@ -9,7 +9,7 @@ import { forgetLapsedPasses, swipe, undoPass } from "./swipes";
 
 export { swipe };
 export { endMatchBetween, endMatchesOf } from "./matches";
-export { moveToEvent } from "./merging";
+export { matchesFollower, swipesFollower } from "./merging";
 
 export const matchingFeature: Feature = {
   endpoints: [

@@ -1,11 +1,11 @@
 import { routes } from "@meetup/contract";
 import { expect, test } from "vitest";
 import { testServer } from "../../../testing";
+import { merge } from "../../../testing/catalogue";
 import { addCrowd } from "../../../testing/crowd";
 import { decide, mark, matchUp, wholeDeck } from "../../../testing/matching";
 import { sql } from "../../infrastructure/database";
 import { DAY, MINUTE } from "../../infrastructure/time";
-import { moveToEvent } from "./merging";
 
 async function twoAtAnEvent() {
   const server = await testServer();
@@ -222,7 +222,7 @@ test("a merge moves marks, likes, matches and unmatches, and hiding wins", async
   await mark(dev, copy, { hidden: true });
   await decide(dev, "like", ben, copy);
   await mark(dev, kept, { kind: "interested" });
-  await server.db.transaction((tx) => moveToEvent(tx, copy, kept));
+  await merge(server, copy, kept);
 
   expect(await matchesOf(ada)).toMatchObject([{ id: match.id, eventId: kept }]);
   expect(await ada.call(routes.readConversation, { params: { id: match.conversationId } })).toMatchObject({

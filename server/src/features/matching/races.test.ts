@@ -1,11 +1,11 @@
 import { routes } from "@meetup/contract";
 import { expect, test } from "vitest";
 import { testServer, WAITING_AT_LOCKS, type TestServer } from "../../../testing";
+import { merge } from "../../../testing/catalogue";
 import { addCrowd } from "../../../testing/crowd";
 import { decide, mark, matchUp, wholeDeck } from "../../../testing/matching";
 import { addModerator, block, suspend } from "../../../testing/safety";
 import { sql, type Sql } from "../../infrastructure/database";
-import { moveToEvent } from "./merging";
 
 const count = async ({ db }: TestServer, rows: Sql) =>
   (await db.one<{ count: number }>(sql`SELECT count(*) FROM ${rows}`)).count;
@@ -145,8 +145,8 @@ test("a mark made while the profile changes carries the new profile", async () =
 test("a match that is being made follows its event into a merge", async () => {
   const { server, eventId, ada, ben } = await benLikesAda();
   const kept = await server.addEvent();
-  const merge = () => server.db.transaction((tx) => moveToEvent(tx, eventId, kept));
-  await overlap(server, THE_CHAT, () => decide(ada, "like", ben, eventId), merge);
+  const merging = () => merge(server, eventId, kept);
+  await overlap(server, THE_CHAT, () => decide(ada, "like", ben, eventId), merging);
   expect((await ada.call(routes.listMatches)).items).toMatchObject([{ eventId: kept }]);
 });
 

@@ -2,6 +2,7 @@ import { routes } from "@meetup/contract";
 import { expect, test, vi } from "vitest";
 import { recordPresence } from ".";
 import { testServer, type TestServer } from "../../../testing";
+import { merge } from "../../../testing/catalogue";
 import { addPair, addTrio, allowPush, caughtUp, framesOf, say } from "../../../testing/chats";
 import { decide, mark, matchUp } from "../../../testing/matching";
 import { sql } from "../../infrastructure/database";
@@ -220,8 +221,7 @@ test("waiting mail about an event that is then merged still goes out", async () 
   const [member, mergedId, keptId] = await Promise.all([server.addMember(), server.addEvent(), server.addEvent()]);
   await mark(member, mergedId);
   await server.announceEventChanges(mergedId);
-  await server.db.run(sql`UPDATE event_interests SET event_id = ${keptId}`);
-  await server.db.run(sql`INSERT INTO event_merges (merged_id, event_id) VALUES (${mergedId}, ${keptId})`);
+  await merge(server, mergedId, keptId);
 
   await sweepAfter(server, 5);
 

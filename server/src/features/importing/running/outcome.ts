@@ -1,5 +1,5 @@
+import type { Change, ChangeKind } from "../../catalogue";
 import type { Skipped } from "../sources/eventSource";
-import type { Change, ChangeKind } from "../store/changes";
 
 export type ChangeCounts = Partial<Record<ChangeKind, number>>;
 

@@ -1,16 +1,14 @@
 import type { Services } from "../../../infrastructure/services";
+import { dropSource, Editor } from "../../catalogue";
 import { loadSourcesFile, SourceFailure, type SourceSettings } from "../sources";
 import { sourceEntry } from "../sources/entry";
 import { readRecords } from "../sources/records";
-import { retireSources } from "../store/absence";
-import { takeTurn } from "../store/neighbours";
-import { sendNotices } from "../store/notices";
 import { cleanRecords } from "../translate";
 import { inChild } from "./child";
 import { importSources } from "./importSources";
 import type { Outcome, SourceReport } from "./outcome";
 import type { Reading, ReadRequest } from "./readSource";
-import { dueSources } from "./sourceRuns";
+import { dueSources, forgetRemovedSources } from "./sourceRuns";
 
 /** Reads the sources file afresh, so that an edit needs no restart, and imports the sources that are due. */
 export async function importDueSources(services: Services): Promise<void> {
@@ -22,10 +20,8 @@ export async function importDueSources(services: Services): Promise<void> {
   const entries = await dueSources(db, listed, settings, clock());
   const signal = services.stopping;
 
-  const announcements: Promise<void>[] = [];
   function onOutcome(source: string, outcome: Outcome): void {
     log[outcome.result === "failed" ? "warn" : "info"]({ source, ...outcome }, `source ${outcome.result}`);
-    announcements.push(sendNotices(services).catch((err: unknown) => log.warn({ err }, "event notices not sent")));
   }
   async function read(request: ReadRequest): Promise<Reading> {
     const reading = await inChild({ kind: "read", request }, signal);
@@ -44,8 +40,6 @@ export async function importDueSources(services: Services): Promise<void> {
     }
   } catch (error) {
     if (!signal.aborted) throw error;
-  } finally {
-    await Promise.all(announcements);
   }
 }
 
@@ -53,9 +47,8 @@ export async function importDueSources(services: Services): Promise<void> {
 export async function retireRemovedSources({ db, clock, settings }: Services): Promise<void> {
   if (!settings.sourcesFile) return;
   const ids = (await loadSourcesFile(settings.sourcesFile)).map(({ id }) => id);
-  await db.transaction(async (tx) => {
-    await takeTurn(tx);
-    await retireSources(tx, ids, clock());
+  await new Editor(db, clock).revise(async (draft) => {
+    for (const id of await forgetRemovedSources(draft.tx, ids, draft.now)) await dropSource(draft, id);
   });
 }
 
@@ -78,7 +71,6 @@ export async function importRecords(
   const reports: SourceReport[] = [];
   const { db, clock } = services;
   await importSources({ db, clock, settings: {}, read, onReport: (report) => reports.push(report) }, [entry]);
-  await sendNotices(services);
   const [report] = reports;
   if (!report) throw new Error("The records were not imported.");
   if ("cause" in report.outcome) throw new SourceFailure(report.outcome.cause);

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 import { sql, type Database, type Queries } from "../../../infrastructure/database";
-import { MINUTE, shifted } from "../../../infrastructure/time";
+import { DAY, MINUTE, shifted } from "../../../infrastructure/time";
 import { whyOff, type SourceEntry, type SourceSettings, type SourceState } from "../sources";
 import type { Outcome, Tally } from "./outcome";
 
@@ -89,6 +89,17 @@ export async function finishRun(
         synced_at = ${"cause" in outcome ? run.syncedAt : now}, covers_until = ${coversUntil},
         state = ${state}, tally = ${tally}, outcome = ${outcome}
     WHERE id = ${entry.id}`);
+}
+
+// Long enough that a slip in the sources file, put right the same day, shows to no member.
+const FORGET_AFTER = DAY;
+
+/** Forgets the state of sources that are no longer in the file and are a day overdue. Resolves to their ids. */
+export async function forgetRemovedSources(tx: Queries, keptIds: string[], now: Date): Promise<string[]> {
+  const rows = await tx.many<{ id: string }>(sql`
+    UPDATE import_sources SET state = NULL
+    WHERE id <> ALL (${keptIds}) AND due_at <= ${shifted(now, -FORGET_AFTER)} AND state IS NOT NULL RETURNING id`);
+  return rows.map(({ id }) => id);
 }
 
 /**
