@@ -72,8 +72,7 @@ export function closestPosition(spelling: Spelling, related: Spelling[]): Positi
     if (!isCloser({ precision }, given)) break;
     const tier = known.filter((other) => other.precision === precision);
     const found = tier.length > 0 && venueFinder(tier)(spelling, given, NAMESAKE_KM);
-    const position = found && tier.find(({ lat, lng }) => lat === found.lat && lng === found.lng);
-    if (position) return positionOf(position);
+    if (found) return positionOf(found);
   }
   return given;
 }

@@ -2,7 +2,7 @@ import type { Queries } from "../../../infrastructure/database";
 import { DAY } from "../../../infrastructure/time";
 import { countMisses, countUpcoming, takeIn, type Delivery, type Editor } from "../../catalogue";
 import { SourceFailure, type Skipped, type SourceEntry } from "../sources/eventSource";
-import type { Cleaned } from "../translate";
+import { firstDayId, type Cleaned } from "../translate";
 import { countChanges, type Outcome, type SourceReport } from "./outcome";
 import type { Reading } from "./readSource";
 import { finishRun, type SourceRun } from "./sourceRuns";
@@ -16,14 +16,11 @@ const FATES: Partial<Record<Skipped["cause"], ReturnType<Delivery["fateOf"]>>> =
   unreadable: "garbled",
 };
 
-// What is said of a span is said of each of its later days, whose ids add their date to its own.
-const LATER_DAY = /\+\d{4}-\d\d-\d\d$/;
-
 function deliveryOf({ events, skipped, covers }: Cleaned): Delivery {
   const fates = new Map(skipped.map(({ providerId, cause }) => [providerId, FATES[cause]]));
   return {
     listings: events,
-    fateOf: (id) => fates.get(id) ?? fates.get(id.replace(LATER_DAY, "")),
+    fateOf: (id) => fates.get(id) ?? fates.get(firstDayId(id)),
     coversFrom: covers?.from ?? null,
   };
 }
