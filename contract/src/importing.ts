@@ -1,11 +1,43 @@
+import * as z from "zod";
 import type { RouteTable } from "./route";
-import { byId } from "./values";
+import { byId, instant, listOf } from "./values";
 
 export function eventImageUrl(eventId: string): string {
   return `/events/${eventId}/image`;
 }
 
+/** Worst first. `waiting` has never run, and `off` lacks a key. */
+export const sourceStates = ["failing", "empty", "waiting", "off", "ok"] as const;
+
+export const sourceHealth = z.object({
+  id: z.string(),
+  label: z.string(),
+  /** False while it is failing. */
+  ok: z.boolean(),
+  state: z.enum(sourceStates),
+  /** Why it fails or is off, or its last warning. */
+  problem: z.string().nullable(),
+  lastRunAt: instant.nullable(),
+  lastSuccessAt: instant.nullable(),
+  /** Every run since has failed or found no event. */
+  troubledSince: instant.nullable(),
+  /** Upcoming events. */
+  listed: z.int(),
+  held: z.int(),
+  /** From 0 to 1: the listed events that have no exact place. */
+  unplacedShare: z.number(),
+});
+
+export type SourceHealth = z.infer<typeof sourceHealth>;
+
 export const importingRoutes = {
+  listSources: {
+    method: "GET",
+    path: "/moderation/sources",
+    summary: "How each event source is doing, failing ones first",
+    access: "moderator",
+    reply: listOf(sourceHealth),
+  },
   readEventImage: {
     method: "GET",
     path: "/events/:id/image",

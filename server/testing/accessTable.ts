@@ -112,6 +112,7 @@ export function routeRows(scene: Scene, own: OwnFacts): Record<keyof typeof rout
     actOnReport: ["moderator", at(ids.reportId, { body: { action: "warn" } })],
     listNewPhotos: ["moderator", {}],
     listRestrictions: ["moderator", {}],
+    listSources: ["moderator", {}],
     liftRestriction: ["moderator", at(ids.restrictionId)],
 
     removeNewPhoto: ["moderator", at(ids.cleosPhotoId)],

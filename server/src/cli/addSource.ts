@@ -1,9 +1,16 @@
 import { existsSync } from "node:fs";
 import { dirname, relative, resolve } from "node:path";
-import { discoverFile, discoverSite, type Discovery, type Success, type Trial } from "../features/importing/discovery";
-import { siteOf } from "../features/importing/fetching/hosts";
-import type { SourceEntry } from "../features/importing/sources";
-import { addEntry, entriesSoFar } from "../features/importing/sources/addEntry";
+import {
+  addEntry,
+  discoverFile,
+  discoverSite,
+  entriesSoFar,
+  siteOf,
+  type Discovery,
+  type SourceEntry,
+  type Success,
+  type Trial,
+} from "../features/importing";
 import { foldText } from "../infrastructure/text";
 import { commonVariables, readEnvironment } from "./environment";
 import { CommandFailure } from "./failure";

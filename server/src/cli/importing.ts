@@ -1,20 +1,25 @@
-import { collectGarbageEarly, importSources } from "../features/importing/running/importSources";
-import { countChanges, type ChangeCounts } from "../features/importing/running/outcome";
-import { listSourceRuns } from "../features/importing/running/sourceRuns";
-import { loadSourcesFile, SourceFailure, type SourceEntry } from "../features/importing/sources";
+import {
+  collectGarbageEarly,
+  heldReasons,
+  importSources,
+  listSourceHealth,
+  loadSourcesFile,
+  type SourceEntry,
+  type SourceReport,
+} from "../features/importing";
 import { withDatabase } from "./database";
 import { commonVariables, readEnvironment } from "./environment";
 import { CommandFailure } from "./failure";
-import { counted, describeChanges, describeReport, describeRun } from "./importReports";
+import { counted, describeHealth, describeReport, ImportSummary } from "./importReports";
+import { withProgress } from "./progress";
+import { asCommandFailure } from "./sourceOptions";
+
+export type ImportOptions = { source?: string; verbose?: boolean };
 
 const sourceVariables = commonVariables.pick({ SOURCES_FILE: true, TICKETMASTER_API_KEY: true });
 
-export async function readSources(file: string): Promise<SourceEntry[]> {
-  try {
-    return await loadSourcesFile(file);
-  } catch (error) {
-    throw error instanceof SourceFailure ? new CommandFailure(error.message) : error;
-  }
+export function readSources(file: string): Promise<SourceEntry[]> {
+  return loadSourcesFile(file).catch(asCommandFailure);
 }
 
 async function chosenSources(file: string | undefined, onlyId: string | undefined): Promise<SourceEntry[]> {
@@ -28,52 +33,50 @@ async function chosenSources(file: string | undefined, onlyId: string | undefine
   );
 }
 
-export async function importNow(onlyId?: string): Promise<void> {
+export async function importNow({ source, verbose }: ImportOptions): Promise<void> {
   const env = readEnvironment(sourceVariables);
-  const entries = await chosenSources(env.SOURCES_FILE, onlyId);
+  const entries = await chosenSources(env.SOURCES_FILE, source);
   collectGarbageEarly();
-  const totals: ChangeCounts = {};
-  const failures: string[] = [];
-  let imported = 0;
+  const summary = new ImportSummary();
+  const reports: SourceReport[] = [];
   await withDatabase(async (db) => {
-    let started = 0;
-    await importSources(
-      {
-        db,
-        clock: () => new Date(),
-        settings: { ticketmasterApiKey: env.TICKETMASTER_API_KEY },
-        onStart: ({ id }) => console.log(`[${++started}/${entries.length}] reading ${id}`),
-        onReport(report) {
-          const { sourceId, outcome, changes } = report;
-          if (outcome.result === "failed") failures.push(`  ${sourceId}: ${outcome.cause}`);
-          else if (outcome.result !== "off") imported++;
-          countChanges(changes, totals);
-          console.log(describeReport(report));
-        },
-      },
-      entries,
-    );
-  });
+    await withProgress((show) => {
+      const reading = new Set<string>();
+      const showProgress = (): void =>
+        show(`${summary.finished} of ${entries.length} done; reading ${[...reading].join(", ")}`);
+      const importer = { db, clock: () => new Date(), settings: { ticketmasterApiKey: env.TICKETMASTER_API_KEY } };
+      function onStart({ id }: SourceEntry): void {
+        reading.add(id);
+        showProgress();
+      }
+      function onReport(report: SourceReport): void {
+        reading.delete(report.sourceId);
+        summary.add(report);
+        if (verbose) reports.push(report);
+        showProgress();
+      }
+      return importSources({ ...importer, onStart, onReport }, entries);
+    });
 
-  console.log(`Imported ${imported} of ${counted(entries.length, "source")}: ${describeChanges(totals)}.`);
-  if (failures.length > 0) {
-    throw new CommandFailure(
-      [`${counted(failures.length, "source")} failed and changed nothing:`, ...failures].join("\n"),
-    );
-  }
+    const ids = entries.map(({ id }) => id);
+    for (const report of reports.sort((a, b) => ids.indexOf(a.sourceId) - ids.indexOf(b.sourceId)))
+      console.log(`${describeReport(report, await heldReasons(db, [report.sourceId], new Date()))}\n`);
+    console.log(summary.describe(await heldReasons(db, ids, new Date())));
+  });
+  if (summary.failures.length > 0) throw new CommandFailure(summary.describeFailures(verbose));
 }
 
 export async function showSources(): Promise<void> {
   const { SOURCES_FILE } = readEnvironment(sourceVariables);
   const entries = SOURCES_FILE ? await readSources(SOURCES_FILE) : undefined;
   await withDatabase(async (db) => {
-    const runs = await listSourceRuns(db);
-    const isRemoved = (id: string): boolean => entries?.every((entry) => entry.id !== id) ?? false;
-    const waiting = (entries ?? []).filter(({ id }) => runs.every((run) => run.id !== id));
-    const blocks = [
-      ...runs.map((run) => describeRun(run, isRemoved(run.id) ? ", not in the sources file" : "")),
-      ...waiting.map(({ id, label }) => `${id} (${label})\n  never run`),
-    ];
-    console.log(blocks.join("\n\n") || "No source has run. List some in SOURCES_FILE, then run `import`.");
+    const now = new Date();
+    const sources = await listSourceHealth(db, now, entries);
+    if (sources.length === 0)
+      return console.log("There are no sources. Add one with `sources add`, then run `import`.");
+    console.log(describeHealth(sources, now));
+    const failing = sources.filter(({ ok }) => !ok).length;
+    if (failing > 0)
+      throw new CommandFailure(`${failing} of ${counted(sources.length, "source")} failed when last run.`);
   });
 }

@@ -1,10 +1,8 @@
 import { resolve } from "node:path";
 import { previewEvents, type PreviewedEvent } from "../features/catalogue";
 import { cityById } from "../features/cities";
-import { readSource } from "../features/importing/running/readSource";
-import type { Skipped, SourceEntry } from "../features/importing/sources";
+import { parseTime, readSource, writeTime, type Skipped, type SourceEntry } from "../features/importing";
 import { fileUnder } from "../infrastructure/memo";
-import { parseTime, writeTime } from "../features/importing/translate/times";
 import { MINUTE } from "../infrastructure/time";
 import { commonVariables, readEnvironment } from "./environment";
 import { CommandFailure } from "./failure";

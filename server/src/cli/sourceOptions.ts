@@ -1,5 +1,4 @@
-import { SourceFailure, type SourceEntry } from "../features/importing/sources";
-import { sourceEntry } from "../features/importing/sources/entry";
+import { sourceEntry, SourceFailure, type SourceEntry } from "../features/importing";
 import { CommandFailure } from "./failure";
 
 /** The flags that `preview` and `sources add` share. Each sets the entry's field of that name. */

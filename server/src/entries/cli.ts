@@ -3,6 +3,7 @@ import { Command } from "commander";
 import { description, name, version } from "../../../package.json";
 import type { AddOptions } from "../cli/addSource";
 import { CommandFailure } from "../cli/failure";
+import type { ImportOptions } from "../cli/importing";
 import type { PreviewOptions } from "../cli/preview";
 
 // Each command loads its own code, so that none pays for another's libraries.
@@ -32,7 +33,8 @@ program
   .command("import")
   .description("import the sources in SOURCES_FILE now")
   .option("--source <id>", "only this source")
-  .action(async ({ source }: { source?: string }) => (await import("../cli/importing")).importNow(source));
+  .option("--verbose", "also each source's counts, with examples of its changes and skips")
+  .action(async (options: ImportOptions) => (await import("../cli/importing")).importNow(options));
 
 function withSourceOptions(command: Command): Command {
   return command

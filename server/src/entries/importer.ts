@@ -1,8 +1,13 @@
 import { constants, getPriority, setPriority } from "node:os";
-import type { Answer, Task } from "../features/importing/running/child";
-import { collectGarbageEarly, importSources } from "../features/importing/running/importSources";
-import { readSource, type Reading } from "../features/importing/running/readSource";
-import { SourceFailure } from "../features/importing/sources";
+import {
+  collectGarbageEarly,
+  importSources,
+  readSource,
+  SourceFailure,
+  type Answer,
+  type Reading,
+  type Task,
+} from "../features/importing";
 import { openDatabase } from "../infrastructure/database";
 import { createLog } from "../infrastructure/log";
 import { shifted } from "../infrastructure/time";

@@ -12,7 +12,7 @@ export { mergeEvents, undoMerge } from "./staff/merging";
 export { eraseEvent, setTakenDown } from "./staff/takingDown";
 export { joinVenues, placeVenue } from "./staff/venues";
 export type { Draft } from "./storing/draft";
-export { Editor } from "./storing/editor";
+export { catalogueRevision, Editor } from "./storing/editor";
 
 export const catalogueFeature: Feature = {
   jobs: [

@@ -2,7 +2,7 @@ import { eventImageUrl, type EventSummary, type ListedEvent } from "@meetup/cont
 import { sql, type Sql } from "../../infrastructure/database";
 import { distanceKm, type Point } from "../../infrastructure/geo";
 import { utcOffsetMinutes } from "../../infrastructure/zones";
-import { pastCutoff } from "../eventRules";
+import { EVENT_PICTURE, pastCutoff } from "../eventRules";
 import { cityById } from "../cities";
 import { marksOf } from "../interests";
 
@@ -16,7 +16,7 @@ const SUMMARY_COLUMNS = sql`
   e.id, e.source, e.organiser, e.show_key AS "showKey", e.title, e.category, e.starts_at AS "startsAt",
   e.ends_at AS "endsAt", e.has_time AS "hasTime", e.time_zone AS "timeZone",
   e.utc_offset_minutes AS "utcOffsetMinutes", e.venue_name AS "venueName", e.address_text AS "addressText",
-  e.lat, e.lng, e.approximate, e.city_id AS "cityId", e.image_url IS NOT NULL AND NOT e.withdrawn AS "hasImage",
+  e.lat, e.lng, e.approximate, e.city_id AS "cityId", ${EVENT_PICTURE} IS NOT NULL AND NOT e.withdrawn AS "hasImage",
   e.official_url AS "officialUrl", e.status, e.listed AND NOT e.withdrawn AS listed,
   e.interested_count AS "interestedCount",
   CASE WHEN mark.kind IS NOT NULL THEN json_build_object('kind', mark.kind, 'hidden', mark.hidden) END AS interest`;

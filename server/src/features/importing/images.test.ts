@@ -5,7 +5,8 @@ import sharp from "sharp";
 import { expect, test } from "vitest";
 import { plainPicture } from "../../../testing";
 import { correct } from "../../../testing/catalogue";
-import { importScene, record } from "../../../testing/importing";
+import { importNow, importScene, record } from "../../../testing/importing";
+import { loopbackSite } from "../../../testing/sites";
 import type { TestServerOptions } from "../../../testing/testServer";
 import { DAY, HOUR } from "../../infrastructure/time";
 
@@ -77,4 +78,48 @@ test.each([
 test("without the tests' exception, an image on this machine is never fetched", async () => {
   const { ask, fetches } = await pictured({ settings: { allowedFeedAddresses: undefined } });
   expect([(await ask()).status, fetches()]).toEqual([404, 0]);
+});
+
+test("an event without an image takes its page's, unless that is the site's logo or the page is forbidden", async () => {
+  const { server, feeds, list, member } = await importScene();
+  const page = (picture: string) => `<meta property="og:image" content="${picture}">`;
+  const site = await loopbackSite({
+    "/robots.txt": "User-agent: *\nDisallow: /5",
+    "/": page("/front.png"),
+    ...{ "/1": page("/poster.png"), "/2": page("/front.png"), "/3": page("/house.png"), "/4": page("/house.png") },
+    "/5": page("/secret.png"),
+    "/poster.png": await plainPicture({ width: 40 }).png().toBuffer(),
+  });
+  const titles = ["Jazz Night", "Folk Evening", "Soul Party", "Blues Jam", "Punk Gig"];
+  feeds.serve(
+    "club",
+    titles.map((title, index) =>
+      record({
+        providerId: title,
+        title,
+        startsAt: `2030-06-1${index}T18:00Z`,
+        officialUrl: `${site.origin}/${index + 1}`,
+      }),
+    ),
+  );
+  await feeds.list(feeds.entryOf("club"));
+  await importNow(server, feeds.entryOf("club"));
+  await server.runJob("find-page-pictures");
+  await server.runJob("find-page-pictures");
+  expect(site.takeAsked()).toEqual(["/robots.txt", "/", "/1", "/2", "/3", "/4"]);
+
+  const events = await list();
+  expect(events.map(({ imageUrl }) => imageUrl !== null)).toEqual([true, false, false, false, false]);
+  expect(await shapeOf(await member.send(routes.readEventImage, { params: { id: events[0]!.id } }))).toMatchObject({
+    width: 40,
+  });
+});
+
+test("an event's page on a private address is never read", async () => {
+  const { server, feeds } = await importScene({ settings: { allowedFeedAddresses: undefined } });
+  feeds.serve("club", [record({ officialUrl: feeds.urlOf("page") })]);
+  await feeds.list(feeds.entryOf("club"));
+  await importNow(server, feeds.entryOf("club"));
+  await server.runJob("find-page-pictures");
+  expect(feeds.requests.map(({ name }) => name)).toEqual(["club"]);
 });

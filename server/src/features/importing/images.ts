@@ -3,12 +3,11 @@ import { mkdir, readdir, readFile, rename, rm, stat, utimes, writeFile } from "n
 import { join } from "node:path";
 import { bounds, id as eventId } from "@meetup/contract";
 import pLimit from "p-limit";
-import sharp from "sharp";
 import { sql, type Sql } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { HOUR } from "../../infrastructure/time";
-import { eventMeantBy, pastCutoff } from "../eventRules";
+import { EVENT_PICTURE, eventMeantBy, pastCutoff } from "../eventRules";
 import { download } from "./fetching/download";
 
 const LONGEST_SIDE = 1024;
@@ -26,8 +25,8 @@ type Pictured = { id: string; url: string };
 
 function picturedEvents(which: Sql, now: Date): Sql {
   return sql`
-    SELECT id, image_url AS url FROM events
-    WHERE ${which} AND image_url IS NOT NULL AND NOT withdrawn AND starts_at > ${pastCutoff(now)}`;
+    SELECT id, ${EVENT_PICTURE} AS url FROM events e
+    WHERE ${which} AND ${EVENT_PICTURE} IS NOT NULL AND NOT withdrawn AND starts_at > ${pastCutoff(now)}`;
 }
 
 function folderIn(dataDir: string): string {
@@ -47,6 +46,8 @@ async function fetchResized(url: string, allowedAddresses?: string[]): Promise<B
   });
   if (status !== 200) throw new Error(`The server answered ${status}.`);
   if (!RASTER.test(body.toString("latin1", 0, 12))) throw new Error("The reply is not an image.");
+  // Commands and the importer's process load this feature too, and have no use for it.
+  const { default: sharp } = await import("sharp");
   return sharp(body, { limitInputPixels: bounds.photoPixels, autoOrient: true })
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })

@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { sql, type Database } from "../../../infrastructure/database";
+import { sql, type Database, type Queries } from "../../../infrastructure/database";
 import type { Clock } from "../../../infrastructure/time";
 import type { Change } from "../deriving/changes";
 import { Draft } from "./draft";
@@ -7,6 +7,11 @@ import { freshMemory, type Memory } from "./memory";
 import { saveDraft } from "./saveDraft";
 
 export type Revised<Result> = { result: Result; changes: Change[] };
+
+/** It grows with every change to the catalogue. */
+export async function catalogueRevision(db: Queries): Promise<number> {
+  return (await db.one<{ revision: number }>(sql`SELECT revision FROM catalogue_lock`)).revision;
+}
 
 /** The one way to change the catalogue. Keep one for a whole import: it remembers what it has read. */
 export class Editor {

@@ -8,7 +8,10 @@ import { inChild } from "./child";
 import { importSources } from "./importSources";
 import type { Outcome, SourceReport } from "./outcome";
 import type { Reading, ReadRequest } from "./readSource";
-import { dueSources, forgetRemovedSources } from "./sourceRuns";
+import { dueSources, forgetRemovedSources, noteRemovedSources } from "./sourceRuns";
+
+// Beside the embedded database, each source is read by a process of its own.
+const CHILDREN_AT_ONCE = 4;
 
 /** Reads the sources file afresh, so that an edit needs no restart, and imports the sources that are due. */
 export async function importDueSources(services: Services): Promise<void> {
@@ -17,6 +20,10 @@ export async function importDueSources(services: Services): Promise<void> {
   if (!sourcesFile) return;
   const settings: SourceSettings = { ticketmasterApiKey, allowedAddresses: allowedFeedAddresses };
   const listed = await loadSourcesFile(sourcesFile);
+  await noteRemovedSources(
+    db,
+    listed.map(({ id }) => id),
+  );
   const entries = await dueSources(db, listed, settings, clock());
   const signal = services.stopping;
 
@@ -33,7 +40,10 @@ export async function importDueSources(services: Services): Promise<void> {
     if (db.embedded) {
       // It is right only with one connection, so the child only reads.
       const onReport = ({ sourceId, outcome }: SourceReport): void => onOutcome(sourceId, outcome);
-      await importSources({ db, clock, settings, onlyDue: true, read, onReport }, entries);
+      await importSources(
+        { db, clock, settings, onlyDue: true, hostsAtOnce: CHILDREN_AT_ONCE, read, onReport },
+        entries,
+      );
     } else if (entries.length > 0) {
       const clockAheadMs = clock().getTime() - Date.now();
       await inChild({ kind: "import", databaseUrl: db.url, clockAheadMs, entries, settings }, signal, onOutcome);

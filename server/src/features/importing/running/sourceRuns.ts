@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import { sql, type Database, type Queries } from "../../../infrastructure/database";
+import { sql, type Queries } from "../../../infrastructure/database";
 import { DAY, MINUTE, shifted } from "../../../infrastructure/time";
 import { whyOff, type SourceEntry, type SourceSettings, type SourceState } from "../sources";
 import type { Outcome, Tally } from "./outcome";
@@ -23,6 +23,8 @@ const RUN_COLUMNS = sql`
   id, label, entry_digest AS "entryDigest", due_at AS "dueAt", started_at AS "startedAt", finished_at AS "finishedAt",
   synced_at AS "syncedAt", covers_until AS "coversUntil", failures, state, tally, outcome`;
 
+const STOPPED: Outcome = { result: "failed", cause: "Its last run stopped half-way." };
+
 const FIRST_RETRY_MINUTES = 5;
 // The schedule ticks each minute, never at quite the same second.
 const TICK_SLACK = MINUTE / 2;
@@ -35,10 +37,6 @@ function digestOf(entry: SourceEntry, settings: SourceSettings): string {
 function dueAfter(startedAt: Date, { everyMinutes }: SourceEntry, failures: number): Date {
   const minutes = failures > 0 ? Math.min(everyMinutes, FIRST_RETRY_MINUTES * 2 ** (failures - 1)) : everyMinutes;
   return shifted(startedAt, minutes * MINUTE - TICK_SLACK);
-}
-
-export function listSourceRuns(db: Queries): Promise<SourceRun[]> {
-  return db.many(sql`SELECT ${RUN_COLUMNS} FROM import_sources ORDER BY id`);
 }
 
 /** Those never run or just edited first, then the longest overdue. */
@@ -65,10 +63,12 @@ export async function dueSources(
 /** Until it finishes, the run counts as a failure, so that a source which kills the importer is not tried each minute. */
 export function startRun(db: Queries, entry: SourceEntry, settings: SourceSettings, now: Date): Promise<SourceRun> {
   return db.one(sql`
-    INSERT INTO import_sources (id, label, entry_digest, due_at, started_at)
+    INSERT INTO import_sources AS earlier (id, label, entry_digest, due_at, started_at)
     VALUES (${entry.id}, ${entry.label}, ${digestOf(entry, settings)}, ${dueAfter(now, entry, 1)}, ${now})
     ON CONFLICT (id) DO UPDATE SET label = excluded.label, entry_digest = excluded.entry_digest,
-      due_at = excluded.due_at, started_at = excluded.started_at, finished_at = NULL
+      due_at = excluded.due_at, started_at = excluded.started_at, finished_at = NULL, removed = false,
+      outcome = CASE WHEN earlier.finished_at IS NULL THEN ${STOPPED}::jsonb ELSE earlier.outcome END,
+      troubled_since = coalesce(earlier.troubled_since, CASE WHEN earlier.finished_at IS NULL THEN earlier.started_at END)
     RETURNING ${RUN_COLUMNS}`);
 }
 
@@ -83,11 +83,14 @@ export async function finishRun(
 ): Promise<void> {
   const { outcome, state = run.state, tally = run.tally, coversUntil = run.coversUntil } = ending;
   const failures = outcome.result === "failed" ? run.failures + 1 : 0;
+  const isTroubled = "cause" in outcome ? outcome.result === "failed" : outcome.events === 0;
   await db.run(sql`
     UPDATE import_sources
     SET finished_at = ${now}, due_at = ${dueAfter(new Date(run.startedAt), entry, failures)}, failures = ${failures},
         synced_at = ${"cause" in outcome ? run.syncedAt : now}, covers_until = ${coversUntil},
-        state = ${state}, tally = ${tally}, outcome = ${outcome}
+        state = ${state}, tally = ${tally}, outcome = ${outcome},
+        troubled_since = CASE WHEN ${isTroubled} THEN coalesce(troubled_since, ${now}) END,
+        trouble_told = trouble_told AND ${isTroubled}
     WHERE id = ${entry.id}`);
 }
 
@@ -102,26 +105,7 @@ export async function forgetRemovedSources(tx: Queries, keptIds: string[], now: 
   return rows.map(({ id }) => id);
 }
 
-/**
- * Runs `work` while no other process runs this source. If one does, waits for it or gives up. PostgreSQL frees the
- * lock when its holder dies. The embedded database has one server, and no connection to spare.
- */
-export async function withSourceLock<Result>(
-  db: Database,
-  sourceId: string,
-  { wait }: { wait: boolean },
-  work: () => Promise<Result>,
-): Promise<Result | undefined> {
-  if (db.embedded) return work();
-  const client = await db.pool.connect();
-  try {
-    const key = sql`hashtextextended(${`import ${sourceId}`}, 0)`;
-    const { rows } = await client.query<{ held: boolean }>(
-      wait ? sql`SELECT pg_advisory_lock(${key}), true AS held` : sql`SELECT pg_try_advisory_lock(${key}) AS held`,
-    );
-    return rows[0]?.held ? await work() : undefined;
-  } finally {
-    await client.query("SELECT pg_advisory_unlock_all()").catch(() => undefined);
-    client.release();
-  }
+/** Notes which sources the file no longer lists. Nobody is asked to look after those. */
+export async function noteRemovedSources(db: Queries, keptIds: string[]): Promise<void> {
+  await db.run(sql`UPDATE import_sources SET removed = NOT removed WHERE removed = (id = ANY (${keptIds}::text[]))`);
 }
