@@ -34,6 +34,22 @@ export function ChatLog({ rows, ownId, earlier, newBelow, onFootChange, ...actio
   const list = useRef<FlashListRef<ChatRow>>(null);
   const [unfolded, setUnfolded] = useState<string[]>([]);
 
+  // The list scrolls to its end by estimated heights, and so can stop short of it (flash-list#1925).
+  const atFoot = useRef(true);
+  function keepToFoot(): void {
+    if (atFoot.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  // Only the reader leaves the foot, by scrolling up. Rows that arrive or are measured merely move it.
+  const before = useRef({ offset: 0, height: 0 });
+  function noteScroll(scroll: NativeScrollEvent): void {
+    const now = { offset: scroll.contentOffset.y, height: scroll.contentSize.height };
+    const scrolledUp = before.current.offset - now.offset > Math.max(0, before.current.height - now.height);
+    before.current = now;
+    atFoot.current = isNearFoot(scroll) || (atFoot.current && !scrolledUp);
+    onFootChange(atFoot.current);
+  }
+
   const last = rows.at(-1);
   const justWritten = last?.type === "unsent" ? last.key : undefined;
   useEffect(() => {
@@ -71,7 +87,9 @@ export function ChatLog({ rows, ownId, earlier, newBelow, onFootChange, ...actio
         maintainVisibleContentPosition={STICK_TO_FOOT}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<View style={styles.head}>{head}</View>}
-        onScroll={({ nativeEvent }) => onFootChange(isNearFoot(nativeEvent))}
+        onLoad={keepToFoot}
+        onContentSizeChange={keepToFoot}
+        onScroll={({ nativeEvent }) => noteScroll(nativeEvent)}
       />
       {newBelow !== undefined && (
         <Button
