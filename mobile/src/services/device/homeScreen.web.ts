@@ -8,7 +8,7 @@ const IPHONE_STEPS = [
   "1. In Safari, tap Share. It may be under the ··· button.",
   "2. Scroll down and tap Add to Home Screen.",
   "3. Tap Add, open Event Meetup and sign in once more.",
-].join("\n");
+].join("\n\n");
 const OTHER_STEPS = "Open your browser’s menu, and choose Install or Add to Home screen.";
 
 const useInstalled = create(() => window.matchMedia("(display-mode: standalone)").matches);
