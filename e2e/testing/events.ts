@@ -3,7 +3,8 @@ import type { Page } from "@playwright/test";
 import { expect } from "./phone";
 import type { TestServer } from "../../server/testing";
 
-export const tile = (page: Page, title: string) => page.getByRole("button", { name: title });
+export const tile = (page: Page, title: string) =>
+  page.getByRole("button", { name: title }).and(page.getByTestId("event-tile"));
 export const radio = (page: Page, name: string | RegExp) => page.getByRole("radio", { name });
 export const checkbox = (page: Page, name: string) => page.getByRole("checkbox", { name, exact: true });
 

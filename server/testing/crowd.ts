@@ -8,8 +8,8 @@ import type { TestServer } from "./testServer";
 
 export type Traits = { id?: string; tags?: string[]; gender?: Gender; showMe?: ShowMe; birthDate?: string };
 
-/** Signed-in members by the thousand, written straight to the tables, all going to `eventId`. Their photos have no files. */
-export async function addCrowd({ db, url, services }: TestServer, eventId: string, crowd: number | Traits[]) {
+/** Signed-in members by the thousand, written straight to the tables, all going to `eventId` if given. Their photos have no files. */
+export async function addCrowd({ db, url, services }: TestServer, eventId: string | null, crowd: number | Traits[]) {
   const now = services.clock();
   const members = (typeof crowd === "number" ? Array.from({ length: crowd }, (): Traits => ({})) : crowd).map(
     (traits) => ({
@@ -42,6 +42,7 @@ export async function addCrowd({ db, url, services }: TestServer, eventId: strin
       SELECT id, 'Sample', 'Here for the late set. Always first on the dance floor, and the last to find the cloakroom.',
              ARRAY[gen_random_uuid(), gen_random_uuid(), gen_random_uuid()], tags, mask, gender, "showMe", ${now}
       FROM crowd`);
+    if (!eventId) return;
     await tx.run(sql`
       INSERT INTO event_interests (user_id, event_id, kind, created_at)
       SELECT unnest(${members.map(({ id }) => id)}::uuid[]), ${eventId}, 'going', ${now}`);

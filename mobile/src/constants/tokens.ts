@@ -30,6 +30,7 @@ export const size = {
   column: 520,
   matchPortrait: 116,
   thumbnail: 84,
+  pick: { width: 248, minHeight: 214 },
 } as const;
 export const opacity = { pressed: 0.6, disabled: 0.45 } as const;
 

@@ -12,5 +12,5 @@ export function shareText(text: string): Promise<void> {
 }
 
 export function shareLink(text: string, url: string): Promise<void> {
-  return share({ text, url }, "Link", url);
+  return share({ text, url }, "Link", `${text}\n${url}`);
 }

@@ -10,6 +10,8 @@ import { palette, radius, space } from "@/constants/tokens";
 import type { SignInProps } from "@/navigation/types";
 import { useSession, type SessionEnd } from "@/services/session";
 import { PageLinks } from "@/features/auth/components/PageLinks";
+import { Invitation } from "@/features/events/components/Invitation";
+import { useInvitation } from "@/features/events/hooks/useInvitation";
 
 const STEPS: { icon: IconName; title: string; text: string }[] = [
   { icon: "calendar", title: "Find an event", text: "Near you, or in a city you choose." },
@@ -24,6 +26,7 @@ const FAREWELLS: Partial<Record<SessionEnd, string>> = {
 
 export function WelcomeScreen({ navigation }: SignInProps<"Welcome">): ReactElement {
   const farewell = useSession(({ ended }) => ended && FAREWELLS[ended]);
+  const invitation = useInvitation();
   const footer = (
     <>
       <Button label="Sign up" onPress={() => navigation.navigate("Email", { returning: false })} />
@@ -43,9 +46,10 @@ export function WelcomeScreen({ navigation }: SignInProps<"Welcome">): ReactElem
           </Copy>
         </View>
         <Copy role="heading" aria-level={1} variant="title">
-          Good nights out are better with company.
+          {invitation ? "Sign up to see who is going." : "Good nights out are better with company."}
         </Copy>
-        {STEPS.map(({ icon, title, text }) => (
+        {invitation && <Invitation event={invitation} />}
+        {STEPS.slice(invitation ? 1 : 0).map(({ icon, title, text }) => (
           <View key={title} style={styles.step}>
             <Portrait icon={icon} />
             <View style={styles.words}>

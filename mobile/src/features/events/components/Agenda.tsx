@@ -1,36 +1,37 @@
-import type { ListedEvent } from "@meetup/contract";
-import { useNavigation } from "@react-navigation/native";
+import type { EventSummary } from "@meetup/contract";
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState, type ReactElement } from "react";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SectionHeading } from "@/components/ui/Section";
 import { space } from "@/constants/tokens";
-import { useOnline } from "@/hooks/useOnline";
-import { useNow } from "@/features/events/hooks/useNow";
-import { underDayHeadings } from "@/features/events/services/eventTimes";
-import { EventTile } from "./EventTile";
+import { underDayHeadings } from "@/features/events/services/agenda";
 
-type Props = {
-  events: ListedEvent[];
-  empty: ReactElement;
+type Props<Event> = {
+  events: Event[];
+  now: number;
+  renderEvent: (event: Event) => ReactElement;
+  empty: ReactNode;
+  header?: ReactElement;
   footer?: ReactElement;
-  onRefresh: () => Promise<unknown>;
+  refreshing: boolean;
+  /** Left out while there is no network. */
+  onRefresh?: () => void;
   onEndReached?: () => void;
 };
 
 /** Events under day headings, with pull to refresh. */
-export function Agenda({ events, empty, footer, onRefresh, onEndReached }: Props): ReactElement {
-  const navigation = useNavigation();
-  const online = useOnline();
-  const now = useNow();
-  const lines = useMemo(() => underDayHeadings(events, now), [events, now]);
-  const [refreshing, setRefreshing] = useState(false);
-
-  function refresh(): void {
-    setRefreshing(true);
-    void onRefresh().finally(() => setRefreshing(false));
-  }
-
+export function Agenda<Event extends EventSummary>({
+  events,
+  now,
+  renderEvent,
+  empty,
+  header,
+  footer,
+  refreshing,
+  onRefresh,
+  onEndReached,
+}: Props<Event>): ReactElement {
+  const items = useMemo(() => underDayHeadings(events, now), [events, now]);
   if (events.length === 0) {
     return (
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
@@ -41,31 +42,32 @@ export function Agenda({ events, empty, footer, onRefresh, onEndReached }: Props
   return (
     <FlashList
       testID="agenda"
-      data={lines}
-      keyExtractor={(line) => (typeof line === "string" ? line : line.id)}
-      getItemType={(line) => typeof line}
+      data={items}
+      keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
+      getItemType={(item) => typeof item}
       renderItem={({ item }) =>
         typeof item === "string" ? (
           <View style={styles.heading}>
             <SectionHeading>{item}</SectionHeading>
           </View>
         ) : (
-          <EventTile event={item} now={now} onPress={() => navigation.navigate("Event", { eventId: item.id })} />
+          <View style={styles.event}>{renderEvent(item)}</View>
         )
       }
-      contentContainerStyle={styles.list}
       keyboardShouldPersistTaps="handled"
-      refreshing={refreshing && online}
-      onRefresh={online ? refresh : undefined}
+      refreshing={refreshing && onRefresh !== undefined}
+      onRefresh={onRefresh}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
+      ListHeaderComponent={header}
       ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.event}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.page, paddingBottom: space.small },
-  heading: { paddingVertical: space.small },
+  heading: { paddingHorizontal: space.page, paddingVertical: space.small },
+  event: { paddingHorizontal: space.page, paddingBottom: space.gap },
   empty: { flexGrow: 1 },
 });

@@ -10,7 +10,7 @@ function placeOf({ venueName, addressText }: FormerPlan): string {
 
 /** The one thing that a member most needs to know has changed. */
 export function ChangeBanner({ event }: { event: KnownEvent }): ReactElement | null {
-  const { status, listed, movedFrom } = event;
+  const { status, listed, withdrawn, movedFrom } = event;
   if (status === "cancelled") {
     const text = "People going is closed. Your matches and chats stay.";
     return <Notice danger icon="close-circle-outline" title="This event was cancelled" text={text} />;
@@ -18,7 +18,9 @@ export function ChangeBanner({ event }: { event: KnownEvent }): ReactElement | n
   if (status === "past")
     return <Notice icon="time-outline" title="This event is over" text="Your matches and chats stay." />;
   if (!listed) {
-    const text = "It may have been postponed or withdrawn. Check with the organiser before you go.";
+    const text = withdrawn
+      ? "People going is closed. Your matches and chats stay."
+      : "It may have been postponed or withdrawn. Check with the organiser before you go.";
     return <Notice danger icon="alert-circle-outline" title="This event is no longer listed" text={text} />;
   }
   if (!movedFrom) return null;

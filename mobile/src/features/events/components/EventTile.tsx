@@ -4,61 +4,102 @@ import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 import { Copy } from "@/components/ui/Copy";
 import { Icon } from "@/components/ui/Icon";
-import { size, space } from "@/constants/tokens";
+import { Touchable } from "@/components/ui/Touchable";
+import { palette, size, space } from "@/constants/tokens";
+import { CATEGORIES } from "@/features/events/services/categories";
 import type { KnownEvent } from "@/features/events/services/events.service";
-import { isOver, shortStart } from "@/features/events/services/eventTimes";
-import { howFar, INTEREST_LABELS } from "@/features/events/services/wording";
+import { isOver, lastDay, shortStart } from "@/features/events/services/eventTimes";
+import {
+  dotted,
+  hostOf,
+  howFar,
+  INTEREST_LABELS,
+  interestedLabel,
+  newPeopleLabel,
+} from "@/features/events/services/wording";
 import { EventArt } from "./EventArt";
 
 function newsOf(event: KnownEvent, now: number): ReactElement | undefined {
   if (event.status === "cancelled") return <Badge kind="danger" label="Cancelled" />;
   if (isOver(event, now)) return undefined;
-  if (!event.listed) return <Badge kind="quiet" label="Not listed" />;
+  if (!event.listed) return <Badge kind="quiet" label="No longer listed" />;
   if (Date.parse(event.startsAt) <= now) return <Badge kind="quiet" label="Started" />;
   return event.movedFrom ? <Badge kind="quiet" label="Changed" /> : undefined;
 }
 
-type Props = { event: KnownEvent; now: number; onPress: () => void };
+type Props = {
+  event: KnownEvent;
+  now: number;
+  /** Stands where the count would. */
+  note?: string;
+  disabled?: boolean;
+  onPress: () => void;
+  /** Given when the list has folded the show's later dates under this one. */
+  onMoreDates?: () => void;
+};
 
-export function EventTile({ event, now, onPress }: Props): ReactElement {
+export function EventTile({ event, now, note, disabled, onPress, onMoreDates }: Props): ReactElement {
+  const { title, category, interest, interestedCount, newPeople } = event;
+  const crowd = note ?? (interestedCount > 0 ? interestedLabel(interestedCount) : undefined);
+  const last = lastDay(event);
   return (
-    <Card style={styles.tile} onPress={onPress}>
-      <EventArt event={event} />
-      <View style={styles.words}>
-        <Copy variant="label" tone="primary">
-          {shortStart(event)}
-        </Copy>
-        <Copy variant="cardTitle" numberOfLines={2}>
-          {event.title}
-        </Copy>
-        <View style={styles.place}>
-          <Copy variant="meta" tone="muted" numberOfLines={1} style={styles.venue}>
-            {event.venueName}
+    <Card style={styles.card}>
+      <Touchable testID="event-tile" style={styles.tile} disabled={disabled} onPress={onPress}>
+        <EventArt event={event} />
+        <View style={styles.words}>
+          <Copy variant="label" tone="primary">
+            {dotted(shortStart(event), last && `until ${last}`)}
           </Copy>
-          <Copy variant="meta" tone="muted" numberOfLines={1} style={styles.distance}>
-            {event.venueName ? `\u00a0· ${howFar(event)}` : howFar(event)}
+          <Copy variant="cardTitle" numberOfLines={2}>
+            {title}
           </Copy>
+          <View style={styles.place}>
+            <Copy variant="meta" tone="muted" numberOfLines={1} style={styles.venue}>
+              {hostOf(event)}
+            </Copy>
+            <Copy variant="meta" tone="muted" numberOfLines={1} style={styles.distance}>
+              {`\u00a0· ${howFar(event)}`}
+            </Copy>
+          </View>
+          <View style={styles.badges}>
+            <Copy variant={crowd ? "label" : "meta"} tone={crowd ? "success" : "muted"} style={styles.count}>
+              {crowd ?? CATEGORIES[category].label}
+            </Copy>
+            {newsOf(event, now)}
+            {newPeople ? <Badge kind="solid" label={newPeopleLabel(newPeople)} /> : null}
+            {interest && <Badge label={INTEREST_LABELS[interest.kind]} />}
+          </View>
         </View>
-        <View style={styles.standing}>
-          <Icon name="people-outline" tone="muted" size={size.smallIcon} />
-          <Copy variant="meta" tone="muted" style={styles.count}>
-            {`${event.interestedCount.toLocaleString("en")} interested`}
+      </Touchable>
+      {onMoreDates && (
+        <Touchable aria-label={`More dates of ${title}`} style={styles.more} onPress={onMoreDates}>
+          <Icon name="repeat" tone="primary" size={size.smallIcon} />
+          <Copy variant="label" tone="primary">
+            More dates
           </Copy>
-          {newsOf(event, now)}
-          {event.interest && <Badge label={INTEREST_LABELS[event.interest.kind]} />}
-        </View>
-      </View>
+        </Touchable>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexDirection: "row", alignItems: "center", marginBottom: space.gap },
+  card: { gap: 0, padding: 0 },
+  tile: { flexDirection: "row", alignItems: "center", gap: space.gap, padding: space.card },
   words: { flex: 1, gap: space.hair },
   // A long venue name is cut short, and the distance is not.
   place: { flexDirection: "row" },
   venue: { flexShrink: 1 },
-  distance: { flexShrink: 0 },
-  standing: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.tight },
-  count: { flexGrow: 1 },
+  distance: { flexShrink: 0, maxWidth: "70%" },
+  badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.tight },
+  count: { flexGrow: 1, flexShrink: 1 },
+  more: {
+    minHeight: size.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.small,
+    paddingHorizontal: space.card,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+  },
 });

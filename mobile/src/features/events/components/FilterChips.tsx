@@ -1,17 +1,15 @@
-import { dateRange } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Choice } from "@/components/ui/Choice";
 import { space } from "@/constants/tokens";
-import { useOnline } from "@/hooks/useOnline";
-import type { Filters } from "@/features/events/hooks/useFilters";
-import { CATEGORIES, RANGE_LABELS } from "@/features/events/services/filters";
+import { region } from "@/services/region";
+import { CATEGORIES } from "@/features/events/services/categories";
+import { RANGE_LABELS, toggleWhen, type Filters } from "@/features/events/services/filters";
 
-type Props = { filters: Filters; onApply: (filters: Filters) => void; onOpenSheet: () => void };
+type Props = { filters: Filters; disabled: boolean; onApply: (filters: Filters) => void; onOpenSheet: () => void };
 
-export function FilterChips({ filters, onApply, onOpenSheet }: Props): ReactElement {
-  const disabled = !useOnline();
-  const { range, category, withPeople, radiusKm } = filters;
+export function FilterChips({ filters, disabled, onApply, onOpenSheet }: Props): ReactElement {
+  const { range, evenings, category, withPeople, radiusKm } = filters;
   const removable = (label: string, name: keyof Filters): ReactElement => (
     <Choice
       chosen
@@ -27,19 +25,30 @@ export function FilterChips({ filters, onApply, onOpenSheet }: Props): ReactElem
   return (
     <View>
       <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-        {dateRange.options.map((option) => (
-          <Choice
-            key={option}
-            label={RANGE_LABELS[option]}
-            chosen={range === option}
-            disabled={disabled}
-            onPress={() => onApply({ ...filters, range: range === option ? undefined : option })}
-          />
-        ))}
-        <Choice role="button" label={`${radiusKm} km`} disabled={disabled} onPress={onOpenSheet} />
+        <Choice
+          label="Evenings"
+          icon="moon-outline"
+          chosen={evenings}
+          disabled={disabled}
+          onPress={() => onApply({ ...filters, evenings: !evenings || undefined })}
+        />
+        <Choice
+          label={RANGE_LABELS.weekend}
+          chosen={range === "weekend"}
+          disabled={disabled}
+          onPress={() => onApply(toggleWhen(filters, { range: "weekend" }))}
+        />
+        <Choice
+          role="button"
+          label={region.distance(radiusKm)}
+          trailingIcon="chevron-down"
+          disabled={disabled}
+          onPress={onOpenSheet}
+        />
       </ScrollView>
-      {/* On a line of their own, so that a filter in use is never scrolled out of sight. */}
+      {/* On a row of their own, so that a filter in use is never scrolled out of sight. */}
       <View style={[styles.chips, styles.inUse]}>
+        {(range === "week" || range === "month") && removable(RANGE_LABELS[range], "range")}
         {category && removable(CATEGORIES[category].label, "category")}
         {withPeople && removable("With people going", "withPeople")}
       </View>

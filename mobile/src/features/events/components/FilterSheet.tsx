@@ -1,4 +1,5 @@
-import { bounds, category, dateRange } from "@meetup/contract";
+import { bounds, category, dateRange, type DateRange } from "@meetup/contract";
+import dayjs from "dayjs";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -6,8 +7,9 @@ import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { Sheet } from "@/components/ui/Sheet";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { space } from "@/constants/tokens";
-import type { Filters } from "@/features/events/hooks/useFilters";
-import { CATEGORIES, RANGE_LABELS } from "@/features/events/services/filters";
+import { region } from "@/services/region";
+import { CATEGORIES } from "@/features/events/services/categories";
+import { RANGE_LABELS, type Filters } from "@/features/events/services/filters";
 import { RadiusField } from "./RadiusField";
 
 const RANGE_OPTIONS = [
@@ -30,10 +32,19 @@ export function FilterSheet({
   const [open, setOpen] = useState(true);
   const [draft, setDraft] = useState(filters);
   const change = (part: Partial<Filters>): void => setDraft((before) => ({ ...before, ...part }));
+  const { day } = filters;
+  const whenOptions = day
+    ? [...RANGE_OPTIONS, { value: "day" as const, label: region.shortDate(dayjs(day)) }]
+    : RANGE_OPTIONS;
 
   return (
     <Sheet open={open} title="Filters" onClosed={() => onClosed(draft)}>
-      <ChoiceGroup label="When" options={RANGE_OPTIONS} chosen={draft.range} onChoose={(range) => change({ range })} />
+      <ChoiceGroup<DateRange | "day" | undefined>
+        label="When"
+        options={whenOptions}
+        chosen={draft.day ? "day" : draft.range}
+        onChoose={(when) => change(when === "day" ? { range: undefined, day } : { range: when, day: undefined })}
+      />
       <ChoiceGroup
         label="Category"
         options={CATEGORY_OPTIONS}

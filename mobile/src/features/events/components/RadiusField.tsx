@@ -5,44 +5,56 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { Labelled } from "@/components/ui/Labelled";
 import { palette, size } from "@/constants/tokens";
+import { region } from "@/services/region";
 
-const STEP_KM = 5;
+// In the region's own unit.
+const STEP = 5;
 const { min, max } = bounds.radiusKm;
+
+function toKm(units: number): number {
+  return Math.min(max, Math.max(min, Math.round(units * region.kmPerUnit)));
+}
 
 /** The buttons serve keyboards and screen readers, which the slider does not on every platform. */
 export function RadiusField({ value, onChange }: { value: number; onChange: (km: number) => void }): ReactElement {
-  const step = (km: number): void => onChange(Math.min(max, Math.max(min, value + km)));
+  const units = Math.round(value / region.kmPerUnit);
   return (
-    <Labelled label={`Within ${value} km`}>
-      <View style={styles.line}>
+    <Labelled label={`Within ${region.distance(value)}`}>
+      <View style={styles.row}>
         <IconButton
           repeats
           icon="remove"
           label="Smaller radius"
           disabled={value <= min}
-          onPress={() => step(-STEP_KM)}
+          onPress={() => onChange(toKm((Math.ceil(units / STEP) - 1) * STEP))}
         />
         <View aria-hidden style={styles.track}>
           <Slider
             style={styles.slider}
-            value={value}
-            minimumValue={min}
-            maximumValue={max}
-            step={STEP_KM}
+            value={units}
+            minimumValue={0}
+            maximumValue={Math.round(max / region.kmPerUnit)}
+            step={STEP}
             minimumTrackTintColor={palette.primary}
             maximumTrackTintColor={palette.border}
             thumbTintColor={palette.primary}
-            onValueChange={onChange}
+            onValueChange={(chosen) => onChange(toKm(chosen))}
           />
         </View>
-        <IconButton repeats icon="add" label="Larger radius" disabled={value >= max} onPress={() => step(STEP_KM)} />
+        <IconButton
+          repeats
+          icon="add"
+          label="Larger radius"
+          disabled={value >= max}
+          onPress={() => onChange(toKm((Math.floor(units / STEP) + 1) * STEP))}
+        />
       </View>
     </Labelled>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", alignItems: "center" },
   track: { flex: 1 },
   slider: { height: size.touch },
 });

@@ -1,4 +1,4 @@
+import type { ReactElement } from "react";
+
 /** A phone pulls to refresh. */
-export function RefreshButton(): null {
-  return null;
-}
+export const RefreshButton: (props: { disabled: boolean; onPress: () => void }) => ReactElement | null = () => null;

@@ -1,12 +1,7 @@
-import type { ReactElement } from "react";
 import { IconButton } from "@/components/ui/IconButton";
-import { useAction } from "@/hooks/useAction";
-import { refetchEvents } from "@/features/events/services/events.service";
+import type * as Phone from "./RefreshButton";
 
 /** Pull to refresh does nothing in a browser. */
-export function RefreshButton(): ReactElement {
-  const refresh = useAction(refetchEvents);
-  return (
-    <IconButton icon="refresh-outline" label="Refresh" disabled={refresh.disabled} onPress={() => refresh.run()} />
-  );
-}
+export const RefreshButton: typeof Phone.RefreshButton = (props) => (
+  <IconButton icon="refresh-outline" label="Refresh" {...props} />
+);

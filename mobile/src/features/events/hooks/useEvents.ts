@@ -1,5 +1,6 @@
-import type { EventFilters, EventSuggestions, FullEvent, ListedEvent, LocationSetting } from "@meetup/contract";
-import { useInfiniteQuery, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { EventSuggestions, EventSummary, EventToMeetAt, FullEvent, LocationSetting } from "@meetup/contract";
+import type { OwnEvent, PickedEvent } from "@meetup/contract";
+import { skipToken, useInfiniteQuery, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 import { useServerEvent } from "@/hooks/useServerEvent";
@@ -7,25 +8,27 @@ import { failedWith } from "@/services/api/apiError";
 import { keptOffline } from "@/services/queryCache";
 import { eventKeys } from "@/features/events/services/eventKeys";
 import {
+  eventsIn,
   fetchEvent,
   fetchEventPage,
+  fetchOtherDates,
   fetchOwnEvents,
+  fetchPicks,
   fetchSuggestions,
-} from "@/features/events/services/events.service";
-import {
   forgetOtherLists,
   listedCopy,
   refetchEvents,
   type KnownEvent,
 } from "@/features/events/services/events.service";
+import type { Filters } from "@/features/events/services/filters";
 
-export function useEventList(location: LocationSetting, filters: EventFilters): PagedQuery<ListedEvent> {
+export function useEventList(location: LocationSetting, filters: Filters): PagedQuery<EventSummary> {
   const list = useInfiniteQuery({
     queryKey: eventKeys.list(location, filters),
     queryFn: ({ pageParam }) => fetchEventPage(filters, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    select: eventsIn,
     ...(filters.q ? {} : keptOffline),
   });
   const freshlyKeptAt = !filters.q && list.isFetchedAfterMount && list.isSuccess && list.dataUpdatedAt;
@@ -35,13 +38,34 @@ export function useEventList(location: LocationSetting, filters: EventFilters): 
   return list;
 }
 
-export function useSuggestions(location: LocationSetting, filters: EventFilters): UseQueryResult<EventSuggestions> {
-  return useQuery({ queryKey: eventKeys.suggestions(location, filters), queryFn: () => fetchSuggestions(filters) });
+/** Someone who searches knows what they want, and gets none. */
+export function usePicks(location: LocationSetting, filters: Filters): UseQueryResult<PickedEvent[]> {
+  const queryFn = filters.q ? skipToken : () => fetchPicks(filters);
+  return useQuery({ queryKey: eventKeys.picks(location, filters), queryFn, ...keptOffline });
+}
+
+export function useSuggestions(
+  location: LocationSetting,
+  filters: Filters,
+  enabled: boolean,
+): UseQueryResult<EventSuggestions> {
+  const queryKey = eventKeys.suggestions(location, filters);
+  return useQuery({ queryKey, queryFn: () => fetchSuggestions(filters), enabled });
 }
 
 /** Everything that the member marked. */
-export function useOwnEvents(): UseQueryResult<FullEvent[]> {
-  return useQuery({ queryKey: eventKeys.own, queryFn: fetchOwnEvents, ...keptOffline });
+export function useOwnEvents({ fresh = false } = {}): UseQueryResult<OwnEvent[]> {
+  return useQuery({
+    queryKey: eventKeys.own,
+    queryFn: fetchOwnEvents,
+    refetchOnMount: fresh ? "always" : true,
+    ...keptOffline,
+  });
+}
+
+export function useOtherDates(event: EventSummary | undefined): UseQueryResult<EventToMeetAt[]> {
+  const queryFn = event?.showKey ? () => fetchOtherDates(event.id) : skipToken;
+  return useQuery({ queryKey: eventKeys.dates(event?.id ?? ""), queryFn });
 }
 
 type EventQuery = Omit<UseQueryResult<FullEvent>, "data"> & { data: KnownEvent | undefined; gone: boolean };

@@ -1,11 +1,10 @@
-import type { EventFilters, LocationSetting } from "@meetup/contract";
+import type { LocationSetting } from "@meetup/contract";
+import dayjs from "dayjs";
 import { useState } from "react";
 import { useAction } from "@/hooks/useAction";
 import { useSettled } from "@/hooks/useSettled";
 import { saveRadius } from "@/features/location/services/location.service";
-import { useKeptFilters } from "@/features/events/services/filters";
-
-export type Filters = EventFilters & { radiusKm: number };
+import { useKeptFilters, type Filters } from "@/features/events/services/filters";
 
 type FilterControls = {
   filters: Filters;
@@ -27,5 +26,6 @@ export function useFilters({ radiusKm }: LocationSetting): FilterControls {
     if (q && !wantedSearch) setTyped(null);
     if (wantedRadius !== radiusKm) radius.run(wantedRadius);
   }
-  return { filters: { ...kept, radiusKm, q }, apply, typed, setTyped };
+  const day = kept.day && !dayjs().isAfter(kept.day, "day") ? kept.day : undefined;
+  return { filters: { ...kept, day, radiusKm, q }, apply, typed, setTyped };
 }

@@ -1,6 +1,4 @@
-import type { Interest } from "@meetup/contract";
-import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { Blank } from "@/components/feedback/Blank";
 import { NotLoaded } from "@/components/feedback/Loaded";
 import { Button } from "@/components/ui/Button";
@@ -10,22 +8,29 @@ import { MeetInPublic } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
-import { useAction } from "@/hooks/useAction";
+import { useOnline } from "@/hooks/useOnline";
 import type { MemberProps } from "@/navigation/types";
-import { failedWith } from "@/services/api/apiError";
-import { shareLink } from "@/services/device/shareLink";
+import { useAccount } from "@/features/account/hooks/useAccount";
 import { ChangeBanner } from "@/features/events/components/ChangeBanner";
+import { DatesSheet } from "@/features/events/components/DatesSheet";
+import { Description } from "@/features/events/components/Description";
 import { EventArt } from "@/features/events/components/EventArt";
 import { EventFacts, SourceNotice } from "@/features/events/components/EventFacts";
+import { FirstMarkSheet } from "@/features/events/components/FirstMarkSheet";
 import { HideSwitch } from "@/features/events/components/HideSwitch";
 import { InterestBar } from "@/features/events/components/InterestBar";
-import { useEvent } from "@/features/events/hooks/useEvents";
-import { refetchEvents, saveInterest, type KnownEvent } from "@/features/events/services/events.service";
-import { shortStart } from "@/features/events/services/eventTimes";
+import { useEvent, useOtherDates } from "@/features/events/hooks/useEvents";
+import { useMarking } from "@/features/events/hooks/useMarking";
+import { useNow } from "@/features/events/hooks/useNow";
+import type { KnownEvent } from "@/features/events/services/events.service";
+import { addToCalendar, isWebLink, openInMaps, openWebPage } from "@/features/events/services/outsideLinks";
+import { isFirstOn, sharerOf } from "@/features/events/services/sharing";
+
+type Navigation = MemberProps<"Event">["navigation"];
 
 export function EventScreen({ navigation, route: { params } }: MemberProps<"Event">): ReactElement {
   const query = useEvent(params.eventId);
-  if (query.data) return <EventPage event={query.data} />;
+  if (query.data) return <EventPage key={query.data.id} event={query.data} navigation={navigation} />;
   return (
     <Page title="Event">
       {query.gone ? (
@@ -39,45 +44,89 @@ export function EventScreen({ navigation, route: { params } }: MemberProps<"Even
   );
 }
 
-function EventPage({ event }: { event: KnownEvent }): ReactElement {
-  const navigation = useNavigation();
-  const { id, title, description, interest, shareUrl } = event;
-  const mark = useAction((wanted: Interest | null) => saveInterest(id, wanted), {
-    onError: (error) => failedWith(error, "event_cancelled", "event_past", "not_found") && refetchEvents(),
-  });
-  const share = (): unknown => shareUrl && shareLink(`${title}, ${shortStart(event)}`, shareUrl);
+function EventPage({ event, navigation }: { event: KnownEvent; navigation: Navigation }): ReactElement {
+  const { id: eventId, title, description, interest, officialUrl, calendarUrl, withdrawn } = event;
+  const [online, now, { profile }] = [useOnline(), useNow(), useAccount()];
+  const marking = useMarking(event);
+  const dates = useOtherDates(event);
+  const [choosingDate, setChoosingDate] = useState(false);
+  const open = event.status === "scheduled" && !withdrawn;
+  const share = sharerOf(event);
+
+  function closeDates(chosenId?: string): void {
+    setChoosingDate(false);
+    if (chosenId) navigation.setParams({ eventId: chosenId });
+  }
+
+  const footer = withdrawn ? (
+    <Button
+      kind="outline"
+      label="Remove from Your events"
+      disabled={marking.disabled || !interest}
+      onPress={() => interest && marking.choose(interest.kind)}
+    />
+  ) : (
+    <InterestBar
+      marked={interest?.kind}
+      open={open}
+      disabled={marking.disabled}
+      onChoose={marking.choose}
+      onOpenPeople={() => navigation.navigate("People", { eventId })}
+    />
+  );
 
   return (
     <Page
       title="Event"
-      actions={<IconButton icon="share-outline" label="Share" tone="primary" disabled={!shareUrl} onPress={share} />}
-      footer={<InterestBar event={event} mark={mark} />}
+      actions={
+        !withdrawn && <IconButton icon="share-outline" label="Share" tone="primary" disabled={!share} onPress={share} />
+      }
+      footer={footer}
     >
       <ChangeBanner event={event} />
-      <EventArt wide event={event} />
+      <EventArt shape="wide" event={event} />
       <Copy role="heading" aria-level={2} variant="title">
         {title}
       </Copy>
-      <EventFacts event={event} />
-      {interest && event.status === "scheduled" && (
+      <EventFacts
+        event={event}
+        first={isFirstOn(event, profile)}
+        onAddToCalendar={online && open && event.listed && calendarUrl ? () => addToCalendar(calendarUrl) : undefined}
+        onMoreDates={dates.data?.length ? () => setChoosingDate(true) : undefined}
+        onShare={share}
+        onOpenMaps={() => openInMaps(event)}
+      />
+      <SourceNotice
+        event={event}
+        now={now}
+        onOpenPage={isWebLink(officialUrl) ? () => openWebPage(officialUrl) : undefined}
+      />
+      {open && (
         <Section>
-          <HideSwitch
-            value={interest.hidden}
-            disabled={mark.disabled}
-            onChange={(hidden) => mark.run({ ...interest, hidden })}
-          />
-          {interest.kind === "going" && (
+          <HideSwitch value={marking.hidden} disabled={marking.disabled} onChange={marking.setHidden} />
+          {interest?.kind === "going" && (
             <Row
               label="Create group chat"
-              disabled={mark.disabled}
-              onPress={() => navigation.navigate("NewGroup", { eventId: id })}
+              disabled={marking.disabled}
+              onPress={() => navigation.navigate("NewGroup", { eventId })}
             />
           )}
         </Section>
       )}
-      {description ? <Copy selectable>{description}</Copy> : null}
-      <SourceNotice event={event} />
+      {description ? <Description text={description} onOpenLink={openWebPage} /> : null}
+      {description === undefined && !online && (
+        <Copy tone="muted">The description will load once you are back online.</Copy>
+      )}
       <MeetInPublic />
+      {choosingDate && <DatesSheet title={title} dates={dates} onClosed={closeDates} />}
+      {marking.firstMark && (
+        <FirstMarkSheet
+          kind={marking.firstMark}
+          hidden={marking.hidden}
+          onHide={marking.setHidden}
+          onClosed={marking.settleFirstMark}
+        />
+      )}
     </Page>
   );
 }

@@ -1,5 +1,4 @@
 import type { LocationSetting } from "@meetup/contract";
-import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Blank } from "@/components/feedback/Blank";
@@ -8,27 +7,34 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Page } from "@/components/ui/Page";
 import { SearchField } from "@/components/ui/SearchField";
 import { space } from "@/constants/tokens";
+import { useAction } from "@/hooks/useAction";
 import { useOnline } from "@/hooks/useOnline";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { PlaceToggle } from "@/features/location/components/PlaceToggle";
 import { TroubleNotice } from "@/features/location/components/TroubleNotice";
-import { EventResults } from "@/features/events/components/EventResults";
-import { FilterChips } from "@/features/events/components/FilterChips";
 import { FilterSheet } from "@/features/events/components/FilterSheet";
+import { OwnEventsButton } from "@/features/events/components/OwnEventsButton";
 import { RefreshButton } from "@/features/events/components/RefreshButton";
-import { useFilters, type Filters } from "@/features/events/hooks/useFilters";
+import { useOwnEvents } from "@/features/events/hooks/useEvents";
+import { useFilters } from "@/features/events/hooks/useFilters";
+import { refreshEvents } from "@/features/events/services/events.service";
+import type { Filters } from "@/features/events/services/filters";
 import type { EventsTabProps } from "@/navigation/types";
+import { EventResults } from "./EventResults";
 
-export function EventsScreen(): ReactElement | null {
+type Navigation = EventsTabProps<"Events">["navigation"];
+
+export function EventsScreen({ navigation }: EventsTabProps<"Events">): ReactElement | null {
   const { location } = useAccount();
-  return location && <EventsAround location={location} />;
+  return location && <EventsAround location={location} navigation={navigation} />;
 }
 
-function EventsAround({ location }: { location: LocationSetting }): ReactElement {
-  const navigation = useNavigation<EventsTabProps<"Events">["navigation"]>();
+function EventsAround({ location, navigation }: { location: LocationSetting; navigation: Navigation }): ReactElement {
   const offline = !useOnline();
   const { filters, apply, typed, setTyped } = useFilters(location);
   const [filtering, setFiltering] = useState(false);
+  const refresh = useAction(refreshEvents);
+  const newPeople = useOwnEvents().data?.reduce((sum, event) => sum + event.newPeople, 0) ?? 0;
   const hasPlace = location.lat !== null || location.city !== null;
 
   function closeSheet(chosen: Filters): void {
@@ -38,8 +44,8 @@ function EventsAround({ location }: { location: LocationSetting }): ReactElement
 
   const actions = (
     <>
-      <RefreshButton />
-      <IconButton icon="bookmark-outline" label="Your events" onPress={() => navigation.navigate("OwnEvents")} />
+      <RefreshButton disabled={refresh.disabled} onPress={() => refresh.run()} />
+      <OwnEventsButton newPeople={newPeople} onPress={() => navigation.navigate("OwnEvents")} />
       {typed === null ? (
         <IconButton icon="search-outline" label="Search" disabled={offline || !hasPlace} onPress={() => setTyped("")} />
       ) : (
@@ -58,16 +64,25 @@ function EventsAround({ location }: { location: LocationSetting }): ReactElement
     <Page root title="Events" scroll={false} actions={actions}>
       <View style={styles.controls}>
         {typed !== null && (
-          <SearchField label="Search events" placeholder="Title or venue" value={typed} onChangeText={setTyped} />
+          <SearchField
+            label="Search events"
+            placeholder="A band, a venue, hiking…"
+            value={typed}
+            onChangeText={setTyped}
+          />
         )}
         <PlaceToggle location={location} />
         <TroubleNotice />
       </View>
       {hasPlace ? (
-        <>
-          <FilterChips filters={filters} onApply={apply} onOpenSheet={() => setFiltering(true)} />
-          <EventResults location={location} filters={filters} onApply={apply} />
-        </>
+        <EventResults
+          navigation={navigation}
+          location={location}
+          filters={filters}
+          refresh={refresh}
+          onApply={apply}
+          onOpenFilters={() => setFiltering(true)}
+        />
       ) : (
         <ScrollView tabIndex={0} contentContainerStyle={styles.blank}>
           <Blank icon="business-outline" title="Choose a city to see events" text="The app is not using your location.">

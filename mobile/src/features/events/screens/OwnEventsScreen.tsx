@@ -3,13 +3,20 @@ import { Blank } from "@/components/feedback/Blank";
 import { Loaded } from "@/components/feedback/Loaded";
 import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
+import { useAction } from "@/hooks/useAction";
+import { useOnline } from "@/hooks/useOnline";
 import type { EventsTabProps } from "@/navigation/types";
 import { Agenda } from "@/features/events/components/Agenda";
+import { EventTile } from "@/features/events/components/EventTile";
 import { RefreshButton } from "@/features/events/components/RefreshButton";
 import { useOwnEvents } from "@/features/events/hooks/useEvents";
+import { useNow } from "@/features/events/hooks/useNow";
+import { refreshEvents } from "@/features/events/services/events.service";
 
 export function OwnEventsScreen({ navigation }: EventsTabProps<"OwnEvents">): ReactElement {
-  const own = useOwnEvents();
+  const own = useOwnEvents({ fresh: true });
+  const [online, now] = [useOnline(), useNow()];
+  const refresh = useAction(refreshEvents);
   const empty = (
     <Blank
       icon="bookmark-outline"
@@ -20,8 +27,25 @@ export function OwnEventsScreen({ navigation }: EventsTabProps<"OwnEvents">): Re
     </Blank>
   );
   return (
-    <Page title="Your events" scroll={false} actions={<RefreshButton />}>
-      <Loaded query={own}>{(events) => <Agenda events={events} empty={empty} onRefresh={own.refetch} />}</Loaded>
+    <Page
+      title="Your events"
+      scroll={false}
+      actions={<RefreshButton disabled={refresh.disabled} onPress={() => refresh.run()} />}
+    >
+      <Loaded query={own}>
+        {(events) => (
+          <Agenda
+            events={events}
+            now={now}
+            renderEvent={(event) => (
+              <EventTile event={event} now={now} onPress={() => navigation.navigate("Event", { eventId: event.id })} />
+            )}
+            empty={empty}
+            refreshing={refresh.busy}
+            onRefresh={online ? () => refresh.run() : undefined}
+          />
+        )}
+      </Loaded>
     </Page>
   );
 }

@@ -1,41 +1,65 @@
-import type { EventBrief, ListedEvent } from "@meetup/contract";
+import type { EventBrief, EventSummary } from "@meetup/contract";
 import dayjs, { type Dayjs } from "dayjs";
 import utc from "dayjs/plugin/utc";
+import { region } from "@/services/region";
 
 dayjs.extend(utc);
 
 type Timed = Pick<EventBrief, "startsAt" | "utcOffsetMinutes" | "hasTime">;
+type Spanned = Timed & Pick<EventSummary, "endsAt">;
 
-const EVENING_HOUR = 17;
+/** As the API's `day` filter spells a date. */
+export const DAY_FORMAT = "YYYY-MM-DD";
 
 /** What the venue's clocks show, whatever the phone's zone. */
-function atVenue(instant: string | number, offsetMinutes: number): Dayjs {
+export function atVenue(instant: string | number, offsetMinutes: number): Dayjs {
   return dayjs.utc(instant).add(offsetMinutes, "minute");
 }
 
-function startOf({ startsAt, utcOffsetMinutes }: Timed): Dayjs {
+export function startOf({ startsAt, utcOffsetMinutes }: Timed): Dayjs {
   return atVenue(startsAt, utcOffsetMinutes);
 }
 
 /** "Fri 8 Jan" */
 export function shortDate(event: Timed): string {
-  return startOf(event).format("ddd D MMM");
+  return region.shortDate(startOf(event));
 }
 
 /** "Fri 8 Jan · 19:00" */
 export function shortStart(event: Timed): string {
-  return event.hasTime ? `${shortDate(event)} · ${startOf(event).format("HH:mm")}` : shortDate(event);
+  return event.hasTime ? `${shortDate(event)} · ${region.clock(startOf(event))}` : shortDate(event);
 }
 
 /** "Friday 8 January", with the year unless it is this one. */
 export function longDate(event: Timed, now = Date.now()): string {
   const start = startOf(event);
-  return start.format(start.year() === dayjs(now).year() ? "dddd D MMMM" : "dddd D MMMM YYYY");
+  return region.longDate(start, { withYear: start.year() !== dayjs(now).year() });
 }
 
 /** "Friday 8 January, 19:00" */
 export function longStart(event: Timed): string {
-  return event.hasTime ? `${longDate(event)}, ${startOf(event).format("HH:mm")}` : longDate(event);
+  return event.hasTime ? `${longDate(event)}, ${region.clock(startOf(event))}` : longDate(event);
+}
+
+// A night that ends before this hour belongs to the day on which it began.
+const MORNING_HOUR = 7;
+
+/** "Sun 17 Jan", for an event that runs for more than one day. */
+export function lastDay(event: Spanned): string | undefined {
+  const last = event.endsAt && atVenue(event.endsAt, event.utcOffsetMinutes).subtract(MORNING_HOUR, "hour");
+  return last && last.isAfter(startOf(event), "day") ? region.shortDate(last) : undefined;
+}
+
+/** "Until 22:00", or "Until Sun 17 Jan" */
+export function until(event: Spanned): string | undefined {
+  const { endsAt, startsAt, hasTime, utcOffsetMinutes } = event;
+  const timed = hasTime && endsAt !== null && endsAt > startsAt;
+  const end = lastDay(event) ?? (timed && region.clock(atVenue(endsAt, utcOffsetMinutes)));
+  return end ? `Until ${end}` : undefined;
+}
+
+export function differsFromPhoneClock({ startsAt, utcOffsetMinutes }: Timed): boolean {
+  return dayjs(startsAt).utcOffset() !== utcOffsetMinutes;
 }
 
 export function timeAgo(instant: string, now: number): string {
@@ -47,33 +71,4 @@ export function timeAgo(instant: string, now: number): string {
 
 export function isOver({ startsAt }: Timed, now: number): boolean {
   return dayjs(now).diff(startsAt, "hour") >= 24;
-}
-
-function daysAhead(event: ListedEvent, now: number): number {
-  return startOf(event).startOf("day").diff(atVenue(now, event.currentOffsetMinutes).startOf("day"), "day");
-}
-
-function dayHeading(first: ListedEvent, now: number): string {
-  const days = daysAhead(first, now);
-  if (days === 0) return first.hasTime && startOf(first).hour() >= EVENING_HOUR ? "Tonight" : "Today";
-  return { [-1]: "Yesterday", 1: "Tomorrow" }[days] ?? longDate(first, now);
-}
-
-export type AgendaLine = string | ListedEvent;
-
-/** Events by date, each day under its heading, and then those that are over, latest first. */
-export function underDayHeadings(events: ListedEvent[], now: number): AgendaLine[] {
-  // An event that moved during a scroll arrives in its old place.
-  const byDate = [...events].sort((one, other) => Date.parse(one.startsAt) - Date.parse(other.startsAt));
-  const lines: AgendaLine[] = [];
-  let lastDay = -Infinity;
-  for (const event of byDate.filter((each) => !isOver(each, now))) {
-    // Venues on either side of a zone's border can disagree about the day, and no heading may come twice.
-    const day = startOf(event).startOf("day").valueOf();
-    if (day > lastDay) lines.push(dayHeading(event, now));
-    lastDay = Math.max(day, lastDay);
-    lines.push(event);
-  }
-  const over = byDate.filter((event) => isOver(event, now)).reverse();
-  return over.length > 0 ? [...lines, "Past", ...over] : lines;
 }

@@ -1,11 +1,10 @@
-import type { Category, DateRange, EventFilters } from "@meetup/contract";
-import type { IconName } from "@/components/ui/Icon";
+import type { DateRange, EventFilters } from "@meetup/contract";
 import { remembered } from "@/services/remembered";
 
-export type KeptFilters = Pick<EventFilters, "range" | "category" | "withPeople">;
+export type Filters = EventFilters & { radiusKm: number };
 
 /** The radius is kept on the server with the location setting, and a search is not kept at all. */
-export const useKeptFilters = remembered<KeptFilters>("eventFilters", {});
+export const useKeptFilters = remembered<Omit<Filters, "radiusKm" | "q">>("eventFilters", {});
 
 export const RANGE_LABELS: Record<DateRange, string> = {
   today: "Today",
@@ -14,15 +13,10 @@ export const RANGE_LABELS: Record<DateRange, string> = {
   month: "This month",
 };
 
-export const CATEGORIES: Record<Category, { label: string; icon: IconName }> = {
-  concert: { label: "Concerts", icon: "musical-notes" },
-  nightlife: { label: "Nightlife", icon: "moon" },
-  festival: { label: "Festivals", icon: "sparkles" },
-  comedy: { label: "Comedy", icon: "happy" },
-  arts: { label: "Arts", icon: "color-palette" },
-  film: { label: "Film", icon: "film" },
-  sports: { label: "Sports", icon: "football" },
-  food: { label: "Food", icon: "restaurant" },
-  community: { label: "Community", icon: "people" },
-  other: { label: "Other", icon: "ticket" },
-};
+export type When = Pick<Filters, "range" | "day">;
+
+/** A range and a day replace each other, and choosing the one in use clears it. */
+export function toggleWhen(filters: Filters, { range, day }: When): Filters {
+  const inUse = filters.range === range && filters.day === day;
+  return { ...filters, range: inUse ? undefined : range, day: inUse ? undefined : day };
+}

@@ -1,4 +1,4 @@
-import type { ListedEvent } from "@meetup/contract";
+import type { EventSummary } from "@meetup/contract";
 import { serverUrl } from "@/services/api/serverUrl";
 import { openOutside } from "@/services/device/links";
 import { showOnMap } from "@/services/device/maps";
@@ -17,11 +17,11 @@ export function isWebLink(url: string): boolean {
   return /^https?:\/\/\S+$/i.test(url);
 }
 
-export function openOfficialPage({ officialUrl }: ListedEvent): void {
-  if (isWebLink(officialUrl)) open(officialUrl, "web pages");
+export function openWebPage(url: string): void {
+  if (isWebLink(url)) open(url, "web pages");
 }
 
-export function openInMaps({ venueName, addressText, cityName, approximate, lat, lng }: ListedEvent): void {
+export function openInMaps({ venueName, addressText, cityName, approximate, lat, lng }: EventSummary): void {
   // With no address, an exact position is surer than a name that many venues share.
   const words = [venueName, addressText || cityName].filter(Boolean).join(", ");
   showOnMap(addressText || approximate ? words : `${lat},${lng}`).catch(() => noAppFor("maps"));

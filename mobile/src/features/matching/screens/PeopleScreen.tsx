@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Blank } from "@/components/feedback/Blank";
@@ -10,25 +9,29 @@ import { space } from "@/constants/tokens";
 import { useOnline } from "@/hooks/useOnline";
 import type { MemberProps } from "@/navigation/types";
 import { useAccount } from "@/features/account/hooks/useAccount";
+import { NextEvents } from "@/features/events/components/NextEvents";
 import { useEvent } from "@/features/events/hooks/useEvents";
+import { useNextEvents } from "@/features/events/hooks/useNextEvents";
+import { useNow } from "@/features/events/hooks/useNow";
 import { shortDate } from "@/features/events/services/eventTimes";
+import { isFirstOn, sharerOf } from "@/features/events/services/sharing";
 import { useSafetyActions } from "@/features/safety/hooks/useSafetyActions";
-import { BusierEvents } from "@/features/matching/components/BusierEvents";
 import { CardStack } from "@/features/matching/components/CardStack";
 import { DeckIntro } from "@/features/matching/components/DeckIntro";
 import { NoCards } from "@/features/matching/components/NoCards";
-import { useBusierEvents } from "@/features/matching/hooks/useBusierEvents";
 import { useDeck } from "@/features/matching/hooks/useDeck";
 import { useDeckIntro } from "@/features/matching/hooks/useDeckIntro";
 
-function PeopleGoing({ eventId }: { eventId: string }): ReactElement {
-  const navigation = useNavigation();
+function PeopleGoing({ navigation, route }: MemberProps<"People">): ReactElement {
+  const { eventId } = route.params;
+  const [{ profile }, now] = [useAccount(), useNow()];
   const event = useEvent(eventId).data;
   const deck = useDeck(eventId);
-  const busier = useBusierEvents(deck.emptyReason ? event : undefined);
+  const next = useNextEvents(event, Boolean(deck.emptyReason), (id) => navigation.setParams({ eventId: id }));
   const online = useOnline();
   const safetyItems = useSafetyActions();
-  const top = deck.refusal ? undefined : deck.cards[0];
+  const closed = event?.withdrawn ? "This event is no longer listed." : deck.refusal?.message;
+  const top = closed ? undefined : deck.cards[0];
   const intro = useDeckIntro(top !== undefined);
 
   return (
@@ -38,8 +41,8 @@ function PeopleGoing({ eventId }: { eventId: string }): ReactElement {
       scroll={false}
       actions={top && <MenuButton key={top.id} title={top.displayName} items={safetyItems(top)} />}
     >
-      {deck.refusal ? (
-        <Blank icon="lock-closed-outline" title="People going is closed" text={deck.refusal.message}>
+      {closed ? (
+        <Blank icon="lock-closed-outline" title="People going is closed" text={closed}>
           <Button
             kind="outline"
             label="See the event"
@@ -61,8 +64,14 @@ function PeopleGoing({ eventId }: { eventId: string }): ReactElement {
             onDecide={deck.decide}
             onUndo={deck.canUndo ? deck.undo : undefined}
           >
-            <NoCards deck={deck} online={online} onChangePreferences={() => navigation.navigate("EditProfile")}>
-              <BusierEvents events={busier} onOpen={(id) => navigation.navigate("Event", { eventId: id })} />
+            <NoCards
+              deck={deck}
+              online={online}
+              first={event !== undefined && isFirstOn(event, profile)}
+              onShare={sharerOf(event)}
+              onChangePreferences={() => navigation.navigate("EditProfile")}
+            >
+              <NextEvents offers={next.offers} now={now} disabled={next.join.disabled} onJoin={next.join.run} />
             </NoCards>
           </CardStack>
         </View>
@@ -72,9 +81,9 @@ function PeopleGoing({ eventId }: { eventId: string }): ReactElement {
 }
 
 /** Who is dealt, and which tags are shared, follow from the member's own profile: a change starts the deck again. */
-export function PeopleScreen({ route: { params } }: MemberProps<"People">): ReactElement {
+export function PeopleScreen(props: MemberProps<"People">): ReactElement {
   const { profile, underReview } = useAccount();
-  return <PeopleGoing key={JSON.stringify([params.eventId, profile, underReview])} eventId={params.eventId} />;
+  return <PeopleGoing key={JSON.stringify([props.route.params.eventId, profile, underReview])} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,58 @@
+import dayjs from "dayjs";
+import { useEffect, useRef, type ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/ui/IconButton";
+import { size, space } from "@/constants/tokens";
+import { DayCell, DAYS_OFFERED, type DayChoice } from "./DayCell";
+
+const CELL_GAP = 6;
+// These fit on the smallest phone, so choosing one of them moves nothing.
+const FIRST_IN_SIGHT = 4;
+
+type Props = DayChoice & { disabled: boolean; onOpenMonth: () => void };
+
+export function DayStrip({ disabled, onOpenMonth, ...choice }: Props): ReactElement {
+  const { today, chosen } = choice;
+  const strip = useRef<ScrollView>(null);
+  const chosenIndex = chosen.day ? dayjs.utc(chosen.day).diff(today, "day") : 0;
+  useEffect(() => {
+    const before = chosenIndex <= FIRST_IN_SIGHT ? 0 : chosenIndex - 2;
+    strip.current?.scrollTo({ x: before * (size.control + CELL_GAP) });
+  }, [chosenIndex]);
+
+  return (
+    <View style={styles.strip}>
+      <ScrollView
+        ref={strip}
+        horizontal
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.days}
+      >
+        {Array.from({ length: DAYS_OFFERED }, (_, ahead) => today.add(ahead, "day")).map((date) => (
+          <DayCell
+            key={date.valueOf()}
+            {...choice}
+            date={date}
+            caption={date.format("ddd")}
+            disabled={disabled}
+            style={styles.day}
+          />
+        ))}
+      </ScrollView>
+      <IconButton
+        icon="calendar-outline"
+        label="Choose a day"
+        tone="primary"
+        disabled={disabled}
+        onPress={onOpenMonth}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: "row", alignItems: "center", paddingRight: space.tight, paddingBottom: space.tight },
+  days: { gap: CELL_GAP, paddingLeft: space.page },
+  day: { minWidth: size.control },
+});
