@@ -50,6 +50,7 @@ export const eventSummary = eventBrief.extend({
   addressText: z.string(),
   lat: z.number(),
   lng: z.number(),
+  /** The nearest city, or the town of an event that is only placed that closely. */
   cityName: z.string(),
   approximate: z.boolean(),
   /** Relative to the server, which fetches and caches the provider's image. */

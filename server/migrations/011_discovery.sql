@@ -9,6 +9,7 @@ RETURN (
 CREATE INDEX events_by_word ON events USING gin (search_entries(search_text, lat, lng))
   WITH (gin_pending_list_limit = 1024) WHERE on_list;
 CREATE INDEX events_by_show ON events (show_key) WHERE on_list AND show_key IS NOT NULL;
+CREATE INDEX events_featured ON events (starts_at) WHERE on_list AND featured;
 
 -- When a member last opened an event's deck. Who came later is new to them.
 CREATE TABLE deck_visits (

@@ -4,16 +4,27 @@ import type { FastifyInstance, FastifyReply } from "fastify";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import { packagePath } from "../../infrastructure/paths";
+import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { cityById } from "../cities";
 import { noSuchEvent } from "../eventRules";
 import { readPublicEvent } from "../events";
+import { readEventImage } from "../importing";
 import { html, sendPage } from "../pages";
 import { cityPicks } from "../picks";
 import { cityPage, eventPage, type SharedPage } from "./pages";
 
 function categoryArt(category: Category): Promise<Buffer> {
   return readFile(packagePath(`server/data/art/${category}.jpg`));
+}
+
+async function pictureOf(services: Services, { id, imageUrl, category }: ListedEvent): Promise<Buffer> {
+  try {
+    if (imageUrl) return await readEventImage(services, id);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
+  return categoryArt(category);
 }
 
 function sendShared(reply: FastifyReply, page: SharedPage | undefined): FastifyReply {
@@ -42,7 +53,7 @@ function addPages(app: FastifyInstance, services: Services): void {
   app.get(sharedPages.eventPicture, async ({ params }, reply) => {
     const event = await eventAt(params);
     if (!event) throw noSuchEvent();
-    return sendPicture(reply, await categoryArt(event.category));
+    return sendPicture(reply, await pictureOf(services, event));
   });
   app.get(sharedPages.plainPicture, async (_, reply) => sendPicture(reply, await categoryArt("other")));
   app.get<{ Params: { id: string } }>(sharedPages.city, async ({ params }, reply) => {

@@ -96,6 +96,6 @@ export function cityPage(city: BundledCity, picks: EventSummary[], publicUrl: st
     </a>`;
   const body = html` <p class="quiet">${PITCH}</p>
     <a class="join" href="/app/">Join Event Meetup</a>
-    ${picks.length > 0 ? picks.map(card) : html`<p class="notice">Nothing is listed here this week yet.</p>`}`;
+    ${picks.length > 0 ? picks.toSorted((one, other) => one.startsAt.localeCompare(other.startsAt)).map(card) : html`<p class="notice">Nothing is listed here this week yet.</p>`}`;
   return { title, head, body };
 }

@@ -16,7 +16,8 @@ const SUMMARY_COLUMNS = sql`
   e.id, e.source, e.organiser, e.show_key AS "showKey", e.title, e.category, e.starts_at AS "startsAt",
   e.ends_at AS "endsAt", e.has_time AS "hasTime", e.time_zone AS "timeZone",
   e.utc_offset_minutes AS "utcOffsetMinutes", e.venue_name AS "venueName", e.address_text AS "addressText",
-  e.lat, e.lng, e.approximate, e.city_id AS "cityId", ${EVENT_PICTURE} IS NOT NULL AND NOT e.withdrawn AS "hasImage",
+  e.lat, e.lng, e.approximate, e.town, e.city_id AS "cityId",
+  ${EVENT_PICTURE} IS NOT NULL AND NOT e.withdrawn AS "hasImage",
   e.official_url AS "officialUrl", e.status, e.listed AND NOT e.withdrawn AS listed,
   e.interested_count AS "interestedCount",
   CASE WHEN mark.kind IS NOT NULL THEN json_build_object('kind', mark.kind, 'hidden', mark.hidden) END AS interest`;
@@ -34,7 +35,12 @@ export function joinMark(viewerId: string | null): Sql {
 }
 
 type Derived = "cityName" | "imageUrl" | "distanceKm" | "currentOffsetMinutes";
-export type SummaryRow = Omit<EventSummary, Derived> & { hasImage: boolean; timeZone: string; cityId: string };
+export type SummaryRow = Omit<EventSummary, Derived> & {
+  hasImage: boolean;
+  timeZone: string;
+  town: string | null;
+  cityId: string;
+};
 export type EventRow = SummaryRow & Omit<ListedEvent, Derived>;
 
 export function describeEvent<Row extends SummaryRow>(row: Row, from: Point | null, now: Date): Row & EventSummary {
@@ -42,7 +48,7 @@ export function describeEvent<Row extends SummaryRow>(row: Row, from: Point | nu
   const isOver = row.status === "scheduled" && Date.parse(row.startsAt) <= pastCutoff(now).getTime();
   return Object.assign(row, {
     status: isOver ? "past" : row.status,
-    cityName: cityById(row.cityId)?.name ?? row.cityId,
+    cityName: (row.approximate ? row.town : null) ?? cityById(row.cityId)?.name ?? row.cityId,
     imageUrl: row.hasImage ? eventImageUrl(row.id) : null,
     distanceKm: from && distanceKm(from, row),
     currentOffsetMinutes: utcOffsetMinutes(row.timeZone, now.getTime()),

@@ -15,7 +15,7 @@ import { suggestEvents } from "./suggestions";
 export { describeEvent, eventColumns, joinMark, lastSyncedAt, type SummaryRow } from "./eventRows";
 export { bandToMeet } from "./peopleToMeet";
 export { anchorOfMember, readEvent, readPublicEvent } from "./readEvents";
-export { allAnswers, IN_THE_EVENING, LOCAL_START, searchFor, type Search } from "./search";
+export { allAnswers, answers, IN_THE_EVENING, LOCAL_START, searchFor, type Search } from "./search";
 export { recordVisit } from "./visits";
 
 async function forgetMovesOfPastEvents({ db, clock }: Services): Promise<void> {

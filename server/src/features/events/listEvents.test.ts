@@ -127,6 +127,12 @@ test("common and rare words page alike, also when they stand deep in a long desc
   expect(await everyPage("firework")).toEqual(Array.from({ length: 60 }, (_, n) => 2 * n + 1));
 });
 
+test("an event that is placed only by its town is said to be there", async () => {
+  const { server, member } = await inBerlin();
+  await server.addEvent({ approximate: true, town: "Teltow" });
+  expect((await member.call(routes.listEvents)).items).toMatchObject([{ cityName: "Teltow", cityId: "berlin" }]);
+});
+
 test("a day, the weekend and evenings follow the local clock", async () => {
   const { server, member } = await inBerlin();
   const local = {

@@ -10,6 +10,7 @@ import { importDueSources, retireRemovedSources } from "./running/scheduled";
 export { discoverFile, discoverSite, type Discovery, type Success, type Trial } from "./discovery";
 export { siteOf } from "./fetching/hosts";
 export { heldReasons, listSourceHealth } from "./health";
+export { readEventImage } from "./images";
 export type { Answer, Task } from "./running/child";
 export { collectGarbageEarly, importSources } from "./running/importSources";
 export { countChanges, type ChangeCounts, type Outcome, type SourceReport } from "./running/outcome";

@@ -3,7 +3,7 @@ import { LRUCache } from "lru-cache";
 import { raw, sql, type Database, type Sql } from "../../infrastructure/database";
 import { distanceKm, type Point } from "../../infrastructure/geo";
 import { DAY, MINUTE, shifted } from "../../infrastructure/time";
-import { allAnswers, IN_THE_EVENING, LOCAL_START, type Search } from "../events";
+import { allAnswers, answers, IN_THE_EVENING, LOCAL_START, type Search } from "../events";
 import { tagsOfEvent } from "./tastes";
 
 /** What ranking knows of an event. All of it is public, so every member in an area can share it. */
@@ -26,6 +26,7 @@ export type Candidate = Point & {
 const MOST_CANDIDATES = 2000;
 const DAYS_AHEAD = 14;
 const BUSY_MARKS = 1000;
+const KEPT_MS = 5 * MINUTE;
 const KM_PER_DEGREE = 111.2;
 
 function appeal(now: Date): Sql {
@@ -40,36 +41,38 @@ function appeal(now: Date): Sql {
     + 2 * (${timely})::int`;
 }
 
-async function readCandidates(db: Database, search: Search): Promise<Candidate[]> {
-  const { now, filters } = search;
-  const until = filters.range || filters.day || filters.q ? "infinity" : shifted(now, DAYS_AHEAD * DAY);
-  const read = (end: Date | string): Promise<(Candidate & { names: string; concertText: string | null })[]> =>
-    db.many(sql`
-      SELECT e.id, e.lat, e.lng, e.category, ${LOCAL_START}::date AS day, coalesce(e.show_key, e.id::text) AS show,
-             e.venue_name AS "venueName", e.featured, e.interested_count AS interested, ${IN_THE_EVENING} AS evening,
-             cardinality(e.source_ids) AS sources, ${appeal(now)} AS appeal,
-             concat_ws(' ', e.title, e.organiser, e.source) AS names,
-             CASE WHEN e.category = 'concert' THEN e.search_key END AS "concertText"
-      FROM (
-        SELECT e.* FROM ${allAnswers(search)} AND e.starts_at < ${end}
-        UNION ALL
-        SELECT e.* FROM ${allAnswers(search)} AND e.starts_at >= ${end} AND e.featured) e
-      ORDER BY featured DESC, interested DESC, appeal DESC, e.id LIMIT ${raw(String(MOST_CANDIDATES))}`);
-  const soon = await read(until);
-  const rows = soon.length > 0 || until === "infinity" ? soon : await read("infinity");
+/** `events` is what follows FROM. */
+async function readCandidates(db: Database, events: Sql, now: Date): Promise<Candidate[]> {
+  const rows = await db.many<Candidate & { names: string; concertText: string | null }>(sql`
+    SELECT e.id, e.lat, e.lng, e.category, ${LOCAL_START}::date AS day, coalesce(e.show_key, e.id::text) AS show,
+           e.venue_name AS "venueName", e.featured, e.interested_count AS interested, ${IN_THE_EVENING} AS evening,
+           cardinality(e.source_ids) AS sources, ${appeal(now)} AS appeal,
+           concat_ws(' ', e.title, e.organiser, e.source) AS names,
+           CASE WHEN e.category = 'concert' THEN e.search_key END AS "concertText"
+    FROM ${events}
+    ORDER BY interested DESC, appeal DESC, e.id LIMIT ${raw(String(MOST_CANDIDATES))}`);
   return rows.map(({ names, concertText, ...row }) => ({
     ...row,
     tags: tagsOfEvent(row.category, names, concertText),
   }));
 }
 
+/** A search with no end of its own keeps to the next fortnight, unless that is empty. */
+async function readUnfeatured(db: Database, search: Search): Promise<Candidate[]> {
+  const { now, filters } = search;
+  const before = (end: Date | "infinity"): Promise<Candidate[]> =>
+    readCandidates(db, sql`${allAnswers(search)} AND e.starts_at < ${end} AND NOT e.featured`, now);
+  const soon = filters.range || filters.day ? [] : await before(shifted(now, DAYS_AHEAD * DAY));
+  return soon.length > 0 ? soon : before("infinity");
+}
+
 /** A search that holds this one, and that the member's neighbours would make too. */
 function widened({ anchor, filters, now }: Search): Search {
-  const stepKm = filters.radiusKm / 5;
-  const onGrid = (degrees: number): number => (Math.trunc((degrees * KM_PER_DEGREE) / stepKm) * stepKm) / KM_PER_DEGREE;
+  const stepKm = filters.radiusKm / 3;
+  const onGrid = (degrees: number): number => (Math.round((degrees * KM_PER_DEGREE) / stepKm) * stepKm) / KM_PER_DEGREE;
   return {
     anchor: { lat: onGrid(anchor.lat), lng: onGrid(anchor.lng), timeZone: anchor.timeZone },
-    filters: { ...filters, radiusKm: filters.radiusKm + Math.SQRT2 * stepKm },
+    filters: { ...filters, radiusKm: filters.radiusKm + Math.SQRT1_2 * stepKm },
     now,
   };
 }
@@ -77,18 +80,28 @@ function widened({ anchor, filters, now }: Search): Search {
 // Only where events or members are many: there the reading is dear, and one more mark changes little.
 const busyAreas = new LRUCache<string, Candidate[]>({ maxSize: 100_000, sizeCalculation: ({ length }) => length });
 
+async function sharedCandidates(db: Database, search: Search): Promise<Candidate[]> {
+  const shared = widened(search);
+  const key = JSON.stringify([db.url, shared.anchor, shared.filters, Math.floor(search.now.getTime() / KEPT_MS)]);
+  const kept = busyAreas.get(key);
+  if (kept) return kept;
+  const candidates = await readUnfeatured(db, shared);
+  const marks = candidates.reduce((sum, { interested }) => sum + interested, 0);
+  if (candidates.length === MOST_CANDIDATES || marks >= BUSY_MARKS) busyAreas.set(key, candidates);
+  return candidates;
+}
+
 /**
  * The events that a search's picks are chosen from: featured ones, then those with the most people, then the best
- * outings. In a busy area they are up to a minute old, so the caller must read its choice afresh.
+ * outings. In a busy area all but the featured are some minutes old, so the caller must read its choice afresh.
  */
 export async function candidatesFor(db: Database, search: Search): Promise<Candidate[]> {
-  const shared = widened(search);
-  const key = JSON.stringify([db.url, shared.anchor, shared.filters, Math.floor(search.now.getTime() / MINUTE)]);
-  let candidates = busyAreas.get(key);
-  if (!candidates) {
-    candidates = await readCandidates(db, shared);
-    const marks = candidates.reduce((sum, { interested }) => sum + interested, 0);
-    if (candidates.length === MOST_CANDIDATES || marks >= BUSY_MARKS) busyAreas.set(key, candidates);
-  }
-  return candidates.filter((candidate) => distanceKm(search.anchor, candidate) <= search.filters.radiusKm);
+  const { anchor, filters, now } = search;
+  const [featured, others] = await Promise.all([
+    readCandidates(db, sql`events e WHERE e.featured AND ${answers(search)}`, now),
+    sharedCandidates(db, search),
+  ]);
+  const featuredIds = new Set(featured.map(({ id }) => id));
+  const inReach = others.filter((event) => !featuredIds.has(event.id) && distanceKm(anchor, event) <= filters.radiusKm);
+  return [...featured, ...inReach];
 }

@@ -9,9 +9,9 @@ import { anchorOfMember, bandToMeet, describeEvent, eventColumns, joinMark, read
 import type { Search, SummaryRow } from "../events";
 import { marksOf, traitsOf } from "../interests";
 import { candidatesFor } from "./candidates";
-import { choosePicks, tasteFor, worthCounting, type Rated } from "./ranking";
+import { choosePicks, rate, worthCounting, type Rated } from "./ranking";
 import { reasonFor } from "./reasons";
-import { tastesOf, type Tastes } from "./tastes";
+import { tastesOf } from "./tastes";
 
 type Options = { brief?: boolean };
 
@@ -26,7 +26,6 @@ async function countWhoFits(db: Queries, viewerId: string, rated: Rated[], now: 
 async function describePicks(
   db: Queries,
   chosen: Rated[],
-  tastes: Tastes,
   { anchor, now }: Search,
   options: Options,
 ): Promise<PickedEvent[]> {
@@ -36,7 +35,7 @@ async function describePicks(
   const stillListed = rows.filter((row) => row.listed && row.status === "scheduled" && new Date(row.startsAt) >= now);
   return chosen.flatMap((each) => {
     const row = stillListed.find(({ id }) => id === each.event.id);
-    return row ? { ...describeEvent(row, anchor, now), toMeet: each.toMeet, reason: reasonFor(each, tastes) } : [];
+    return row ? { ...describeEvent(row, anchor, now), toMeet: each.toMeet, reason: reasonFor(each) } : [];
   });
 }
 
@@ -55,11 +54,9 @@ export async function picksFor(
   ]);
   const tastes = tastesOf(BigInt(tagMask));
   const known = new Set(marked);
-  const rated = candidates
-    .filter(({ id }) => !known.has(id))
-    .map((event): Rated => ({ event, toMeet: 0, taste: tasteFor(event, tastes) }));
+  const rated = candidates.filter(({ id }) => !known.has(id)).map((event) => rate(event, tastes));
   await countWhoFits(db, viewerId, worthCounting(rated), search.now);
-  return describePicks(db, choosePicks(viewerId, rated), tastes, search, options);
+  return describePicks(db, choosePicks(viewerId, rated), search, options);
 }
 
 /** Around the event and not the member, who may have come by a link from another city. */
@@ -86,5 +83,5 @@ export async function cityPicks({ db, clock }: Services, city: BundledCity): Pro
     const toMeet = peopleBand(event.interested);
     return { event: { ...event, interested: toMeet }, toMeet, taste: 0 };
   });
-  return describePicks(db, choosePicks(city.id, rated), tastesOf(0n), search, { brief: true });
+  return describePicks(db, choosePicks(city.id, rated), search, { brief: true });
 }

@@ -3,8 +3,8 @@ import { bounds, PEOPLE_BANDS } from "@meetup/contract";
 import type { Candidate } from "./candidates";
 import type { Tastes } from "./tastes";
 
-/** A candidate as one member sees it. `taste` is 2 when it is about one of their tags, and 1 when only its category suits. */
-export type Rated = { event: Candidate; toMeet: number; taste: number };
+/** A candidate as one member sees it. `taste` is 2 when it is about their `tag`, and 1 when only its category suits. */
+export type Rated = { event: Candidate; toMeet: number; taste: number; tag?: string };
 
 // The rest of the row is the same for everyone, which is what brings the first members together.
 const OWN_KIND = 3;
@@ -13,8 +13,10 @@ const AT_MOST = { category: 4, day: 3, venueName: 2 } as const;
 const FULL_FROM = 60;
 const AHEAD_OF_FULL = 2;
 
-export function tasteFor({ tags, category }: Candidate, tastes: Tastes): number {
-  return tags.some((tag) => tastes.tags.has(tag)) ? 2 : Number(tastes.categories.has(category));
+/** Before anyone is counted. */
+export function rate(event: Candidate, tastes: Tastes): Rated {
+  const tag = event.tags.find((each) => tastes.tags.has(each));
+  return { event, toMeet: 0, taste: tag ? 2 : Number(tastes.categories.has(event.category)), tag };
 }
 
 /** The few events on which it pays to count who fits the member. `rated` is in the candidates' order. */
@@ -47,14 +49,18 @@ function addsVariety({ event, toMeet }: Rated, row: Rated[]): boolean {
   return (["category", "day", "venueName"] as const).every((field) => alike(field) < AT_MOST[field]);
 }
 
+function addsTaste({ event, tag }: Rated, row: Rated[]): boolean {
+  return !row.some((other) => (tag ? other.tag === tag : other.event.category === event.category));
+}
+
 /** The row with more of `ranked`, up to `length`: one date of a show, and varied while there is a choice. */
-function filled(row: Rated[], ranked: Rated[], length: number): Rated[] {
+function filled(row: Rated[], ranked: Rated[], length: number, isVaried = addsVariety): Rated[] {
   const longer = [...row];
   for (const varied of [true, false]) {
     for (const each of ranked) {
       if (longer.length >= length) return longer;
       const repeats = longer.some(({ event }) => event.show === each.event.show);
-      if (!repeats && (!varied || addsVariety(each, longer))) longer.push(each);
+      if (!repeats && (!varied || isVaried(each, longer))) longer.push(each);
     }
   }
   return longer;
@@ -79,7 +85,7 @@ export function choosePicks(viewerId: string, rated: Rated[]): Rated[] {
     // What a tag names comes before a crowd here, or a rare taste would never be served.
     (each) => each.taste * 1e7 + toMember(each),
   );
-  const row = bestFirst(filled(filled(common, ownKind, bounds.picks), forAnyone, bounds.picks), toMember);
+  const row = bestFirst(filled(filled(common, ownKind, bounds.picks, addsTaste), forAnyone, bounds.picks), toMember);
   const leading = row.filter((each) => !isFullFor(viewerId, each)).slice(0, featured + AHEAD_OF_FULL);
   return [...leading, ...row.filter((each) => !leading.includes(each))];
 }

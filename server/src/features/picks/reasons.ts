@@ -1,7 +1,6 @@
 import { tagLabel } from "@meetup/contract";
 import type { Candidate } from "./candidates";
 import type { Rated } from "./ranking";
-import type { Tastes } from "./tastes";
 
 const WEEKDAYS = new Intl.DateTimeFormat("en", { weekday: "long", timeZone: "UTC" });
 
@@ -11,8 +10,7 @@ function asAnOuting({ day, evening, sources }: Candidate): string {
 }
 
 /** Why an event was picked, in at most two short parts. It says no more of the people than their band and the public count. */
-export function reasonFor({ event, toMeet }: Rated, tastes: Tastes): string {
-  const tag = event.tags.find((each) => tastes.tags.has(each));
+export function reasonFor({ event, toMeet, tag }: Rated): string {
   const people = toMeet > 0 ? `${toMeet}+ people to meet` : event.interested > 0 && "Members have marked it";
   const reasons = [event.featured && "Featured by our team", people, tag && `You like ${tagLabel(tag)}`];
   return reasons.filter(Boolean).slice(0, 2).join(" · ") || asAnOuting(event);
