@@ -82,7 +82,11 @@ test("Retry ends with its screen and sends what is there now, and a lost reply s
 
 test("a hurried thumb marks once and every toggle counts; news waits to be shown; an offline sign-out gets through", async () => {
   const server = await testServer();
-  const [ada, eventId, otherId] = [await readyMember(server), await server.addEvent(), await server.addEvent({ title: "Open Mic" })];
+  const [ada, eventId, otherId] = [
+    await readyMember(server),
+    await server.addEvent(),
+    await server.addEvent({ title: "Open Mic" }),
+  ];
   await mark(ada, otherId);
   await server.db.run(sql`UPDATE events SET status = 'cancelled' WHERE id = ${otherId}`);
   await server.announceEventChanges(otherId);
@@ -94,7 +98,9 @@ test("a hurried thumb marks once and every toggle counts; news waits to be shown
   await expect(words(page, "Cancelled: Open Mic")).toBeHidden();
   expect((await ada.call(routes.listEventNews)).items).toEqual([]);
 
-  await button(page, /Jazz Night/).first().click();
+  await button(page, /Jazz Night/)
+    .first()
+    .click();
   await page.getByRole("checkbox", { name: "Going" }).dblclick({ delay: 50 });
   await expect(button(page, "People going")).toBeEnabled();
   expect((await ada.call(routes.readEvent, { params: { id: eventId } })).interest).toMatchObject({ kind: "going" });
@@ -107,7 +113,11 @@ test("a hurried thumb marks once and every toggle counts; news waits to be shown
   for (const toggle of toggles) await toggle.click();
   answer();
   for (const toggle of toggles) await expect(toggle).not.toBeChecked();
-  expect((await ada.call(routes.readAccount)).notifications).toMatchObject({ match: false, message: false, group: false });
+  expect((await ada.call(routes.readAccount)).notifications).toMatchObject({
+    match: false,
+    message: false,
+    group: false,
+  });
 
   await page.route("**/auth/sign-out", (route) => route.abort());
   await button(page, /^Sign out/).click();
@@ -142,7 +152,11 @@ test("sign-up: an 18th birthday in Auckland, a corrected date, awkward pictures,
   await expect(words(page, /^Your name|Add at least one photo/)).toHaveCount(0);
 
   const clear = { width: 600, height: 600, channels: 4, background: "#0000" } as const;
-  const buffers = [Buffer.from("Not a picture"), await sharp({ create: clear }).png().toBuffer(), await plainPicture().png().toBuffer()];
+  const buffers = [
+    Buffer.from("Not a picture"),
+    await sharp({ create: clear }).png().toBuffer(),
+    await plainPicture().png().toBuffer(),
+  ];
   let answer!: () => void;
   const answering = new Promise<void>((resolve) => (answer = resolve));
   await page.route("**/me/photos", (route) => answering.then(() => route.continue()));

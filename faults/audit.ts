@@ -32,7 +32,7 @@ export async function audit(site: Site, db: Database, town: Town, phones: Phone[
     await keys(sql`
       SELECT concat_ws(':', user_id, position, id) AS key FROM messages JOIN conversation_members USING (conversation_id)
       WHERE conversation_id = ANY (${phones.map(({ chatId }) => chatId)})`),
-    phones.flatMap((phone) => [...phone.chat.values()].map(({ position, id }) => `${phone.id}:${position}:${id}`)),
+    phones.flatMap((phone) => phone.chat().map(({ position, id }) => `${phone.id}:${position}:${id}`)),
   );
 
   const likeKey = sql`from_user_id || ':' || to_user_id`;

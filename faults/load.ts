@@ -24,13 +24,12 @@ export async function startLoad(site: Site, { partyId, eventIds }: Town, phones:
     newcomerTokens: [] as string[],
   };
 
-  async function like({ id, sessionToken }: Phone, place: number) {
+  async function like(phone: Phone, place: number) {
     const first = place - (place % CIRCLE);
     const others = phones.slice(first, first + CIRCLE).filter((_, n) => (first + n) >> 1 !== place >> 1);
-    const body = { toUserId: anyOf(others).id, decision: "like" };
-    const { match } = await insist(site, sessionToken, routes.swipe, { params: { id: partyId }, body });
-    ledger.likes.add(`${id}:${body.toUserId}`);
-    if (match) ledger.matchIds.add(match.id);
+    const otherId = anyOf(others).id;
+    for (const { id } of await phone.like(partyId, otherId)) ledger.matchIds.add(id);
+    ledger.likes.add(`${phone.id}:${otherId}`);
   }
 
   async function toggleMark({ id, sessionToken }: Phone) {

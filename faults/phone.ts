@@ -1,101 +1,74 @@
-import { once } from "node:events";
-import { routes, type Message, type ServerFrame } from "@meetup/contract";
-import type { TestSocket } from "../server/testing/chats";
-import { apiClient } from "../server/testing/client";
+import { setTimeout as pause } from "node:timers/promises";
+import type { Message } from "@meetup/contract";
+import { createAppPhone } from "../server/testing/appPhone";
 import { count, violation } from "./findings";
-import { anyServer, backOff, insist, noteRefusal } from "./requests";
+import { anyServer, backOff, noteRefusal } from "./requests";
 import type { Site } from "./site";
 import type { Town } from "./town";
 
-/** A member's socket, kept as the app keeps it: it connects again, fetches what it missed, and resends by `clientId`. */
-export function switchOnPhone(site: Site, member: Town["members"][number]) {
-  const { id, sessionToken, chatId } = member;
-  const unacknowledged = new Map<string, { conversationId: string; text: string; clientId: string }>();
+const withoutIds = (path: string) => path.replace(/[0-9a-f-]{36}/g, ":id");
+
+/** A member with the app open at their match's chat. The socket, outboxes and caches are the app's own. */
+export async function switchOnPhone(site: Site, member: Town["members"][number]) {
+  const { id, chatId } = member;
+  const device = createAppPhone(member, {
+    serverUrl: () => anyServer(site).url,
+    onRefusal: (path, code) => noteRefusal(`the app's ${withoutIds(path)}`, code),
+  });
+  await backOff();
+  const app = await device.launch();
+  app.openChat(chatId);
+
+  /** The chat of each message that this member wrote, by `clientId`, in the order of writing. */
+  const written = new Map<string, string>();
   const acknowledged = new Map<string, Message>();
-  /** The pair's chat as this phone knows it, by position. */
-  const chat = new Map<number, Message>();
   const heardLive = new Set<string>();
-  let line: TestSocket | undefined;
-  let caughtUp = false;
-  let on = true;
 
-  function send(clientId: string) {
-    const waiting = unacknowledged.get(clientId);
-    if (waiting) line?.send("message:send", waiting);
+  function acknowledge(message: Message) {
+    if (!message.clientId || acknowledged.has(message.clientId)) return;
+    acknowledged.set(message.clientId, message);
+    count("message:send: done");
   }
 
-  function onFrame({ type, data }: ServerFrame) {
-    if (type === "error") {
-      noteRefusal("message:send", data.code);
-      void backOff().then(() => send(data.clientId ?? ""));
-    }
-    if (type !== "message:new") return;
-    if (data.conversationId === chatId) chat.set(data.position, data);
-    if (data.senderId !== id) {
-      if (heardLive.has(data.id)) violation("a message was delivered twice");
-      heardLive.add(data.id);
-    } else if (unacknowledged.delete(data.clientId!)) {
-      acknowledged.set(data.clientId!, data);
-      count("message:send: done");
-    }
-  }
+  app.onFrame(({ type, data }) => {
+    if (type === "error") return noteRefusal("message:send", data.code);
+    if (data.senderId === id) return acknowledge(data);
+    if (heardLive.has(data.id)) violation("a message was delivered twice");
+    heardLive.add(data.id);
+  });
 
-  async function catchUp() {
-    let known = 0;
-    while (chat.has(known + 1)) known++;
-    let cursor: string | null = null;
-    do {
-      const query: Record<string, unknown> = { after: chat.get(known)?.id, cursor };
-      const page = await insist(site, sessionToken, routes.listMessages, { params: { id: chatId }, query });
-      for (const message of page.items) chat.set(message.position, message);
-      cursor = page.nextCursor;
-    } while (cursor);
+  function isSettled() {
+    if (!device.isConnected() || !app.isIdle() || app.unsentMessages().length > 0) return false;
+    // A message whose frame was lost is confirmed by a fetch.
+    for (const conversationId of new Set(written.values())) app.messagesIn(conversationId).forEach(acknowledge);
+    if (acknowledged.size < written.size) return false;
+    const positions = [...written].flatMap(([key, chat]) => (chat === chatId ? acknowledged.get(key)!.position : []));
+    if (positions.some((position, n) => position < (positions[n - 1] ?? 0))) violation("messages changed their order");
+    return true;
   }
-
-  async function holdLine() {
-    const server = anyServer(site);
-    const { life } = server;
-    line = await apiClient(server.url, sessionToken)
-      .connect()
-      .catch(({ message }: Error) => {
-        if (server.life === life) noteRefusal("socket", message.endsWith("503") ? "unavailable" : message);
-        return undefined;
-      });
-    if (!line) return;
-    const closed = once(line.socket, "close").catch(() => undefined);
-    count("socket: done");
-    line.frames.forEach(onFrame);
-    line.socket.on("message", (text: Buffer) => onFrame(JSON.parse(text.toString()) as ServerFrame));
-    [...unacknowledged.keys()].forEach(send);
-    await catchUp();
-    caughtUp = true;
-    await closed;
-    caughtUp = false;
-    line = undefined;
-  }
-
-  void (async () => {
-    for (await backOff(); on; await backOff()) await holdLine();
-  })();
 
   return {
     ...member,
     acknowledged,
-    chat,
     heardLive,
-    isSettled: () => caughtUp && unacknowledged.size === 0,
-    /** Returns the message's `clientId`, which is also its text. */
+    isSettled,
+    /** The pair's chat as this phone shows it. */
+    chat: () => app.messagesIn(chatId),
+    /** Returns the message's `clientId`. */
     write(conversationId = chatId) {
-      const clientId = crypto.randomUUID();
-      unacknowledged.set(clientId, { conversationId, text: clientId, clientId });
-      send(clientId);
+      const clientId = app.write(conversationId, crypto.randomUUID());
+      written.set(clientId, conversationId);
       return clientId;
     },
-    switchOff() {
-      on = false;
-      line?.socket.terminate();
+    /** Resolves, once the server has the like, to every match that this phone's likes have brought. */
+    async like(eventId: string, userId: string) {
+      app.like(eventId, userId);
+      while (app.unsentSwipes() > 0) await pause(100);
+      count("like: done");
+      return app.newMatches();
     },
+    switchOff: device.kill,
   };
 }
 
-export type Phone = ReturnType<typeof switchOnPhone>;
+export type Phone = Awaited<ReturnType<typeof switchOnPhone>>;

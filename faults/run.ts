@@ -74,7 +74,7 @@ async function run(site: Site) {
   await site.servers[0].start();
   await within(60, "the first server is waiting for it", () => site.stalled.requests > 0);
   await site.servers[1].start();
-  const phones = town.members.map((member) => switchOnPhone(site, member));
+  const phones = await Promise.all(town.members.map((member) => switchOnPhone(site, member)));
   await expectLiveChat(phones);
   const load = await startLoad(site, town, phones);
   announce(`${phones.length} members are active on two servers`);

@@ -47,12 +47,12 @@ export function createAppPhone(
   const tokens = JSON.stringify({ sessionToken: member.sessionToken, refreshToken: member.refreshToken });
   const storage = new Map(Object.entries({ tokens, ...stored }));
   let kill = () => {};
+  const sockets = new Set<WebSocket>();
 
   /** Kills the app if it is running, and starts it. */
   function launch(): Promise<HeadlessApp> {
     kill();
     let alive = true;
-    const sockets = new Set<WebSocket>();
     const timers = new Set<NodeJS.Timeout>();
     kill = () => {
       alive = false;
@@ -63,6 +63,7 @@ export function createAppPhone(
           .on("error", () => undefined)
           .terminate(),
       );
+      sockets.clear();
     };
     const whileAlive = <Value>(next: () => Value) => (alive ? Promise.resolve(next()) : new Promise<never>(() => {}));
 
@@ -120,5 +121,6 @@ export function createAppPhone(
     return module.exports.launch(member.id);
   }
 
-  return { storage, launch, kill: () => kill() };
+  const isConnected = () => [...sockets].some(({ readyState }) => readyState === WebSocket.OPEN);
+  return { storage, launch, isConnected, kill: () => kill() };
 }

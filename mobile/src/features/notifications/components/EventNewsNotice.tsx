@@ -7,10 +7,10 @@ import { space } from "@/constants/tokens";
 import { shortStart } from "@/features/events/services/eventTimes";
 
 function wordsFor({ change, event }: EventNews): { title: string; text: string } {
-  const plan = [shortStart(event), event.venueName].filter(Boolean).join(" at ");
-  if (change === "cancelled") return { title: `Cancelled: ${event.title}`, text: `It was to be on ${plan}.` };
+  const plan = [shortStart(event), event.venueName].filter(Boolean).join(" · ");
+  if (change === "cancelled") return { title: `Cancelled: ${event.title}`, text: plan };
   if (change === "unlisted") return { title: `No longer listed: ${event.title}`, text: "Check with the organiser." };
-  return { title: `Changed: ${event.title}`, text: `It is now on ${plan}.` };
+  return { title: `Changed: ${event.title}`, text: `Now ${plan}` };
 }
 
 type Props = { news: EventNews; more: number; disabled: boolean; onOpen: () => void; onDismiss: () => void };
