@@ -1,5 +1,4 @@
 import { distanceKm } from "../../infrastructure/geo";
-import { fileUnder } from "../../infrastructure/memo";
 import { DAY } from "../../infrastructure/time";
 import type { Comparable } from "./comparable";
 import { isUnplaced, SAME_EVENT_KM, weighPlaces, type PlaceEvidence } from "./placeEvidence";
@@ -108,42 +107,47 @@ export function likelyDouble(a: Comparable, b: Comparable): boolean {
 // Keeps the work linear when a feed gives one word to every title of a day.
 const MOST_COMPARED = 500;
 
-type Filed<Event> = Entry<Event> & { lastSoughtBy?: Entry<Event> };
+/** The listings of one day that share a key, newest first. */
+type Chain<Event> = { entry: Entry<Event>; next: Chain<Event> | undefined };
 
 /** Finds the listings of the same real event among many. Only those that share a day and a word or a street are weighed. */
 export class SameEventIndex<Event extends Comparable> {
-  private readonly days = new Map<number, Map<string, Filed<Event>[]>>();
+  private readonly days = new Map<number, Map<string, Chain<Event>>>();
   /** Kept so that an event which is looked up and then added has its title read once. */
   private latest?: Entry<Event>;
 
   constructor(private readonly options = { oneSource: false }) {}
 
   add(event: Event): void {
-    const entry: Filed<Event> = { event, title: this.latest?.event === event ? this.latest.title : undefined };
+    // The title's words are not kept: few listings are ever compared, and they would double the memory.
+    const entry = { event, title: undefined };
     const day = blockingKey(event);
-    let drawers = this.days.get(day);
-    if (!drawers) this.days.set(day, (drawers = new Map<string, Filed<Event>[]>()));
-    for (const key of this.keysOf(entry)) fileUnder(drawers, key, entry);
+    let chains = this.days.get(day);
+    if (!chains) this.days.set(day, (chains = new Map<string, Chain<Event>>()));
+    for (const key of this.keysOf(this.latest?.event === event ? this.latest : { event }))
+      chains.set(key, { entry, next: chains.get(key) });
   }
 
   /** Likeliest first, then nearest in time. Two showings can both match one listing from another source: take only one. */
   matches(event: Event): Event[] {
-    const drawers = this.days.get(blockingKey(event));
-    if (!drawers) return [];
-    const entry = (this.latest = { event });
-    const found: { event: Event; points: number }[] = [];
-    for (const key of this.keysOf(entry)) {
-      const drawer = drawers.get(key) ?? [];
-      for (let index = Math.max(0, drawer.length - MOST_COMPARED); index < drawer.length; index++) {
-        const other = drawer[index];
-        if (!other || other.event === event || other.lastSoughtBy === entry) continue;
-        other.lastSoughtBy = entry;
-        const points = pointsOf(entry, other, this.options.oneSource);
-        if (points >= SAME_EVENT_POINTS) found.push({ event: other.event, points });
+    const chains = this.days.get(blockingKey(event));
+    if (!chains) return [];
+    const sought = (this.latest = { event, title: undefined });
+    let weighed: Map<Event, number> | undefined;
+    for (const key of this.keysOf(sought)) {
+      for (let link = chains.get(key), count = 0; link && count < MOST_COMPARED; link = link.next, count++) {
+        const other = link.entry.event;
+        if (other === event || weighed?.has(other)) continue;
+        (weighed ??= new Map()).set(other, pointsOf(sought, link.entry, this.options.oneSource));
       }
     }
+    if (!weighed) return [];
     const gap = (other: Event): number => Math.abs(other.startsAt - event.startsAt);
-    return found.sort((a, b) => b.points - a.points || gap(a.event) - gap(b.event)).map((match) => match.event);
+    return [...weighed]
+      .filter(([, points]) => points >= SAME_EVENT_POINTS)
+      .reverse()
+      .sort(([a, points], [b, otherPoints]) => otherPoints - points || gap(a) - gap(b))
+      .map(([match]) => match);
   }
 
   private keysOf(entry: Entry): string[] {

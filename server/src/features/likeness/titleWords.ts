@@ -48,6 +48,10 @@ const BREAK =
 const TOUR = /\b(?:tour|tournee|anniversary|years of|album|release|celebrat\w+|(?:presented|hosted|sponsored) by)\b/i;
 const SIMPLE = /^[A-Za-z]+(?: [A-Za-z]+)*$/;
 
+// Most titles are a few plain words, with nothing to take out or part.
+const IS_ONE_PART =
+  /^(?:(?!(?:w|with|feat|ft|featuring|x|at|live|presents?|sold|special|all|low|new|rescheduled)\b)[a-z]+(?: |$))+$/i;
+
 export type TitlePart = { words: string[]; role: "name" | "support" | "tour" };
 /** `words` holds each stem once. */
 export type TitleWords = { words: string[]; parts: TitlePart[]; namesTour: boolean };
@@ -69,7 +73,7 @@ export function isBill({ parts }: TitleWords): boolean {
 }
 
 export function titleWords(title: string): TitleWords {
-  const pieces = (/\d/.test(title) ? title.replace(FIGURES, " ") : title)
+  const pieces = IS_ONE_PART.test(title) ? [title] : (/\d/.test(title) ? title.replace(FIGURES, " ") : title)
     .replace(ASIDES, " ")
     .replace(PREFIX, "$1")
     .split(BREAK);

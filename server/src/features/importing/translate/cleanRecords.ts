@@ -38,6 +38,12 @@ function storableId(id: string): string {
   return /^[^\0\p{Surrogate}]{1,300}$/u.test(id) ? id : createHash("sha256").update(id).digest("base64url");
 }
 
+/** The dates of a series follow each other, and share their text. */
+function keepingLast(convert: (given: string) => string): (given: string) => string {
+  let last = { given: "", text: "" };
+  return (given) => (given === last.given ? last : (last = { given, text: convert(given) })).text;
+}
+
 function readTitle(given: string): ReturnType<typeof readNotice> {
   // Stars that set a notice apart must not be taken for Markdown.
   const marked = given.includes("*") ? withNoticeInBrackets(given) : given;
@@ -56,9 +62,10 @@ type RecordCleaner = (record: RawRecord, place: Place) => Listing[] | Skipped;
 
 function recordCleaner(input: CleanInput, { entry, now }: CleanContext): RecordCleaner {
   const window = importWindow(now);
+  const isInWindow = ({ startsAt }: Listing): boolean => startsAt > window.from && startsAt < window.until;
   const page = sourcePage(entry);
   const baseUrl = input.baseUrl ?? entry.pageUrl;
-  const descriptionOf = memoized((given) => plainText(given, LONGEST_DESCRIPTION));
+  const descriptionOf = keepingLast((given) => plainText(given, LONGEST_DESCRIPTION));
   const lineOf = memoized((given) => plainLine(given, LONGEST_TITLE));
   const wordsOf = (given: string[] = []): string[] => given.slice(0, MOST_GENRES).map(lineOf).filter(Boolean);
 
@@ -118,7 +125,7 @@ function recordCleaner(input: CleanInput, { entry, now }: CleanContext): RecordC
       status,
     };
     if (soundsOnline(listing)) return skip("online", ONLINE);
-    const days = daysOf(listing).filter((day) => day.startsAt > window.from && day.startsAt < window.until);
+    const days = daysOf(listing).filter(isInWindow);
     return days.length > 0 ? days : skip("past", PAST);
   };
 }

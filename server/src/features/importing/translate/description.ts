@@ -9,29 +9,34 @@ const BOILERPLATE = new RegExp(
     "description:?|no description(?: (?:available|provided))?\\.?|n/a|none|null|undefined",
     "(?:\\+ )?(?:add to (?:google |my )?calendar|ical export|google calendar|read more|continue reading|share this(?: event)?)\\W*",
     "powered by \\S+",
-    // A ticket site's summary of the other fields: "Act at Venue at 2027-06-01T20:00".
-    ".{1,300} at \\d{4}-\\d\\d-\\d\\d(?:T[-+\\d:Z]+)?",
-  ].join("|")})$\\n?`,
-  "gim",
+  ].join("|")})$`,
+  "i",
 );
+// A ticket site's summary of the other fields: "Act at Venue at 2027-06-01T20:00".
+const SUMMARY = /^[^\n]{1,300} at \d{4}-\d\d-\d\d(?:T[-+\d:Z]+)?$/;
 // From here on it is a video call's dial-in or the small print.
-const FOOTER = /^(?:-::~:~:|(?:information collection|privacy|data protection) (?:notice|statement):?$)/im;
-const ONLY_LINK = /^https?:\/\/\S+$/;
+const FOOTER = /^(?:-::~:~:|(?:information collection|privacy|data protection) (?:notice|statement):?$)/i;
 
 type Around = Pick<Listing, "title" | "organiser" | "officialUrl">;
 
 /** A plain description without what the feed added, or what the event's page shows anyway. */
 export function withoutBoilerplate(description: string, { title, organiser, officialUrl }: Around): string {
-  const footer = description.search(FOOTER);
-  let text = (footer < 0 ? description : description.slice(0, footer)).replace(BOILERPLATE, "");
-  for (const heading of [organiser, title])
-    if (heading && text.startsWith(heading) && (text[heading.length] ?? "\n") === "\n")
-      text = text.slice(heading.length).trimStart();
-  if (ONLY_LINK.test(text) && text === officialUrl) return "";
-  return (text === description ? text : text.replace(/\n{3,}/g, "\n\n"))
-    .trim()
-    .replace(/\n(?=[.,;!?)](?: |$))/gm, "")
-    .replace(/\.? ?\[(?:…|\.{3})\]$/, "…");
+  if (description.includes(" at 2") && SUMMARY.test(description)) return "";
+  const kept: string[] = [];
+  let isChanged = false;
+  for (const line of description.split("\n")) {
+    const isFooter = FOOTER.test(line);
+    const isEcho = kept.length === 0 && (line === organiser || line === title || line === officialUrl);
+    const isDropped = isFooter || isEcho || (line === "" ? !kept.at(-1) : BOILERPLATE.test(line));
+    // Some feeds break the line after each link.
+    const continues = kept.length > 0 && /^[.,;!?)](?: |$)/.test(line);
+    if (continues) kept.push(`${kept.pop()}${line}`);
+    else if (!isDropped) kept.push(line);
+    isChanged ||= isDropped || continues;
+    if (isFooter) break;
+  }
+  const text = isChanged ? kept.join("\n").trim() : description;
+  return text.endsWith("]") ? text.replace(/\.? ?\[(?:…|\.{3})\]$/, "…") : text;
 }
 
 /** Who runs an event, where only its description says. */

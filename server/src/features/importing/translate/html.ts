@@ -6,6 +6,9 @@ import { linked } from "./links";
 const TAG =
   /<(?:\/?(?:a|abbr|article|b|big|blockquote|body|br|button|center|code|del|div|em|embed|figure|font|form|h[1-6]|hr|html|i|iframe|img|input|li|link|mark|meta|object|ol|p|pre|s|script|section|small|span|strong|style|sub|sup|svg|table|td|tr|u|ul|video)(?:[\s/][^<>]*)?>|!--)/i;
 
+// Bare paragraphs, the commonest markup, need no parser.
+const BEYOND_PARAGRAPHS = /<(?!\/?p>)|[\t\n\r]/;
+
 const UNSEEN = new Set(["script", "style", "iframe", "svg", "title"]);
 const LINE_BREAKS = new Map([
   ..."p h1 h2 h3 h4 h5 h6 hr blockquote ul ol table pre".split(" ").map((tag) => [tag, 2] as const),
@@ -57,6 +60,8 @@ function decoded(text: string): string {
 }
 
 export function withoutHtml(text: string, keepsLinks: boolean): string {
+  if (text.startsWith("<p>") && !BEYOND_PARAGRAPHS.test(text))
+    return decoded(decoded(text.slice(3).replace(/<\/p><p>|<\/?p>/g, "\n\n")));
   if (TAG.test(text)) {
     const hasBlocks = /<(?:p|br|div|li|tr)\b/i.test(text);
     return decoded(textOfHtml(hasBlocks ? text : text.replace(/\r\n?|\n/g, "<br>"), keepsLinks));

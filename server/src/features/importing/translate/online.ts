@@ -33,10 +33,10 @@ type Evidence = Pick<Listing, "title" | "description" | "genres" | "venueName" |
 
 /** Whether a listing's words say that it is online only. The less of a place it has, the less it takes. */
 export function soundsOnline({ title, description, genres, venueName, addressText, precision }: Evidence): boolean {
-  const isLabelled = genres.some((genre) => ANY_MEDIUM.test(genre) && ONLINE_PLACE.test(genre));
-  if (!isLabelled && !ANY_MEDIUM.test(title) && !ANY_MEDIUM.test(description)) return false;
-  if (IN_PERSON.test(title)) return false;
   const hasDoor = precision === "exact" || streetKey(addressText) !== "";
+  const isLabelled = !hasDoor && genres.some((genre) => ONLINE_PLACE.test(genre));
+  const isDescribed = hasDoor ? SAYS_SO.test(description) : ANY_MEDIUM.test(description);
+  if ((!isLabelled && !isDescribed && !ANY_MEDIUM.test(title)) || IN_PERSON.test(title)) return false;
   const isHybrid = [description, ...genres].some((text) => IN_PERSON.test(text));
   if (MARKED.test(title)) return !(hasDoor && isHybrid);
   if (isHybrid) return false;

@@ -3,7 +3,7 @@ import { distanceKm, type Point } from "../../../infrastructure/geo";
 import { fileUnder, memoized } from "../../../infrastructure/memo";
 import type { Listing } from "../../catalogue";
 import { cityById, nearestCity, type BundledCity } from "../../cities";
-import { venueFinder, venueKey, type KnownVenue } from "../../likeness";
+import { venueFinder, venueKey } from "../../likeness";
 import type { RawRecord, SourceEntry } from "../sources/eventSource";
 import { REGION_KM } from "./addressTown";
 import { believedPosition } from "./coordinates";
@@ -18,6 +18,14 @@ const CITY_KM = 30;
 const TOWN_KM = 10;
 // A source is at home in a town when this many of its placed events, and this share of them, are there.
 const USUAL_TOWN = { events: 3, share: 0.9 };
+
+let lastLocator: { home: BundledCity; locate: (text: string) => Whereabouts } | undefined;
+
+/** A city's sources are read one after another, and name the same venues. */
+function locatorFor(home: BundledCity): (text: string) => Whereabouts {
+  if (lastLocator?.home !== home) lastLocator = { home, locate: memoized((text) => locate(text, home)) };
+  return lastLocator.locate;
+}
 
 function positionAt({ lat, lng }: Point, precision: Position["precision"], stated?: BundledCity): Position {
   // The nearest centre to Madison Square Garden is Hoboken's.
@@ -36,6 +44,12 @@ function positionByAddress({ town, postcode }: Whereabouts, stated?: BundledCity
   const position = positionAt(point, area ? "postcode" : "town", city);
   const timeZone = named ? (named.timeZone ?? zoneAt(named.lat, named.lng)) : position.timeZone;
   return { ...position, town: named?.name ?? (area?.townName || position.town), timeZone };
+}
+
+// Field by field, so that all places have one shape, which keeps reading them quick.
+function placeOf({ venueName, addressText, online }: VenueText, position: Position): Place {
+  const { lat, lng, precision, cityId, town, timeZone } = position;
+  return { venueName, addressText, online, lat, lng, precision, cityId, town, timeZone };
 }
 
 /** One way in which a source writes a venue, and how many of its records use it. */
@@ -60,7 +74,7 @@ export function placeRecords(
   entry: SourceEntry,
   home: BundledCity,
 ): { record: RawRecord; place: Place }[] {
-  const whereabouts = memoized((text) => locate(text, home));
+  const whereabouts = locatorFor(home);
   const configured = [entry.defaultVenue, ...(entry.venues ?? [])].flatMap((venue) =>
     venue?.lat === undefined || venue.lng === undefined
       ? []
@@ -86,7 +100,7 @@ export function placeRecords(
     const own = point
       ? positionAt(point, "exact", stated ?? (text.addressText.includes(home.name) ? home : undefined))
       : positionByAddress(whereabouts(line), stated);
-    return { record, text, uses: 0, own };
+    return { record, text, uses: 0, own, place: undefined };
   }
 
   // Most records repeat the venue of an earlier one, word for word.
@@ -106,8 +120,8 @@ export function placeRecords(
   });
 
   const finders = (["exact", "postcode", "town"] as const).map((precision) => {
-    const known = venues.flatMap(({ text, own }) => (own?.precision === precision ? { ...text, ...own } : []));
-    return { precision, find: venueFinder<KnownVenue & Position>(known) };
+    const known = venues.flatMap(({ text, own }) => (own?.precision === precision ? placeOf(text, own) : []));
+    return { precision, find: venueFinder(known) };
   });
   const usual = usualTown(venues);
   const fallback: Position = {
@@ -121,9 +135,9 @@ export function placeRecords(
     for (const { precision, find } of finders) {
       if (own?.precision === precision) break;
       const learnt = find(text, own ?? home, own ? CITY_KM : REGION_KM);
-      if (learnt) return { ...learnt, ...text };
+      if (learnt) return placeOf(text, learnt);
     }
-    return { ...text, ...(own ?? fallback) };
+    return placeOf(text, own ?? fallback);
   }
   return venueOfEach.map(({ record, venue }) => ({ record, place: (venue.place ??= settle(venue)) }));
 }

@@ -25,7 +25,7 @@ function showable(text: string): string {
 }
 
 function spaced(text: string): string {
-  if (!/ [ \n]|\n |\n{3}/.test(text)) return text.trim();
+  if (!/ [ \n]|\n(?: |\n\n)/.test(text)) return text.trim();
   return text
     .replace(/ {2,}/g, " ")
     .replace(/ \n ?|\n /g, "\n")
@@ -35,7 +35,9 @@ function spaced(text: string): string {
 
 function withoutMarkup(given: string, keepsLinks: boolean): string {
   const text = showable(withoutHtml(unwrappedJson(given).slice(0, LONGEST_MARKUP), keepsLinks));
-  return spaced(withoutMarkdown(spaced(withoutLeftovers(text)), keepsLinks));
+  const tidy = spaced(withoutLeftovers(text));
+  const plain = withoutMarkdown(tidy, keepsLinks);
+  return plain === tidy ? plain : spaced(plain);
 }
 
 /** Text that can be stored and shown, with its paragraphs, and each link's address after its words. */

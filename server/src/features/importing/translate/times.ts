@@ -12,8 +12,12 @@ const CLOCK = /(?:T| +)(\d\d?):?(\d\d)(?::?(\d\d)(?:[.,:]\d+)?)? ?([ap]m)?/.sour
 const OFFSET = / ?(Z|UTC|GMT)?(?:([+-])(\d\d?(?:\.\d+)?)(?::?(\d\d))?)?/.source;
 const TIME = new RegExp(`^${DATE}(?:${CLOCK})?${OFFSET}$`, "i");
 
+// The commonest form, on a day that every month has.
+const EXACT_UTC = /^[12]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.000)?Z$/;
+
 /** Reads ISO 8601 and the ways in which sites miss it. The year must come first, as 01/02/2027 has two readings. */
 export function parseTime(text: string): WrittenTime | null {
+  if (EXACT_UTC.test(text)) return { wallMs: Date.parse(text), hasTime: true, offsetMinutes: 0 };
   const match = TIME.exec(text);
   if (!match) return null;
   const [, year, month = match[4], day = match[5], , , hour, minute = 0, second = 0, half] = match;

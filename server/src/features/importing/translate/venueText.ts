@@ -1,3 +1,4 @@
+import { memoized } from "../../../infrastructure/memo";
 import { areasCalled } from "../../cities";
 import { plainLine } from "./plainText";
 import { ONLINE_PLACE } from "./online";
@@ -11,10 +12,10 @@ const MEETING_LINK =
 const NO_PLACE =
   /^\W*(?:(?:(?:exact |secret )?(?:location|venue|address|details)s?:? )?(?:tb[acd]|to be (?:announced|confirmed|determined)|will be (?:sent|shared|announced|provided|e-?mailed)\b.*)|(?:please )?(?:see|check|refer to) (?:the |our |event )*(?:description|details|website|page|below|link|listing)\b.*|(?:register|rsvp|sign (?:in|up)|log ?in) (?:to|for) .*|(?:\w+ )?(?:available|provided|shared|sent) (?:upon|after|on|with) .*|general use|n\/a|none|null|undefined|unknown|(?:no |default )?(?:location|venue)(?: name)?|-?\d+\.\d{3,})\W*$/i;
 const LONGEST_NAME = 100;
+const LONGEST_MARKUP = 2000;
 const PLAIN = /^[\p{L}\d]+(?:,? [\p{L}\d]+)*$/u;
 
-function tidy(given: string | undefined): string {
-  if (!given) return "";
+const tidied = memoized((given): string => {
   const text = given.length < 400 && PLAIN.test(given) ? given : plainLine(given, 400, ", ").replace(LINK, "");
   const seen = new Set<string>();
   return text
@@ -30,6 +31,10 @@ function tidy(given: string | undefined): string {
       return part && isNew && !NO_PLACE.test(part);
     })
     .join(", ");
+});
+
+function tidy(given = ""): string {
+  return tidied(given.slice(0, LONGEST_MARKUP));
 }
 
 const STREET =
