@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { clean } from "../../../testing/sources";
+import { clean, startsOf } from "../../../testing/sources";
 import { HOUR, MINUTE } from "../../infrastructure/time";
 import { likelyDouble, sameAddress, sameEvent, SameEventIndex, sameVenueName, showTitleKey, type Comparable } from ".";
 
@@ -174,4 +174,9 @@ test("the dates of one show share a key, and two shows do not", () => {
   const dates = ["The Night Owls", "NIGHT OWLS (sold out)", "Night Owls - Night 2", "Night Owls (June 8)"];
   expect(new Set(dates.map(showTitleKey)).size).toBe(1);
   expect(showTitleKey("Summer Series: Owls")).not.toBe(showTitleKey("Summer Series: Larks"));
+});
+
+test("one source's copy of a concert at 08:00 yields to the one at 20:00", () => {
+  const concert = { title: "Grey Wrens: Dusk Tour", venueName: "Blue Hall" };
+  expect(startsOf(clean([{ ...concert, start: "2030-06-07T08:00" }, concert]))).toEqual(["2030-06-07T18:00"]);
 });

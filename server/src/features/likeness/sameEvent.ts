@@ -75,13 +75,13 @@ function pointsInOneSource(one: Entry, other: Entry): number {
   const isMistyped = Math.abs(a.startsAt - b.startsAt) === DAY / 2 && isBill(titleOf(one)) && isBill(titleOf(other));
   if (twoTimes && !isMistyped && !areDoorsAndShow(a, b)) return 0;
   const { fit, telling } = weighTitles(titleOf(one), titleOf(other), a, b);
-  if ((fit !== "same" && fit !== "extends") || (twoTimes && telling === 0)) return 0;
+  if (TITLE_POINTS[fit] < TITLE_POINTS.overlaps || (twoTimes && telling === 0)) return 0;
   const place = weighPlaces(a, b);
   const nowhere = isUnplaced(a) && isUnplaced(b) && a.lat === b.lat && a.lng === b.lng;
   const isCopy =
-    place === "same" ||
-    (place === "beside" && telling > 0) ||
-    (place === "unknown" && (fit === "same" ? nowhere || telling > 0 : telling >= 3));
+    place === "unknown"
+      ? (telling >= 3 && (fit !== "overlaps" || !nowhere)) || (fit === "same" && (nowhere || telling > 0))
+      : fit !== "overlaps" && (place === "same" || (place === "beside" && telling > 0));
   return isCopy ? SAME_EVENT_POINTS + TITLE_POINTS[fit] + Number(a.hasTime === b.hasTime) : 0;
 }
 

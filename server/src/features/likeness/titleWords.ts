@@ -73,10 +73,9 @@ export function isBill({ parts }: TitleWords): boolean {
 }
 
 export function titleWords(title: string): TitleWords {
-  const pieces = IS_ONE_PART.test(title) ? [title] : (/\d/.test(title) ? title.replace(FIGURES, " ") : title)
-    .replace(ASIDES, " ")
-    .replace(PREFIX, "$1")
-    .split(BREAK);
+  const pieces = IS_ONE_PART.test(title)
+    ? [title]
+    : (/\d/.test(title) ? title.replace(FIGURES, " ") : title).replace(ASIDES, " ").replace(PREFIX, "$1").split(BREAK);
   const parts: TitlePart[] = [];
   const words: string[] = [];
   for (let index = 0; index < pieces.length; index += 2) {

@@ -1,5 +1,5 @@
 import { distanceKm, type Point } from "../../../infrastructure/geo";
-import { citiesNamed, townKey, townsNamed, type Town } from "../../cities";
+import { citiesNamed, nearestCity, townKey, townsNamed, type Town } from "../../cities";
 import { endsName, isPostcode, nameBetween, type AddressWord } from "./addressWords";
 
 /** How far a bare name may move an event from its source's city. */
@@ -7,6 +7,7 @@ export const REGION_KM = 150;
 /** How far a name may that could as well be a venue's or a room's. */
 const NEIGHBOURHOOD_KM = 40;
 const CITY_POPULATION = 15_000;
+const ENGLISH_SPEAKING = ["US", "CA", "GB", "IE", "AU", "NZ"];
 const LONGEST_NAME_WORDS = 4;
 const BEFORE_TOWN =
   /^(?:\S*\d\S*|in|st|street|ave|avenue|rd|road|dr|drive|blvd|boulevard|ln|lane|way|pl|place|hwy|highway|pkwy|parkway|ct|court|trail|circle)$/;
@@ -116,12 +117,17 @@ export function onlyAreasFrom(words: AddressWord[], index: number): boolean {
 
 /** The town that a venue's name and address speak of. One far from `home` needs a region or country that agrees. */
 export function townIn(words: AddressWord[], home: Point): NamedTown | undefined {
-  const mayBeSpelling = ({ start }: Mention): boolean =>
+  const byOwnName = bestAmong(words, home, ({ name }) => townsNamed(townKey(name)));
+  if (byOwnName) return byOwnName;
+  // The index of spellings is costly to build, and where English is spoken only a foreign address needs it.
+  const { countryCode } = nearestCity(home.lat, home.lng);
+  const isAbroad = words.some(
+    ({ text, areas }) => text.length > 3 && areas?.codes.some((code) => code.length === 2 && code !== countryCode),
+  );
+  if (ENGLISH_SPEAKING.includes(countryCode) && !isAbroad) return undefined;
+  const standsApart = ({ start }: Mention): boolean =>
     start === 0
       ? words[0]?.part !== words.at(-1)?.part
       : words[start - 1]?.part !== words[start]?.part || isPostcode(words[start - 1]);
-  return (
-    bestAmong(words, home, ({ name }) => townsNamed(townKey(name))) ??
-    bestAmong(words, home, (mention) => (mayBeSpelling(mention) ? citiesSpelled(mention.name) : []))
-  );
+  return bestAmong(words, home, (mention) => (standsApart(mention) ? citiesSpelled(mention.name) : []));
 }

@@ -30,13 +30,14 @@ function combine(first: Listing, copies: Listing[], sourcePage: string, notices:
   const placed = [...listings].sort((a, b) => placeWorth(b) - placeWorth(a))[0] ?? best;
   const { lat, lng, cityId, town, precision, addressText } = placed;
   const venueName = placed.venueName || (listings.find((one) => one.venueName)?.venueName ?? "");
+  // Of two times, the earlier is the doors', or 08:00 typed for 20:00.
+  const timed = listings.filter((one) => one.hasTime).sort((a, b) => b.startsAt - a.startsAt)[0] ?? best;
+  const { startsAt, hasTime, utcOffsetMinutes } = timed;
+  const endsAt = [timed, ...listings].find((one) => (one.endsAt ?? 0) > startsAt)?.endsAt ?? null;
   return {
     ...best,
     ...{ lat, lng, cityId, town, precision, venueName, addressText },
-    endsAt:
-      best.endsAt ??
-      listings.find(({ endsAt }) => endsAt !== null && endsAt > best.startsAt && !best.hasTime)?.endsAt ??
-      null,
+    ...{ startsAt, hasTime, utcOffsetMinutes, endsAt },
     // A notice beside a series' date calls it off, whereas a listing cancelled by status may have been replaced.
     status: listings.some(({ providerId }) => notices.has(providerId)) ? "cancelled" : best.status,
     otherProviderIds: [...new Set(listings.map(({ providerId }) => providerId))].slice(1),

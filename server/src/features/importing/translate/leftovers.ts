@@ -28,7 +28,7 @@ function wordsIn(value: unknown, depth: number, isWorded = false): string[] {
 
 /** The words of a field that holds an editor's document or an address as JSON. Any other text is returned as it is. */
 export function unwrappedJson(text: string): string {
-  if (!/^\s*\[?\s*\{\s*"/.test(text)) return text;
+  if (!/^\s*(?:\[\s*)?\{\s*"/.test(text)) return text;
   try {
     return wordsIn(JSON.parse(text), 20).join("\n");
   } catch {

@@ -1,14 +1,15 @@
 import { linked } from "./links";
 
 const HINT = /[*_`\\]|~~|\]\(|^ ?(?:#|>|---|===)/m;
-const LINK = /(!?)\[([^[\]\n]{0,300})\]\(<?((?:[^\s()<>]|\([^\s()]*\)){1,2000})>?(?: "[^"\n]{0,200}")?\)/g;
+const LINK =
+  /(!?)\[((?:[^[\]\n]|\[[^[\]\n]{0,100}\]){0,300})\]\(<?((?:[^\s()<>]|\([^\s()]*\)){1,2000})>?(?: "[^"\n]{0,200}")?\)/g;
 // A star or an underscore in a link is part of it.
 const ADDRESS = /(https?:\/\/[^\s*\\]+(?:\\_[^\s*\\]*)*)/;
 
 function withoutEmphasis(text: string): string {
   return (
     text
-      .replace(/\\([-\\`*_{}[\]()#+.!|~>&])/g, "$1")
+      .replace(/\\([-\\`*_{}[\]()#+.,;:!|~>&])/g, "$1")
       .replace(/[*_]{5,}/g, " ")
       // Stars within a word are its own, as in "M*A*S*H" and "f**k".
       .replace(/(?<![\p{L}*])\*{2,4}|\*{2,4}(?![\p{Ll}*])|~~|`{3}/gu, "")
@@ -19,7 +20,7 @@ function withoutEmphasis(text: string): string {
 /** Feeds cut Markdown short and leave its marks unpaired, which a parser would print. So marks go one by one. */
 export function withoutMarkdown(text: string, keepsLinks: boolean): string {
   if (!HINT.test(text)) return text;
-  return text
+  const plain = text
     .replace(LINK, (_, image: string, label: string, href: string) =>
       image ? "" : keepsLinks ? linked(withoutEmphasis(label), href.replaceAll("\\", "")) : label,
     )
@@ -31,6 +32,7 @@ export function withoutMarkdown(text: string, keepsLinks: boolean): string {
     .replace(/\\$/gm, "")
     .split(ADDRESS)
     .map((part, index) => (index % 2 ? part.replaceAll("\\", "") : withoutEmphasis(part)))
-    .join("")
-    .replace(/^\*(?=\p{L}[^*\n]*$)|(?<=[.!?)])\*$/gmu, "");
+    .join("");
+  // In plain text a lone star marks a footnote. In Markdown it has lost its partner.
+  return text.includes("**") ? plain.replace(/(?<![^\s(])\*(?=[^\s*])|(?<=[^\s*])\*(?![\p{L}\p{N}*])/gu, "") : plain;
 }

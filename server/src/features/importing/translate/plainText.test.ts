@@ -10,6 +10,7 @@ test.each([
     "Line-up\nOwls and Larks, late\n\n• one\n• two",
   ],
   ["***Bring shoes.** Free\\! 5\\-7pm **cut sh", "Bring shoes. Free! 5-7pm cut sh"],
+  ["**Owls: *Dusk*** on Friday\\, 8pm", "Owls: Dusk on Friday, 8pm"],
   ["M*A*S*H, f**k, 2 * 3, @the_night_owls, #1", "M*A*S*H, f**k, 2 * 3, @the_night_owls, #1"],
   ["[**Map**](https://example.org/a_b_c) ![](https://example.org/i.png)", "Map (https://example.org/a_b_c)"],
   ["**[www.example.org](https://www.example.org/)**", "https://www.example.org/"],
@@ -51,4 +52,9 @@ test.each([
 test("an event with no venue names its host, and a group's name does not open its description", () => {
   expect(one({ description: "Hosted by: Owl Club, Sam" })?.organiser).toBe("Owl Club");
   expect(one({ organiser: "Owl Club", description: "Owl Club\nA fine night." })?.description).toBe("A fine night.");
+});
+
+test("a field of nothing but one mark, however long, is cleaned", () => {
+  for (const mark of [" ", "\n", "*", "[", "{", "\\"])
+    expect(one({ description: mark.repeat(2_000_000) })?.description.length).toBeLessThanOrEqual(5000);
 });

@@ -70,7 +70,8 @@ export function readVenueText(venueName?: string, address?: string, location?: s
 
 const LOCATION_LINE =
   /(?:^|\n|>)[ *_]*(?:📍[ *_]*(?:[\p{L} ]{1,20}[*_]*:)?|(?:location|where|venue|address)[ *_]*:)[ *_]*([^\n<]{3,120})(?=$|\n|<)/iu;
-const PROSE = /\b(?:we|we'll|you|your|our|will|please|is|are|if|time|details|location)\b|\d ?[ap]m\b/i;
+const PROSE =
+  /\b(?:we|we'll|you|your|our|will|please|is|are|if|time|details|location|know|how|what|when|getting|directions|parking|info|about)\b|\d ?[ap]m\b/i;
 
 /** The place that a description gives on a line of its own, for a feed that has no field for it. */
 export function statedLocation(description = ""): string | undefined {
