@@ -28,10 +28,18 @@ export function unavailable(): Refusal {
   return new Refusal("unavailable", "The service is briefly unavailable. Try again in a moment.");
 }
 
+/** A failed call to the operating system: a full or broken disk, or no file handle left. */
+export function isSystemError(error: unknown): boolean {
+  return error instanceof Error && "syscall" in error;
+}
+
 /** What the caller is told about any failure. */
 export function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if (isPassing(error)) return unavailable();
+  if (isSystemError(error)) {
+    return new Refusal("unavailable", "We cannot store or read files just now. The fault is ours. Try again later.");
+  }
   // An account was deleted between a request's checks and its write.
   if (sqlState(error) === SQL_STATE.foreignKeyViolation) return new Refusal("conflict", "That has just been deleted.");
   return new Refusal("internal", "Something went wrong on our side. Try again.");

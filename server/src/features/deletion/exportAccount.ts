@@ -1,6 +1,7 @@
 import type { AccountExport } from "@meetup/contract";
 import type { Allowance } from "../../infrastructure/allowances";
 import { sql, type Sql } from "../../infrastructure/database";
+import { asRefusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { HOUR } from "../../infrastructure/time";
 import { readAccount } from "../account";
@@ -14,13 +15,17 @@ const EXPORTS: Allowance = { name: "exports", limit: 10, windowMs: HOUR, message
 const DATED = sql`x.created_at AS "createdAt"`;
 const AT_EVENT = sql`${DATED}, x.event_id AS "eventId", (SELECT title FROM events WHERE id = x.event_id) AS "eventTitle"`;
 
-function readPhotoFiles(dataDir: string, photoIds: string[]): Promise<AccountExport["photoFiles"]> {
-  return Promise.all(
-    photoIds.map(async (id) => ({
-      name: `${id}.jpg`,
-      base64: (await readPhotoFile(dataDir, id, "large")).toString("base64"),
-    })),
-  );
+/** A photo whose file is lost is left out, so that it cannot keep a member from the rest of their data. */
+async function readPhotoFiles(dataDir: string, photoIds: string[]): Promise<AccountExport["photoFiles"]> {
+  const files: AccountExport["photoFiles"] = [];
+  for (const id of photoIds) {
+    try {
+      files.push({ name: `${id}.jpg`, base64: (await readPhotoFile(dataDir, id, "large")).toString("base64") });
+    } catch (error) {
+      if (asRefusal(error).code !== "not_found") throw error;
+    }
+  }
+  return files;
 }
 
 export async function exportAccount({ db, clock, settings }: Services, userId: string): Promise<AccountExport> {

@@ -47,12 +47,8 @@ async function fetchResized(url: string, allowedAddresses?: string[]): Promise<B
   if (status !== 200) throw new Error(`The server answered ${status}.`);
   if (!RASTER.test(body.toString("latin1", 0, 12))) throw new Error("The reply is not an image.");
   // Commands and the importer's process load this feature too, and have no use for it.
-  const { default: sharp } = await import("sharp");
-  return sharp(body, { limitInputPixels: bounds.photoPixels, autoOrient: true })
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: "inside", withoutEnlargement: true })
-    .flatten({ background: "white" })
-    .jpeg({ quality: 80 })
-    .toBuffer();
+  const { shrinkPicture } = await import("../../infrastructure/pictures");
+  return shrinkPicture({ picture: body, longestSide: LONGEST_SIDE, quality: 80 });
 }
 
 /** A failure is cached as an empty file, so that a dead address is not tried for every member. */

@@ -17,17 +17,21 @@ export function identityOfMember(member: Who): Sql {
   return sql`(SELECT identified.auth_id FROM users identified WHERE identified.id = ${member})`;
 }
 
-/** Counts against the member's identity, so that neither a `+tag` nor a new account brings a new allowance. */
+/**
+ * Counts against the member's identity, so that neither a `+tag` nor a new account brings a new allowance. Resolves to
+ * that identity.
+ */
 export async function spendByIdentity(
   db: Queries,
   allowance: Allowance,
   userId: string,
   now: Date,
   uses = 1,
-): Promise<void> {
+): Promise<string> {
   const { authId } = await db.one<{ authId: string | null }>(sql`SELECT ${identityOfMember(userId)} AS "authId"`);
   if (!authId) throw new Refusal("unauthenticated", "Sign in to continue.");
   await spend(db, allowance, authId, now, uses);
+  return authId;
 }
 
 /** Sign-ups, blocks, reports, moderation and deletion of one person wait for each other. Take it before any other lock. */

@@ -109,7 +109,7 @@ test("a moderator sees a member's older photos only after a report, and removing
 
   expect(await act(moderator, id, { action: "remove_photo", photoId })).toMatchObject({ target: { photos: [] } });
 
-  await expect(readPhotoFile(server.services.settings.dataDir, photoId, "large")).rejects.toThrow("ENOENT");
+  await expect(readPhotoFile(server.services.settings.dataDir, photoId, "large")).rejects.toThrow("no such photo");
   expect((await ada.call(routes.listMatches)).items).toEqual([]);
   expect(await ben.refused(routes.saveProfile, { body: ben.profile })).toMatchObject({ status: 400 });
   const added = await ben.call(routes.uploadPhoto, {

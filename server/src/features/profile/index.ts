@@ -5,7 +5,7 @@ import { endpoint } from "../../infrastructure/http/endpoint";
 import { forgetFormerNames } from "./formerNames";
 import { loadPhoto, storePhoto, sweepPhotos } from "./photos";
 import { changeProfile, saveProfile } from "./profiles";
-import { readUploadedPhoto } from "./upload";
+import { receivePhoto, sweepUploads } from "./upload";
 
 export { saveProfile, storePhoto, sweepPhotos };
 export { nameAt } from "./formerNames";
@@ -17,7 +17,7 @@ export const profileFeature: Feature = {
   endpoints: [
     endpoint(routes.listTags, () => ({ items: [...allTags], nextCursor: null })),
     endpoint(routes.uploadPhoto, async (services, { viewer, request }) => {
-      const id = await storePhoto(services, viewer.id, await readUploadedPhoto(request));
+      const id = await receivePhoto(services, viewer.id, request);
       return { id, url: photoUrl(id) };
     }),
     endpoint(routes.readPhoto, (services, { viewer, params, query }) =>
@@ -28,6 +28,7 @@ export const profileFeature: Feature = {
   ],
   jobs: [
     { name: "sweep-photos", cron: "*/5 * * * *", run: sweepPhotos },
+    { name: "sweep-uploads", cron: "37 * * * *", run: sweepUploads },
     { name: "forget-former-names", cron: "46 3 * * *", run: forgetFormerNames },
   ],
   extend: async (app) => {
