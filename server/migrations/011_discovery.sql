@@ -5,9 +5,9 @@ RETURN (
   SELECT array_to_tsvector(string_to_array(area || replace(words, ' ', ' ' || area), ' '))
   FROM (VALUES ((floor((lat + 90) / 2)::int * 180 + floor((lng + 180) / 2)::int % 180)::text || ':')) square (area));
 
--- Every search reads the whole pending list, so it is kept short.
+-- An import files the pending list on a second connection, so the limit is one that its inserts never reach.
 CREATE INDEX events_by_word ON events USING gin (search_entries(search_text, lat, lng))
-  WITH (gin_pending_list_limit = 1024) WHERE on_list;
+  WITH (gin_pending_list_limit = 32768) WHERE on_list;
 CREATE INDEX events_by_show ON events (show_key) WHERE on_list AND show_key IS NOT NULL;
 CREATE INDEX events_featured ON events (starts_at) WHERE on_list AND featured;
 

@@ -39,7 +39,10 @@ type Searchable = { title: string; venueName: string; organiser: string; source:
  * and by any form of it. The description and the sources' labels, which name clubs and groups, are found by whole words.
  */
 export function searchText({ title, venueName, organiser, source, description }: Searchable): string {
-  const entries = new Set(wordsOf(`${title} ${venueName} ${organiser}`).flatMap((word) => waysIntoName(word)));
+  const entries = new Set<string>();
+  for (const word of wordsOf(`${title} ${venueName} ${organiser}`)) {
+    for (const entry of waysIntoName(word)) entries.add(entry);
+  }
   for (const word of wordsOf(`${source} ${description.slice(0, DESCRIPTION_READ)}`)) {
     if (word.length <= LONGEST_WORD && !FILLER.has(word)) entries.add(wordRoot(word));
   }

@@ -1,3 +1,4 @@
+import { memoized } from "../../infrastructure/memo";
 import { foldText } from "../../infrastructure/text";
 import { wordSet } from "./words";
 
@@ -72,7 +73,7 @@ export function isBill({ parts }: TitleWords): boolean {
   return parts.some(({ role }) => role !== "name");
 }
 
-export function titleWords(title: string): TitleWords {
+export const titleWords = memoized((title): TitleWords => {
   const pieces = IS_ONE_PART.test(title)
     ? [title]
     : (/\d/.test(title) ? title.replace(FIGURES, " ") : title).replace(ASIDES, " ").replace(PREFIX, "$1").split(BREAK);
@@ -89,7 +90,7 @@ export function titleWords(title: string): TitleWords {
   if (words.length > 0) return { words, parts, namesTour: /\btour\b|\b20\d\d$/i.test(title) };
   const whole = [foldText(title) || title];
   return { words: whole, parts: [{ words: whole, role: "name" }], namesTour: false };
-}
+});
 
 /** The same for every date of one show, whatever date, tour or "night 2" its title adds. */
 export function showTitleKey(title: string): string {

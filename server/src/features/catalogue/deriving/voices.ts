@@ -9,7 +9,7 @@ export type VenueLookup = (spellingId: string) => VenueFacts | undefined;
 export type Place = Where & Position & { venueId: string | null; placedByStaff: boolean };
 
 /** A listing with what decides how far it is believed. */
-export type Voice = StoredListing & {
+export type Voice = Omit<StoredListing, "fingerprint" | "spellingId"> & {
   place: Place;
   /** The revision in which staff merged it into another event, whose word then came first; or 0. */
   yieldedAt: number;
@@ -32,9 +32,13 @@ function yieldedAt(id: string, merges: Dossier["merges"]): number {
 
 /** Oldest first. */
 export function voicesOf({ listings, merges }: Dossier, venueOf: VenueLookup): Voice[] {
-  return listings
-    .map((listing) => ({ ...listing, place: placeOf(listing, venueOf), yieldedAt: yieldedAt(listing.id, merges) }))
-    .sort((a, b) => a.arrival - b.arrival);
+  const voices = listings.map((listing) => {
+    // Named one by one, since a spread takes ten times as long and this runs for every listing of an import.
+    const { id, sourceId, label, arrival, providerIds, status, presence, said, inferred, revisions } = listing;
+    const place = placeOf(listing, venueOf);
+    return { id, sourceId, label, arrival, providerIds, status, presence, said, inferred, revisions, place, yieldedAt: yieldedAt(id, merges) }; // prettier-ignore
+  });
+  return voices.sort((a, b) => a.arrival - b.arrival);
 }
 
 /** Those that match, or all of them when none does. */
@@ -57,7 +61,7 @@ export function first<Item>(items: Item[]): Item {
   return item;
 }
 
-export function isLive({ presence }: StoredListing): boolean {
+export function isLive({ presence }: Pick<StoredListing, "presence">): boolean {
   return presence !== "dropped";
 }
 

@@ -19,13 +19,14 @@ function ownVenueTest(listings: Listing[], label: string): (venueName: string) =
 /** What we make of each of a source's listings. Each is judged beside all the others. */
 export function inferAll(listings: Listing[], source: SourceHints): Inferred[] {
   const isOwnVenue = ownVenueTest(listings, source.label);
-  return classify(listings, source).map((verdict, index) => ({
-    ...verdict,
-    ownVenue: isOwnVenue(listings[index]?.venueName ?? ""),
-  }));
+  return classify(listings, source).map((verdict, index) =>
+    Object.assign({ ownVenue: isOwnVenue(listings[index]?.venueName ?? "") }, verdict),
+  );
 }
 
 /** A little more or less confidence is not worth a write. */
 export function isSameInference(one: Inferred, other: Inferred): boolean {
-  return one.category === other.category && one.hold?.kind === other.hold?.kind && one.ownVenue === other.ownVenue;
+  const gist = ({ category, hold, forAdults, ownVenue }: Inferred): string =>
+    [category, hold?.kind, forAdults, ownVenue].join();
+  return gist(one) === gist(other);
 }

@@ -5,7 +5,6 @@ import { UNREVISED, type Revisions, type StoredListing } from "../dossier";
 import type { Listing } from "../listing";
 import type { Draft } from "../storing/draft";
 import type { Editor } from "../storing/editor";
-import { spellingIdOf } from "../venues/venue";
 import { compare, type Comparison, type Incoming, type Missing } from "./comparing";
 import type { Delivery, Source } from "./delivery";
 import { idsOf } from "./pairing";
@@ -13,7 +12,7 @@ import { findAndMergeTwins, mayMerge, mergeTwins } from "./twins";
 
 // Staff wait for the transaction under way, and marks for one that merges their event. New rows cost the least.
 const CHANGES_A_TRANSACTION = 500;
-const ARRIVALS_A_TRANSACTION = 5000;
+const ARRIVALS_A_TRANSACTION = 2500;
 
 function whereOf(said: Listing): Where {
   return { ...said, approximate: said.precision !== "exact" };
@@ -40,11 +39,11 @@ export async function storeIncoming(draft: Draft, source: Source, given: Incomin
   const { tx, memory, revision } = draft;
   const incoming = given.filter(({ said }) => !memory.isErased(source.id, said));
   await draft.load(incoming.flatMap(({ id, isNew }) => (isNew ? [] : id)));
-  await memory.venues.learn(
+  const spellingIds = await memory.venues.learn(
     tx,
     incoming.map(({ said }) => said),
   );
-  const listings = incoming.map(({ id, said, fingerprint, inferred }) => {
+  const listings = incoming.map(({ id, said, fingerprint, inferred }, index) => {
     const word = {
       id,
       sourceId: source.id,
@@ -55,7 +54,7 @@ export async function storeIncoming(draft: Draft, source: Source, given: Incomin
       presence: "present" as const,
       said,
       inferred,
-      spellingId: spellingIdOf(said),
+      spellingId: spellingIds[index] ?? null,
     };
     const stored = draft.listing(id);
     if (stored) return restate(draft, stored, word);
@@ -100,6 +99,7 @@ export async function takeIn(editor: Editor, source: Source, delivery: Delivery)
   ): Promise<void> {
     for (let start = 0; start < items.length; start += size) {
       changes.push((await editor.revise((draft) => store(draft, items.slice(start, start + size)))).changes);
+      editor.fileWords();
     }
   }
   const store = (draft: Draft, batch: Incoming[]): Promise<void> => storeIncoming(draft, source, batch);

@@ -1,4 +1,4 @@
-import { raw, sql, type Sql } from "../../../infrastructure/database";
+import { raw, sql, type Queries, type Sql } from "../../../infrastructure/database";
 
 type ColumnSql = {
   /** The columns, for an insert. */
@@ -31,4 +31,16 @@ export function columnsOf(types: Record<string, string>, unstored: Record<string
         isTime ? `'${field}', extract(epoch FROM ${table}.${column}) * 1000` : `'${field}', ${table}.${column}`,
       )})`,
   };
+}
+
+const ROWS_A_STATEMENT = 250;
+
+/** Writes many rows. The next statement is made while the database works on the last. */
+export async function writeInChunks<Row>(tx: Queries, rows: Row[], statementFor: (chunk: Row[]) => Sql): Promise<void> {
+  const make = async (start: number): Promise<Sql | undefined> =>
+    start < rows.length ? statementFor(rows.slice(start, start + ROWS_A_STATEMENT)) : undefined;
+  let statement = await make(0);
+  for (let start = ROWS_A_STATEMENT; statement; start += ROWS_A_STATEMENT) {
+    [, statement] = await Promise.all([tx.run(statement), make(start)]);
+  }
 }

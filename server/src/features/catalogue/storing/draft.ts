@@ -59,8 +59,16 @@ export class Draft {
 
   /** A new listing is an event of its own, until it is merged. */
   add(listing: StoredListing): void {
-    const blank = { before: null, marked: false, merges: [], corrections: [], apartFrom: [] };
-    const dossier = { ...blank, id: listing.id, listings: [listing] };
+    const { id } = listing;
+    const dossier = {
+      id,
+      before: null,
+      marked: false,
+      listings: [listing],
+      merges: [],
+      corrections: [],
+      apartFrom: [],
+    };
     this.file(dossier);
     this.touched.add(dossier);
     this.newListings.add(listing);

@@ -1,4 +1,5 @@
 import pLimit from "p-limit";
+import { createBatcher } from "../../../infrastructure/batches";
 import { sql, type Database, type Queries } from "../../../infrastructure/database";
 import type { Clock } from "../../../infrastructure/time";
 import type { Change } from "../deriving/changes";
@@ -17,6 +18,10 @@ export async function catalogueRevision(db: Queries): Promise<number> {
 export class Editor {
   private readonly oneAtATime = pLimit(1);
   private last?: { revision: number; memory: Memory };
+  // Every search reads the words that are not yet filed in the index. If this fails, the next import or vacuum does it.
+  private readonly filing = createBatcher<null>(Infinity, async () => {
+    await this.db.run(sql`SELECT gin_clean_pending_list('events_by_word')`).catch(() => undefined);
+  });
 
   constructor(
     readonly db: Database,
@@ -40,5 +45,14 @@ export class Editor {
       this.last = { revision: draft.revision, memory: draft.memory };
       return revised;
     });
+  }
+
+  /** Starts filing the words of what was stored, beside whatever is stored next. */
+  fileWords(): void {
+    this.filing.add(null);
+  }
+
+  wordsFiled(): Promise<void> {
+    return this.filing.drained();
   }
 }

@@ -4,7 +4,7 @@ import { idsMeaning } from "../../eventRules";
 import { lastSyncedAt } from "../../events";
 import { hasMarks } from "../../interests";
 import { idsIn, type Derived, type Dossier, type Merge, type StoredListing } from "../dossier";
-import { columnsOf } from "./columns";
+import { columnsOf, writeInChunks } from "./columns";
 
 const EVENT = columnsOf(
   {
@@ -47,38 +47,50 @@ export function loadDossiers(tx: Queries, ids: string[]): Promise<Dossier[]> {
 export type EventWrite = { id: string; event: Derived; revised?: boolean };
 
 function rowOf({ id, event, revised }: EventWrite): object {
-  return { ...event, id, searchText: searchText(event), revised: revised ? 1 : 0 };
+  return Object.assign({ id, searchText: searchText(event), revised: revised ? 1 : undefined }, event);
 }
 
-export async function insertEvents(tx: Queries, events: EventWrite[], now: Date, onConflict = empty): Promise<void> {
-  if (events.length === 0) return;
-  await tx.run(sql`
-    INSERT INTO events (${EVENT.names}, id, search_text, last_synced_at)
-    SELECT ${EVENT.values}, id, "searchText", ${now} FROM ${EVENT.given(events.map(rowOf))} ${onConflict}`);
+export function insertEvents(tx: Queries, events: EventWrite[], now: Date, onConflict = empty): Promise<void> {
+  return writeInChunks(
+    tx,
+    events,
+    (chunk) => sql`
+      INSERT INTO events (${EVENT.names}, id, search_text, last_synced_at)
+      SELECT ${EVENT.values}, id, "searchText", ${now} FROM ${EVENT.given(chunk.map(rowOf))} ${onConflict}`,
+  );
 }
 
-export async function updateEvents(tx: Queries, events: EventWrite[]): Promise<void> {
-  if (events.length === 0) return;
-  await tx.run(sql`
-    UPDATE events e
-    SET (${EVENT.names}) = (${EVENT.values}), search_text = given."searchText", last_synced_at = ${lastSyncedAt()},
-        sequence = sequence + given.revised, merged = false, reduced = false
-    FROM ${EVENT.given(events.map(rowOf))} WHERE e.id = given.id AND e.id = ANY (${events.map(({ id }) => id)})`);
+export function updateEvents(tx: Queries, events: EventWrite[]): Promise<void> {
+  return writeInChunks(
+    tx,
+    events,
+    (chunk) => sql`
+      UPDATE events e
+      SET (${EVENT.names}) = (${EVENT.values}), search_text = given."searchText", last_synced_at = ${lastSyncedAt()},
+          sequence = sequence + coalesce(given.revised, 0), merged = false, reduced = false
+      FROM ${EVENT.given(chunk.map(rowOf))} WHERE e.id = given.id AND e.id = ANY (${chunk.map(({ id }) => id)})`,
+  );
 }
 
-export async function insertListings(tx: Queries, listings: StoredListing[]): Promise<void> {
-  if (listings.length === 0) return;
-  await tx.run(sql`INSERT INTO listings (${LISTING.names}) SELECT ${LISTING.values} FROM ${LISTING.given(listings)}`);
+export function insertListings(tx: Queries, listings: StoredListing[]): Promise<void> {
+  return writeInChunks(
+    tx,
+    listings,
+    (chunk) => sql`INSERT INTO listings (${LISTING.names}) SELECT ${LISTING.values} FROM ${LISTING.given(chunk)}`,
+  );
 }
 
-export async function updateListings(tx: Queries, listings: StoredListing[]): Promise<void> {
-  if (listings.length === 0) return;
-  await tx.run(sql`
-    UPDATE listings l
-    SET (${LISTING.names}) = (${LISTING.values}),
-        misses = CASE WHEN given.presence = 'present' THEN 0 ELSE misses END,
-        first_missed_at = CASE WHEN given.presence <> 'present' THEN first_missed_at END
-    FROM ${LISTING.given(listings)} WHERE l.id = given.id AND l.id = ANY (${listings.map(({ id }) => id)})`);
+export function updateListings(tx: Queries, listings: StoredListing[]): Promise<void> {
+  return writeInChunks(
+    tx,
+    listings,
+    (chunk) => sql`
+      UPDATE listings l
+      SET (${LISTING.names}) = (${LISTING.values}),
+          misses = CASE WHEN given.presence = 'present' THEN 0 ELSE misses END,
+          first_missed_at = CASE WHEN given.presence <> 'present' THEN first_missed_at END
+      FROM ${LISTING.given(chunk)} WHERE l.id = given.id AND l.id = ANY (${chunk.map(({ id }) => id)})`,
+  );
 }
 
 /** Stores which ids now mean each of these events. */

@@ -1,6 +1,5 @@
 import { hash } from "node:crypto";
 import { distanceKm } from "../../../infrastructure/geo";
-import { memoized } from "../../../infrastructure/memo";
 import { sameAddress, streetKey, venueFinder, venueKey } from "../../likeness";
 import { isCloser, positionOf, PRECISIONS, type Listing, type Position } from "../listing";
 
@@ -22,22 +21,18 @@ export const SAME_SPOT_KM = 1;
 /** How far from a position that is only a town's or a city's a venue of the same name is the same venue. */
 export const NAMESAKE_KM = 30;
 
-const streetOf = memoized(streetKey);
-const nameOf = memoized(venueKey);
-const digest = memoized((text) => hash("sha1", text, "base64url").slice(0, 16));
-
 /** Null for a listing that names no venue and no door. */
 export function spellingIdOf({ venueName, addressText, cityId, precision, lat, lng }: Listing): string | null {
-  const street = streetOf(addressText);
+  const street = streetKey(addressText);
   if (!venueName && !street) return null;
   // With no street, only their positions tell two branches of a chain apart.
   const spot = !street && precision === "exact" ? `${lat.toFixed(2)} ${lng.toFixed(2)}` : "";
-  return digest(`${venueName}\n${addressText}\n${cityId}\n${spot}`);
+  return hash("sha1", `${venueName}\n${addressText}\n${cityId}\n${spot}`, "base64url").slice(0, 16);
 }
 
 /** Its name and its street, by which related spellings are found. The first is the one that says which venue it is. */
 export function keysOf({ venueName, addressText }: Pick<Spelling, "venueName" | "addressText">): string[] {
-  return [nameOf(venueName), streetOf(addressText)].filter(Boolean);
+  return [venueKey(venueName), streetKey(addressText)].filter(Boolean);
 }
 
 type Told = Pick<Spelling, "venueName" | "addressText" | "given">;
@@ -45,7 +40,9 @@ type Told = Pick<Spelling, "venueName" | "addressText" | "given">;
 function mayBeOne(one: Told, other: Told): boolean {
   const areExact = one.given.precision === "exact" && other.given.precision === "exact";
   if (distanceKm(one.given, other.given) > (areExact ? SAME_SPOT_KM : NAMESAKE_KM)) return false;
-  return !streetOf(one.addressText) || !streetOf(other.addressText) || sameAddress(one.addressText, other.addressText);
+  return (
+    !streetKey(one.addressText) || !streetKey(other.addressText) || sameAddress(one.addressText, other.addressText)
+  );
 }
 
 /** The venue that a new spelling belongs to, among the spellings that share its first key. In doubt, none. */

@@ -47,13 +47,14 @@ export class VenueBook {
     return venue;
   }
 
-  /** Notes how these listings write and place their venues. */
-  async learn(tx: Queries, listings: Listing[]): Promise<void> {
+  /** Notes how these listings write and place their venues. Resolves to the id of each one's spelling. */
+  async learn(tx: Queries, listings: Listing[]): Promise<(string | null)[]> {
+    const ids = listings.map(spellingIdOf);
     await this.loadAround(tx, listings);
-    await this.loadSpellings(tx, listings.map(spellingIdOf));
-    for (const listing of listings) {
-      const id = spellingIdOf(listing);
-      if (id === null) continue;
+    await this.loadSpellings(tx, ids);
+    for (const [index, listing] of listings.entries()) {
+      const id = ids[index];
+      if (!id) continue;
       const known = this.spellings.get(id);
       if (!known) this.add(id, listing);
       else if (!isCloser(known.given, listing)) {
@@ -62,6 +63,7 @@ export class VenueBook {
         this.changed.add(known);
       }
     }
+    return ids;
   }
 
   /** Null leaves its position to the sources again. */

@@ -25,7 +25,7 @@ export type Importer = {
 };
 
 // One source is stored while the next ones are read. More files at once would only add memory, but hosts are waited for.
-const FILES_AT_ONCE = 3;
+const FILES_AT_ONCE = 2;
 const HOSTS_AT_ONCE = 32;
 // The schedule's next run begins when this one ends, so one slow host's many sources must not keep it going.
 const SCHEDULED_HOST = 2 * MINUTE;
@@ -111,6 +111,7 @@ export async function importSources(importer: Importer, entries: SourceEntry[]):
     const ends = await Promise.allSettled(
       [...byProvider.values()].map((sources) => (sources[0]?.path ? files : hosts)(() => runInOrder(sources, lock))),
     );
+    await editor.wordsFiled();
     const failure = ends.find((end) => end.status === "rejected");
     if (failure) throw failure.reason;
   });
