@@ -165,3 +165,6 @@ CREATE TABLE barred_content (
   CHECK (num_nonnulls(text_hash, colours) = 1)
 );
 CREATE INDEX barred_content_by_identity ON barred_content (auth_id);
+
+-- For an event's latest mark. The condition, always true, keeps the planner from reading a deck through it.
+CREATE INDEX event_interests_by_time ON event_interests (event_id, created_at) WHERE created_at IS NOT NULL;

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { palette, size, space, typeScale } from "@/constants/tokens";
 import { useUnreadChatCount } from "@/features/chat/hooks/useChats";
-import { StandingNotices } from "@/features/safety/components/StandingNotices";
+import { AccountNoticeBar } from "@/features/safety/screens/AccountNoticeBar";
 import { EventNewsBar } from "@/features/notifications/screens/EventNewsBar";
 import { EventsTab } from "./tabs/EventsTab";
 import { MatchesTab } from "./tabs/MatchesTab";
@@ -31,7 +31,7 @@ export function HomeTabs(): ReactElement {
     <Tabs.Navigator
       layout={({ children }) => (
         <>
-          <StandingNotices />
+          <AccountNoticeBar />
           <EventNewsBar />
           {children}
         </>

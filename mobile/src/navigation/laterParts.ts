@@ -13,6 +13,8 @@ export { LocationModeScreen } from "@/features/location/screens/LocationModeScre
 export { LocationPromptScreen } from "@/features/location/screens/LocationPromptScreen";
 export { PeopleScreen } from "@/features/matching/screens/PeopleScreen";
 export { PersonScreen } from "@/features/matching/screens/PersonScreen";
+export { ClosedReportsScreen } from "@/features/moderation/screens/ClosedReportsScreen";
+export { NewPhotosScreen } from "@/features/moderation/screens/NewPhotosScreen";
 export { QueueScreen } from "@/features/moderation/screens/QueueScreen";
 export { RestrictionsScreen } from "@/features/moderation/screens/RestrictionsScreen";
 export { ReviewScreen } from "@/features/moderation/screens/ReviewScreen";

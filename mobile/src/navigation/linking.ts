@@ -32,6 +32,8 @@ export const linking: LinkingOptions<MemberRoutes> = {
               PastMatches: "settings/past-matches",
               SafetyTips: "settings/safety-tips",
               Queue: "moderation",
+              ClosedReports: "moderation/closed",
+              NewPhotos: "moderation/photos",
               Restrictions: "moderation/restrictions",
             },
           },

@@ -34,6 +34,8 @@ export type SettingsTabRoutes = {
   PastMatches: undefined;
   SafetyTips: undefined;
   Queue: undefined;
+  ClosedReports: undefined;
+  NewPhotos: undefined;
   Restrictions: undefined;
 };
 

@@ -10,9 +10,12 @@ export function PagedList<Item>({ query, empty, children }: Props<Item>): ReactE
   return (
     <>
       <Loaded query={query}>{(items) => (items.length > 0 ? items.map(children) : empty)}</Loaded>
-      {query.hasNextPage && (
-        <Button kind="outline" label="Show more" busy={query.isFetching} onPress={() => query.fetchNextPage()} />
-      )}
+      <ShowMore query={query} />
     </>
   );
+}
+
+export function ShowMore<Item>({ query }: { query: PagedQuery<Item> }): ReactElement | null {
+  if (!query.hasNextPage) return null;
+  return <Button kind="outline" label="Show more" busy={query.isFetching} onPress={() => query.fetchNextPage()} />;
 }

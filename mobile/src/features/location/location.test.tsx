@@ -4,9 +4,11 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 import * as Location from "expo-location";
 import { launchApp, LOCATION_BUTTON, press, server, type, type Member } from "@testing/index";
+import { saveRadius } from "./services/location.service";
 
 jest.mock("expo-location", () => ({
   Accuracy: { Low: 2 },
+  PermissionStatus: { UNDETERMINED: "undetermined" },
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
@@ -94,6 +96,7 @@ test("denied for good offers Open Settings", async () => {
 test("revoked in the background falls back to the city, with a notice", async () => {
   const ana = await launchWith({ mode: "device", lat: 52.52, lng: 13.38, cityId: "lisbon" });
   await sees("Jazz Night");
+  await waitFor(() => expect(system.getCurrentPositionAsync).toHaveBeenCalled());
   permission(false, false);
   await returnToApp();
   await sees("Location is no longer allowed");
@@ -137,4 +140,33 @@ test("a fix that arrives after the member chose the city is dropped", async () =
   await press(/Fado Evening/);
   await screen.findByText("Add to calendar");
   expect(await stored(ana)).toEqual({ mode: "city", lat: null, lng: null });
+});
+
+test("a second phone that was never asked asks once, and its refusal leaves the mode alone", async () => {
+  permission(false);
+  system.getForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false, status: "undetermined" } as never);
+  const ana = await launchWith({ mode: "device", lat: 52.52, lng: 13.38 });
+  await sees("Location is not allowed on this device");
+  await returnToApp();
+  await waitFor(() => expect(system.getForegroundPermissionsAsync).toHaveBeenCalledTimes(2));
+
+  await sees("Jazz Night");
+  expect(system.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(await stored(ana)).toEqual({ mode: "device", lat: 52.52, lng: 13.38 });
+});
+
+test("what another phone chooses shows here at once, and a fix that was under way does not undo it", async () => {
+  let deliver!: (fix: never) => void;
+  system.getCurrentPositionAsync.mockReturnValue(new Promise((resolve) => (deliver = resolve)));
+  const ana = await launchWith({ mode: "device", lat: 52.52, lng: 13.38 });
+  await sees("Jazz Night");
+  await waitFor(() => expect(system.getCurrentPositionAsync).toHaveBeenCalled());
+
+  await server.call(ana, routes.saveLocation, { body: { mode: "off", cityId: "lisbon" } });
+  await sees("Fado Evening");
+  await act(async () => deliver(BERLIN));
+  await act(() => saveRadius(50));
+
+  expect(await stored(ana)).toEqual({ mode: "off", lat: null, lng: null });
+  expect(screen.getByRole("radio", { name: /Lisbon/ })).toBeChecked();
 });

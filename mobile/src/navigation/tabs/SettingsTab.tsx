@@ -12,6 +12,8 @@ export function SettingsTab(): ReactElement {
       <Stack.Screen name="Settings" component={later("SettingsHomeScreen")} />
       <Stack.Screen name="LocationMode" component={later("LocationModeScreen")} />
       <Stack.Screen name="Queue" component={later("QueueScreen")} />
+      <Stack.Screen name="ClosedReports" component={later("ClosedReportsScreen")} />
+      <Stack.Screen name="NewPhotos" component={later("NewPhotosScreen")} />
       <Stack.Screen name="Restrictions" component={later("RestrictionsScreen")} />
       <Stack.Screen name="Blocked" component={later("BlockedScreen")} />
       <Stack.Screen name="PastMatches" component={later("PastMatchesScreen")} />

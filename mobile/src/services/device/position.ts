@@ -8,8 +8,10 @@ const FIX_WITHIN_MS = 10_000;
 const FRESH_AND_ROUGH = { accuracy: Location.Accuracy.Low, mayShowUserSettingsDialog: false, maximumAge: 0 };
 
 /** Never shows a prompt. */
-export async function mayReadPosition(): Promise<boolean> {
-  return (await Location.getForegroundPermissionsAsync()).granted;
+export async function positionPermission(): Promise<"granted" | "unasked" | "refused"> {
+  const { granted, status } = await Location.getForegroundPermissionsAsync();
+  if (granted) return "granted";
+  return status === Location.PermissionStatus.UNDETERMINED ? "unasked" : "refused";
 }
 
 /** `blocked` means that the system will not ask again. A browser never does. */

@@ -16,7 +16,7 @@ export { describeEvent, eventColumns, joinMark, lastSyncedAt, type SummaryRow } 
 export { bandToMeet } from "./peopleToMeet";
 export { anchorOfMember, readEvent, readPublicEvent } from "./readEvents";
 export { allAnswers, answers, IN_THE_EVENING, LOCAL_START, searchFor, type Search } from "./search";
-export { recordVisit } from "./visits";
+export { lastVisit, recordVisit } from "./visits";
 
 async function forgetMovesOfPastEvents({ db, clock }: Services): Promise<void> {
   await db.run(

@@ -7,7 +7,7 @@ import { markEvent, unmarkEvent } from "./marking";
 export { markEvent };
 export { forgetPlans, markersOf, marksFollower, rememberPlans } from "./following";
 export { addMarks } from "./marking";
-export { hasMarked, hasMarks, isGoing, keepsHiding, marksOf, marksOn, traitsOf } from "./queries";
+export { hasMarked, hasMarks, isGoing, keepsHiding, lastMarkedAt, marksOf, marksOn, traitsOf } from "./queries";
 
 export const interestsFeature: Feature = {
   endpoints: [

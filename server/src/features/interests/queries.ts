@@ -35,6 +35,10 @@ export function hasMarks(eventId: EventId): Sql {
   return sql`EXISTS (SELECT FROM ${marksOn(eventId)} some_mark)`;
 }
 
+export function lastMarkedAt(eventId: EventId): Sql {
+  return sql`(SELECT max(created_at) FROM event_interests any_mark WHERE any_mark.event_id = ${eventId})`;
+}
+
 /** The member removed a hidden mark from this event, so their next one starts hidden. */
 export function keepsHiding(member: Who, eventId: EventId): Sql {
   return sql`EXISTS (

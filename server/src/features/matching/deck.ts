@@ -3,7 +3,8 @@ import { raw, sql, type Queries, type Sql } from "../../infrastructure/database"
 import type { Services } from "../../infrastructure/services";
 import { utcDate } from "../../infrastructure/time";
 import { isOpen } from "../eventRules";
-import { marksOf, marksOn } from "../interests";
+import { lastVisit, recordVisit } from "../events";
+import { lastMarkedAt, marksOf, marksOn } from "../interests";
 import {
   decidedOn,
   inDeck,
@@ -27,6 +28,8 @@ type Row = Waiting & {
   kind: InterestKind;
   person: Person;
   recorded: boolean;
+  /** Of the whole deck: someone marked the event after the viewer last opened it. */
+  markedSinceVisit: boolean;
 };
 
 function readWaiting(
@@ -43,12 +46,13 @@ function readWaiting(
   // Kept apart, `me` hides the ids from the planner, which then reuses one plan: planning costs more than running.
   return db.many<Row>(sql`
     WITH me AS MATERIALIZED (
-      SELECT mine.*, ${progress.after}::float8 AS after, ${progress.early}::uuid[] AS early
+      SELECT mine.*, ${progress.after}::float8 AS after, ${progress.early}::uuid[] AS early,
+             ${lastMarkedAt(sql`mine.event_id`)} > ${lastVisit(sql`mine.user_id`, sql`mine.event_id`)} AS "markedSinceVisit"
       FROM ${marksOf(viewerId)} mine JOIN events ON events.id = mine.event_id
       WHERE mine.event_id = ${eventId} AND mine.active AND mine.has_photo
         AND ${isOpen(sql`events`, now)})
     SELECT dealt.*, ${personJson(sql`me.user_id`, sql`dealt.id`, now)} AS person,
-           ${wasDealtToday(sql`me.user_id`, sql`dealt.id`, MY_EVENT, now)} AS recorded,
+           ${wasDealtToday(sql`me.user_id`, sql`dealt.id`, MY_EVENT, now)} AS recorded, me."markedSinceVisit",
            (SELECT kind FROM ${marksOn(MY_EVENT)} theirs WHERE theirs.user_id = dealt.id)
     FROM me CROSS JOIN LATERAL (
       (SELECT 'inOrder' AS pile, * FROM ${toCome(sql`them.user_id <> ALL (me.early)`)}
@@ -97,10 +101,12 @@ export async function readDeck(
   if (ids.length === 0) {
     const meantId = await requireBrowsing(db, viewerId, eventId, now);
     if (meantId !== eventId) return readDeck(services, viewerId, meantId);
+    if (!cursor) await recordVisit(db, viewerId, eventId, now);
     return { items: [], nextCursor: null, emptyReason: cursor ? null : await whyEmpty(db, viewerId, eventId, now) };
   }
   const personIds = ids.filter((id) => !rows.some((row) => row.id === id && row.recorded));
   await recordDeal(db, { viewerId, eventId, personIds }, now);
+  if (!cursor && rows[0]?.markedSinceVisit) await recordVisit(db, viewerId, eventId, now);
   const cards = new Map(rows.map(({ id, person, kind }): [string, Card] => [id, { ...person, kind }]));
   return {
     items: ids.flatMap((id) => cards.get(id) ?? []),

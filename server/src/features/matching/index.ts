@@ -1,7 +1,6 @@
 import { routes } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
-import { recordVisit } from "../events";
 import { forgetOldDeals, readPerson } from "../people";
 import { readDeck } from "./deck";
 import { listMatches, markMatchSeen, unmatch } from "./matches";
@@ -13,13 +12,9 @@ export { matchesFollower, swipesFollower } from "./merging";
 
 export const matchingFeature: Feature = {
   endpoints: [
-    endpoint(routes.listPeople, async (services, { viewer, params, query }) => {
-      const [deck] = await Promise.all([
-        readDeck(services, viewer.id, params.id, query.cursor),
-        query.cursor ? undefined : recordVisit(services.db, viewer.id, params.id, services.clock()),
-      ]);
-      return deck;
-    }),
+    endpoint(routes.listPeople, (services, { viewer, params, query }) =>
+      readDeck(services, viewer.id, params.id, query.cursor),
+    ),
     endpoint(routes.readPerson, (services, { viewer, params }) => readPerson(services, viewer.id, params.id)),
     endpoint(routes.swipe, (services, { viewer, params, body }) => swipe(services, viewer.id, params.id, body)),
     endpoint(routes.undoPass, (services, { viewer, params }) => undoPass(services, viewer.id, params.id)),

@@ -44,13 +44,13 @@ export function privacyPage(contactEmail: string): Html {
       <dt>Your profile and photos</dt>
       <dd>
         Members at the same event or in your chats see your name, bio, interests and photos, and never your gender or
-        preferences. Photos are stored without their metadata.
+        preferences. Photos are stored without their metadata. Moderators can look through new photos.
       </dd>
       <dt>Your city, or your last position rounded to about 1 km</dt>
       <dd>For finding events. No member sees it. The position is erased when you stop using device location.</dd>
-      <dt>Events that you marked, likes, passes, matches, chats and blocks</dt>
+      <dt>Events that you marked, whose cards you saw, likes, passes, matches, chats and blocks</dt>
       <dd>Moderators read no chat, apart from the messages that are copied into a report.</dd>
-      <dt>Notification settings, when you were last online, and any warnings from a moderator</dt>
+      <dt>Notification settings, and when you were last online</dt>
       <dd>Notification e-mails hold no names or message text.</dd>
     </dl>
     <h2>Kept after you delete it</h2>
@@ -58,11 +58,17 @@ export function privacyPage(contactEmail: string): Html {
       <dt>Messages that you sent, and the names of groups that you started</dt>
       <dd>They stay in their chats, under “Deleted user”, until everyone in the chat has deleted their account.</dd>
       <dt>Reports by or about you, with their notes and copied messages</dt>
-      <dd>Without your name or address, for ${bounds.reportDaysAfterDeletion} days.</dd>
+      <dd>
+        Without your name or address, for ${bounds.reportDaysAfterDeletion} days. A report about you that is still open
+        keeps its copy of your bio and photos until a moderator has decided it.
+      </dd>
+      <dt>Your name, for people with whom you shared a chat</dt>
+      <dd>For ${bounds.pastMatchDays} days, so that they can still report or block you.</dd>
       <dt>A keyed hash of your address, from which the address cannot be read</dt>
       <dd>
-        While someone blocks you, a report about you is open or you are suspended, and for good if you were refused as
-        under age. Limits on sign-in codes and reports hold one for about a day.
+        While someone blocks you or you are hidden or suspended, and for good if you were warned or refused as under
+        age. Reports, past chats and content that a moderator removed hold one for ${bounds.pastMatchDays} days, and
+        daily limits for about a day.
       </dd>
     </dl>
     <h2>Logs, crash reports and backups</h2>
@@ -90,7 +96,10 @@ export function childSafetyPage(contactEmail: string): Html {
     <h2>What we do</h2>
     <ul>
       <li>Everyone gives a date of birth. An address that gives one under ${bounds.adultAge} is refused for good.</li>
-      <li>A profile that is reported as underage is hidden at once, and moderators see that report first.</li>
+      <li>
+        A profile that is reported as underage is hidden at once, unless its member had unmatched or blocked the
+        reporter. Moderators see these reports first.
+      </li>
       <li>We remove abuse material, suspend the account and report it to the authorities, as the law requires.</li>
     </ul>
     <h2>What you can do</h2>

@@ -12,6 +12,7 @@ import { useOnline } from "@/hooks/useOnline";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { PlaceToggle } from "@/features/location/components/PlaceToggle";
 import { TroubleNotice } from "@/features/location/components/TroubleNotice";
+import { usePlaceToggle, useTroubleNotice } from "@/features/location/hooks/useLocationControls";
 import { FilterSheet } from "@/features/events/components/FilterSheet";
 import { OwnEventsButton } from "@/features/events/components/OwnEventsButton";
 import { RefreshButton } from "@/features/events/components/RefreshButton";
@@ -30,6 +31,8 @@ export function EventsScreen({ navigation }: EventsTabProps<"Events">): ReactEle
 }
 
 function EventsAround({ location, navigation }: { location: LocationSetting; navigation: Navigation }): ReactElement {
+  const placeToggle = usePlaceToggle(location);
+  const trouble = useTroubleNotice();
   const offline = !useOnline();
   const { filters, apply, typed, setTyped } = useFilters(location);
   const [filtering, setFiltering] = useState(false);
@@ -71,8 +74,8 @@ function EventsAround({ location, navigation }: { location: LocationSetting; nav
             onChangeText={setTyped}
           />
         )}
-        <PlaceToggle location={location} />
-        <TroubleNotice />
+        <PlaceToggle {...placeToggle} />
+        <TroubleNotice {...trouble} />
       </View>
       {hasPlace ? (
         <EventResults

@@ -1,22 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
+import type { LocationMode } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
-import { useAccount } from "@/features/account/hooks/useAccount";
 import { MODES } from "@/features/location/services/wording";
-import type { SettingsTabProps } from "@/navigation/types";
 
-export function LocationSection(): ReactElement {
-  const navigation = useNavigation<SettingsTabProps<"Settings">["navigation"]>();
-  const { location } = useAccount();
+export function LocationSection({ mode, onOpen }: { mode?: LocationMode; onOpen: () => void }): ReactElement {
   return (
     <Section title="Location">
-      <Row
-        icon="navigate-outline"
-        label="Location mode"
-        detail={location ? MODES[location.mode].label : undefined}
-        onPress={() => navigation.navigate("LocationMode")}
-      />
+      <Row icon="navigate-outline" label="Location mode" detail={mode && MODES[mode].label} onPress={onOpen} />
     </Section>
   );
 }

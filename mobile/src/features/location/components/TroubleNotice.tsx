@@ -3,9 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { space } from "@/constants/tokens";
-import { useAction } from "@/hooks/useAction";
 import { openAppSettings } from "@/services/device/links";
-import { dismissTrouble, switchToDevice, useLocationTrouble } from "@/features/location/services/location.service";
+import type { LocationTrouble } from "@/features/location/services/location.service";
 
 const WHERE_TO_ALLOW = openAppSettings ? "in Settings" : "in your browser’s settings for this site";
 
@@ -15,6 +14,10 @@ const WORDING = {
   revoked: {
     title: "Location is no longer allowed",
     text: "Your position has been erased, and events now come from the city that you choose.",
+  },
+  notOnThisPhone: {
+    title: "Location is not allowed on this device",
+    text: "Events are near the position that was last stored. Allow it here too, or use a city instead.",
   },
   servicesOff: {
     title: "Location services are off",
@@ -26,13 +29,23 @@ const WORDING = {
   },
 } as const;
 
-/** Why there is no fresh position, with the next step. `onLocated` runs if a new try works. */
-export function TroubleNotice({ onLocated }: { onLocated?: () => void }): ReactElement | null {
-  const trouble = useLocationTrouble();
-  const retry = useAction(async () => {
-    if (!(await switchToDevice())) onLocated?.();
-  });
-  if (retry.busy) return <Notice icon="navigate-outline" text="Finding your position…" />;
+export type TroubleNoticeProps = {
+  trouble: LocationTrouble | null;
+  locating: boolean;
+  disabled: boolean;
+  onRetry: () => void;
+  onDismiss: () => void;
+};
+
+/** Why there is no fresh position, with the next step. */
+export function TroubleNotice({
+  trouble,
+  locating,
+  disabled,
+  onRetry,
+  onDismiss,
+}: TroubleNoticeProps): ReactElement | null {
+  if (locating) return <Notice icon="navigate-outline" text="Finding your position…" />;
   if (!trouble) return null;
   return (
     <Notice icon="navigate-outline" {...WORDING[trouble]}>
@@ -40,14 +53,8 @@ export function TroubleNotice({ onLocated }: { onLocated?: () => void }): ReactE
         {trouble === "blocked" && openAppSettings && (
           <Button kind="link" label="Open Settings" style={styles.step} onPress={openAppSettings} />
         )}
-        <Button
-          kind="link"
-          label="Try again"
-          style={styles.step}
-          disabled={retry.disabled}
-          onPress={() => retry.run()}
-        />
-        <Button kind="link" label="Dismiss" style={styles.step} onPress={dismissTrouble} />
+        <Button kind="link" label="Try again" style={styles.step} disabled={disabled} onPress={onRetry} />
+        <Button kind="link" label="Dismiss" style={styles.step} onPress={onDismiss} />
       </View>
     </Notice>
   );

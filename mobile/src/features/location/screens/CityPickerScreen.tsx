@@ -13,6 +13,7 @@ import type { MemberProps } from "@/navigation/types";
 import { region } from "@/services/region";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { TroubleNotice } from "@/features/location/components/TroubleNotice";
+import { useTroubleNotice } from "@/features/location/hooks/useLocationControls";
 import { useCitySearch } from "@/features/location/hooks/useCitySearch";
 import { useRecentCities, whereabouts } from "@/features/location/services/cities.service";
 import { chooseCity } from "@/features/location/services/location.service";
@@ -24,6 +25,7 @@ export function CityPickerScreen({ navigation }: MemberProps<"CityPicker">): Rea
   const recent = useRecentCities(({ cities }) => cities);
   // In onboarding, the saved setting replaces the whole flow.
   const leave = (): void => (location && navigation.isFocused() ? navigation.goBack() : undefined);
+  const trouble = useTroubleNotice(leave);
   const choose = useAction(chooseCity, { onSuccess: leave });
   const searching = typed.trim() !== "";
 
@@ -41,7 +43,7 @@ export function CityPickerScreen({ navigation }: MemberProps<"CityPicker">): Rea
   return (
     <Page title="Choose a city">
       <SearchField label="Search cities" placeholder="Search cities" value={typed} onChangeText={setTyped} />
-      {!searching && <TroubleNotice onLocated={leave} />}
+      {!searching && <TroubleNotice {...trouble} />}
       {!searching && recent.length > 0 && <Section title="Recent">{recent.map(rowOf)}</Section>}
       <Loaded query={search}>
         {(cities) =>

@@ -10,11 +10,13 @@ import { useAction } from "@/hooks/useAction";
 import type { SettingsTabProps } from "@/navigation/types";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { TroubleNotice } from "@/features/location/components/TroubleNotice";
+import { useTroubleNotice } from "@/features/location/hooks/useLocationControls";
 import { switchAwayFromDevice, switchToDevice } from "@/features/location/services/location.service";
 import { MODES, whatIsStored } from "@/features/location/services/wording";
 
 export function LocationModeScreen({ navigation }: SettingsTabProps<"LocationMode">): ReactElement {
   const { location } = useAccount();
+  const trouble = useTroubleNotice();
   const locate = useAction(switchToDevice);
   const leaveDevice = useAction(switchAwayFromDevice, {
     onSuccess: (_, mode) => mode === "city" && !location?.city && navigation.navigate("CityPicker"),
@@ -22,7 +24,7 @@ export function LocationModeScreen({ navigation }: SettingsTabProps<"LocationMod
 
   return (
     <Page title="Location mode">
-      <TroubleNotice />
+      <TroubleNotice {...trouble} />
       <Section>
         <View role="radiogroup" aria-label="Location mode">
           {locationMode.options.map((mode) => {

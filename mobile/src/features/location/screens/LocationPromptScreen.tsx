@@ -6,6 +6,7 @@ import { Page } from "@/components/ui/Page";
 import { useAction } from "@/hooks/useAction";
 import type { SetupProps } from "@/navigation/types";
 import { TroubleNotice } from "@/features/location/components/TroubleNotice";
+import { useTroubleNotice } from "@/features/location/hooks/useLocationControls";
 import { switchAwayFromDevice, switchToDevice } from "@/features/location/services/location.service";
 
 // Apple rejects a screen before its prompt that says "Allow" or can skip the prompt.
@@ -13,8 +14,9 @@ const ONE_BUTTON = process.env.EXPO_OS === "ios";
 
 export function LocationPromptScreen({ navigation }: SetupProps<"LocationPrompt">): ReactElement {
   const pickCity = (): void => navigation.navigate("CityPicker");
+  const trouble = useTroubleNotice();
   const allow = useAction(switchToDevice, {
-    onSuccess: (trouble) => trouble && (ONE_BUTTON || trouble === "denied" || trouble === "blocked") && pickCity(),
+    onSuccess: (why) => why && (ONE_BUTTON || why === "denied" || why === "blocked") && pickCity(),
   });
   const skip = useAction(switchAwayFromDevice);
 
@@ -36,7 +38,7 @@ export function LocationPromptScreen({ navigation }: SetupProps<"LocationPrompt"
   );
   return (
     <Page root title="Location" footer={footer}>
-      <TroubleNotice />
+      <TroubleNotice {...trouble} />
       <Blank
         icon="navigate-outline"
         title="See what is on near you"

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from "zustand";
 import { failedWith } from "@/services/api/apiError";
 import { api } from "@/services/api/client";
 import { remembered } from "@/services/remembered";
+import { onBlock } from "@/features/safety/services/safety.service";
 import { decidedButUnsent, swipeOutbox, type Swipe } from "./swipeOutbox";
 
 /** The next page is fetched once this few cards are left. */
@@ -137,7 +138,7 @@ export function createDeck(eventId: string): Deck {
 /** The decks whose screens are open. */
 export const openDecks = new Set<Deck>();
 
-export function dropFromDecks(userId: string): void {
+onBlock((userId) => {
   if (useLastPass.getState().pass?.card.id === userId) useLastPass.setState({ pass: null });
   for (const deck of openDecks) deck.drop(userId);
-}
+});

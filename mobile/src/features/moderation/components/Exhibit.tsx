@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { Badge } from "@/components/ui/Badge";
 import { Copy } from "@/components/ui/Copy";
 import { IconButton } from "@/components/ui/IconButton";
 import { space } from "@/constants/tokens";
@@ -7,11 +8,12 @@ import { space } from "@/constants/tokens";
 type Props = {
   caption: string;
   text?: string | null;
+  badge?: string;
   removal?: { label: string; disabled: boolean; onPress: () => void };
 };
 
 /** A piece of text under its caption, with a button if it can be removed. */
-export function Exhibit({ caption, text, removal }: Props): ReactElement {
+export function Exhibit({ caption, text, badge, removal }: Props): ReactElement {
   return (
     <View style={styles.exhibit}>
       <View style={styles.words}>
@@ -19,6 +21,11 @@ export function Exhibit({ caption, text, removal }: Props): ReactElement {
           {caption}
         </Copy>
         {text ? <Copy>{text}</Copy> : null}
+        {badge && (
+          <View style={styles.badge}>
+            <Badge label={badge} />
+          </View>
+        )}
       </View>
       {removal && <IconButton icon="trash-outline" tone="danger" {...removal} />}
     </View>
@@ -28,4 +35,5 @@ export function Exhibit({ caption, text, removal }: Props): ReactElement {
 const styles = StyleSheet.create({
   exhibit: { flexDirection: "row", paddingVertical: space.small },
   words: { flex: 1 },
+  badge: { alignSelf: "flex-start", marginTop: space.tight },
 });

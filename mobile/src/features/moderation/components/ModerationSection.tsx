@@ -1,15 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
-import type { SettingsTabProps } from "@/navigation/types";
+import type { SettingsTabRoutes } from "@/navigation/types";
 
-export function ModerationSection(): ReactElement {
-  const navigation = useNavigation<SettingsTabProps<"Settings">["navigation"]>();
+export function ModerationSection({ onOpen }: { onOpen: (screen: keyof SettingsTabRoutes) => void }): ReactElement {
   return (
     <Section title="Moderation">
-      <Row icon="file-tray-full-outline" label="Moderation queue" onPress={() => navigation.navigate("Queue")} />
-      <Row icon="eye-off-outline" label="Hidden and suspended" onPress={() => navigation.navigate("Restrictions")} />
+      <Row icon="file-tray-full-outline" label="Moderation queue" onPress={() => onOpen("Queue")} />
+      <Row icon="archive-outline" label="Closed reports" onPress={() => onOpen("ClosedReports")} />
+      <Row icon="images-outline" label="New photos" onPress={() => onOpen("NewPhotos")} />
+      <Row icon="eye-off-outline" label="Hidden and suspended" onPress={() => onOpen("Restrictions")} />
     </Section>
   );
 }

@@ -8,11 +8,16 @@ import { Portrait } from "@/components/ui/Portrait";
 import { space } from "@/constants/tokens";
 import { momentOf, reasonLabels } from "@/features/safety/services/wording";
 
-export const statusLabels = { open: "Open", dismissed: "Dismissed", actioned: "Actioned" } as const;
+const STATUS_LABELS = { open: "Open", dismissed: "Dismissed", actioned: "Actioned" } as const;
+
+export function outcomeOf({ status, actions }: Pick<QueuedReport, "status" | "actions">): string {
+  const taken = actions.filter((action) => action !== "dismiss");
+  return STATUS_LABELS[status] + (taken.length > 0 ? `: ${taken.join(", ").replaceAll("_", " ")}` : "");
+}
 
 /** With `onPress` it is a row of the queue, and its note is cut short. */
 export function ReportSummary({ report, onPress }: { report: QueuedReport; onPress?: () => void }): ReactElement {
-  const { target, reporter, reason, status, note, createdAt } = report;
+  const { target, reporter, reason, claimsUnderage, dismissedFromReporter, note, createdAt } = report;
   return (
     <Card onPress={onPress}>
       <View style={styles.people}>
@@ -26,9 +31,22 @@ export function ReportSummary({ report, onPress }: { report: QueuedReport; onPre
       </View>
       <View style={styles.badges}>
         <Badge kind={reason === "underage" ? "danger" : "tint"} label={reasonLabels[reason]} />
-        <Badge kind="quiet" label={statusLabels[status]} />
+        {claimsUnderage && reason !== "underage" && <Badge kind="danger" label="Says underage" />}
+        <View style={styles.outcome}>
+          <Badge kind="quiet" label={outcomeOf(report)} />
+        </View>
         {target && target.accountStatus !== "active" && <Badge kind="quiet" label={`Member ${target.accountStatus}`} />}
       </View>
+      {!onPress && claimsUnderage && reason !== "underage" && (
+        <Copy variant="meta" tone="muted">
+          This member had unmatched or blocked the reporter, so the claim has not hidden them.
+        </Copy>
+      )}
+      {!onPress && dismissedFromReporter > 0 && (
+        <Copy variant="meta" tone="muted">
+          Other reports by this reporter that were dismissed: {dismissedFromReporter}
+        </Copy>
+      )}
       {note ? <Copy numberOfLines={onPress && 2}>{note}</Copy> : null}
     </Card>
   );
@@ -37,5 +55,6 @@ export function ReportSummary({ report, onPress }: { report: QueuedReport; onPre
 const styles = StyleSheet.create({
   people: { flexDirection: "row", alignItems: "center", gap: space.card },
   words: { flex: 1 },
+  outcome: { maxWidth: "100%" },
   badges: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
 });

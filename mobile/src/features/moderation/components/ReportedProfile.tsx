@@ -1,54 +1,63 @@
-import type { ReportedMember } from "@meetup/contract";
+import type { QueuedReport, ReportedProfile } from "@meetup/contract";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/ui/Button";
-import { Picture } from "@/components/ui/Picture";
+import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
-import { radius, space } from "@/constants/tokens";
 import type { Decision } from "@/features/moderation/hooks/useDecision";
 import { Exhibit } from "./Exhibit";
+import { RemovablePhotos } from "./RemovablePhotos";
 
-export function ReportedProfile({ member, decide, disabled }: { member: ReportedMember } & Decision): ReactElement {
+type Props = Decision & { title: string; profile: ReportedProfile; isCopy?: boolean };
+
+function ProfileSection({ title, profile, isCopy, decide, disabled }: Props): ReactElement {
   const texts = [
-    { field: "name", caption: "Name", text: member.displayName },
-    { field: "bio", caption: "Bio", text: member.bio },
+    { field: "name", caption: "Name", text: profile.displayName },
+    { field: "bio", caption: "Bio", text: profile.bio },
   ] as const;
   return (
-    <Section title="Profile">
+    <Section title={title}>
       {texts
         .filter(({ text }) => text)
-        .map(({ field, ...words }) => (
-          <Exhibit
-            key={field}
-            {...words}
-            removal={{ label: `Remove ${field}`, disabled, onPress: () => decide({ action: "remove_text", field }) }}
-          />
-        ))}
-      <View style={styles.photos}>
-        {member.photos.map(({ id, url }, place) => (
-          <View key={id} style={styles.cell}>
-            <Picture
-              path={`${url}?size=medium`}
-              contentFit="contain"
-              accessibilityLabel={`Photo ${place + 1}`}
-              style={styles.photo}
+        .map(({ field, ...words }) => {
+          const onPress = (): void => decide({ action: "remove_text", field });
+          return (
+            <Exhibit
+              key={field}
+              {...words}
+              removal={isCopy ? undefined : { label: `Remove ${field}`, disabled, onPress }}
             />
-            <Button
-              kind="outline"
-              label="Remove"
-              aria-label={`Remove photo ${place + 1}`}
-              disabled={disabled}
-              onPress={() => decide({ action: "remove_photo", photoId: id })}
-            />
-          </View>
-        ))}
-      </View>
+          );
+        })}
+      <RemovablePhotos
+        photos={profile.photos.map((photo, index) => ({
+          ...photo,
+          label: `${isCopy ? "earlier " : ""}photo ${index + 1}`,
+        }))}
+        disabled={disabled}
+        onRemove={(photoId) => decide({ action: "remove_photo", photoId })}
+      />
     </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  photos: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
-  cell: { width: "48%", gap: space.tight, paddingVertical: space.small },
-  photo: { width: "100%", aspectRatio: 3 / 4, borderRadius: radius.control },
-});
+/** What the report's copy holds and the profile no longer does, if anything. */
+function goneSince(copy: ReportedProfile, now: ReportedProfile | null): ReportedProfile | undefined {
+  const displayName = !now || copy.displayName === now.displayName ? "" : copy.displayName;
+  const bio = copy.bio === now?.bio ? "" : copy.bio;
+  const photos = copy.photos.filter(({ id }) => !now?.photos.some((photo) => photo.id === id));
+  return displayName || bio || photos.length > 0 ? { displayName, bio, photos } : undefined;
+}
+
+export function ReportedProfiles({ report, ...decision }: { report: QueuedReport } & Decision): ReactElement {
+  const { target, reportedProfile } = report;
+  const gone = reportedProfile && goneSince(reportedProfile, target);
+  return (
+    <>
+      {gone && <ProfileSection isCopy title="In the profile when reported" profile={gone} {...decision} />}
+      {target ? (
+        <ProfileSection title={gone ? "Profile now" : "Profile"} profile={target} {...decision} />
+      ) : (
+        <Notice text="This member has deleted their account. A warning, a hide or a suspension applies to any account that they make with the same address." />
+      )}
+    </>
+  );
+}

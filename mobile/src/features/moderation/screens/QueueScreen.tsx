@@ -5,10 +5,10 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Page } from "@/components/ui/Page";
 import type { SettingsTabProps } from "@/navigation/types";
 import { ReportSummary } from "@/features/moderation/components/ReportSummary";
-import { useQueue } from "@/features/moderation/hooks/useModeration";
+import { useReports } from "@/features/moderation/hooks/useModeration";
 
 export function QueueScreen({ navigation }: SettingsTabProps<"Queue">): ReactElement {
-  const queue = useQueue();
+  const queue = useReports({ status: "open" });
   const refresh = (
     <IconButton icon="refresh" label="Refresh" disabled={queue.isFetching} onPress={() => queue.refetch()} />
   );

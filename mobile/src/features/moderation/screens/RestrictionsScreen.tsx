@@ -2,8 +2,10 @@ import type { Restriction } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { Blank } from "@/components/feedback/Blank";
 import { PagedList } from "@/components/feedback/PagedList";
+import { IconButton } from "@/components/ui/IconButton";
 import { Page } from "@/components/ui/Page";
 import { useAction } from "@/hooks/useAction";
+import type { SettingsTabProps } from "@/navigation/types";
 import { ask } from "@/services/questions";
 import { UndoCard } from "@/features/safety/components/UndoCard";
 import { dayOf, reasonLabels } from "@/features/safety/services/wording";
@@ -15,7 +17,7 @@ const WORDS = {
   suspend: { state: "Suspended", verb: "Reinstate", text: "They will be able to sign in again." },
 };
 
-export function RestrictionsScreen(): ReactElement {
+export function RestrictionsScreen({ navigation }: SettingsTabProps<"Restrictions">): ReactElement {
   const restrictions = useRestrictions();
   const lift = useAction(liftRestriction);
 
@@ -44,7 +46,15 @@ export function RestrictionsScreen(): ReactElement {
             verb={WORDS[item.kind].verb}
             disabled={lift.disabled}
             onUndo={() => void askToLift(item)}
-          />
+          >
+            {item.reportId && (
+              <IconButton
+                icon="document-text-outline"
+                label={`Report about ${item.displayName}`}
+                onPress={() => item.reportId && navigation.navigate("Review", { reportId: item.reportId })}
+              />
+            )}
+          </UndoCard>
         )}
       </PagedList>
     </Page>

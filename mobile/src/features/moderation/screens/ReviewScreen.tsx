@@ -1,35 +1,33 @@
 import type { QueuedReport } from "@meetup/contract";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Loaded } from "@/components/feedback/Loaded";
 import { Button } from "@/components/ui/Button";
-import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { space } from "@/constants/tokens";
 import type { MemberProps } from "@/navigation/types";
-import { ReportedProfile } from "@/features/moderation/components/ReportedProfile";
+import { ReportedProfiles } from "@/features/moderation/components/ReportedProfile";
 import { EarlierReports, EvidenceList } from "@/features/moderation/components/ReportHistory";
 import { ReportSummary } from "@/features/moderation/components/ReportSummary";
 import { useDecision, type Decision } from "@/features/moderation/hooks/useDecision";
 import { useQueuedReport } from "@/features/moderation/hooks/useModeration";
 
+const VERDICTS = [
+  { action: "dismiss", label: "Dismiss" },
+  { action: "warn", label: "Warn" },
+  { action: "hide", label: "Hide" },
+  { action: "suspend", label: "Suspend" },
+] as const;
+
 function Verdicts({ report, decide, disabled }: { report: QueuedReport } & Decision): ReactElement {
-  const open = report.status === "open";
-  const hasAccount = report.target !== null;
-  const verdicts = [
-    { action: "dismiss", label: "Dismiss", possible: open },
-    { action: "warn", label: "Warn", possible: hasAccount },
-    { action: "hide", label: "Hide", possible: hasAccount },
-    { action: "suspend", label: "Suspend", possible: open || hasAccount },
-  ] as const;
   return (
     <View style={styles.verdicts}>
-      {verdicts.map(({ action, label, possible }) => (
+      {VERDICTS.map(({ action, label }) => (
         <Button
           key={action}
           kind={action === "suspend" ? "danger" : "outline"}
           label={label}
-          disabled={disabled || !possible}
+          disabled={disabled || (action === "dismiss" && report.status !== "open")}
           style={styles.verdict}
           onPress={() => decide({ action })}
         />
@@ -39,7 +37,8 @@ function Verdicts({ report, decide, disabled }: { report: QueuedReport } & Decis
 }
 
 export function ReviewScreen({ route, navigation }: MemberProps<"Review">): ReactElement {
-  const query = useQueuedReport(route.params.reportId);
+  const [withEarlier, setWithEarlier] = useState(false);
+  const query = useQueuedReport(route.params.reportId, withEarlier);
   const { decide, disabled } = useDecision(route.params.reportId, () => navigation.goBack());
   const decision = { decide, disabled: disabled || query.data?.status === "dismissed" };
   return (
@@ -48,13 +47,9 @@ export function ReviewScreen({ route, navigation }: MemberProps<"Review">): Reac
         {(report) => (
           <>
             <ReportSummary report={report} />
-            <EvidenceList messages={report.evidence} {...decision} />
-            {report.target ? (
-              <ReportedProfile member={report.target} {...decision} />
-            ) : (
-              <Notice text="This member has deleted their account. A suspension stops them from signing up again." />
-            )}
-            <EarlierReports reports={report.earlierReports} />
+            <EvidenceList report={report} onShowEarlier={() => setWithEarlier(true)} {...decision} />
+            <ReportedProfiles report={report} {...decision} />
+            <EarlierReports report={report} />
           </>
         )}
       </Loaded>

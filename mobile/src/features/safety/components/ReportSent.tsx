@@ -1,23 +1,16 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Blank } from "@/components/feedback/Blank";
 import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
-import { useBlock, WHAT_A_BLOCK_DOES, type Someone } from "@/features/safety/hooks/useBlock";
+import { WHAT_A_BLOCK_DOES } from "@/features/safety/services/wording";
 
-export function ReportSent({ person }: { person: Someone }): ReactElement {
-  const navigation = useNavigation();
-  const block = useBlock(() => navigation.goBack());
+type Props = { name: string; busy: boolean; disabled: boolean; onBlock: () => void; onLeave: () => void };
+
+export function ReportSent({ name, busy, disabled, onBlock, onLeave }: Props): ReactElement {
   const footer = (
     <>
-      <Button
-        kind="danger"
-        label={`Block ${person.displayName}`}
-        busy={block.busy}
-        disabled={block.disabled}
-        onPress={() => block.run(person)}
-      />
-      <Button kind="outline" label="Not now" onPress={() => navigation.goBack()} />
+      <Button kind="danger" label={`Block ${name}`} busy={busy} disabled={disabled} onPress={onBlock} />
+      <Button kind="outline" label="Not now" onPress={onLeave} />
     </>
   );
   return (

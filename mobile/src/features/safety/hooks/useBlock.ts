@@ -2,11 +2,9 @@ import { useAction, type Action } from "@/hooks/useAction";
 import { ask } from "@/services/questions";
 import { showToast } from "@/services/toasts";
 import { blockMember } from "@/features/safety/services/safety.service";
+import { WHAT_A_BLOCK_DOES } from "@/features/safety/services/wording";
 
 export type Someone = { id: string; displayName: string };
-
-export const WHAT_A_BLOCK_DOES =
-  "You will not see each other in cards, chats or groups, and any match ends. They are not told.";
 
 /** Blocks at once. Ask first, with `askToBlock` or a screen's own words. */
 export function useBlock(onBlocked?: (person: Someone) => void): Action<Someone> {

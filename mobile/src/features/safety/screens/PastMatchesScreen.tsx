@@ -1,20 +1,23 @@
+import { bounds } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { Blank } from "@/components/feedback/Blank";
 import { PagedList } from "@/components/feedback/PagedList";
 import { Copy } from "@/components/ui/Copy";
 import { Page } from "@/components/ui/Page";
-import { Row } from "@/components/ui/Row";
-import { Section } from "@/components/ui/Section";
 import type { SettingsTabProps } from "@/navigation/types";
+import { PastMatchCard } from "@/features/safety/components/PastMatchCard";
+import { askToBlock, useBlock } from "@/features/safety/hooks/useBlock";
 import { usePastMatches } from "@/features/safety/hooks/useSafetyLists";
-import { dayOf } from "@/features/safety/services/wording";
 
 export function PastMatchesScreen({ navigation }: SettingsTabProps<"PastMatches">): ReactElement {
   const pastMatches = usePastMatches();
+  const block = useBlock();
   return (
     <Page title="Report a past match">
       {Boolean(pastMatches.data?.length) && (
-        <Copy tone="muted">Choose by the event and the date. Names are not shown.</Copy>
+        <Copy tone="muted">
+          Matches and group members of the last {bounds.pastMatchDays} days, by the name that you last saw.
+        </Copy>
       )}
       <PagedList
         query={pastMatches}
@@ -26,15 +29,19 @@ export function PastMatchesScreen({ navigation }: SettingsTabProps<"PastMatches"
           />
         }
       >
-        {({ targetId, conversationId, inGroup, event, createdAt }) => (
-          <Section key={conversationId + targetId}>
-            <Row
-              label={event.title}
-              detail={`${inGroup ? "Was in your group of" : "Matched on"} ${dayOf(createdAt)}`}
-              onPress={() => navigation.navigate("Report", { targetId, conversationId })}
+        {(past) => {
+          const { targetId, displayName, conversationId } = past;
+          const person = { id: targetId, displayName };
+          return (
+            <PastMatchCard
+              key={conversationId + targetId}
+              past={past}
+              disabled={block.disabled}
+              onReport={() => navigation.navigate("Report", { targetId, name: displayName, conversationId })}
+              onBlock={() => void askToBlock(person).then((agreed) => agreed && block.run(person))}
             />
-          </Section>
-        )}
+          );
+        }}
       </PagedList>
     </Page>
   );

@@ -1,44 +1,52 @@
-import { bounds, codePoints, reportReason, routes, type ReportReason } from "@meetup/contract";
-import { useState, type ReactElement } from "react";
+import { bounds, codePoints, reportReason } from "@meetup/contract";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { CheckRow } from "@/components/ui/CheckRow";
+import { Copy } from "@/components/ui/Copy";
 import { Labelled } from "@/components/ui/Labelled";
 import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { Section } from "@/components/ui/Section";
 import { TextField } from "@/components/ui/TextField";
-import { useAction } from "@/hooks/useAction";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import type { MemberProps } from "@/navigation/types";
 import { ReportSent } from "@/features/safety/components/ReportSent";
-import { sendReport } from "@/features/safety/services/safety.service";
+import { useBlock } from "@/features/safety/hooks/useBlock";
+import { useReportForm } from "@/features/safety/hooks/useReportForm";
 import { reasonLabels } from "@/features/safety/services/wording";
 
 const QUESTION = "What is wrong?";
 
-export function ReportScreen({ route }: MemberProps<"Report">): ReactElement {
-  const { targetId, name = "this person", conversationId } = route.params;
-  const [reason, setReason] = useState<ReportReason>();
-  const [note, setNote] = useState("");
-  const [sent, setSent] = useState(false);
-  const send = useAction(sendReport, { onSuccess: () => setSent(true) });
-  const noteError = routes.report.body.shape.note.safeParse(note).error?.issues[0]?.message;
+export function ReportScreen({ route, navigation }: MemberProps<"Report">): ReactElement {
+  const { targetId, name = "this person", conversationId, pickedMessage } = route.params;
+  const messageIds = pickedMessage?.id ? [pickedMessage.id] : [];
+  const { reason, setReason, note, setNote, noteError, send, sent } = useReportForm({
+    targetId,
+    conversationId,
+    messageIds,
+  });
+  const leave = (): void => navigation.goBack();
+  const { run: block, busy, disabled } = useBlock(leave);
   useLeaveGuard(!sent && note.trim() !== "");
 
-  if (sent) return <ReportSent person={{ id: targetId, displayName: name }} />;
+  if (sent) {
+    const onBlock = (): void => block({ id: targetId, displayName: name });
+    return <ReportSent name={name} busy={busy} disabled={disabled} onBlock={onBlock} onLeave={leave} />;
+  }
 
-  const footer = (
-    <Button
-      label="Send report"
-      busy={send.busy}
-      disabled={send.disabled || !reason || noteError !== undefined}
-      onPress={() => reason && send.run({ targetId, reason, note, conversationId })}
-    />
-  );
-  const evidence = conversationId ? "Recent messages between the two of you go to the moderators. " : "";
+  const footer = <Button label="Send report" busy={send.busy} disabled={send.disabled} onPress={() => send.run()} />;
+  const evidence = `Their profile as it is now${conversationId ? " and messages between the two of you go" : " goes"} to the moderators. `;
   return (
     <Page title={`Report ${name}`} footer={footer}>
+      {pickedMessage?.text ? (
+        <Labelled label="The message that you picked">
+          <Card>
+            <Copy numberOfLines={4}>{pickedMessage.text}</Copy>
+          </Card>
+        </Labelled>
+      ) : null}
       <Labelled label={QUESTION}>
         <Section>
           <View role="radiogroup" aria-label={QUESTION}>

@@ -7,7 +7,7 @@ import { Page } from "@/components/ui/Page";
 import { Portrait } from "@/components/ui/Portrait";
 import { size } from "@/constants/tokens";
 import { useAction } from "@/hooks/useAction";
-import type { SettingsTabProps } from "@/navigation/types";
+import type { SettingsTabProps, SettingsTabRoutes } from "@/navigation/types";
 import { useHomeScreenOffer } from "@/services/device/homeScreen";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { signOut } from "@/features/auth/services/signOut.service";
@@ -21,7 +21,8 @@ import { HomeScreenSection } from "@/features/settings/components/HomeScreenSect
 import { downloadOwnData } from "@/features/settings/services/ownData.service";
 
 export function SettingsHomeScreen({ navigation }: SettingsTabProps<"Settings">): ReactElement {
-  const { email, role, profile } = useAccount();
+  const { email, role, profile, location } = useAccount();
+  const open = (screen: keyof SettingsTabRoutes): void => navigation.navigate(screen);
   const homeScreen = useHomeScreenOffer();
   const download = useAction(downloadOwnData);
   return (
@@ -37,11 +38,11 @@ export function SettingsHomeScreen({ navigation }: SettingsTabProps<"Settings">)
         <Icon name="chevron-forward" tone="muted" size={size.smallIcon} />
       </Card>
 
-      {role === "moderator" && <ModerationSection />}
+      {role === "moderator" && <ModerationSection onOpen={open} />}
       {homeScreen && <HomeScreenSection onAdd={homeScreen.add} />}
       <NotificationSection />
-      <LocationSection />
-      <SafetySection />
+      <LocationSection mode={location?.mode} onOpen={() => open("LocationMode")} />
+      <SafetySection onOpen={open} />
       <AboutSection />
       <AccountSection
         email={email}

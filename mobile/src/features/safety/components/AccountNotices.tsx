@@ -1,19 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { space } from "@/constants/tokens";
-import { useAccount } from "@/features/account/hooks/useAccount";
-import { useWarningDialog } from "@/features/safety/hooks/useWarningDialog";
 
-/** What moderators have done to the member's account, above every tab. */
-export function StandingNotices(): ReactElement | null {
-  const navigation = useNavigation();
-  const { underReview, profile, warnings } = useAccount();
-  useWarningDialog(warnings[0]);
+type Props = { underReview: boolean; needsPhoto: boolean; onAddPhoto: () => void };
 
-  const needsPhoto = profile?.photos.length === 0;
+export function AccountNotices({ underReview, needsPhoto, onAddPhoto }: Props): ReactElement | null {
   if (!underReview && !needsPhoto) return null;
   return (
     <View style={styles.notices}>
@@ -32,12 +25,7 @@ export function StandingNotices(): ReactElement | null {
           title="A moderator removed your photo"
           text="You are hidden until you add one."
         >
-          <Button
-            kind="outline"
-            label="Add a photo"
-            style={styles.button}
-            onPress={() => navigation.navigate("EditProfile")}
-          />
+          <Button kind="outline" label="Add a photo" style={styles.button} onPress={onAddPhoto} />
         </Notice>
       )}
     </View>

@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from "react";
+import { Blank } from "@/components/feedback/Blank";
+import { PagedList } from "@/components/feedback/PagedList";
+import { Page } from "@/components/ui/Page";
+import { SearchField } from "@/components/ui/SearchField";
+import { useSettled } from "@/hooks/useSettled";
+import type { SettingsTabProps } from "@/navigation/types";
+import { ReportSummary } from "@/features/moderation/components/ReportSummary";
+import { useReports } from "@/features/moderation/hooks/useModeration";
+
+export function ClosedReportsScreen({ navigation }: SettingsTabProps<"ClosedReports">): ReactElement {
+  const [typed, setTyped] = useState("");
+  const q = useSettled(typed.trim());
+  const reports = useReports({ status: "closed", q });
+  const empty = q ? (
+    <Blank icon="search-outline" title="No such report" text="Try part of a name, of a group's name or of the note." />
+  ) : (
+    <Blank icon="archive-outline" title="No closed reports" text="A report comes here once it is decided." />
+  );
+  return (
+    <Page title="Closed reports">
+      <SearchField label="Search reports" placeholder="Name or note" value={typed} onChangeText={setTyped} />
+      <PagedList query={reports} empty={empty}>
+        {(report) => (
+          <ReportSummary
+            key={report.id}
+            report={report}
+            onPress={() => navigation.navigate("Review", { reportId: report.id })}
+          />
+        )}
+      </PagedList>
+    </Page>
+  );
+}
