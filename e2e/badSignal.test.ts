@@ -111,8 +111,9 @@ test("a hurried thumb marks once and every toggle counts; news waits to be shown
   await page.route("**/me/notifications", (route) => answering.then(() => route.continue()));
   const toggles = ["New match", "New message", "Group message"].map((name) => page.getByRole("switch", { name }));
   for (const toggle of toggles) await toggle.click();
-  answer();
   for (const toggle of toggles) await expect(toggle).not.toBeChecked();
+  answer();
+  for (const toggle of toggles) await expect(toggle).toBeEnabled();
   expect((await ada.call(routes.readAccount)).notifications).toMatchObject({
     match: false,
     message: false,

@@ -241,6 +241,27 @@ test("a stuck message marks its chat's row, an offensive one is folded, and a pa
   await expect(bubble(page, "Second")).toBeVisible();
 });
 
+test("someone leaving a group keeps its reader in their place", async () => {
+  const server = await testServer();
+  const { ana, ben, cleo, groupId } = await addTrio(server);
+  const bens = await ben.connect();
+  for (let count = 1; count <= 55; count++) await say(bens, groupId, `Line ${count}`);
+  const page = await phoneOf(server, ana, `chats/${groupId}`);
+  await button(page, "Earlier messages").click();
+  await expect(button(page, "Earlier messages")).toBeHidden();
+  await log(page).evaluate((list) => list.querySelectorAll("div").forEach((part) => part.scrollTo(0, 0)));
+  await expect(bubble(page, "Line 2")).toBeInViewport();
+
+  const refetched = page.waitForResponse(/messages\?after/);
+  await cleo.call(routes.leaveGroup, { params: { id: groupId } });
+  await refetched;
+  await say(bens, groupId, "Just us");
+  await expect(button(page, "1 new message")).toBeVisible();
+  await expect(bubble(page, "Line 2")).toBeInViewport();
+  await button(page, "1 new message").click();
+  await expect(bubble(page, "Cleo left the group")).toBeInViewport();
+});
+
 test("a long chat opens at its end, pages back, reads offline and outlives its event and its other member", async () => {
   const server = await testServer();
   const [{ ana, ben, cleo, chatId, groupId, eventId }, dev] = await Promise.all([
@@ -286,8 +307,11 @@ test("a long chat opens at its end, pages back, reads offline and outlives its e
   await expect(field(page, "Message")).toHaveValue("A draft");
   await expect(button(page, "Send")).toBeDisabled();
   await inspect(page, "chat-offline");
+  for (let count = 1; count <= 30; count++) await say(bens, chatId, `Missed ${count}`);
   await page.unrouteAll();
   await expect(button(page, "Send")).toBeEnabled();
+  await expect(bubble(page, "Missed 30")).toBeInViewport();
+  await expect.poll(unread).toBe(0);
 
   await ben.call(routes.deleteAccount);
   await expect(heading(page, "Deleted user")).toBeVisible();

@@ -2,6 +2,7 @@ import type { FieldErrors } from "@meetup/contract";
 import { hashKey, useMutation } from "@tanstack/react-query";
 import { useCallback, useRef } from "react";
 import { endsSession, fieldsOf, isRetryable } from "@/services/api/apiError";
+import { wordsFor } from "@/services/api/errorWords";
 import { hideToast, showToast, useToast } from "@/services/toasts";
 import { useOnline } from "./useOnline";
 import { useRetryOffer } from "./useRetryOffer";
@@ -45,7 +46,7 @@ export function useAction<Input = void, Result = unknown>(
     onError: (failure, input) => {
       const shown = Object.keys(fieldsOf(failure)).some((field) => shownFields.includes(field));
       if (isRetryable(failure)) offerRetry(failure.message, () => run(input));
-      else if (!shown && !endsSession(failure)) showToast(failure.message);
+      else if (!shown && !endsSession(failure)) showToast(failure.message || wordsFor("internal"));
       return onError?.(failure, input);
     },
     onSettled: (_result, _failure, input) => void underWay.current.delete(hashKey([input])),

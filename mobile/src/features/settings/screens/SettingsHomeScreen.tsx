@@ -14,6 +14,7 @@ import { signOut } from "@/features/auth/services/signOut.service";
 import { LocationSection } from "@/features/location/components/LocationSection";
 import { ModerationSection } from "@/features/moderation/components/ModerationSection";
 import { NotificationSection } from "@/features/notifications/components/NotificationSection";
+import { useNotificationToggles } from "@/features/notifications/hooks/useNotificationToggles";
 import { SafetySection } from "@/features/safety/components/SafetySection";
 import { AboutSection } from "@/features/settings/components/AboutSection";
 import { AccountSection } from "@/features/settings/components/AccountSection";
@@ -24,6 +25,7 @@ export function SettingsHomeScreen({ navigation }: SettingsTabProps<"Settings">)
   const { email, role, profile, location } = useAccount();
   const open = (screen: keyof SettingsTabRoutes): void => navigation.navigate(screen);
   const homeScreen = useHomeScreenOffer();
+  const notifications = useNotificationToggles();
   const download = useAction(downloadOwnData);
   return (
     <Page root title="Settings">
@@ -40,7 +42,7 @@ export function SettingsHomeScreen({ navigation }: SettingsTabProps<"Settings">)
 
       {role === "moderator" && <ModerationSection onOpen={open} />}
       {homeScreen && <HomeScreenSection onAdd={homeScreen.add} />}
-      <NotificationSection />
+      <NotificationSection {...notifications} />
       <LocationSection mode={location?.mode} onOpen={() => open("LocationMode")} />
       <SafetySection onOpen={open} />
       <AboutSection />
