@@ -77,7 +77,10 @@ function describeFind({ name, where, yield: { listed, held, warnings } }: Succes
       ? [`No place is named for ${unplaced.length} of them. If all are at one venue, give the entry a defaultVenue.`]
       : []),
     ...(successes.length > 1
-      ? ["Also readable, but with no more to give:", ...successes.slice(1, 4).map(describeTrial)]
+      ? [
+          "Also readable. If one holds other events, add it by its address:",
+          ...successes.slice(1, 4).map(describeTrial),
+        ]
       : []),
   ];
 }

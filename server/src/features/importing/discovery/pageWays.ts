@@ -11,7 +11,7 @@ const HOSTED_PROGRAMME =
   /^https?:\/\/[^/]*(?:eventbrite\.[a-z.]+\/o\/|songkick\.com\/venues\/|dice\.fm\/(?:venue|promoters)\/|lu\.ma\/.|luma\.com\/.|libcal\.com\/calendar)/;
 
 /** `webcal:` is https, unless it names the page's own host and that has none. */
-export function overHttp(address: string, page: string): string {
+function overHttp(address: string, page: string): string {
   const secure = address.replace(/^webcals?:/i, "https:");
   return secure !== address && URL.parse(secure)?.host === new URL(page).host
     ? secure.replace("https:", new URL(page).protocol)

@@ -80,6 +80,13 @@ const FEEDS: Record<string, Expected> = {
     among: [at("2026-05-11T02:30", { title: expect.stringContaining("Folk, & Indian"), venueName: "" })] },
   "jsonld/wix-dogwood-no-dates.html": { cityId: "seattle", now: "2025-04-07", events: 0, skipped: { no_date: 7 } },
 
+  "sites/events-calendar-rest.json": { cityId: "seattle", now: "2025-04-01", events: 12, settings: { type: "events-calendar" },
+    among: [at("2025-04-04T19:00", { imageUrl: expect.stringMatching(/^https:/), ...near(47.602, -122.336) })] },
+  "sites/microdata-list.html": { cityId: "seattle", now: "2026-03-31", events: 30, settings: { type: "jsonld" },
+    among: [at("2026-04-02T00:00", { endsAt: Date.parse("2026-04-02T04:00Z") })] },
+  "sites/squarespace-collection.json": { cityId: "london", now: "2022-10-26", events: 16, skipped: { past: 3 },
+    settings: { type: "squarespace" }, among: [at("2022-10-26T18:00", somewhereIn("london"))] },
+
   "ticketmaster/event-by-id-2016.json": { cityId: "scranton", now: "2016-05-01", events: 0, skipped: { add_on: 1 } },
   "ticketmaster/search-2016-sparse.json": { cityId: "chicago", now: "2016-01-01", events: 16, skipped: { add_on: 4 },
     among: [at("2016-05-21T04:59", { hasTime: false, ...near(41.879, -87.625) }), somewhereIn("cancun")] },
@@ -117,7 +124,7 @@ async function read(file: string, { cityId = "berlin", now = "2030-01-01", setti
 
 describe.runIf(folder)("recorded feeds", () => {
   test("every file has an expectation", () => {
-    const files = ["ical", "jsonld", "ticketmaster"].flatMap((type) =>
+    const files = ["ical", "jsonld", "sites", "ticketmaster"].flatMap((type) =>
       readdirSync(join(folder, type)).map((name) => `${type}/${name}`),
     );
     expect(files.sort()).toEqual(Object.keys({ ...FEEDS, ...ERRORS }).sort());

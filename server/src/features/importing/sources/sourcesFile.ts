@@ -5,7 +5,7 @@ import { sourceEntry, type SourceEntry } from "./entry";
 import { SourceFailure } from "./eventSource";
 import { isObject, parseJson, textOf } from "./json";
 
-export function describeIssue(issue: z.core.$ZodIssue): string {
+function describeIssue(issue: z.core.$ZodIssue): string {
   if (issue.code === "unrecognized_keys")
     return `${issue.keys.map((key) => [...issue.path, key].join(".")).join(", ")}: there is no such field`;
   return issue.path.length > 0 ? `${issue.path.join(".")}: ${issue.message}` : issue.message;

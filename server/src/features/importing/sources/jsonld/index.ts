@@ -72,6 +72,8 @@ class Crawl {
         url === firstUrl ? await this.run.read(url, parsePage) : await this.tryPage(url, parsePage);
       if (!page) return;
       this.lists.set(url, page);
+      // Even a page that is gone for good says nothing of the pages after it.
+      if (!page.links) this.cutShort = "A page of the list could not be read.";
 
       const before = seen.size;
       for (const { title, start } of page.events) seen.add(`${title}|${start}`);

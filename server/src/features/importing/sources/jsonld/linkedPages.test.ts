@@ -173,3 +173,9 @@ test("an event that the list gives in full is not fetched, and one that it only 
   expect(await read()).toMatchObject({ events: [full, full, full], skipped: [] });
   expect(takeAsked()).toEqual(["/robots.txt", "/whats-on", "/e/1", "/e/2"]);
 });
+
+test("a list whose next page is gone unlists nothing", async () => {
+  const { read, pages } = await programme();
+  pages["/whats-on?page=2"] = answer(404);
+  expect(await read()).toMatchObject({ events: { length: 3 }, covers: null });
+});

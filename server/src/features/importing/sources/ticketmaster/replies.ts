@@ -3,7 +3,7 @@ import type { FeedContent } from "../feed";
 import { isObject, numberOf, parseJson, statusOf, textOf } from "../json";
 
 /** The value at a dotted path. Any part of a reply can be missing. */
-export function at(value: unknown, path: string): unknown {
+function at(value: unknown, path: string): unknown {
   return path.split(".").reduce((inner, key) => (inner as Record<string, unknown> | null | undefined)?.[key], value);
 }
 
