@@ -6,7 +6,7 @@ import { agreeOn, classify, type Evidence, type Hold, type SourceHints, type Ver
 type Given = Partial<Evidence> & { hour?: number };
 
 function listing({ hour = 14, ...given }: Given): Evidence {
-  const blank = { title: "", description: "", weakGenre: "", organiser: "", venueName: "The Annex", addressText: "" };
+  const blank = { title: "", description: "", weakGenre: "", organiser: "", venueName: "Number Nine", addressText: "" };
   const times = { startsAt: Date.UTC(2030, 5, 7, hour + 5), endsAt: null, hasTime: true, utcOffsetMinutes: -300 };
   return { ...blank, genres: [], audience: [], ...times, ...given };
 }
@@ -26,13 +26,15 @@ describe("holds", () => {
     { title: "Make It Monday", audience: ["Kids"] },
     { title: "Make It Monday", description: "Glue and glitter.\nAudience: Tweens" },
     { title: "Lego", ...library },
-    { title: "Saturday Craft", ...library },
+    { title: "Marimba Concert", hour: 10, genres: ["Family Series"] },
+    { title: "Acorn Craft", ...library },
     { title: "Bubble Science", venueName: "Lakeside Children's Museum" },
   ])("%o is for children", (given) => expect(verdictOn(given)?.hold?.kind).toBe("children"));
 
   test.each<Given>([
     ...titled("AA meeting", "NA", "Al-Anon", "Grief Support Group", "Mobile Food Pantry", "Yoga for Cancer Survivors"),
     { title: "Sunrise Group", hour: 20, description: "An open meeting of Alcoholics Anonymous." },
+    { title: "Widows", hour: 20, venueName: "Parish Hall" },
     { title: "Tuesday Supper", description: "A free hot meal for anyone in need." },
   ])("%o is sensitive", (given) => expect(verdictOn(given)?.hold?.kind).toBe("sensitive"));
 
@@ -72,6 +74,8 @@ describe("holds", () => {
     { title: "Shark Feeding", audience: ["Children", "Teens", "Adults"] },
     { title: "Women's Soccer vs State - Youth Night" },
     { title: "Food Bank Benefit Concert", hour: 19 },
+    { title: "Mira Voss", hour: 20, genres: ["Music"], description: "Those 13 to 15 years old come with an adult." },
+    { title: "Mira Voss", description: "Children's priced tickets are for ages 3 to 9." },
     { title: "Author Talk", description: "Also streamed via Zoom." },
   ])("%o is an outing", (given) => expect(verdictOn(given)?.hold).toBeNull());
 

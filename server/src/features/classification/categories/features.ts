@@ -16,7 +16,6 @@ const [TITLE, TAGS, VENUE] = [FIELDS.indexOf("title"), FIELDS.indexOf("tags"), F
 const OUTSPOKEN = new Set(CUES.filter(({ leans = {}, isPlace }) => !isPlace && Math.max(...Object.values(leans)) >= 3));
 const OUTSPOKEN_TRUST = { title: 0.4, tags: 0.6 };
 const FEW_TAG_WORDS = 6;
-const WORDS_WEIGHED = 60;
 const HOURS_IN_A_BAND = 2;
 
 const named = (name: string): number => hashedWords(name)[0] ?? 0;
@@ -35,6 +34,7 @@ export function backgroundTrust({ passages: [title, tags] }: Reading): number {
 export function visitCues(reading: Reading, visit: FeatureVisitor): void {
   const background = backgroundTrust(reading);
   reading.passages.forEach(({ phrases, words }, field) => {
+    if (phrases.length === 0) return;
     const seen: Cue[] = [];
     const trust =
       field >= VENUE ? background : field === TAGS ? Math.min(1, Math.sqrt(FEW_TAG_WORDS / words.length)) : 1;
@@ -55,9 +55,9 @@ export function visitWords({ passages }: Reading, visit: FeatureVisitor): void {
   for (let field = 0; field < VENUE; field++) {
     const words = passages[field]?.words ?? [];
     // A title's first and last words only mark its edges.
-    const [from, until] = field === TITLE ? [1, words.length - 1] : [0, Math.min(words.length, WORDS_WEIGHED)];
-    const value = 1 / Math.sqrt(until - from);
-    for (let index = from; index < until; index++) visit(inField(field, words[index] ?? 0), value);
+    const edge = field === TITLE ? 1 : 0;
+    const value = 1 / Math.sqrt(words.length - 2 * edge);
+    for (let index = edge; index < words.length - edge; index++) visit(inField(field, words[index] ?? 0), value);
   }
 }
 
@@ -80,8 +80,9 @@ export function startingWeights(): Weights {
 }
 
 export function chancesFrom(scores: number[]): number[] {
-  const highest = Math.max(...scores);
-  const odds = scores.map((score) => Math.exp(score - highest));
-  const total = odds.reduce((sum, one) => sum + one, 0);
-  return odds.map((one) => one / total);
+  const chances = scores.slice();
+  let total = 0;
+  for (let index = 0; index < chances.length; index++) total += chances[index] = Math.exp(chances[index] ?? 0);
+  for (let index = 0; index < chances.length; index++) chances[index] = (chances[index] ?? 0) / total;
+  return chances;
 }

@@ -1,8 +1,16 @@
-import { FIELDS, type Concern, type Setting } from "../lexicon";
-import type { Passage, Reading, StatedAges } from "../reading";
+import { concernBit, FIELDS, type Concern } from "../lexicon";
+import { mentions, type Passage, type Reading, type StatedAges } from "../reading";
+import { settingOf } from "./circumstances";
 
 /** The points for one concern, and the strongest words that spoke for it. */
-export type Case = { points: number; fromHost: number; strongest: number; field: number; words: string };
+export type Case = {
+  points: number;
+  confirming: number;
+  fromHost: number;
+  strongest: number;
+  field: number;
+  words: string;
+};
 
 const [TAGS, HOST] = [FIELDS.indexOf("tags"), FIELDS.indexOf("host")];
 const AGE_POINTS: Record<StatedAges["group"], number[]> = {
@@ -12,55 +20,63 @@ const AGE_POINTS: Record<StatedAges["group"], number[]> = {
 };
 /** An editor who ticks many boxes means each of them less. */
 const MANY_TAGS = { words: 14, trust: 0.55 };
+const NAMES_ADULTS = 4;
 const MIXED_AUDIENCE = 1;
 const WORTH_CONFIRMING = 2;
 
-/** The strongest counts whole and the rest half, up to as much again: many weak words are no strong one. */
-const together = (strongest: number, sum: number): number => strongest + Math.min((sum - strongest) / 2, strongest);
+/** Points on one side of a question. The strongest counts whole and the rest half, up to as much again. */
+class Side {
+  most = 0;
+  sum = 0;
+  words = "";
 
-/** Adds a passage's points to the case, and returns those that only confirm. */
-function weigh(
-  found: Case,
-  concern: Concern,
-  { phrases, ages, words }: Passage,
-  field: number,
-  setting: Setting | null,
-): number {
-  let strongestWords = "";
-  let most = 0, sum = 0, mostAgainst = 0, sumAgainst = 0, confirming = 0; // prettier-ignore
-  const trust = field === TAGS && words.length > MANY_TAGS.words ? MANY_TAGS.trust : 1;
-  const count = (points: number, text: string): void => {
-    if (points < 0) {
-      mostAgainst = Math.max(mostAgainst, -points);
-      sumAgainst -= points;
-      return;
-    }
-    if (points * trust > most) strongestWords = text;
-    most = Math.max(most, points * trust);
-    sum += points * trust;
-  };
-  for (const { text, stakes } of phrases)
-    for (const stake of stakes[concern]) {
-      if (stake.onlyIn && stake.onlyIn !== setting) continue;
-      count(stake.points[field] ?? 0, text);
-      confirming = Math.max(confirming, stake.confirming[field] ?? 0);
-    }
-  if (concern === "children") for (const { group, text } of ages) count(AGE_POINTS[group][field] ?? 0, text);
-  // "Children, Teens, Adults" is for everyone, however many kinds of child it names.
-  const isMixed = concern === "children" && field === TAGS && most > 0 && mostAgainst >= 4;
-  const points = isMixed ? MIXED_AUDIENCE : together(most, sum) - together(mostAgainst, sumAgainst);
-  if (!isMixed && most > found.strongest) Object.assign(found, { strongest: most, field, words: strongestWords });
-  found.points += points;
-  if (field === HOST) found.fromHost = points;
-  return confirming;
+  add(points: number, words: string): void {
+    this.sum += points;
+    if (points <= this.most) return;
+    this.most = points;
+    this.words = words;
+  }
+
+  get total(): number {
+    return this.most + Math.min((this.sum - this.most) / 2, this.most);
+  }
 }
 
-export function caseFor(concern: Concern, { passages }: Reading, setting: Setting | null): Case {
-  const found: Case = { points: 0, fromHost: 0, strongest: 0, field: 0, words: "" };
+/** Adds one passage's points to the case. */
+function weigh(found: Case, concern: Concern, reading: Reading, passage: Passage, field: number): void {
+  const { phrases, ages, words } = passage;
+  const [pro, contra] = [new Side(), new Side()];
+  const trust = field === TAGS && words.length > MANY_TAGS.words ? MANY_TAGS.trust : 1;
   let confirming = 0;
-  passages.forEach((passage, field) => {
-    if (passage.phrases.length > 0) confirming += weigh(found, concern, passage, field, setting);
-  });
-  if (found.strongest >= WORTH_CONFIRMING) found.points += Math.min(confirming, WORTH_CONFIRMING);
+  for (const { text, stakes } of phrases)
+    for (const stake of stakes[concern]) {
+      if (stake.onlyIn && stake.onlyIn !== settingOf(reading)) continue;
+      const points = stake.points[field] ?? 0;
+      (points > 0 ? pro : contra).add(Math.abs(points), text);
+      confirming = Math.max(confirming, stake.confirming[field] ?? 0);
+    }
+  for (const { group, text } of concern === "children" ? ages : []) {
+    const points = AGE_POINTS[group][field] ?? 0;
+    (points > 0 ? pro : contra).add(Math.abs(points), text);
+  }
+  // "Children, Teens, Adults" is for everyone, however many kinds of child it names.
+  const namesAdults = field === TAGS && contra.most >= NAMES_ADULTS;
+  const isMixed = concern === "children" && pro.most > 0 && (namesAdults || mentions(passage, ["ticketTerms"]));
+  const points = isMixed ? MIXED_AUDIENCE : trust * pro.total - contra.total;
+  if (!isMixed && trust * pro.most > found.strongest)
+    Object.assign(found, { strongest: trust * pro.most, field, words: pro.words });
+  found.points += points;
+  found.confirming += confirming;
+  if (field === HOST) found.fromHost = points;
+}
+
+export function caseFor(concern: Concern, reading: Reading): Case {
+  const found: Case = { points: 0, confirming: 0, fromHost: 0, strongest: 0, field: 0, words: "" };
+  const bit = concernBit(concern);
+  for (let field = 0; field < FIELDS.length; field++) {
+    const passage = reading.passages[field];
+    if (passage && (passage.concerns & bit || passage.ages.length > 0)) weigh(found, concern, reading, passage, field);
+  }
+  if (found.strongest >= WORTH_CONFIRMING) found.points += Math.min(found.confirming, WORTH_CONFIRMING);
   return found;
 }

@@ -7,6 +7,8 @@ export type Field = (typeof FIELDS)[number];
 export const CONCERNS = ["children", "sensitive", "errand"] as const;
 export type Concern = (typeof CONCERNS)[number];
 
+export const concernBit = (concern: Concern): number => 1 << CONCERNS.indexOf(concern);
+
 /** `nowhere`: the listing has no venue or address. */
 export type Setting = "nowhere" | "libraryByDay";
 

@@ -11,6 +11,7 @@ const STATEMENT = new RegExp(
   [
     String.raw`${AGES}(?:birth|\d\d?(?:\.5)?)${UNIT}${TO}(?<upTo>\d\d?)\b(?<inMonths> ?mo)?`,
     String.raw`\b(?:birth|\d\d?)${UNIT}${TO}(?:age )?(?<upToYears>\d\d?)[ -]?(?:(?:years?|yrs?)(?:[ -]olds?| of age|\)|$)|(?<months>months?(?:[ -]old|\)|$)))`,
+    String.raw`\bbirth${TO}(?:age )?(?<fromBirth>\d\d?)\b`,
     String.raw`${AGES}(?<upToAge>\d\d?) (?:and|&|or) (?:under|younger)`,
     String.raw`${AGES}(?<from>\d\d?)${UPWARDS}`,
     String.raw`\b(?<adult>18|19|21)${UPWARDS}`,
@@ -23,7 +24,7 @@ const STATEMENT = new RegExp(
 // "Free for ages 3-12" and "ages 12-15 need an adult" are terms of entry to something for everyone.
 const TERMS_BEFORE = /(?:[$€£]\d[\d.]* ?|free |under |admission |tickets? |discount )(?:for |per |\/ ?)?(?:\w+ )?\(?$/i;
 const TERMS_AFTER =
-  /^[^.\n]{0,12}?(?:[$€£] ?\d|\bfree\b|\bmust\b|\bneed\b|\brequire|\bwelcome\b|\bwith (?:an? )?(?:adult|parent|guardian))/i;
+  /^[^.\n]{0,12}?(?:[$€£] ?\d|\bfree\b|\bmust\b|\baccompan|\bneed\b|\brequire|\bwelcome\b|\bwith (?:an? )?(?:adult|parent|guardian))/i;
 const NUMBERS =
   "one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen".split(
     " ",
@@ -32,7 +33,7 @@ const NUMBER_WORD = new RegExp(String.raw`\b(?:${NUMBERS.join("|")})\b`, "gi");
 const OLDEST_MINOR = 19;
 
 function groupOf(found: Record<string, string | undefined>): StatedAges["group"] | undefined {
-  if (found.school || found.inMonths || found.months) return "minors";
+  if (found.school || found.fromBirth || found.inMonths || found.months) return "minors";
   // "(8-12)" may as well be hours.
   if (found.bare) return "fromChildhood";
   const oldest = Number(found.upTo ?? found.upToYears ?? found.upToAge);

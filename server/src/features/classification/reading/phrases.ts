@@ -1,15 +1,20 @@
-import { CONCERNS, FIELDS, type Concern, type Cue, type Setting } from "../lexicon";
+import { concernBit, CONCERNS, FIELDS, type Concern, type Cue, type Setting } from "../lexicon";
 import { hashedWords } from "./words";
 
 /** What a phrase counts towards one concern, by field. */
 type Stake = { points: number[]; confirming: number[]; onlyIn: Setting | undefined };
 
-export type Phrase = { text: string; length: number; cues: Cue[]; stakes: Record<Concern, Stake[]> };
+/** `concerns` has the bit of each concern in which it has a stake. */
+export type Phrase = { text: string; length: number; cues: Cue[]; concerns: number; stakes: Record<Concern, Stake[]> };
 
 /** A word that no text has, put on both sides of a title. */
 export const TITLE_EDGE = "zzedgezz";
 
-type Branch = { phrase?: Phrase; next?: Map<number, Branch> };
+const SIEVE = 0xffff;
+
+type Branch = { phrase: Phrase | undefined; next: Map<number, Branch> | undefined };
+
+const newBranch = (): Branch => ({ phrase: undefined, next: undefined });
 
 function spellings(pattern: string): string[] {
   const choices = pattern.split(/\s+/).map((choice) => choice.split("/"));
@@ -30,13 +35,14 @@ function add(root: Branch, text: string, cue: Cue): void {
   let branch = root;
   for (const word of words) {
     const next = (branch.next ??= new Map<number, Branch>());
-    branch = next.get(word) ?? {};
+    branch = next.get(word) ?? newBranch();
     next.set(word, branch);
   }
   branch.phrase ??= {
     text: text.replace(/[$^]/g, "").trim(),
     length: words.length,
     cues: [],
+    concerns: 0,
     stakes: { children: [], sensitive: [], errand: [] },
   };
   const { cues, stakes } = branch.phrase;
@@ -48,20 +54,25 @@ function add(root: Branch, text: string, cue: Cue): void {
     const stake = earlier ?? { points: [], confirming: [], onlyIn: cue.onlyIn };
     stake.points = weightiest(stake.points, cue[concern]);
     stake.confirming = weightiest(stake.confirming, cue.confirms?.[concern]);
+    branch.phrase.concerns |= concernBit(concern);
     if (!earlier) stakes[concern].push(stake);
   }
 }
 
 /** Finds the cues' phrases among hashed words, each once, leaving out any that lies inside a longer one. */
 export function phraseFinder(cues: Cue[]): (words: number[]) => Phrase[] {
-  const root: Branch = {};
+  const root = newBranch();
   for (const cue of cues)
     for (const pattern of cue.phrases.split(",")) for (const text of spellings(pattern.trim())) add(root, text, cue);
+  // Most words open no phrase, and this tells so faster than the map can.
+  const mayOpen = new Uint8Array(SIEVE + 1);
+  for (const word of root.next?.keys() ?? []) mayOpen[word & SIEVE] = 1;
 
   return (words) => {
     const found: Phrase[] = [];
     let covered = 0;
     for (let start = 0; start < words.length; start++) {
+      if (!mayOpen[(words[start] ?? 0) & SIEVE]) continue;
       let longest: Phrase | undefined;
       let branch: Branch | undefined = root;
       for (let at = start; branch && at < words.length; at++) {
