@@ -27,6 +27,6 @@ export function inferAll(listings: Listing[], source: SourceHints): Inferred[] {
 /** A little more or less confidence is not worth a write. */
 export function isSameInference(one: Inferred, other: Inferred): boolean {
   const gist = ({ category, hold, forAdults, ownVenue }: Inferred): string =>
-    [category, hold?.kind, forAdults, ownVenue].join();
+    [category, hold?.kind, hold?.bySource, forAdults, ownVenue].join();
   return gist(one) === gist(other);
 }

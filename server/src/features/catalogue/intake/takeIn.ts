@@ -99,7 +99,6 @@ export async function takeIn(editor: Editor, source: Source, delivery: Delivery)
   ): Promise<void> {
     for (let start = 0; start < items.length; start += size) {
       changes.push((await editor.revise((draft) => store(draft, items.slice(start, start + size)))).changes);
-      editor.fileWords();
     }
   }
   const store = (draft: Draft, batch: Incoming[]): Promise<void> => storeIncoming(draft, source, batch);

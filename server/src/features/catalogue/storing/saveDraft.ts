@@ -56,7 +56,7 @@ async function lockRegrouped({ tx, absorbed, parted }: Draft): Promise<void> {
 async function writeKnownEvents(draft: Draft, transitions: Transition[]): Promise<void> {
   const { tx, now, absorbed, parted } = draft;
   const partedIds = new Set(parted.map(({ part }) => part.id));
-  const revisedIds = new Set(transitions.flatMap(({ id, news }) => (news ? id : [])));
+  const revisedIds = new Set(transitions.flatMap(({ id, knownId, news }) => (news || id !== knownId ? id : [])));
   const writes = transitions
     .filter(({ id, knownId }) => id === knownId)
     .filter(({ id, before, after }) => partedIds.has(id) || revisedIds.has(id) || !isDeepStrictEqual(before, after))
@@ -64,9 +64,9 @@ async function writeKnownEvents(draft: Draft, transitions: Transition[]): Promis
   // A listing that was merged as it arrived never had a row.
   const revived = writes.filter(({ id }) => partedIds.has(id));
   await insertEvents(tx, revived, now, sql`ON CONFLICT (id) DO NOTHING`);
-  await updateEvents(tx, writes);
   const regrouped = [...absorbed.map(({ into }) => into), ...parted.flatMap(({ part, from }) => [part.id, from])];
   await writeMerges(tx, [...new Set(regrouped.flatMap((id) => draft.get(id) ?? []))]);
+  await updateEvents(tx, writes);
 }
 
 /** Each member is told what changed from the event that they had marked, and their marks and matches follow it. */

@@ -14,7 +14,7 @@ const EVENT = columnsOf(
     lng: "float8", approximate: "boolean", cityId: "text", town: "text", venueId: "uuid", showKey: "text", status: "text",
     listed: "boolean", featured: "boolean", takenDown: "boolean", holdReason: "text",
   } satisfies Record<keyof Derived, string>,
-  { id: "uuid", searchText: "text", revised: "int" },
+  { id: "uuid", searchText: "text", revised: "boolean" },
 ); // prettier-ignore
 
 const LISTING = columnsOf({
@@ -43,11 +43,11 @@ export function loadDossiers(tx: Queries, ids: string[]): Promise<Dossier[]> {
       LATERAL (SELECT ${idsMeaning(sql`e.id`)} AS ids OFFSET 0) tree`);
 }
 
-/** `revised` raises the sequence number of its calendar file. */
+/** `revised` raises the sequence number of its calendar file, above any that a calendar has under a merged id. */
 export type EventWrite = { id: string; event: Derived; revised?: boolean };
 
 function rowOf({ id, event, revised }: EventWrite): object {
-  return Object.assign({ id, searchText: searchText(event), revised: revised ? 1 : undefined }, event);
+  return Object.assign({ id, searchText: searchText(event), revised }, event);
 }
 
 export function insertEvents(tx: Queries, events: EventWrite[], now: Date, onConflict = empty): Promise<void> {
@@ -67,7 +67,10 @@ export function updateEvents(tx: Queries, events: EventWrite[]): Promise<void> {
     (chunk) => sql`
       UPDATE events e
       SET (${EVENT.names}) = (${EVENT.values}), search_text = given."searchText", last_synced_at = ${lastSyncedAt()},
-          sequence = sequence + coalesce(given.revised, 0), merged = false, reduced = false
+          sequence = CASE WHEN given.revised
+            THEN 1 + (SELECT max(sequence) FROM events known WHERE known.id = ANY (${idsMeaning(sql`e.id`)}))
+            ELSE sequence END,
+          merged = false, reduced = false
       FROM ${EVENT.given(chunk.map(rowOf))} WHERE e.id = given.id AND e.id = ANY (${chunk.map(({ id }) => id)})`,
   );
 }
@@ -103,10 +106,4 @@ export async function writeMerges(tx: Queries, dossiers: Dossier[]): Promise<voi
       INSERT INTO event_merges (${MERGE.names}, event_id)
       SELECT ${MERGE.values}, "eventId" FROM ${MERGE.given(rows)})
     UPDATE events SET merged = true WHERE id = ANY (${rows.map(({ mergedId }) => mergedId)}) AND NOT merged`);
-  // A calendar takes a file only if its number is no lower than the one that it has, from whichever id.
-  await tx.run(sql`
-    UPDATE events e SET sequence = highest.sequence + 1
-    FROM (SELECT m.event_id, max(gone.sequence) AS sequence FROM event_merges m JOIN events gone ON gone.id = m.merged_id
-          WHERE m.event_id = ANY (${dossiers.map(({ id }) => id)}) GROUP BY 1) highest
-    WHERE e.id = highest.event_id AND highest.sequence > 0 AND e.sequence <= highest.sequence`);
 }

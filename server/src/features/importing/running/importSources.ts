@@ -111,7 +111,7 @@ export async function importSources(importer: Importer, entries: SourceEntry[]):
     const ends = await Promise.allSettled(
       [...byProvider.values()].map((sources) => (sources[0]?.path ? files : hosts)(() => runInOrder(sources, lock))),
     );
-    await editor.wordsFiled();
+    await editor.finish();
     const failure = ends.find((end) => end.status === "rejected");
     if (failure) throw failure.reason;
   });
