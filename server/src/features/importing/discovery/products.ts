@@ -50,9 +50,10 @@ function eventsCalendarApi({ text, html }: SitePage): (string | false | undefine
   const links = linksOf(html).filter(({ element }) => element.name === "link");
   const declared = links.find(({ url }) => /tribe\/events\/v1\/?$/.test(url))?.url;
   if (declared) return [declared.replace(/\/?$/, "/events")];
-  if (!/the-events-calendar|tribe-events|tec-api-version/.test(text)) return [];
+  // Caches strip the plug-in's marks, so any WordPress site is worth one request.
   const root = links.find(({ element }) => element.attribs.rel === "https://api.w.org/")?.url;
-  return [root ? root.replace(/\/?$/, "/tribe/events/v1/events") : `/${REST_PATH}`];
+  if (root) return [root.replace(/\/?$/, "/tribe/events/v1/events")];
+  return [/the-events-calendar|tribe[-_]events|tec-api-version|[?&]ical=1/.test(text) && `/${REST_PATH}`];
 }
 
 const lumaFeed = (id: string): string => `https://api.lu.ma/ics/get?entity=calendar&id=${id}`;

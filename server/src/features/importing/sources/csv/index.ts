@@ -1,5 +1,6 @@
 import { DAY } from "../../../../infrastructure/time";
 import { cityById } from "../../../cities";
+import { plainLine } from "../../translate/plainText";
 import { isZone, writeTime } from "../../translate/times";
 import { SourceFailure, type RawRecord, type Skipped, type SourceEntry } from "../eventSource";
 import type { FeedContent, FeedContext } from "../feed";
@@ -33,7 +34,7 @@ function orderOf(rows: Row[], entry: SourceEntry, now: Date): DateOrder | undefi
   );
   if (doubtful)
     throw new SourceFailure(
-      `Day and month are ambiguous in the whole sheet, as in "${doubtful.cell.slice(0, 40)}" in row ${doubtful.row}. ${ORDER_SETTING}`,
+      `Day and month are ambiguous in the whole sheet, as in "${plainLine(doubtful.cell, 40)}" in row ${doubtful.row}. ${ORDER_SETTING}`,
     );
   return "dmy";
 }

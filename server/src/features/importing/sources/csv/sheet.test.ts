@@ -100,3 +100,7 @@ test("what is no sheet, or not in its character set, fails with the remedy", () 
   expect(() => read("PK\x03\x04")).toThrow("workbook");
   expect(() => read(Buffer.from("Title,Date\nCafé Jazz,2030-07-27", "latin1"))).toThrow('"charset"');
 });
+
+test("a cell that a failure quotes holds nothing that a terminal or the database would act on", () => {
+  expect(() => read("Title,Date\nJazz Night,08/07/2030 \0\x1b")).toThrow('as in "08/07/2030" in row 2');
+});

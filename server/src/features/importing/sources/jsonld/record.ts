@@ -94,7 +94,7 @@ export function toPageEvent({ node: own, host }: FoundEvent, resolve: Resolve, b
   const genres = [
     ...(/Music|Comedy|Screening|Sports|Theater|Festival/.test(kind) ? [kind] : []),
     ...works.filter(isObject).flatMap((work) => namesOf(work, "genre", resolve)),
-    ...namesOf(node, "keywords", resolve).flatMap((keywords) => keywords.split(/\s*,\s*/)),
+    ...namesOf(node, "keywords", resolve).flatMap((keywords) => textsOf(keywords.split(","))),
   ];
   const imageUrl = isObject(image) ? (wordsOf(image, "url") ?? wordsOf(image, "contentUrl")) : textOf(image);
   return {

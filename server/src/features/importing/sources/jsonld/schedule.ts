@@ -3,20 +3,18 @@ import { importWindow } from "../../translate/horizon";
 import { isZone, parseDuration, parseTime, startOfDay, writeTime } from "../../translate/times";
 import type { RawRecord } from "../eventSource";
 import { expandRule, MOST_DATES, RuleRefusal } from "../ical/repeats";
-import { isObject, textOf, type JsonObject } from "../json";
+import { textsOf, type JsonObject } from "../json";
 import { valuesOf, wordsOf } from "./nodes";
 
 const UNITS: Record<string, string> = { D: "DAILY", W: "WEEKLY", M: "MONTHLY", Y: "YEARLY" };
 
 function listOf(schedule: JsonObject, name: string): string[] {
-  return valuesOf(schedule, name).flatMap(
-    (value) => textOf(isObject(value) ? (value["@id"] ?? value.name) : value)?.split(/\s*,\s*/) ?? [],
-  );
+  return textsOf(textsOf(valuesOf(schedule, name)).flatMap((text) => text.split(",")));
 }
 
 /** "https://schema.org/Monday", "Monday" or iCalendar's "2MO". */
 function weekdayOf(text: string): string {
-  return (/([+-]?\d?[a-z]{2})[a-z]*\/?$/i.exec(text)?.[1] ?? text).toUpperCase();
+  return (/([+-]?\d?[a-z]{2})[a-z]*\/?$/i.exec(text.slice(-60))?.[1] ?? text).toUpperCase();
 }
 
 /** As an iCalendar rule, or undefined for a schedule of one date. */
