@@ -249,7 +249,7 @@ test("someone leaving a group keeps its reader in their place", async () => {
   const page = await phoneOf(server, ana, `chats/${groupId}`);
   await button(page, "Earlier messages").click();
   await expect(button(page, "Earlier messages")).toBeHidden();
-  await log(page).evaluate((list) => list.querySelectorAll("div").forEach((part) => part.scrollTo(0, 0)));
+  await bubble(page, "Line 2").scrollIntoViewIfNeeded();
   await expect(bubble(page, "Line 2")).toBeInViewport();
 
   const refetched = page.waitForResponse(/messages\?after/);

@@ -249,3 +249,16 @@ test("what another member left in a restored phone's storage is never sent", asy
   bens.app.write(chatId, "From Ben");
   await eventually(async () => texts(await wholeHistory(ben, chatId))).toEqual(["From Ben"]);
 });
+
+test("a swipe that the server refuses holds up no other", async () => {
+  const server = await testServer();
+  const { ana, eventId } = await addPair(server);
+  const [other] = await addCrowd(server, eventId, 1);
+  await decide(other!, "like", ana, eventId);
+  const { app } = await phoneOf(ana, () => server.url);
+
+  app.like(await server.addEvent({ status: "cancelled" }), other!.id);
+  app.like(eventId, other!.id);
+
+  await eventually(() => [app.unsentSwipes(), app.newMatches().length]).toEqual([0, 1]);
+});

@@ -7,7 +7,12 @@ import { WebSocket } from "ws";
 import type { HeadlessApp } from "../../mobile/testing/headless/types";
 import { packagePath } from "../src/infrastructure/paths";
 
-const DEVICE_MODULES = ["react-native", "expo-network", "@react-native-async-storage/async-storage"];
+const DEVICE_MODULES = [
+  "react-native",
+  "expo-localization",
+  "expo-network",
+  "@react-native-async-storage/async-storage",
+];
 const GLOBALS = ["module", "require", "window", "WebSocket", "setTimeout", "clearTimeout"];
 
 let compiled: ReturnType<typeof compileFunction> | undefined;
@@ -102,6 +107,7 @@ export function createAppPhone(
       "@meetup/contract": contract,
       axios: { create, isAxiosError: axios.isAxiosError },
       "react-native": { AppState: { addEventListener: listening } },
+      "expo-localization": { getLocales: () => [{ languageTag: "en-IE" }], getCalendars: () => [{}] },
       "expo-network": { addNetworkStateListener: listening, getNetworkStateAsync: async () => ({ isConnected: true }) },
       "@react-native-async-storage/async-storage": {
         getItem: (key: string) => whileAlive(() => storage.get(key) ?? null),

@@ -4,14 +4,8 @@ import { useStore } from "zustand";
 import { useOnline } from "@/hooks/useOnline";
 import { useServerEvent } from "@/hooks/useServerEvent";
 import { prefetchPicture } from "@/services/device/pictures";
-import {
-  createDeck,
-  openDecks,
-  undoableIn,
-  useLastPass,
-  type Deck,
-  type DeckState,
-} from "@/features/matching/services/deck";
+import { createDeck, openDecks, type Deck, type DeckState } from "@/features/matching/services/deck";
+import { undoableIn, useLastPass } from "@/features/matching/services/lastPass";
 import { onSwipeRefused, swipeOutbox } from "@/features/matching/services/swipeOutbox";
 
 const PHOTOS_AHEAD = 5;

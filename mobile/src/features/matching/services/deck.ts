@@ -2,15 +2,13 @@ import { routes, type Card, type Decision, type EmptyReason } from "@meetup/cont
 import { createStore, type StoreApi } from "zustand";
 import { failedWith } from "@/services/api/apiError";
 import { api } from "@/services/api/client";
-import { remembered } from "@/services/remembered";
 import { onBlock } from "@/features/safety/services/safety.service";
+import { undoableIn, useLastPass } from "./lastPass";
 import { decidedButUnsent, swipeOutbox, type Swipe } from "./swipeOutbox";
 
 /** The next page is fetched once this few cards are left. */
 const LOW_CARDS = 12;
 const CLOSING_CODES = ["interest_required", "event_cancelled", "event_past", "forbidden", "not_found"] as const;
-/** After this, the stored card may no longer be true. */
-const UNDO_MS = 24 * 60 * 60 * 1000;
 
 export type DeckState = {
   /** The top card first. */
@@ -34,15 +32,6 @@ export type Deck = {
   undo: () => void;
   drop: (userId: string) => void;
 };
-
-type LastPass = { eventId: string; card: Card; at: number };
-
-/** A member has one, as on the server, and it outlives the deck's screen. */
-export const useLastPass = remembered<{ pass: LastPass | null }>("lastPass", { pass: null });
-
-export function undoableIn(eventId: string, pass: LastPass | null): Card | undefined {
-  return pass?.eventId === eventId && Date.now() - pass.at < UNDO_MS ? pass.card : undefined;
-}
 
 /** Decisions take effect at once, and the outbox sees them to the server. */
 export function createDeck(eventId: string): Deck {
@@ -139,6 +128,5 @@ export function createDeck(eventId: string): Deck {
 export const openDecks = new Set<Deck>();
 
 onBlock((userId) => {
-  if (useLastPass.getState().pass?.card.id === userId) useLastPass.setState({ pass: null });
   for (const deck of openDecks) deck.drop(userId);
 });
