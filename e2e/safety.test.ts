@@ -2,7 +2,7 @@ import { routes } from "@meetup/contract";
 import type { Page } from "@playwright/test";
 import { test } from "vitest";
 import { addCrowd } from "../server/testing/crowd";
-import { mark, matchUp } from "../server/testing/matching";
+import { mark, matchUp, wholeDeck } from "../server/testing/matching";
 import { matchedPair, report, write } from "../server/testing/safety";
 import { button, expect, field, heading, inspect, openPhone, testServer, words } from "./testing";
 
@@ -161,4 +161,19 @@ test("an unmatch offers to block, and the other can still report and block him a
   await agree(page, "Block Ben?", "Block");
   await expect(button(page, "Blocked Ben")).toBeDisabled();
   expect((await moderator.call(routes.listReports)).items).toMatchObject([{ targetId: null, conversationId }]);
+});
+
+test("a member who has seen the day's people is told so plainly", async () => {
+  const server = await testServer();
+  const { ada, eventId } = await matchedPair(server);
+  await addCrowd(server, eventId, 600);
+  await wholeDeck(ada, eventId);
+  const another = await server.addEvent();
+  await Promise.all([addCrowd(server, another, 1), mark(ada, another)]);
+
+  const page = await openPhone(server, { as: ada, path: `events/${another}/people` });
+
+  await expect(heading(page, "That is all for today")).toBeVisible();
+  await expect(words(page, "600 new people a day")).toBeVisible();
+  await inspect(page, "people-limit");
 });

@@ -7,7 +7,7 @@ import { byId, cursor, id, instant, listOf, typedLine } from "./values";
 export const reportStatus = z.enum(["open", "dismissed", "actioned"]);
 export type ReportStatus = z.infer<typeof reportStatus>;
 
-export const evidenceMessage = z.object({
+const evidenceMessage = z.object({
   id,
   senderId: id.nullable(),
   senderName: z.string(),
@@ -21,20 +21,16 @@ export const evidenceMessage = z.object({
   createdAt: instant,
 });
 
-export type EvidenceMessage = z.infer<typeof evidenceMessage>;
-
 const photo = z.object({ id, url: z.string() });
 
 const reportedProfile = z.object({ displayName: z.string(), bio: z.string(), photos: z.array(photo) });
 export type ReportedProfile = z.infer<typeof reportedProfile>;
 
-export const reportedMember = reportedProfile.extend({
+const reportedMember = reportedProfile.extend({
   id,
   age: z.int(),
   accountStatus: z.enum(["active", "hidden", "suspended"]),
 });
-
-export type ReportedMember = z.infer<typeof reportedMember>;
 
 /** A member's id and details are null once their account is deleted. */
 export const queuedReport = z.object({

@@ -7,19 +7,20 @@ import { expect, test } from "vitest";
 import { testServer } from "../testing";
 import { undo } from "../testing/catalogue";
 import { createDatabase, quietLog } from "../testing/cluster";
+import { numberedId } from "../testing/crowd";
 import { feedHost, importNow } from "../testing/importing";
-import { openDatabase, raw, sql } from "./infrastructure/database";
+import { openDatabase, raw, sql, type Sql } from "./infrastructure/database";
 import { packagePath } from "./infrastructure/paths";
 
 const FIXTURE = packagePath("server/testing/fixtures/format1");
 
-async function databaseInFormat1() {
+async function databaseInFormat1(moreRows = "") {
   const databaseUrl = await createDatabase(undefined, "template0");
   const dir = packagePath("server/migrations");
   await runner({ databaseUrl, dir, migrationsTable: "migrations", direction: "up", count: 6, log: () => undefined });
   const db = openDatabase(databaseUrl, quietLog);
   const rows = await readFile(join(FIXTURE, "database.sql"), "utf8");
-  await db.run(sql`SET session_replication_role = replica; ${raw(rows)}`).finally(db.close);
+  await db.run(sql`SET session_replication_role = replica; ${raw(rows)} ${raw(moreRows)}`).finally(db.close);
   return databaseUrl;
 }
 
@@ -63,4 +64,24 @@ test("all that format 1 stored reads the same after the upgrade and after the ne
 
   const { merged_id } = await server.db.one(sql`SELECT merged_id FROM event_merges LIMIT 1`);
   await expect(undo(server, merged_id)).rejects.toThrow("from before merges could be undone");
+});
+
+test("the hides, warnings and open underage reports of format 1 move to their identities", async () => {
+  const id = (number: number) => `'${numberedId(number)}'`;
+  const databaseUrl = await databaseInFormat1(`
+    INSERT INTO public.users (id, auth_id, email, under_review, created_at) VALUES
+      (${id(1)}, 'hidden', 'h@example.org', true, now()), (${id(2)}, 'hidden', 'h+2@example.org', true, now()),
+      (${id(3)}, 'hidden', 'h+3@example.org', false, now()), (${id(4)}, 'returned', 'r@example.org', false, now()),
+      (${id(5)}, 'warned', 'w@example.org', false, now());
+    INSERT INTO public.restrictions (kind, user_id, reason, created_at)
+      VALUES ('hide', ${id(1)}, 'spam', now()), ('hide', ${id(2)}, 'spam', now());
+    INSERT INTO public.reports (target_auth_id, reason, created_at) VALUES ('returned', 'underage', now());
+    INSERT INTO public.warnings (user_id, reason, created_at) VALUES (${id(5)}, 'spam', now());`);
+  const { db } = await testServer({ databaseUrl });
+  const identitiesIn = async (rows: Sql) =>
+    (await db.many<{ auth_id: string }>(sql`SELECT auth_id FROM ${rows} ORDER BY 1`)).map((row) => row.auth_id);
+
+  expect(await identitiesIn(sql`users WHERE under_review`)).toEqual(["hidden", "hidden", "hidden", "returned"]);
+  expect(await identitiesIn(sql`restrictions`)).toEqual(["hidden"]);
+  expect(await identitiesIn(sql`warnings`)).toContain("warned");
 });

@@ -234,6 +234,8 @@ test("the export holds what the member did, and nothing that others did", async 
   expect(before.photoFiles.map(({ base64 }) => base64)).toEqual([
     Buffer.from(await shown.arrayBuffer()).toString("base64"),
   ]);
+  await rm(join(server.services.settings.dataDir, "photos"), { recursive: true });
+  expect(await ada.call(routes.exportAccount)).toEqual({ ...before, photoFiles: [] });
 });
 
 test("an account can be deleted at every step of onboarding, with its address and uploads", async () => {

@@ -4,7 +4,6 @@ import { endpoint } from "../../infrastructure/http/endpoint";
 import { settleCounts } from "./counts";
 import { markEvent, unmarkEvent } from "./marking";
 
-export { markEvent };
 export { forgetPlans, markersOf, marksFollower, rememberPlans } from "./following";
 export { addMarks } from "./marking";
 export { hasMarked, hasMarks, isGoing, keepsHiding, lastMarkedAt, marksOf, marksOn, traitsOf } from "./queries";

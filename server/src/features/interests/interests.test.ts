@@ -78,14 +78,14 @@ test("a member under review or without a photo is neither counted nor let into t
   const server = await testServer();
   const [ada, id] = [await server.addMember(), await server.addEvent()];
   await mark(ada, id);
-  const standing = async () => [
+  const countAndAccess = async () => [
     (await ada.call(routes.readEvent, { params: { id } })).interestedCount,
     (await ada.send(routes.listPeople, { params: { id } })).status,
   ];
   await server.db.run(sql`UPDATE users SET under_review = true`);
-  expect(await standing()).toEqual([0, 403]);
+  expect(await countAndAccess()).toEqual([0, 403]);
   await server.db.run(sql`UPDATE users SET under_review = false`);
-  expect(await standing()).toEqual([1, 200]);
+  expect(await countAndAccess()).toEqual([1, 200]);
   await server.db.run(sql`UPDATE profiles SET photo_ids = '{}'`);
-  expect(await standing()).toEqual([0, 403]);
+  expect(await countAndAccess()).toEqual([0, 403]);
 });

@@ -1,9 +1,9 @@
 import { routes } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
-import { readLocation, saveLocation } from "./locationSetting";
+import { saveLocation } from "./locationSetting";
 
-export { readLocation, saveLocation };
+export { readLocation } from "./locationSetting";
 export { anchorOf, type Anchor } from "./anchor";
 
 export const locationFeature: Feature = {

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { Blank } from "@/components/feedback/Blank";
 import { NotLoaded } from "@/components/feedback/Loaded";
 import { Button } from "@/components/ui/Button";
 import { Copy } from "@/components/ui/Copy";
 import { space } from "@/constants/tokens";
+import { failedWith } from "@/services/api/apiError";
 import type { Deck, DeckState } from "@/features/matching/services/deck";
 
 const REASONS = {
@@ -39,6 +41,9 @@ type Props = {
 /** Why there is no card: more are on their way, they failed to come, or there are none. */
 export function NoCards({ deck, online, first, onShare, onChangePreferences, children }: Props): ReactElement {
   const { emptyReason, error, loading, refill } = deck;
+  if (error && failedWith(error, "rate_limited")) {
+    return <Blank icon="time-outline" title="That is all for today" text={error.message} />;
+  }
   if (!emptyReason) {
     return <NotLoaded query={{ data: undefined, error, isPaused: !online, isFetching: loading, refetch: refill }} />;
   }

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { Blank } from "@/components/feedback/Blank";
-import { PagedList } from "@/components/feedback/PagedList";
 import { Page } from "@/components/ui/Page";
 import { SearchField } from "@/components/ui/SearchField";
 import { useSettled } from "@/hooks/useSettled";
 import type { SettingsTabProps } from "@/navigation/types";
-import { ReportSummary } from "@/features/moderation/components/ReportSummary";
+import { ReportList } from "@/features/moderation/components/ReportList";
 import { useReports } from "@/features/moderation/hooks/useModeration";
 
 export function ClosedReportsScreen({ navigation }: SettingsTabProps<"ClosedReports">): ReactElement {
@@ -20,15 +19,7 @@ export function ClosedReportsScreen({ navigation }: SettingsTabProps<"ClosedRepo
   return (
     <Page title="Closed reports">
       <SearchField label="Search reports" placeholder="Name or note" value={typed} onChangeText={setTyped} />
-      <PagedList query={reports} empty={empty}>
-        {(report) => (
-          <ReportSummary
-            key={report.id}
-            report={report}
-            onPress={() => navigation.navigate("Review", { reportId: report.id })}
-          />
-        )}
-      </PagedList>
+      <ReportList reports={reports} empty={empty} onOpen={(reportId) => navigation.navigate("Review", { reportId })} />
     </Page>
   );
 }

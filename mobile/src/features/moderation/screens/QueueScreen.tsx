@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { Blank } from "@/components/feedback/Blank";
-import { PagedList } from "@/components/feedback/PagedList";
 import { IconButton } from "@/components/ui/IconButton";
 import { Page } from "@/components/ui/Page";
 import type { SettingsTabProps } from "@/navigation/types";
-import { ReportSummary } from "@/features/moderation/components/ReportSummary";
+import { ReportList } from "@/features/moderation/components/ReportList";
 import { useReports } from "@/features/moderation/hooks/useModeration";
 
 export function QueueScreen({ navigation }: SettingsTabProps<"Queue">): ReactElement {
@@ -14,18 +13,11 @@ export function QueueScreen({ navigation }: SettingsTabProps<"Queue">): ReactEle
   );
   return (
     <Page title="Moderation queue" actions={refresh}>
-      <PagedList
-        query={queue}
+      <ReportList
+        reports={queue}
         empty={<Blank icon="checkmark-done" title="No open reports" text="You get an e-mail when one is waiting." />}
-      >
-        {(report) => (
-          <ReportSummary
-            key={report.id}
-            report={report}
-            onPress={() => navigation.navigate("Review", { reportId: report.id })}
-          />
-        )}
-      </PagedList>
+        onOpen={(reportId) => navigation.navigate("Review", { reportId })}
+      />
     </Page>
   );
 }
