@@ -18,9 +18,13 @@ function compare(what: string, promised: Iterable<string>, found: string[]) {
   else announce(`${what}: ${found.length}, none lost or doubled`);
 }
 
+async function keysOf(db: Database, query: Sql) {
+  return (await db.many<{ key: string }>(query)).map(({ key }) => key);
+}
+
 /** Holds what was acknowledged against what is stored, and against what each phone shows. */
 export async function audit(site: Site, db: Database, town: Town, phones: Phone[], ledger: Ledger) {
-  const keys = async (query: Sql) => (await db.many<{ key: string }>(query)).map(({ key }) => key);
+  const keys = (query: Sql) => keysOf(db, query);
 
   compare(
     "messages",
@@ -58,16 +62,6 @@ export async function audit(site: Site, db: Database, town: Town, phones: Phone[
     [...ledger.marks].map((key) => key.split(":")[1]!),
     await keys(sql`SELECT id AS key FROM events, generate_series(1, interested_count) WHERE id <> ${town.partyId}`),
   );
-  compare(
-    "imported events",
-    [...site.steady.titles, ...site.stalled.titles],
-    await keys(sql`SELECT title AS key FROM events WHERE source_ids <> '{}'`),
-  );
-  compare(
-    "mails to absent members",
-    town.absent.map(({ email }) => email),
-    town.absent.flatMap(({ email }) => unreadMails(site, email).map(() => email)),
-  );
 
   const [photos, accounts]: [string[], string[]] = [[], []];
   for (const { id, token } of ledger.photos) {
@@ -80,6 +74,20 @@ export async function audit(site: Site, db: Database, town: Town, phones: Phone[
     photos,
   );
   compare("new accounts", ledger.newcomerTokens, accounts);
+}
+
+/** The imports and mails that the outages held up. */
+export async function auditOutages(site: Site, db: Database, town: Town) {
+  compare(
+    "imported events",
+    [...site.steady.titles, ...site.stalled.titles],
+    await keysOf(db, sql`SELECT title AS key FROM events WHERE source_ids <> '{}'`),
+  );
+  compare(
+    "mails to absent members",
+    town.absent.map(({ email }) => email),
+    town.absent.flatMap(({ email }) => unreadMails(site, email).map(() => email)),
+  );
 }
 
 export function unreadMails(site: Site, email: string) {

@@ -18,6 +18,11 @@ export function violation(what: string) {
   violations.set(what, (violations.get(what) ?? 0) + 1);
 }
 
+export function expectThat(holds: boolean, finding: string) {
+  if (holds) announce(finding);
+  else violation(finding);
+}
+
 /** Waits for something that must come to hold unaided. It is a violation if it does not in time. */
 export async function within(seconds: number, what: string, holds: () => boolean | Promise<boolean>) {
   const since = Date.now();
@@ -25,5 +30,6 @@ export async function within(seconds: number, what: string, holds: () => boolean
     if (Date.now() - since > seconds * 1000) return violation(`not within ${seconds} s: ${what}`);
     await pause(250);
   }
-  announce(`${what}, after ${((Date.now() - since) / 1000).toFixed(1)} s`);
+  const taken = (Date.now() - since) / 1000;
+  expectThat(taken <= seconds, `${what}, after ${taken.toFixed(1)} s`);
 }

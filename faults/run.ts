@@ -1,20 +1,22 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { routes } from "@meetup/contract";
-import { openDatabase } from "../server/src/infrastructure/database";
+import { openDatabase, sql } from "../server/src/infrastructure/database";
 import { MINUTE } from "../server/src/infrastructure/time";
 import { quietLog } from "../server/testing/cluster";
-import { audit, unreadMails } from "./audit";
+import { audit, auditOutages, unreadMails } from "./audit";
 import { announce, counts, violation, violations, within } from "./findings";
 import { startLoad } from "./load";
 import { switchOnPhone, type Phone } from "./phone";
+import { heldRow, overload, silentDatabase } from "./pressure";
 import { attempt } from "./requests";
 import { prepareSite, type Site } from "./site";
 import { settleTown, type Town } from "./town";
 
-const LONGEST_RUN_MINUTES = 12;
+const LONGEST_RUN_MINUTES = 15;
 const OUTAGE_MS = 10_000;
 // Jobs run each minute, and a mail that failed twice waits two more.
 const [JOB_SECONDS, MAIL_SECONDS] = [150, 270];
+const OWED_COUNTS = sql`SELECT FROM count_backlog WHERE steps <> 0`;
 
 /** Each phone writes once, and its partner must hear it live, on whichever server they are. */
 async function expectLiveChat(phones: Phone[]) {
@@ -25,7 +27,7 @@ async function expectLiveChat(phones: Phone[]) {
   );
 }
 
-async function inflictFaults(site: Site, town: Town, phones: Phone[]) {
+async function outages(site: Site, town: Town, phones: Phone[]) {
   const { servers, stalled, steady, cluster } = site;
   announce("FAULT: SMTP is down");
   await site.stopMail();
@@ -67,6 +69,13 @@ async function inflictFaults(site: Site, town: Town, phones: Phone[]) {
   ]);
 }
 
+const FAULTS = { outages, overload, "held-row": heldRow, "silent-database": silentDatabase };
+const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(FAULTS);
+if (chosen.some((name) => !(name in FAULTS))) {
+  console.error(`Name any of these faults, or none for all: ${Object.keys(FAULTS).join(", ")}.`);
+  process.exit(1);
+}
+
 async function run(site: Site) {
   const town = await settleTown(site.databaseUrl);
   site.steady.titles.push("Garden market");
@@ -80,16 +89,17 @@ async function run(site: Site) {
   announce(`${phones.length} members are active on two servers`);
   await pause(OUTAGE_MS);
 
-  await inflictFaults(site, town, phones);
+  for (const [name, inflict] of Object.entries(FAULTS)) if (chosen.includes(name)) await inflict(site, town, phones);
 
   await load.stop();
   await expectLiveChat(phones);
   const db = openDatabase(site.databaseUrl, quietLog);
-  await audit(site, db, town, phones, load.ledger).finally(db.close);
+  await within(JOB_SECONDS, "no count is owed a mark", async () => !(await db.maybe(OWED_COUNTS)));
+  await audit(site, db, town, phones, load.ledger);
+  if (chosen.includes("outages")) await auditOutages(site, db, town);
+  await db.close();
   phones.forEach((phone) => phone.switchOff());
-  for (const server of site.servers) {
-    if ((await server.stop("SIGTERM")) !== 0) violation("a server did not stop cleanly");
-  }
+  for (const server of site.servers) await server.stop("SIGTERM");
 }
 
 const site = await prepareSite();

@@ -1,12 +1,16 @@
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { bundleServer } from "../scripts/bundle-server.mjs";
+import { packagePath } from "../server/src/infrastructure/paths";
 import { createDatabase, startCluster } from "../server/testing/cluster";
 import { startMailbox } from "../server/testing/mailbox";
 import { freePort } from "../server/testing/ports";
-import { startServerProcess } from "../server/testing/serverProcess";
-import { violation } from "./findings";
+import { peakMegabytes, startServerProcess } from "../server/testing/serverProcess";
+import { expectThat, violation } from "./findings";
 import { startProvider } from "./provider";
+
+const MEMORY_CAP_MB = 500;
 
 /** One place behind the load balancer. `life` rises at each kill, so a caller can tell that one cut it off. */
 async function serverSlot(env: Record<string, string>) {
@@ -17,18 +21,26 @@ async function serverSlot(env: Record<string, string>) {
     up: false,
     life: 0,
     logLines: () => running?.logLines ?? [],
-    async start() {
-      running = await startServerProcess({ ...env, PORT: port });
+    async start(changes: Record<string, string> = {}) {
+      running = await startServerProcess({ ...env, ...changes, PORT: port });
       slot.up = true;
       void running.exited.then(([code]) => {
         if (slot.up) violation(`a server ended by itself, with status ${code}`);
         slot.up = false;
       });
     },
-    stop(signal: NodeJS.Signals) {
+    async stop(signal: NodeJS.Signals) {
+      if (!running || !slot.up) return;
+      const peak = Math.round(await peakMegabytes(running.pid));
+      if (peak) expectThat(peak < MEMORY_CAP_MB, `a server's memory peaked at ${peak} MB (under ${MEMORY_CAP_MB})`);
       slot.up = false;
       slot.life++;
-      return running?.stop(signal);
+      const status = await running.stop(signal);
+      if (signal === "SIGTERM" && status !== 0) violation("a server did not stop cleanly");
+    },
+    async restart(changes?: Record<string, string>) {
+      await slot.stop("SIGTERM");
+      await slot.start(changes);
     },
   };
   return slot;
@@ -36,6 +48,10 @@ async function serverSlot(env: Record<string, string>) {
 
 /** All that an operator would run, on loopback: PostgreSQL with fsync on, SMTP, two providers and two servers. */
 export async function prepareSite() {
+  // The servers run as a bundle, as an installed one does, so that their memory is their own and not a compiler's.
+  const bundle = packagePath(`.cache/faults-${process.pid}`);
+  process.env.TEST_ENTRIES = `${bundle}/entries`;
+  await bundleServer(process.env.TEST_ENTRIES);
   const cluster = await startCluster({ durable: true });
   const databaseUrl = await createDatabase(cluster.url);
   const folder = await mkdtemp(join(tmpdir(), "meetup-faults-"));
@@ -64,7 +80,7 @@ export async function prepareSite() {
       steady.stop();
       stalled.stop();
       await Promise.allSettled([mailbox.stop(), cluster.stop()]);
-      await rm(folder, { recursive: true, force: true });
+      await Promise.all([folder, bundle].map((path) => rm(path, { recursive: true, force: true })));
     },
   };
 }

@@ -35,7 +35,11 @@ export async function settleTown(databaseUrl: string) {
       partyId,
       eventIds,
       members: crowd.map(({ id, sessionToken }, n) => ({ id, sessionToken, chatId: pairs[n >> 1]!.conversationId })),
-      absent: absent.map(({ id }, n) => ({ email: `${id}@example.org`, chatId: absentMatches[n]!.conversationId })),
+      absent: absent.map(({ id, sessionToken }, n) => ({
+        sessionToken,
+        email: `${id}@example.org`,
+        chatId: absentMatches[n]!.conversationId,
+      })),
     };
   } finally {
     await server.stop();

@@ -1,12 +1,10 @@
 import { once } from "node:events";
-import { existsSync } from "node:fs";
-import { readFile } from "node:fs/promises";
 import { connect } from "node:net";
 import { bounds, routes } from "@meetup/contract";
 import { afterAll, afterEach, beforeAll, expect, test } from "vitest";
 import { apiClient, photoForm, plainPicture } from "../testing";
 import { matchUp } from "../testing/matching";
-import { startServerProcess } from "../testing/serverProcess";
+import { peakMegabytes, startServerProcess } from "../testing/serverProcess";
 import { startTestServer, type TestServer } from "../testing/testServer";
 
 const MB = 1024 * 1024;
@@ -19,12 +17,6 @@ let seeding: TestServer;
 let server: Awaited<ReturnType<typeof startServerProcess>>;
 let peakAtStart: number;
 
-/** Only Linux tells. Elsewhere the heap cap alone holds. */
-async function peakMegabytes() {
-  if (!existsSync("/proc/self/status")) return 0;
-  return Number(/VmHWM:\s*(\d+)/.exec(await readFile(`/proc/${server.pid}/status`, "utf8"))![1]) / 1024;
-}
-
 beforeAll(async () => {
   seeding = await startTestServer();
   server = await startServerProcess({
@@ -33,12 +25,12 @@ beforeAll(async () => {
     SMTP_URL: seeding.mailbox.url,
     NODE_OPTIONS: `--max-old-space-size=${HEAP_CAP_MB}`,
   });
-  peakAtStart = await peakMegabytes();
+  peakAtStart = await peakMegabytes(server.pid);
 });
 
 afterEach(async () => {
   await apiClient(server.url).call(routes.health);
-  expect((await peakMegabytes()) - peakAtStart).toBeLessThan(GROWTH_CAP_MB);
+  expect((await peakMegabytes(server.pid)) - peakAtStart).toBeLessThan(GROWTH_CAP_MB);
 });
 
 afterAll(async () => {

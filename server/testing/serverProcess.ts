@@ -1,5 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { existsSync } from "node:fs";
+import { readFile } from "node:fs/promises";
 import { createInterface } from "node:readline";
 import { packagePath } from "../src/infrastructure/paths";
 import { freePort } from "./ports";
@@ -52,4 +54,10 @@ export async function startServerProcess(env: Record<string, string>, { built = 
       return (await exited)[0] as number | null;
     },
   };
+}
+
+/** The most memory that a process has held. Only Linux tells: elsewhere it is 0. */
+export async function peakMegabytes(pid: number) {
+  if (!existsSync("/proc/self/status")) return 0;
+  return Number(/VmHWM:\s*(\d+)/.exec(await readFile(`/proc/${pid}/status`, "utf8"))![1]) / 1024;
 }

@@ -57,11 +57,23 @@ test.each([1, 5])(
 test.each([
   { size: 5000, workMs: 2 },
   { size: 300, workMs: 35 },
-])("a burst of $size, at $workMs ms each, is served whole", ({ size, workMs }) => {
+])("a burst of $size, at $workMs ms each, is served whole, with others arriving meanwhile", ({ size, workMs }) => {
   const { arrive, servedAfter, refusedAfter } = simulate(workMs);
   for (let arrivals = 0; arrivals < size; arrivals++) arrive();
-  vi.advanceTimersByTime(size * workMs + 100);
-  expect([servedAfter.length, refusedAfter.length]).toEqual([size, 0]);
+  for (let others = 0; others < size / 10; others++) {
+    vi.advanceTimersByTime(10 * workMs);
+    arrive();
+  }
+  vi.advanceTimersByTime(size * workMs);
+  expect([servedAfter.length, refusedAfter.length]).toEqual([size + size / 10, 0]);
+});
+
+test("a crowd in which each waits for their answer before asking again is served in order, however slow the machine", () => {
+  const { arrive, offer, servedAfter, refusedAfter } = simulate(20);
+  for (let arrivals = 0; arrivals < 300; arrivals++) arrive();
+  offer(1, 60);
+  expect(refusedAfter).toEqual([]);
+  expect(Math.max(...servedAfter)).toBeLessThanOrEqual(301 * 20);
 });
 
 test("nothing is done for a caller who has left, and nobody waits past the deadline", () => {

@@ -8,12 +8,12 @@ export type Admission = (arrival: Arrival) => void;
 export const ADMISSION = {
   /** Work is let in while fewer than this wait for a connection: enough to keep the pool busy. */
   poolBacklog: 10,
-  /** A queue that has not emptied for this long is no burst. It is served from its end, where callers still listen. */
-  burstMs: 1000,
-  /** A queue that stays longer than `overloadLength` for this long is overload, and each arrival pushes out the oldest. */
-  overloadMs: 1000,
+  /** Overload is a queue longer than this, whose head has waited `overloadMs`, and which is still growing. */
   overloadLength: 400,
-  /** Whoever has waited this long is told so, before the app gives up. */
+  overloadMs: 1000,
+  /** The longest wait during overload, which ends when nobody has been refused for `overloadMs`. */
+  overloadedWaitMs: 500,
+  /** The longest wait otherwise, which still leaves time to say so before the app gives up. */
   longestWaitMs: 12_000,
 };
 
@@ -21,29 +21,40 @@ const SWEEP_MS = 50;
 
 /**
  * Keeps the wait for the database in one queue in front of the work, where giving up costs nothing. It goes by that
- * queue alone and never by how slow the machine is, so a burst that has finished arriving is served whole.
+ * queue alone and never by how slow the machine is: a burst stops growing, and is then served whole and in order.
  */
 export function createAdmission(pool: pg.Pool): Admission {
   const queue: (Arrival & { since: number })[] = [];
-  let standingSince = 0;
-  let longSince = Infinity;
+  /** Since the queue was last empty or cut short. */
+  let greatestLength = 0;
+  let overloadedUntil = 0;
   let sweep: NodeJS.Timeout | undefined;
   let isDue = false;
 
   const hasRoom = (): boolean => pool.waitingCount < ADMISSION.poolBacklog;
 
+  function refuseOverdue(): void {
+    const now = performance.now();
+    const isOverloaded = now < overloadedUntil;
+    const cutoff = now - (isOverloaded ? ADMISSION.overloadedWaitMs : ADMISSION.longestWaitMs);
+    while (queue[0] && queue[0].since < cutoff) {
+      const overdue = queue.shift()!;
+      if (!overdue.isGone()) overdue.refuse();
+      greatestLength = queue.length;
+      if (isOverloaded) overloadedUntil = now + ADMISSION.overloadMs;
+    }
+  }
+
   function admit(): void {
     isDue = false;
-    const now = performance.now();
-    while (queue[0] && now - queue[0].since > ADMISSION.longestWaitMs) refuseOldest();
+    refuseOverdue();
     // A few at a time, since work that first reads its body does not show in the pool's backlog at once.
     for (let started = 0; started < ADMISSION.poolBacklog && queue.length > 0 && hasRoom();) {
-      const next = now - standingSince > ADMISSION.burstMs ? queue.pop()! : queue.shift()!;
+      const next = queue.shift()!;
       if (next.isGone()) continue;
       next.start();
       started++;
     }
-    if (queue.length < ADMISSION.overloadLength / 2) longSince = Infinity;
     if (queue.length === 0) clearInterval(sweep);
     else if (hasRoom()) admitSoon();
   }
@@ -54,25 +65,19 @@ export function createAdmission(pool: pg.Pool): Admission {
     setImmediate(admit);
   }
 
-  function refuseOldest(): void {
-    const oldest = queue.shift()!;
-    if (!oldest.isGone()) oldest.refuse();
-  }
-
   pool.on("acquire", admitSoon);
 
   return (arrival) => {
-    if (queue.length === 0 && hasRoom()) return arrival.start();
-    const now = performance.now();
     if (queue.length === 0) {
-      standingSince = now;
-      clearInterval(sweep);
+      if (hasRoom()) return arrival.start();
+      greatestLength = 0;
       sweep = setInterval(admit, SWEEP_MS).unref();
     }
-    if (queue.push({ ...arrival, since: now }) <= ADMISSION.overloadLength) return;
-    longSince = Math.min(longSince, now);
-    if (now - longSince < ADMISSION.overloadMs) return;
-    // Two, so that what piled up before the overload was noticed goes too.
-    for (let refused = 0; refused < 2 && queue.length > ADMISSION.overloadLength; refused++) refuseOldest();
+    const now = performance.now();
+    if (queue.push({ ...arrival, since: now }) <= greatestLength) return;
+    greatestLength = queue.length;
+    if (queue.length > ADMISSION.overloadLength && now - queue[0]!.since > ADMISSION.overloadMs) {
+      overloadedUntil = now + ADMISSION.overloadMs;
+    }
   };
 }

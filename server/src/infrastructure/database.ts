@@ -1,10 +1,10 @@
 import { EventEmitter } from "node:events";
-import pLimit from "p-limit";
 import pg from "pg";
 import type { Sql } from "sql-template-tag";
 import { collectAnnouncements, publish, type Announcer } from "./announcements";
 import { isOutage, SQL_STATE, sqlState } from "./databaseErrors";
 import { ABANDONED_TRANSACTION_MS, IDLE_CONNECTION_MS, type Deadlines } from "./deadlines";
+import { createLockRetrier } from "./lockWaits";
 import type { Log } from "./log";
 
 export { default as sql, empty, join, raw, type Sql } from "sql-template-tag";
@@ -81,13 +81,11 @@ function poolOptionsFor({ statementMs, connectionMs, lock }: Deadlines): pg.Pool
     onConnect: (client) =>
       client.query(`
         SET statement_timeout = ${statementMs}; SET lock_timeout = ${lock?.tryMs ?? 0};
-        SET idle_in_transaction_session_timeout = ${Math.max(ABANDONED_TRANSACTION_MS, lock?.tryMs ?? statementMs)}`),
+        SET idle_in_transaction_session_timeout = ${ABANDONED_TRANSACTION_MS}`),
   };
 }
 
 const DEADLOCK_TRIES = 3;
-// Whatever waits for held rows shares this many connections, and leaves the rest to everyone else.
-const LOCK_WAITERS_AT_ONCE = 3;
 
 type DatabaseOptions = { embedded?: boolean; poolSize?: number; deadlines?: Deadlines };
 
@@ -114,7 +112,7 @@ export function openDatabase(
   const embeddedCommits: Database["embeddedCommits"] = new EventEmitter();
   const inUse = new Set<pg.PoolClient>();
   pool.on("acquire", (client) => inUse.add(client)).on("release", (_, client) => inUse.delete(client));
-  const lockWaiters = pLimit(LOCK_WAITERS_AT_ONCE);
+  const retryingLocks = createLockRetrier(deadlines?.lock?.totalMs ?? 0);
 
   function execute(client: pg.PoolClient, { text, values }: Sql): Promise<pg.QueryResult> {
     return client.query({ text, values, name: !embedded && values.length > 0 ? statementName(text) : undefined });
@@ -130,19 +128,6 @@ export function openDatabase(
       throw error;
     } finally {
       client.release(broken);
-    }
-  }
-
-  async function retryingLocks<Result>(use: (client: pg.PoolClient) => Promise<Result>): Promise<Result> {
-    const giveUpAt = performance.now() + (deadlines?.lock?.totalMs ?? 0);
-    let attempt = withConnection(use);
-    for (;;) {
-      try {
-        return await attempt;
-      } catch (error) {
-        if (sqlState(error) !== SQL_STATE.lockTimeout || performance.now() > giveUpAt) throw error;
-        attempt = lockWaiters(() => (performance.now() > giveUpAt ? Promise.reject(error) : withConnection(use)));
-      }
     }
   }
 
@@ -166,9 +151,11 @@ export function openDatabase(
   }
 
   return {
-    ...queriesOn((query) => retryingLocks((client) => execute(client, query))),
-    transaction: (work, { retryLocks } = { retryLocks: true }) =>
-      (retryLocks ? retryingLocks : withConnection)((client) => commit(client, work)),
+    ...queriesOn((query) => retryingLocks(() => withConnection((client) => execute(client, query)))),
+    transaction(work, { retryLocks } = { retryLocks: true }) {
+      const attempt = (): ReturnType<typeof work> => withConnection((client) => commit(client, work));
+      return retryLocks ? retryingLocks(attempt) : attempt();
+    },
     pool,
     url,
     embedded,

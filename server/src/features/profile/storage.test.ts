@@ -1,5 +1,5 @@
 import { existsSync } from "node:fs";
-import { mkdir, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { mkdir, readdir, rm, writeFile } from "node:fs/promises";
 import { connect } from "node:net";
 import { join } from "node:path";
 import { routes } from "@meetup/contract";
@@ -8,6 +8,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { apiClient, photoForm, plainPicture, testServer, type TestMember, type TestServer } from "../../../testing";
 import { addCrowd } from "../../../testing/crowd";
 import { servedProcess } from "../../../testing/operator";
+import { peakMegabytes } from "../../../testing/serverProcess";
 import { sql } from "../../infrastructure/database";
 import { HOUR } from "../../infrastructure/time";
 
@@ -75,16 +76,14 @@ async function watchedServer(members: number) {
     sessionToken,
     ...apiClient(server.url, sessionToken),
   }));
-  const megabytes = async (field: string) =>
-    Number(new RegExp(`${field}:\\s*(\\d+)`).exec(await readFile(`/proc/${server.pid}/status`, "utf8"))![1]) / 1024;
   await bystander!.call(routes.uploadPhoto, await smallPhoto());
-  const before = await megabytes("VmHWM");
+  const before = await peakMegabytes(server.pid);
   return {
     server,
     callers,
     bystander: bystander!,
     receiving: async () => (await readdir(join(dataDir, "uploads"))).length,
-    addedMegabytes: async () => (await megabytes("VmHWM")) - before,
+    addedMegabytes: async () => (await peakMegabytes(server.pid)) - before,
   };
 }
 
