@@ -164,6 +164,7 @@ test.each([
   ["12 Main St", "12 Main Street, Springfield, IL 62701", true],
   ["40 N 1st Ave", "Back Room, 40 North First Avenue", true],
   ["Hauptstraße 5", "Hauptstr. 5, 10115 Berlin", true],
+  ["5 Corners Gallery, 12 Oak St", "12 Oak Street", true],
   ["Main Street", "Main St, Springfield", true],
   ["12 Main St", "14 Main St", false],
   ["12 North Oak St", "12 North Elm St", false],

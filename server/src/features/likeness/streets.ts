@@ -43,6 +43,8 @@ function keyOfPart(part: string): string {
 export const streetKey = memoized((address: string): string => {
   if (!/\d/.test(address)) return "";
   const parts = address.split(/,| [-–] /, 3);
+  // A venue's name can begin with a number too: "5 Corners Gallery, 12 Oak St".
+  if (/^ ?\d{1,4} \D+ (?:st|street|ave|avenue|rd|road|blvd|dr|drive)\b/i.test(parts[1] ?? "")) parts.shift();
   // A later part that ends in a number is more often a region and its postcode than a street.
   const keys = parts.map((part, index) => (index === 0 || /^ ?\d|\p{Ll}\.? \d/u.test(part) ? keyOfPart(part) : ""));
   return keys.find(Boolean) ?? "";

@@ -11,6 +11,7 @@ test.each([
   ],
   ["***Bring shoes.** Free\\! 5\\-7pm **cut sh", "Bring shoes. Free! 5-7pm cut sh"],
   ["**Owls: *Dusk*** on Friday\\, 8pm", "Owls: Dusk on Friday, 8pm"],
+  ["\u001b[32mGreen\u001b[0m", "Green"],
   ["M*A*S*H, f**k, 2 * 3, @the_night_owls, #1", "M*A*S*H, f**k, 2 * 3, @the_night_owls, #1"],
   ["[**Map**](https://example.org/a_b_c) ![](https://example.org/i.png)", "Map (https://example.org/a_b_c)"],
   ["**[www.example.org](https://www.example.org/)**", "https://www.example.org/"],

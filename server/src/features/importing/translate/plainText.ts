@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from "node:util";
 import { withoutHtml } from "./html";
 import { unwrappedJson, withoutLeftovers } from "./leftovers";
 import { withoutMarkdown } from "./markdown";
@@ -17,7 +18,7 @@ function shortened(text: string, longest: number): string {
 
 function showable(text: string): string {
   if (!BEYOND_ASCII.test(text)) return text;
-  return text
+  return stripVTControlCharacters(text)
     .replace(UNSHOWABLE, "")
     .normalize()
     .replace(/\r\n?/g, "\n")
