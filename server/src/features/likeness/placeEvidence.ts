@@ -2,12 +2,13 @@ import { distanceKm } from "../../infrastructure/geo";
 import { foldText } from "../../infrastructure/text";
 import type { Comparable } from "./comparable";
 import { streetKey, streetOf } from "./streets";
-import { namesAgree, readVenueName, roomsIn, venueKey } from "./venueNames";
+import { areOfOneKind, namesAgree, readVenueName, roomsIn, venueKey } from "./venueNames";
 import { holds, shared } from "./words";
 
 /** No two listings of one event lie further apart, even when one is placed only by its city. */
 export const SAME_EVENT_KM = 60;
 const SAME_BUILDING_KM = 0.1;
+const NEXT_DOOR_KM = 0.3;
 // Providers place one venue this far apart, some by its postcode.
 const SAME_VENUE_KM = 3;
 // A town's centre, or a postcode's, can be this far from a door in it.
@@ -22,7 +23,7 @@ export type PlaceEvidence =
   | "linked"
   /** One gives no place. */
   | "unknown"
-  /** One gives an address, and the other only another name. */
+  /** Two names, which may be a hall and the centre that it is in. */
   | "doubtful"
   | "different";
 
@@ -79,13 +80,14 @@ export function weighPlaces(a: Comparable, b: Comparable): PlaceEvidence {
     return km > OTHER_TOWN_KM && reachKm(a, b) < SAME_EVENT_KM ? "doubtful" : "unknown";
   }
   // A corner has two addresses.
-  if (oneName) return bothExact && km > 3 * SAME_BUILDING_KM ? "different" : "doubtful";
+  if (oneName) return bothExact && km > NEXT_DOOR_KM ? "different" : "doubtful";
 
   const isRoomOf = (room: Comparable, venue: Comparable): boolean => !hasDoor(room) && isRunBy(room, venue);
   if (isRoomOf(a, b) || isRoomOf(b, a)) return inOtherRooms(a, b) ? "different" : "same";
   if (speaksOf(a, b) || speaksOf(b, a)) return "linked";
   const isVague = (one: Comparable): boolean => readVenueName(one.venueName).isVague;
-  if (hasDoor(a) && hasDoor(b)) return "different";
+  const areApart = bothExact ? km > NEXT_DOOR_KM && !isVague(a) && !isVague(b) : street !== "" && otherStreet !== "";
+  if (areApart || (bothExact && twoStreets) || areOfOneKind(a.venueName, b.venueName)) return "different";
   if (hasDoor(a) || hasDoor(b)) return isVague(a) || isVague(b) ? "linked" : "doubtful";
   return isVague(a) !== isVague(b) ? "doubtful" : "different";
 }

@@ -13,6 +13,7 @@ const TITLE_POINTS: Record<TitleEvidence["fit"], number> = {
   extends: 4,
   overlaps: 3,
   touches: 1,
+  siblings: 0,
   different: 0,
 };
 const TIME_POINTS: Record<TimeEvidence, number> = {
@@ -63,8 +64,10 @@ function pointsAcrossSources(one: Entry, other: Entry): number {
   const tellingPoints = telling > 0 ? Math.min(telling, MOST_TELLING) : place === "same" ? 0 : COMMONPLACE_POINTS;
   const points = TITLE_POINTS[fit] + TIME_POINTS[time] + PLACE_POINTS[place] + tellingPoints;
   const mayBeTwoShowings = time === "late" && !isBill(titleOf(one)) && !isBill(titleOf(other));
-  const needsDoor = (time === "late" || time === "halfDay") && place !== "same";
-  return fit === "touches" || mayBeTwoShowings || needsDoor ? Math.min(points, SAME_EVENT_POINTS - 1) : points;
+  const needsDoor = (time === "late" || time === "halfDay" || fit === "touches") && place !== "same";
+  const needsHour = fit === "touches" && time !== "same";
+  const isDoubtful = fit === "siblings" || mayBeTwoShowings || needsDoor || needsHour;
+  return isDoubtful ? Math.min(points, SAME_EVENT_POINTS - 1) : points;
 }
 
 /** A source that gives two times means two showings, and one that gives two titles or places mostly means two events. */

@@ -11,6 +11,8 @@ export type TitleEvidence = {
     | "overlaps"
     /** They share a word that tells, and little else. */
     | "touches"
+    /** They open alike, and then each names an act of its own. */
+    | "siblings"
     | "different";
   /** How many of the shared words tell this event from others. */
   telling: number;
@@ -34,6 +36,10 @@ function added(title: TitleWords, other: TitleWords, role: TitlePart["role"]): s
 
 /** Whether a word that one adds makes it another event: an after-party, a sequel, a class for beginners. */
 export function setsApart(title: TitleWords, other: TitleWords): boolean {
+  // A team's schedule leaves out whose sport it is where that goes without saying.
+  const isOnlyFor = (sex: string, one: TitleWords, rest: TitleWords): boolean =>
+    one.words.includes(sex) && !rest.words.includes(sex);
+  if (isOnlyFor("men", title, other) && isOnlyFor("women", other, title)) return true;
   return title.parts.some(({ role, words }) => {
     const extra = words.filter((word) => !other.words.includes(word));
     const last = extra.at(-1) ?? "";
@@ -85,8 +91,9 @@ function fitOfOverlap(one: TitleWords, other: TitleWords, core: string[], ofPlac
   const fewestOwn = Math.min(...names.map((words) => tellingOf(words).length));
   // "Trivia Night" and "Tuesday Trivia".
   if (act.length === 0) return fewestOwn === 0 && core.some((word) => PASTIMES.has(word)) ? "overlaps" : "different";
-  // "Riverside Series: Owls" and "Riverside Series: Larks" each name an act of their own.
-  if (hasSubtitle(one) && hasSubtitle(other) && names.every((words) => words.length > 0)) return "touches";
+  // "Riverside Series: Owls" and "Riverside Series: Larks".
+  if (hasSubtitle(one) && hasSubtitle(other) && names.every((words) => words.length > 0))
+    return both.every(([title]) => shared(title.parts[0]?.words ?? [], core).length > 0) ? "siblings" : "touches";
 
   const isAct = act.length > 1 || both.every(([title]) => billsAlone(title, act, ofPlace));
   if (isAct && fewestOwn === 0) {
@@ -111,7 +118,13 @@ export function weighTitles(one: TitleWords, other: TitleWords, a: Comparable, b
   const [short, long] = one.words.length <= other.words.length ? [one, other] : [other, one];
   if (common.length < short.words.length) {
     const core = common.filter((word) => !ofPlace.includes(word));
-    return { fit: fitOfOverlap(one, other, core, ofPlace), telling };
+    const fit = fitOfOverlap(one, other, core, ofPlace);
+    if (fit !== "touches") return { fit, telling };
+    // Words from the middle of both titles are more often a neighbourhood's or a sponsor's than the event's.
+    const areAName =
+      one.words[0] === other.words[0] ||
+      one.parts.concat(other.parts).some(({ words }) => isWithin(core, words) && isWithin(words, core));
+    return { fit, telling: Math.min(telling, areAName ? tellingOf(core).length : 1) };
   }
   // One word proves little, unless it stands alone: "Cam - The Slow Down Tour", but not "Cam Cole".
   return { fit: common.length > 1 || billsAlone(long, common, ofPlace) ? "extends" : "touches", telling };

@@ -18,7 +18,7 @@ const NOISE = wordSet(`the a an and n of in at on with w x v vs versus feat ft f
 // Words that make another event of the same name.
 export const DISTINGUISHING =
   stems(`afterparty after pre preparty preshow aftershow early late matinee workshop masterclass
-  class rehearsal soundcheck greet tribute kids junior teen youth women men beginner intermediate advanced volunteer
+  class rehearsal soundcheck greet tribute kids junior teen youth beginner intermediate advanced volunteer
   audition tailgate vip jv ii iii iv`);
 // What many venues put on at one hour, under any brand.
 export const PASTIMES = stems(`trivia quiz karaoke bingo yoga pilates zumba mic storytime meditation brunch happy
@@ -46,7 +46,8 @@ const PREFIX = /\b(bi|semi|pre|co|non)-(?=\p{L}{3})/giu;
 // The first group parts the acts of a bill; the rest part a title from its subtitle.
 const BREAK =
   /( w\/ ?| (?:w|with|feat\.?|ft\.?|featuring|x|\+) | ?\/+ ?|[,;] )|[:|()[\]"“”•~]|[-–—] | [-–—@]| (?:at|live|presents?) /i;
-const TOUR = /\b(?:tour|tournee|anniversary|years of|album|release|celebrat\w+|(?:presented|hosted|sponsored) by)\b/i;
+const TOUR =
+  /\b(?:tour|touring|tournee|anniversary|years of|album|release|celebrat\w+|(?:presented|hosted|sponsored) by)\b/i;
 const SIMPLE = /^[A-Za-z]+(?: [A-Za-z]+)*$/;
 
 // Most titles are a few plain words, with nothing to take out or part.

@@ -20,6 +20,11 @@ const ROOM =
 const TROUPE =
   /\b(?:players|productions?|presents|ensemble|orchestra|symphony|choir|society|opera|ballet|collective|(?:theat(?:er|re)|dance) company)\b/;
 
+// So large that a listing which names it has not said where to go.
+const GROUNDS = /^(?:downtown\b|university of )|\b(?:university|college|campus|downtown)$/;
+// Two of one kind show the same film, or hold the same class, at the same hour.
+const RIVALS = wordSet("cinema kino theater library branch pub bar tavern brewing church");
+
 export function venueKey(name: string): string {
   return foldText(name).replace(/^the /, "");
 }
@@ -30,7 +35,7 @@ export const readVenueName = memoized((name): VenueName => {
   const key = venueKey(name);
   const words = key.split(" ").flatMap((word) => (!word || FILLER.has(word) ? [] : (SPELLINGS.get(word) ?? word)));
   const telling = words.filter((word) => !KINDS.has(word));
-  return { words, telling, isVague: telling.length === 0 || ROOM.test(key) || TROUPE.test(key) };
+  return { words, telling, isVague: telling.length === 0 || ROOM.test(key) || TROUPE.test(key) || GROUNDS.test(key) };
 });
 
 /** "SU Cinema" for "State University Cinema", and "MoMA" for "Museum of Modern Art", which keeps a filler's letter. */
@@ -59,6 +64,10 @@ export function namesAgree(one: string, other: string, town = ""): boolean {
     return telling.length > 0 && isWithin(telling, long.telling) && shared(short.words, long.words).length > 1;
   }
   return fitsIn(a, b) || fitsIn(b, a) || abbreviates(a, b, other) || abbreviates(b, a, one);
+}
+
+export function areOfOneKind(one: string, other: string): boolean {
+  return shared(readVenueName(one).words, readVenueName(other).words).some((word) => RIVALS.has(word));
 }
 
 const ROOM_LABEL =
