@@ -74,7 +74,7 @@ export async function overload({ servers: [server] }: Site, town: Town) {
   expectAnswers("reads 5 s after", await fromEighty(server, town, routes.listEvents), 200, IN_TIME_MS);
 }
 
-export async function heldRow({ databaseUrl, servers: [server] }: Site, town: Town) {
+export async function lockedRow({ databaseUrl, servers: [server] }: Site, town: Town) {
   const holder = new pg.Client(databaseUrl);
   await holder.connect();
   const party = { params: { id: town.partyId } };

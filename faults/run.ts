@@ -7,7 +7,7 @@ import { audit, auditOutages, unreadMails } from "./audit";
 import { announce, counts, violation, violations, within } from "./findings";
 import { startLoad } from "./load";
 import { switchOnPhone, type Phone } from "./phone";
-import { heldRow, overload, silentDatabase } from "./pressure";
+import { lockedRow, overload, silentDatabase } from "./pressure";
 import { attempt } from "./requests";
 import { prepareSite, type Site } from "./site";
 import { settleTown, type Town } from "./town";
@@ -69,7 +69,7 @@ async function outages(site: Site, town: Town, phones: Phone[]) {
   ]);
 }
 
-const FAULTS = { outages, overload, "held-row": heldRow, "silent-database": silentDatabase };
+const FAULTS = { outages, overload, "locked-row": lockedRow, "silent-database": silentDatabase };
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(FAULTS);
 if (chosen.some((name) => !(name in FAULTS))) {
   console.error(`Name any of these faults, or none for all: ${Object.keys(FAULTS).join(", ")}.`);

@@ -114,8 +114,8 @@ test("a photo past 10 MB or 50 megapixels is refused", async () => {
 });
 
 /** Makes one call more than the limit, all at once, and expects exactly one refusal, which names the limit. */
-async function expectLimit(limit: number, call: (turn: number) => Promise<Response>) {
-  const responses = await Promise.all(Array.from({ length: limit + 1 }, (_, turn) => call(turn)));
+async function expectLimit(limit: number, call: (index: number) => Promise<Response>) {
+  const responses = await Promise.all(Array.from({ length: limit + 1 }, (_, index) => call(index)));
   const refusals = await Promise.all(responses.filter(({ ok }) => !ok).map((response) => response.json()));
   expect(refusals).toEqual([{ error: { code: "rate_limited", message: expect.stringContaining(String(limit)) } }]);
 }
@@ -127,28 +127,30 @@ test("the 301st swipe of a minute is refused", async () => {
   );
 });
 
-test("the 201st new mark of a day is refused, and not stored", async () => {
+test("a new mark past the limit of a day is refused, and not stored", async () => {
   const ada = apiClient(server.url, (await seeding.addMember()).sessionToken);
   const events = await Promise.all(Array.from({ length: bounds.marksPerDay + 1 }, () => seeding.addEvent()));
-  await expectLimit(bounds.marksPerDay, (turn) =>
-    ada.send(routes.markEvent, { params: { id: events[turn] }, body: { kind: "going" } }),
+  await expectLimit(bounds.marksPerDay, (index) =>
+    ada.send(routes.markEvent, { params: { id: events[index] }, body: { kind: "going" } }),
   );
   expect((await ada.call(routes.exportAccount)).interests).toHaveLength(bounds.marksPerDay);
 });
 
 test("the 11th report of a day is refused", async () => {
   const { send, ben } = await addCaller();
-  await expectLimit(bounds.reportsPerDay, () => send(routes.report, { body: { targetId: ben.id, reason: "spam" } }));
+  await expectLimit(bounds.reportsPerDay, (index) =>
+    send(routes.report, { body: { targetId: ben.id, reason: "spam", note: `Message ${index}` } }),
+  );
 });
 
 test("the 301st message of a minute is refused, and the 300 before it are stored", async () => {
   const ada = await addCaller();
   const device = await ada.connect();
-  for (let turn = 0; turn <= bounds.messagesPerMinute; turn++) {
+  for (let index = 0; index <= bounds.messagesPerMinute; index++) {
     device.send("message:send", {
       conversationId: ada.conversationId,
       text: "x".repeat(bounds.messageText),
-      clientId: `${turn}`,
+      clientId: `${index}`,
     });
   }
   expect(await device.next("error")).toEqual({

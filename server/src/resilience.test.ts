@@ -21,7 +21,7 @@ const PATIENTLY = { timeout: 45_000, interval: 100 };
 const NO_HURRY = { deadlines: { lock: { tryMs: 100, totalMs: 50_000 } } };
 
 /** Takes a lock from outside, as a long import or an operator's session would. Resolves to its release. */
-async function hold({ db }: TestServer, lock: Sql) {
+async function takeLock({ db }: TestServer, lock: Sql) {
   const client = new pg.Client(db.url);
   await client.connect();
   onTestFinished(() => client.end());
@@ -45,27 +45,27 @@ async function countOf({ db }: TestServer, eventId: string) {
 test("marks do not wait for an import that is changing their event, and its count catches up", async () => {
   const server = await testServer();
   const [eventId, ana, ben] = await Promise.all([server.addEvent(), server.addMember(), server.addMember()]);
-  let release = await hold(server, sql`UPDATE events SET title = 'Changed'`);
+  let release = await takeLock(server, sql`UPDATE events SET title = 'Changed'`);
   await Promise.all([ana, ben].map((member) => member.call(routes.markEvent, going(eventId))));
   await server.runJob("settle-counts");
   await release();
   await server.runJob("settle-counts");
   expect(await countOf(server, eventId)).toBe(2);
 
-  release = await hold(server, sql`UPDATE events SET title = 'Changed again'`);
+  release = await takeLock(server, sql`UPDATE events SET title = 'Changed again'`);
   await ana.call(routes.unmarkEvent, { params: { id: eventId } });
   await release();
   await ben.call(routes.unmarkEvent, { params: { id: eventId } });
   expect(await countOf(server, eventId)).toBe(0);
 });
 
-test("while 40 marks wait for a held event row, health, reads and other marks are answered", async () => {
+test("while 40 marks wait for a locked event row, health, reads and other marks are answered", async () => {
   const server = await testServer(NO_HURRY);
-  const [heldId, otherId, bystander] = await Promise.all([server.addEvent(), server.addEvent(), server.addMember()]);
+  const [lockedId, otherId, bystander] = await Promise.all([server.addEvent(), server.addEvent(), server.addMember()]);
   const crowd = await addCrowd(server, otherId, 40);
-  const release = await hold(server, sql`SELECT FROM events WHERE id = ${heldId} FOR UPDATE`);
+  const release = await takeLock(server, sql`SELECT FROM events WHERE id = ${lockedId} FOR UPDATE`);
   let answered = 0;
-  const marks = crowd.map((member) => member.call(routes.markEvent, going(heldId)).finally(() => answered++));
+  const marks = crowd.map((member) => member.call(routes.markEvent, going(lockedId)).finally(() => answered++));
   await untilBlocked(server);
 
   await Promise.all(crowd.map((member) => member.call(routes.readAccount)));
@@ -75,13 +75,13 @@ test("while 40 marks wait for a held event row, health, reads and other marks ar
 
   await release();
   await Promise.all(marks);
-  expect(await countOf(server, heldId)).toBe(40);
+  expect(await countOf(server, lockedId)).toBe(40);
 });
 
-test("a request that needs a held row is told to come back once its deadline has passed", async () => {
+test("a request that needs a locked row is told to come back once its deadline has passed", async () => {
   const server = await testServer({ deadlines: { lock: { tryMs: 100, totalMs: 300 } } });
   const [eventId, member] = await Promise.all([server.addEvent(), server.addMember()]);
-  await hold(server, sql`SELECT FROM events FOR UPDATE`);
+  await takeLock(server, sql`SELECT FROM events FOR UPDATE`);
 
   const response = await member.send(routes.markEvent, going(eventId));
 
@@ -90,8 +90,8 @@ test("a request that needs a held row is told to come back once its deadline has
 });
 
 test.each(["row", "commit"])(
-  "with one chat's %s held, other chats go on, and its own keep their order",
-  async (held) => {
+  "with one chat's %s stuck, other chats go on, and its own keep their order",
+  async (stuckAt) => {
     const server = await testServer(NO_HURRY);
     const [stuck, free] = await Promise.all([addPair(server), addPair(server)]);
     const [stuckSocket, freeSocket] = await Promise.all([stuck.ana.connect(), free.ana.connect()]);
@@ -103,7 +103,7 @@ test.each(["row", "commit"])(
       FOR EACH ROW WHEN (NEW.conversation_id = '${stuck.chatId}') EXECUTE FUNCTION stall()`),
     );
     const row = sql`SELECT FROM conversations WHERE id = ${stuck.chatId} FOR UPDATE`;
-    const release = await hold(server, held === "row" ? row : sql`SELECT pg_advisory_xact_lock(1)`);
+    const release = await takeLock(server, stuckAt === "row" ? row : sql`SELECT pg_advisory_xact_lock(1)`);
     const texts = ["One", "Two", "Three"];
 
     for (const text of texts) {

@@ -22,7 +22,7 @@ import { freePort } from "./ports";
 
 export const TEST_SECRET = "a secret that only tests use, 32+";
 
-/** For a test that stages a race: a request then waits at a held lock, with its own locks, until it is let go. */
+/** For a test that stages a race: a request then waits at a lock, with its own locks, until it is let go. */
 export const WAITING_AT_LOCKS: TestServerOptions = { deadlines: { lock: undefined, statementMs: 60_000 } };
 
 export type TestServerOptions = {

@@ -23,8 +23,8 @@ export type Transaction = Queries & Announcer;
 
 export type Database = Queries & {
   /**
-   * After a deadlock, or on meeting a held lock, `work` is rolled back and runs again: keep side effects outside.
-   * With `retryLocks: false` a held lock is the caller's to handle.
+   * After a deadlock, or on meeting a locked row, `work` is rolled back and runs again: keep side effects outside.
+   * With `retryLocks: false` a locked row is the caller's to handle.
    */
   transaction: <Result>(
     work: (tx: Transaction) => Promise<Result>,

@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
 import { SQL_STATE, sqlState } from "./databaseErrors";
 
-// Whatever waits for held rows shares this many connections, and leaves the rest to everyone else.
+// Whatever waits for locked rows shares this many connections, and leaves the rest to everyone else.
 const WAITERS_AT_ONCE = 3;
 
 export type LockRetrier = <Result>(attempt: () => Promise<Result>) => Promise<Result>;

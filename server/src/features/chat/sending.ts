@@ -24,7 +24,7 @@ export type MessageIntake = {
   drained: () => Promise<void>;
 };
 
-/** Messages that arrive while one commit is on its way share the next. A chat that is held up delays only itself. */
+/** Messages that arrive while one commit is on its way share the next. A chat that is stuck delays only itself. */
 export function createMessageIntake({ db, clock, throttle, log }: Services): MessageIntake {
   /** Each chat that has a write under way, with the messages that came for it since. This keeps them in order. */
   const waitingByChat = new Map<string, Submission[]>();
@@ -57,7 +57,7 @@ export function createMessageIntake({ db, clock, throttle, log }: Services): Mes
     try {
       await commit(batch, false);
     } catch (error) {
-      // One chat's held row or deleted member failed them all, so each goes again by itself.
+      // One chat's locked row or deleted member failed them all, so each goes again by itself.
       if (!isOutage(error)) return void (await Promise.all([...byChat].map(writeAlone)));
       refuseAll(batch, error);
     }

@@ -83,7 +83,7 @@ function startDevice(member: TestMember, groupId: string, urls: string[], onAckn
   }
 
   void (async () => {
-    for (let turn = 0; !stopped; turn++) await useServer(urls[turn % urls.length]!).catch(() => undefined);
+    for (let attempt = 0; !stopped; attempt++) await useServer(urls[attempt % urls.length]!).catch(() => undefined);
   })();
   onTestFinished(() => void (stopped = true));
   return { groupId, seen, acknowledged, faults, drop: () => drop() };
@@ -101,8 +101,8 @@ test(
 
     let total = 0;
     const devices = trios.flatMap(({ ana, ben, cleo, groupId }, group) =>
-      [ana, ben, cleo].map((member, seat) => {
-        const urls = (group + seat) % 2 ? [doomed.url, survivor.url] : [survivor.url, doomed.url];
+      [ana, ben, cleo].map((member, index) => {
+        const urls = (group + index) % 2 ? [doomed.url, survivor.url] : [survivor.url, doomed.url];
         return startDevice(member, groupId, urls, () => {
           if (++total % 50 === 0) devices[(total / 50) % devices.length]!.drop();
           if (total === 4000) void doomed.stop("SIGKILL");

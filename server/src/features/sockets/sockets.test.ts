@@ -186,9 +186,9 @@ test("requests that offer HTTP/2, as Java's client does, are answered as plain o
   const agent = new Agent({ keepAlive: true, maxSockets: 1 });
   const headers = { connection: "Upgrade, HTTP2-Settings", upgrade: "h2c", "content-type": "application/json" };
 
-  for (let turn = 0; turn < 15; turn++) {
+  for (let index = 0; index < 15; index++) {
     const call = request(server.url + routes.requestCode.path, { method: "POST", headers, agent });
-    const [response] = await once(call.end(JSON.stringify({ email: `sample${turn}@example.org` })), "response");
+    const [response] = await once(call.end(JSON.stringify({ email: `sample${index}@example.org` })), "response");
     expect(await json(response)).toEqual({ expiresInSeconds: 600 });
   }
 });
