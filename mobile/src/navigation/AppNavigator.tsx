@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { useEffect, type ReactElement } from "react";
+import { memo, useEffect, type ReactElement } from "react";
 import { palette } from "@/constants/tokens";
-import { useStage } from "@/features/account/hooks/useStage";
+import { useStage, type Stage } from "@/features/account/hooks/useStage";
 import { StartingScreen } from "@/features/account/screens/StartingScreen";
 import { finishSignOuts } from "@/features/auth/services/signOut.service";
 import { linking, navigationRef } from "./linking";
@@ -17,10 +17,7 @@ const colours = {
 const documentTitle = { enabled: false };
 
 /** The only place that picks a flow. Links are read once the member is in, so a shared one survives sign-in. */
-export function AppNavigator(): ReactElement {
-  const stage = useStage();
-  // At each stage, since signing in or out empties the cache and with it a try that is waiting for the network.
-  useEffect(() => void finishSignOuts(), [stage]);
+const Flow = memo(function Flow({ stage }: { stage: Stage }): ReactElement {
   if (stage === "starting") return <StartingScreen />;
   if (stage === "ready") {
     return (
@@ -40,4 +37,12 @@ export function AppNavigator(): ReactElement {
       {stage === "signedOut" ? <SignInFlow /> : <OnboardingFlow step={stage} />}
     </NavigationContainer>
   );
+});
+
+export function AppNavigator(): ReactElement {
+  const stage = useStage();
+  // At each stage, since signing in or out empties the cache and with it a try that is waiting for the network.
+  useEffect(() => void finishSignOuts(), [stage]);
+  // Memoised, or each change of the account would render every screen again.
+  return <Flow stage={stage} />;
 }

@@ -1,14 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
-import { useLiveAccount } from "@/features/account/hooks/useLiveAccount";
-import { useLiveChats } from "@/features/chat/hooks/useLiveChats";
-import { useLiveEvents } from "@/features/events/hooks/useEvents";
-import { useFreshPosition } from "@/features/location/hooks/useFreshPosition";
-import { useSwipeOutbox } from "@/features/matching/hooks/useSwipeOutbox";
-import { NewMatchScreen } from "@/features/matching/screens/NewMatchScreen";
-import { useBackgroundCheck } from "@/features/notifications/hooks/useBackgroundCheck";
-import { usePush } from "@/features/notifications/hooks/usePush";
-import { useReminders } from "@/features/notifications/hooks/useReminders";
+import { BehindTheScreens } from "./BehindTheScreens";
 import { HomeTabs } from "./HomeTabs";
 import { later } from "./later";
 import { stackOptions } from "./stack";
@@ -17,14 +9,6 @@ import type { MemberRoutes } from "./types";
 const Stack = createNativeStackNavigator<MemberRoutes>();
 
 export function MemberFlow(): ReactElement {
-  useLiveAccount();
-  useFreshPosition();
-  useLiveEvents();
-  useLiveChats();
-  useSwipeOutbox();
-  usePush();
-  useReminders();
-  useBackgroundCheck();
   return (
     <>
       <Stack.Navigator screenOptions={stackOptions}>
@@ -42,7 +26,7 @@ export function MemberFlow(): ReactElement {
         <Stack.Screen name="Review" component={later("ReviewScreen")} />
         <Stack.Screen name="DeleteAccount" component={later("DeleteAccountScreen")} />
       </Stack.Navigator>
-      <NewMatchScreen />
+      <BehindTheScreens />
     </>
   );
 }

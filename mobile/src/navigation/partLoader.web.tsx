@@ -1,4 +1,3 @@
-import { useIsFetching } from "@tanstack/react-query";
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
@@ -6,13 +5,12 @@ import { Blank } from "@/components/feedback/Blank";
 import { Waiting } from "@/components/feedback/Waiting";
 import { Button } from "@/components/ui/Button";
 import { palette } from "@/constants/tokens";
+import { useFirstLull } from "@/hooks/useFirstLull";
 import { useOnline } from "@/hooks/useOnline";
 import type * as Parts from "./laterParts";
 
 // There is one later download and not one a screen, since Expo loads whatever two of them share at the start.
 // Suspense is not used either: it holds a fallback for 300 ms, however soon the code is there.
-
-const QUIET_MS = 400;
 
 const useDownload = create<{ parts?: typeof Parts; failed?: boolean }>(() => ({}));
 
@@ -49,18 +47,13 @@ export function WhileLoading(): ReactElement {
   );
 }
 
-function DownloadWhenQuiet(): null {
-  const quiet = useIsFetching() === 0;
-  useEffect(() => {
-    const timer = quiet ? setTimeout(() => void download(), QUIET_MS) : undefined;
-    return () => clearTimeout(timer);
-  }, [quiet]);
-  return null;
-}
-
 /** Fetches the rest of the app once the first screen has its data. */
-export function Preloader(): ReactElement | null {
-  return useLaterParts() ? null : <DownloadWhenQuiet />;
+export function Preloader(): null {
+  const due = useFirstLull();
+  useEffect(() => {
+    if (due) void download();
+  }, [due]);
+  return null;
 }
 
 const styles = StyleSheet.create({ cover: { position: "absolute", inset: 0, backgroundColor: palette.page } });

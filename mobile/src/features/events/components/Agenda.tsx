@@ -1,10 +1,10 @@
 import type { EventSummary } from "@meetup/contract";
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SectionHeading } from "@/components/ui/Section";
 import { space } from "@/constants/tokens";
-import { underDayHeadings } from "@/features/events/services/agenda";
+import { underDayHeadings, type AgendaItem } from "@/features/events/services/agenda";
 
 type Props<Event> = {
   events: Event[];
@@ -32,6 +32,17 @@ export function Agenda<Event extends EventSummary>({
   onEndReached,
 }: Props<Event>): ReactElement {
   const items = useMemo(() => underDayHeadings(events, now), [events, now]);
+  const renderItem = useCallback(
+    ({ item }: { item: AgendaItem<Event> }) =>
+      typeof item === "string" ? (
+        <View style={styles.heading}>
+          <SectionHeading>{item}</SectionHeading>
+        </View>
+      ) : (
+        <View style={styles.event}>{renderEvent(item)}</View>
+      ),
+    [renderEvent],
+  );
   if (events.length === 0) {
     return (
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
@@ -45,15 +56,9 @@ export function Agenda<Event extends EventSummary>({
       data={items}
       keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
       getItemType={(item) => typeof item}
-      renderItem={({ item }) =>
-        typeof item === "string" ? (
-          <View style={styles.heading}>
-            <SectionHeading>{item}</SectionHeading>
-          </View>
-        ) : (
-          <View style={styles.event}>{renderEvent(item)}</View>
-        )
-      }
+      renderItem={renderItem}
+      // A phone's own default. A browser's is twice that, all drawn before the first paint.
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       refreshing={refreshing && onRefresh !== undefined}
       onRefresh={onRefresh}

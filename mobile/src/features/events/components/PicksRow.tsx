@@ -1,12 +1,16 @@
 import type { PickedEvent } from "@meetup/contract";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Copy } from "@/components/ui/Copy";
 import { palette, radius, size, space } from "@/constants/tokens";
+import { useFirstLull } from "@/hooks/useFirstLull";
 import { shortStart } from "@/features/events/services/eventTimes";
 import { dotted, hostOf, howFar } from "@/features/events/services/wording";
 import { EventArt } from "./EventArt";
+
+// These fill the widest column.
+const DRAWN_AT_ONCE = 3;
 
 function PickCard({ pick, onPress }: { pick: PickedEvent; onPress: () => void }): ReactElement {
   return (
@@ -33,7 +37,8 @@ function PickCard({ pick, onPress }: { pick: PickedEvent; onPress: () => void })
 type Props = { picks: PickedEvent[] | "loading"; onOpen: (eventId: string) => void };
 
 /** While it loads it holds its room, so that the list below does not jump under a thumb. */
-export function PicksRow({ picks, onOpen }: Props): ReactElement | null {
+export const PicksRow = memo(function PicksRow({ picks, onOpen }: Props): ReactElement | null {
+  const drawn = useFirstLull() ? undefined : DRAWN_AT_ONCE;
   if (picks.length === 0) return null;
   return (
     <View style={styles.section}>
@@ -43,11 +48,11 @@ export function PicksRow({ picks, onOpen }: Props): ReactElement | null {
       <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
         {picks === "loading"
           ? [1, 2].map((key) => <View key={key} style={[styles.card, styles.waiting]} />)
-          : picks.map((pick) => <PickCard key={pick.id} pick={pick} onPress={() => onOpen(pick.id)} />)}
+          : picks.slice(0, drawn).map((pick) => <PickCard key={pick.id} pick={pick} onPress={() => onOpen(pick.id)} />)}
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { gap: space.small, paddingVertical: space.small },

@@ -33,12 +33,13 @@ export function useBrowsing(location: LocationSetting, wanted: Filters, now: num
   const listedOffset = events?.[0]?.currentOffsetMinutes ?? offsetMinutes;
   if (listedOffset !== offsetMinutes) setOffsetMinutes(listedOffset);
 
+  const today = useMemo(() => atVenue(now, offsetMinutes).startOf("day"), [now, offsetMinutes]);
   const worthPicking = (rows?.shown.length ?? 0) > SHORT_LIST;
   return {
     list,
     filters: saved?.filters ?? wanted,
     rows,
     picks: worthPicking ? (picks.data ?? (picks.isLoading ? "loading" : [])) : [],
-    today: atVenue(now, offsetMinutes).startOf("day"),
+    today,
   };
 }

@@ -1,5 +1,6 @@
 import type { EventSummary, LocationSetting } from "@meetup/contract";
-import { useState, type ReactElement } from "react";
+import { useCallback, useMemo, useState, type ReactElement } from "react";
+import useLatestCallback from "use-latest-callback";
 import { NotLoaded } from "@/components/feedback/Loaded";
 import { useAction, type Action } from "@/hooks/useAction";
 import { useOnline } from "@/hooks/useOnline";
@@ -17,7 +18,7 @@ import { PicksRow } from "@/features/events/components/PicksRow";
 import { useBrowsing } from "@/features/events/hooks/useBrowsing";
 import { useOtherDates, useSuggestions } from "@/features/events/hooks/useEvents";
 import { useNow } from "@/features/events/hooks/useNow";
-import { toggleWhen, type Filters } from "@/features/events/services/filters";
+import { toggleWhen, type Filters, type When } from "@/features/events/services/filters";
 import { whyEmpty } from "@/features/events/services/wording";
 
 type Props = {
@@ -39,7 +40,22 @@ export function EventResults({ navigation, location, refresh, onApply, onOpenFil
   const [show, setShow] = useState<EventSummary>();
   const dates = useOtherDates(show);
 
-  const openEvent = (eventId: string): void => navigation.navigate("Event", { eventId });
+  // These keep their identity, so that a reply or a keystroke does not draw every day and tile again.
+  const when = useMemo(() => ({ range: filters.range, day: filters.day }), [filters.range, filters.day]);
+  const chooseWhen = useLatestCallback((chosen: When) => onApply(toggleWhen(filters, chosen)));
+  const openMonth = useCallback(() => setChoosingDay(true), []);
+  const openEvent = useLatestCallback((eventId: string) => navigation.navigate("Event", { eventId }));
+  const renderEvent = useCallback(
+    (event: EventSummary) => (
+      <EventTile
+        event={event}
+        now={now}
+        onPress={() => openEvent(event.id)}
+        onMoreDates={rows?.withMoreDates.has(event.id) ? () => setShow(event) : undefined}
+      />
+    ),
+    [now, rows, openEvent],
+  );
   // Joins a fetch that is under way, where the default would cancel it.
   const loadMore = (): void => void list.fetchNextPage({ cancelRefetch: false });
 
@@ -63,13 +79,7 @@ export function EventResults({ navigation, location, refresh, onApply, onOpenFil
 
   return (
     <>
-      <DayStrip
-        today={today}
-        chosen={filters}
-        disabled={!online}
-        onChoose={(when) => onApply(toggleWhen(filters, when))}
-        onOpenMonth={() => setChoosingDay(true)}
-      />
+      <DayStrip today={today} chosen={when} disabled={!online} onChoose={chooseWhen} onOpenMonth={openMonth} />
       <FilterChips filters={filters} disabled={!online} onApply={onApply} onOpenSheet={onOpenFilters} />
       {rows ? (
         <Agenda
@@ -77,14 +87,7 @@ export function EventResults({ navigation, location, refresh, onApply, onOpenFil
           key={JSON.stringify([location.mode, location.cityId, filters])}
           events={rows.shown}
           now={now}
-          renderEvent={(event) => (
-            <EventTile
-              event={event}
-              now={now}
-              onPress={() => openEvent(event.id)}
-              onMoreDates={rows.withMoreDates.has(event.id) ? () => setShow(event) : undefined}
-            />
-          )}
+          renderEvent={renderEvent}
           header={<PicksRow picks={picks} onOpen={openEvent} />}
           empty={empty}
           footer={

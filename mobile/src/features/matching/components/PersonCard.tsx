@@ -1,5 +1,5 @@
 import type { Card, Decision } from "@meetup/contract";
-import { useCallback, type ReactElement } from "react";
+import { memo, useCallback, useDeferredValue, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useReducedMotion, type SharedValue } from "react-native-reanimated";
@@ -24,7 +24,7 @@ type Props = {
   onGone: (card: Card) => void;
 };
 
-function Stamp({ decision, x }: { decision: Decision; x: SharedValue<number> }): ReactElement {
+const Stamp = memo(function Stamp({ decision, x }: { decision: Decision; x: SharedValue<number> }): ReactElement {
   const like = decision === "like";
   const fade = useAnimatedStyle(() => ({
     opacity: Math.min(1, Math.max(0, (like ? x.get() : -x.get()) / DECIDING_POINTS)),
@@ -37,16 +37,26 @@ function Stamp({ decision, x }: { decision: Decision; x: SharedValue<number> }):
       </Copy>
     </Animated.View>
   );
-}
+});
 
 /** The photo takes what room the words leave. Where they need more, the card scrolls. */
-export function PersonCard({ card, height, onTop, canDecide, verdict, onDecide, onGone }: Props): ReactElement {
+export const PersonCard = memo(function PersonCard({
+  card,
+  height,
+  onTop,
+  canDecide,
+  verdict,
+  onDecide,
+  onGone,
+}: Props): ReactElement {
   const { pan, x } = useFling({
     enabled: onTop && canDecide,
     verdict,
     onDecide: useCallback((decision: Decision) => onDecide(card, decision), [card, onDecide]),
     onGone: useCallback(() => onGone(card), [card, onGone]),
   });
+  // Only a card that can move needs its stamps, and not in the frame that brings it to the top.
+  const stamped = useDeferredValue(onTop || verdict !== undefined);
   const tilts = !useReducedMotion();
   const follow = useAnimatedStyle(() => ({
     transform: [{ translateX: x.get() }, { rotate: `${tilts ? x.get() / POINTS_PER_DEGREE : 0}deg` }],
@@ -71,11 +81,11 @@ export function PersonCard({ card, height, onTop, canDecide, verdict, onDecide, 
           </View>
         </GestureDetector>
       </ScrollView>
-      <Stamp decision="like" x={x} />
-      <Stamp decision="pass" x={x} />
+      {stamped && <Stamp decision="like" x={x} />}
+      {stamped && <Stamp decision="pass" x={x} />}
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

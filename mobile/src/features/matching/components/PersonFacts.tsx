@@ -1,5 +1,5 @@
 import { tagLabel, type InterestKind, type Person } from "@meetup/contract";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "@/components/ui/Badge";
 import { ChoiceFace } from "@/components/ui/Choice";
@@ -12,7 +12,13 @@ function sharedLine(count: number): string {
 }
 
 /** Name, age, bio and tags, with the shared ones first and tinted. */
-export function PersonFacts({ person, kind }: { person: Person; kind?: InterestKind }): ReactElement {
+export const PersonFacts = memo(function PersonFacts({
+  person,
+  kind,
+}: {
+  person: Person;
+  kind?: InterestKind;
+}): ReactElement {
   const { displayName, age, bio, tags, sharedTags } = person;
   return (
     <View style={styles.facts}>
@@ -38,7 +44,7 @@ export function PersonFacts({ person, kind }: { person: Person; kind?: InterestK
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   facts: { gap: space.small, padding: space.card },

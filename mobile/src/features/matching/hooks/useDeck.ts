@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useOnline } from "@/hooks/useOnline";
 import { useServerEvent } from "@/hooks/useServerEvent";
@@ -34,9 +34,11 @@ export function useDeck(eventId: string): OpenDeck {
   useServerEvent("event:changed", (changed) => changed.eventId === eventId && deck.recheck());
   useEffect(() => onSwipeRefused((swipe) => swipe.eventId === eventId && deck.recheck()), [deck, eventId]);
 
+  // Deferred, so that the requests start after the next card is shown.
+  const cards = useDeferredValue(state.cards);
   useEffect(() => {
-    for (const { photos } of state.cards.slice(0, PHOTOS_AHEAD)) photos.slice(0, 1).forEach(prefetchPicture);
-  }, [state.cards]);
+    for (const { photos } of cards.slice(0, PHOTOS_AHEAD)) photos.slice(0, 1).forEach(prefetchPicture);
+  }, [cards]);
 
   return { ...deck, ...state, canUndo, heldUp };
 }

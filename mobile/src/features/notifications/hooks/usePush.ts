@@ -32,9 +32,8 @@ export function useRegisteredForPush(): boolean {
   return useQuery({ queryKey: ["pushToken"], queryFn: registerForPush, staleTime: "static" }).isSuccess;
 }
 
-/** Registers for push, raises what arrives, and follows taps. */
+/** Raises what arrives, and follows taps. */
 export function usePush(): void {
-  useRegisteredForPush();
   useEffect(() => pushService.onReceive(raise), []);
   useEffect(() => onNotificationTap(open), []);
 }
