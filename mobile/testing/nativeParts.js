@@ -48,6 +48,7 @@ jest.mock("expo-network", () => ({
 jest.mock("expo-linking", () => ({
   createURL: (path) => `eventmeetup:/${path}`,
   getLinkingURL: jest.fn(() => null),
+  useLinkingURL: () => require("expo-linking").getLinkingURL(),
   clearInitialURL: jest.fn(),
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => undefined),

@@ -1,7 +1,7 @@
 // Everything that the first screen can do without. A new screen gets a line here, and `later("Name")` in its stack.
 // Nothing else imports this file or, on the way to the first screen, anything in it.
 export { SheetStack } from "@/components/ui/SheetStack";
-export { AgeScreen } from "@/features/account/screens/AgeScreen";
+export { AgeScreen } from "@/features/auth/screens/AgeScreen";
 export { ChatScreen } from "@/features/chat/screens/ChatScreen";
 export { GroupMembersScreen } from "@/features/chat/screens/GroupMembersScreen";
 export { InboxScreen } from "@/features/chat/screens/InboxScreen";

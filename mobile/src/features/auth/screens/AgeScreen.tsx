@@ -8,7 +8,7 @@ import { useSubmit } from "@/hooks/useSubmit";
 import type { SetupProps } from "@/navigation/types";
 import { PageLinks } from "@/features/auth/components/PageLinks";
 import { signOut } from "@/features/auth/services/signOut.service";
-import { BirthDateFields, type DateParts } from "@/features/account/components/BirthDateFields";
+import { BirthDateFields, type DateParts } from "@/features/auth/components/BirthDateFields";
 import { confirmAge } from "@/features/account/services/account.service";
 
 export function AgeScreen({ navigation }: SetupProps<"Age">): ReactElement {
