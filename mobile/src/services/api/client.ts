@@ -35,7 +35,7 @@ async function renew({ refreshToken }: Tokens): Promise<void> {
 }
 
 /** Replaces a session token that the server refused. Callers that fail together share one refresh. */
-export async function renewSession(refusedToken: string): Promise<void> {
+async function renewSession(refusedToken: string): Promise<void> {
   const { tokens } = useSession.getState();
   if (tokens?.sessionToken !== refusedToken) return;
   await (renewal ??= renew(tokens).finally(() => (renewal = undefined)));

@@ -26,7 +26,7 @@ export async function lockConversations(tx: Queries, condition: Sql): Promise<st
   return rows.map(({ id }) => id);
 }
 
-export function conversationsOf(userId: string): Sql {
+function conversationsOf(userId: string): Sql {
   return sql`(SELECT conversation_id FROM conversation_members WHERE user_id = ${userId} AND left_at IS NULL)`;
 }
 
