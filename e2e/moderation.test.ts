@@ -64,6 +64,9 @@ test("a moderator removes content, suspends from the queue, and lifts the suspen
   await button(page, "Hidden and suspended").click();
   await expect(button(page, "Reinstate Ben")).toBeVisible();
   await inspect(page, "restrictions");
+  await button(page, "See report Ben").click();
+  await expect(words(page, "Please stop")).toBeVisible();
+  await button(page, "Back").click();
   await agree(page, "Reinstate Ben", "Reinstate");
   await expect(button(page, "Reinstate Ben")).toBeHidden();
   expect((await moderator.call(routes.listRestrictions)).items).toMatchObject([{ userId: longNamed.id }]);

@@ -2,12 +2,11 @@ import type { Restriction } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { Blank } from "@/components/feedback/Blank";
 import { PagedList } from "@/components/feedback/PagedList";
-import { IconButton } from "@/components/ui/IconButton";
 import { Page } from "@/components/ui/Page";
 import { useAction } from "@/hooks/useAction";
 import type { SettingsTabProps } from "@/navigation/types";
 import { ask } from "@/services/questions";
-import { UndoCard } from "@/features/safety/components/UndoCard";
+import { PersonActionsCard } from "@/features/safety/components/PersonActionsCard";
 import { dayOf, reasonLabels } from "@/features/safety/services/wording";
 import { useRestrictions } from "@/features/moderation/hooks/useModeration";
 import { liftRestriction } from "@/features/moderation/services/moderation.service";
@@ -38,24 +37,22 @@ export function RestrictionsScreen({ navigation }: SettingsTabProps<"Restriction
           />
         }
       >
-        {(item) => (
-          <UndoCard
-            key={item.id}
-            name={item.displayName}
-            detail={`${WORDS[item.kind].state} on ${dayOf(item.createdAt)} · ${reasonLabels[item.reason]}`}
-            verb={WORDS[item.kind].verb}
-            disabled={lift.disabled}
-            onUndo={() => void askToLift(item)}
-          >
-            {item.reportId && (
-              <IconButton
-                icon="document-text-outline"
-                label={`Report about ${item.displayName}`}
-                onPress={() => item.reportId && navigation.navigate("Review", { reportId: item.reportId })}
-              />
-            )}
-          </UndoCard>
-        )}
+        {(item) => {
+          const { reportId } = item;
+          const seeReport = (): void => (reportId ? navigation.navigate("Review", { reportId }) : undefined);
+          return (
+            <PersonActionsCard
+              key={item.id}
+              name={item.displayName}
+              about={reasonLabels[item.reason]}
+              when={`${WORDS[item.kind].state} on ${dayOf(item.createdAt)}`}
+              actions={[
+                { label: "See report", disabled: !reportId, onPress: seeReport },
+                { label: WORDS[item.kind].verb, disabled: lift.disabled, onPress: () => void askToLift(item) },
+              ]}
+            />
+          );
+        }}
       </PagedList>
     </Page>
   );

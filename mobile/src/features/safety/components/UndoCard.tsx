@@ -1,24 +1,16 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { RowWords } from "@/components/ui/Row";
 
-type Props = {
-  name: string;
-  detail?: string;
-  verb: string;
-  disabled: boolean;
-  onUndo: () => void;
-  children?: ReactNode;
-};
+type Props = { name: string; detail?: string; verb: string; disabled: boolean; onUndo: () => void };
 
-/** Someone who is blocked, hidden or suspended, with the button that ends it. */
-export function UndoCard({ name, detail, verb, disabled, onUndo, children }: Props): ReactElement {
+/** Someone who is blocked, with the button that ends it. */
+export function UndoCard({ name, detail, verb, disabled, onUndo }: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <RowWords label={name} detail={detail} />
-      {children}
       <Button kind="outline" label={verb} aria-label={`${verb} ${name}`} disabled={disabled} onPress={onUndo} />
     </Card>
   );

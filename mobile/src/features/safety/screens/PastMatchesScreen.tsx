@@ -5,9 +5,10 @@ import { PagedList } from "@/components/feedback/PagedList";
 import { Copy } from "@/components/ui/Copy";
 import { Page } from "@/components/ui/Page";
 import type { SettingsTabProps } from "@/navigation/types";
-import { PastMatchCard } from "@/features/safety/components/PastMatchCard";
+import { PersonActionsCard } from "@/features/safety/components/PersonActionsCard";
 import { askToBlock, useBlock } from "@/features/safety/hooks/useBlock";
 import { usePastMatches } from "@/features/safety/hooks/useSafetyLists";
+import { momentOf } from "@/features/safety/services/wording";
 
 export function PastMatchesScreen({ navigation }: SettingsTabProps<"PastMatches">): ReactElement {
   const pastMatches = usePastMatches();
@@ -29,16 +30,20 @@ export function PastMatchesScreen({ navigation }: SettingsTabProps<"PastMatches"
           />
         }
       >
-        {(past) => {
-          const { targetId, displayName, conversationId } = past;
+        {({ targetId, displayName, conversationId, event, inGroup, createdAt, endedAt, blocked }) => {
           const person = { id: targetId, displayName };
+          const report = (): void => navigation.navigate("Report", { targetId, name: displayName, conversationId });
+          const askAndBlock = (): void => void askToBlock(person).then((agreed) => agreed && block.run(person));
           return (
-            <PastMatchCard
+            <PersonActionsCard
               key={conversationId + targetId}
-              past={past}
-              disabled={block.disabled}
-              onReport={() => navigation.navigate("Report", { targetId, name: displayName, conversationId })}
-              onBlock={() => void askToBlock(person).then((agreed) => agreed && block.run(person))}
+              name={displayName}
+              about={event.title}
+              when={`${inGroup ? "In your group from" : "Matched"} ${momentOf(createdAt)}\nEnded ${momentOf(endedAt)}`}
+              actions={[
+                { label: "Report", onPress: report },
+                { label: blocked ? "Blocked" : "Block", disabled: blocked || block.disabled, onPress: askAndBlock },
+              ]}
             />
           );
         }}
