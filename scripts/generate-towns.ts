@@ -95,7 +95,7 @@ const areaNames = [
   ...[...new Set(places.map(({ countryCode }) => countryCode))].map((code) => ({ code, names: countryNames(code) })),
   ...[...regionNames].map(([code, name]) => ({
     code,
-    names: [name, regionLetters(code), PRESS_ABBREVIATIONS[code] ?? ""],
+    names: [name, regionLetters(code), ...(PRESS_ABBREVIATIONS[code]?.split(" ") ?? [])],
   })),
 ];
 const regions = areaNames.flatMap(({ code, names }) =>

@@ -22,8 +22,8 @@ export function regionLetters(code: string): string {
 
 /** As newspapers and sports schedules write them. */
 export const PRESS_ABBREVIATIONS: Record<string, string> = {
-  "US.AL": "Ala", "US.AZ": "Ariz", "US.AR": "Ark", "US.CA": "Calif", "US.CO": "Colo", "US.CT": "Conn", "US.DE": "Del",
-  "US.FL": "Fla", "US.IL": "Ill", "US.IN": "Ind", "US.KS": "Kan", "US.MA": "Mass", "US.MI": "Mich", "US.MN": "Minn",
-  "US.MS": "Miss", "US.MT": "Mont", "US.NE": "Neb", "US.NV": "Nev", "US.OK": "Okla", "US.OR": "Ore", "US.TN": "Tenn",
-  "US.TX": "Tex", "US.WA": "Wash", "US.WV": "WVa", "US.WI": "Wis", "US.WY": "Wyo", "CA.08": "Ont", "CA.10": "Que",
+  "US.AL": "Ala", "US.AZ": "Ariz", "US.AR": "Ark", "US.CA": "Calif Cal", "US.CO": "Colo", "US.CT": "Conn", "US.DE": "Del",
+  "US.FL": "Fla", "US.IL": "Ill", "US.IN": "Ind", "US.KS": "Kan Kans", "US.MA": "Mass", "US.MI": "Mich", "US.MN": "Minn",
+  "US.MS": "Miss", "US.MT": "Mont", "US.NE": "Neb Nebr", "US.NV": "Nev", "US.OK": "Okla", "US.OR": "Ore Oreg", "US.PA": "Penn", "US.TN": "Tenn",
+  "US.TX": "Tex", "US.WA": "Wash", "US.WV": "WVa", "US.WI": "Wis Wisc", "US.WY": "Wyo", "CA.08": "Ont", "CA.10": "Que",
 }; // prettier-ignore

@@ -3,7 +3,7 @@ import { fileUnder } from "../../infrastructure/memo";
 import { houseNumbersDiffer, streetKey } from "./streets";
 import { readVenueName, venueKey } from "./venueNames";
 
-export type KnownVenue = Point & { venueName: string; addressText: string };
+type KnownVenue = Point & { venueName: string; addressText: string };
 
 type Named = Pick<KnownVenue, "venueName" | "addressText">;
 

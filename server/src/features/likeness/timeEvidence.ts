@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE } from "../../infrastructure/time";
 import type { Comparable } from "./comparable";
 
 /** One source gives the time of the doors, and another that of the show. */
-export const DOORS_TO_SHOW_MS = 90 * MINUTE;
+const DOORS_TO_SHOW_MS = 90 * MINUTE;
 const ROUNDING_MS = 15 * MINUTE;
 const DOORS_TO_MAIN_ACT_MS = 2 * HOUR;
 const LONGEST_WAIT_MS = 4 * HOUR;

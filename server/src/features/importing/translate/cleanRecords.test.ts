@@ -53,7 +53,7 @@ describe("times", () => {
   });
 
   test("a capped feed says nothing of its last date or later", () => {
-    const records = [{ providerId: "a", title: "Quiz", start: "2030-07-01T18:00Z" }];
+    const records = [{ providerId: "a", title: "Quiz", start: "2030-07-01T18:00Z", end: "2030-07-05T18:00Z" }];
     const coverOf = (extent: "whole" | "capped" | "partial") =>
       cleanRecords({ records, extent }, { entry: entryWith(), now }).covers;
     expect(coverOf("capped")).toEqual({ from: now.getTime(), until: Date.parse("2030-07-01T18:00Z") });

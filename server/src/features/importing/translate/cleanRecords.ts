@@ -11,7 +11,7 @@ import { memoized } from "../../../infrastructure/memo";
 import { soundsOnline } from "./online";
 import { placeRecords, type Place } from "./places";
 import { plainLine, plainText } from "./plainText";
-import { daysOf, LONGEST_SPAN_DAYS } from "./spans";
+import { daysOf, isLaterDay, LONGEST_SPAN_DAYS } from "./spans";
 import { isZone, parseTime, settleTimes } from "./times";
 import { readNotice, whyUnwanted, withNoticeInBrackets, withoutLinks } from "./titles";
 
@@ -133,7 +133,11 @@ function recordCleaner(input: CleanInput, { entry, now }: CleanContext): RecordC
 function coverage(extent: Fetched["extent"], events: Listing[], now: Date): Span | null {
   // Feeds drop what has begun, and an unchanged one was read up to a day ago.
   const [from, horizon] = [now.getTime(), importWindow(now).until - DAY];
-  const lastStart = events.reduce((last, { startsAt }) => Math.max(last, startsAt), from);
+  // A span's later days say nothing of how far the feed reaches.
+  const lastStart = events.reduce(
+    (last, { providerId, startsAt }) => (isLaterDay(providerId) ? last : Math.max(last, startsAt)),
+    from,
+  );
   const until = { whole: horizon, capped: Math.min(horizon, lastStart), partial: from }[extent];
   return until > from ? { from, until } : null;
 }
