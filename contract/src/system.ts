@@ -1,6 +1,8 @@
 import * as z from "zod";
 import type { RouteTable } from "./route";
 
+export const DEFAULT_SERVICE_NAME = "Event Meetup";
+
 export const systemRoutes = {
   health: {
     method: "GET",
@@ -13,6 +15,7 @@ export const systemRoutes = {
       problem: z.string().optional(),
       /** True under `demo`, where codes are printed in the terminal and not mailed. */
       demo: z.boolean(),
+      serviceName: z.string(),
     }),
   },
 } as const satisfies RouteTable;

@@ -12,6 +12,12 @@ import { serveWebApp } from "./infrastructure/http/webApp";
 import { Refusal } from "./infrastructure/refusal";
 import type { Services } from "./infrastructure/services";
 
+declare module "fastify" {
+  interface FastifyInstance {
+    serviceName: string;
+  }
+}
+
 /** Builds the server without listening. */
 export async function buildApp(services: Services, features: Feature[]): Promise<FastifyInstance> {
   const { log, settings } = services;
@@ -27,6 +33,7 @@ export async function buildApp(services: Services, features: Feature[]): Promise
   addSecurityHeaders(app.server, settings.publicUrl);
   drainOnClose(app);
   shedLoad(app, services);
+  app.decorate("serviceName", settings.serviceName);
   app.decorateRequest("viewer");
   app.setErrorHandler(sendFailure);
   app.setNotFoundHandler((request, reply) =>

@@ -1,7 +1,7 @@
 import { setMaxListeners } from "node:events";
 import type { AddressInfo } from "node:net";
 import { buildApp } from "./app";
-import { keepWatch } from "./features/system";
+import { keepWatch, requireSameSecretKey } from "./features/system";
 import { createAdmission } from "./infrastructure/admission";
 import { createThrottle } from "./infrastructure/allowances";
 import { openDatabase, type Database } from "./infrastructure/database";
@@ -45,6 +45,8 @@ export async function startServer({
 }: ServerParts): Promise<RunningServer> {
   const { db, log, mailer } = parts;
   await migrate(db);
+  const keyedHash = keyedHasher(secretKey);
+  await requireSameSecretKey(db, keyedHash);
   const poolWith = (poolSize: number, deadlines: Deadlines): Database =>
     db.embedded ? db : openDatabase(db.url, log, { poolSize, deadlines });
   const requestDb = poolWith(REQUEST_CONNECTIONS, requestDeadlines);
@@ -56,7 +58,7 @@ export async function startServer({
     admit: createAdmission(requestDb.pool),
     // A job's statement may take minutes, so its own deadline would be slow to tell that it has gone silent too.
     hub: createHub(db, log, jobDb.interrupt),
-    keyedHash: keyedHasher(secretKey),
+    keyedHash,
     mailKinds: features.flatMap((feature) => feature.mails ?? []),
     throttle: createThrottle(),
     stopping: stopper.signal,

@@ -64,6 +64,7 @@ export async function startTestServer({
     settings: {
       dataDir,
       publicUrl: url,
+      serviceName: "Event Meetup",
       contactEmail: "help@example.org",
       trustedProxies: LOOPBACK_RANGES,
       demo: false,

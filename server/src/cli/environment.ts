@@ -1,5 +1,5 @@
 import { resolve } from "node:path";
-import { emailAddress, signInCode } from "@meetup/contract";
+import { DEFAULT_SERVICE_NAME, emailAddress, signInCode } from "@meetup/contract";
 import * as z from "zod";
 import { LOOPBACK_RANGES } from "../infrastructure/networks";
 import { CommandFailure } from "./failure";
@@ -31,6 +31,11 @@ export const commonVariables = z.object({
     .string()
     .default(".data")
     .transform((path) => resolve(path)),
+  SERVICE_NAME: z
+    .string()
+    .regex(/^\P{Cc}{1,40}$/u, need("a name of at most 40 characters, on one line"))
+    .default(DEFAULT_SERVICE_NAME),
+  LEGAL_DIR: z.string().optional(),
   SOURCES_FILE: z.string().optional(),
   TICKETMASTER_API_KEY: z.string().optional(),
   TRUSTED_PROXIES: z

@@ -1,5 +1,7 @@
-import { mkdir } from "node:fs/promises";
+import { mkdir, readdir } from "node:fs/promises";
 import type * as z from "zod";
+import { LEGAL_FILES } from "../features/pages";
+import { WrongSecretKey } from "../features/system";
 import { isOutage } from "../infrastructure/database";
 import type { Settings } from "../infrastructure/services";
 import { startServer, type RunningServer, type ServerParts } from "../server";
@@ -25,6 +27,8 @@ export async function launch(
   const settings: Settings = {
     storeApps: id ? { id, appleTeamId, androidFingerprints } : undefined,
     storeReview: email && code ? { email, code } : undefined,
+    serviceName: env.SERVICE_NAME,
+    legalDir: env.LEGAL_DIR,
     dataDir: env.DATA_DIR,
     trustedProxies: env.TRUSTED_PROXIES,
     sourcesFile: env.SOURCES_FILE,
@@ -34,6 +38,7 @@ export async function launch(
     demo,
   };
   if (env.SOURCES_FILE) await readSources(env.SOURCES_FILE);
+  if (env.LEGAL_DIR) await requireLegalTexts(env.LEGAL_DIR);
   await prepareDataDir(env.DATA_DIR);
   // pg-boss does not await its note that a job has ended, so an outage at that moment would end the process.
   process.on("unhandledRejection", (err) => {
@@ -50,6 +55,7 @@ export async function launch(
       scheduled: true,
     });
   } catch (error) {
+    if (error instanceof WrongSecretKey) throw new CommandFailure(error.message);
     const { syscall, code, message } = error as NodeJS.ErrnoException;
     // The migration runner passes on only the text of PostgreSQL's error.
     if (/permission denied for (schema|database)/.test(message)) {
@@ -62,6 +68,15 @@ export async function launch(
       `Could not listen on ${env.HOST}:${env.PORT} (${code}). Stop what uses it, or set PORT or HOST.`,
     );
   }
+}
+
+/** Otherwise a wrong folder or file name would show members our texts in place of the operator's. */
+async function requireLegalTexts(folder: string): Promise<void> {
+  const files = await readdir(folder).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new CommandFailure(`LEGAL_DIR cannot be read (${code}). Set it to the folder of your legal texts.`);
+  });
+  const stray = files.find((name) => !/^\.|~$/.test(name) && !LEGAL_FILES.includes(name.toLowerCase()));
+  if (stray) throw new CommandFailure(`No page shows ${stray} in LEGAL_DIR. The names are ${LEGAL_FILES.join(", ")}.`);
 }
 
 export async function prepareDataDir(dataDir: string): Promise<void> {

@@ -36,7 +36,11 @@ test("two servers start at once on an empty database, run every job, and add no 
   expect(await db.many(sql`SELECT name FROM migrations GROUP BY name HAVING count(*) > 1`)).toEqual([]);
   expect(await db.many(sql`SELECT id FROM users UNION ALL SELECT id FROM events`)).toEqual([]);
   for (const server of servers) {
-    expect(await server.stranger.call(routes.health)).toEqual({ status: "ok", demo: false });
+    expect(await server.stranger.call(routes.health)).toEqual({
+      status: "ok",
+      demo: false,
+      serviceName: "Event Meetup",
+    });
     expect(await server.stop()).toBe(0);
     expect(server.logLines.filter((line) => JSON.parse(line).level > 30)).toEqual([]);
   }

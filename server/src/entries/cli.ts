@@ -19,6 +19,11 @@ program
   .description("run the service on PostgreSQL and SMTP")
   .action(async () => (await import("../cli/serve")).serve());
 
+program
+  .command("check")
+  .description("check an installation: database, key, mail, photos, and the way in through PUBLIC_URL")
+  .action(async () => (await import("../cli/check")).checkInstallation());
+
 const moderator = program.command("moderator").description("give or take the moderator role");
 moderator
   .command("add <email>")

@@ -14,6 +14,10 @@ export type Settings = {
   /** Without a trailing slash. */
   publicUrl: string;
   contactEmail: string;
+  /** On pages and in mail. */
+  serviceName: string;
+  /** Holds the operator's own terms and policies. */
+  legalDir?: string;
   /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
   /** An address that signs in with a fixed code, for the stores' reviewers. */

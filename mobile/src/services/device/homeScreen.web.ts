@@ -7,7 +7,7 @@ type InstallPrompt = Event & { prompt: () => Promise<unknown> };
 const IPHONE_STEPS = [
   "1. In Safari, tap Share. It may be under the ··· button.",
   "2. Scroll down and tap Add to Home Screen.",
-  "3. Tap Add, open Event Meetup and sign in once more.",
+  "3. Tap Add, open the new icon and sign in once more.",
 ].join("\n\n");
 const OTHER_STEPS = "Open your browser’s menu, and choose Install or Add to Home screen.";
 

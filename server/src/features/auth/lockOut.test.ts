@@ -110,7 +110,7 @@ test("with mail down, members hear the truth, the operator is told, and no allow
 
   await workingMailbox(server.mailbox.port);
   for (let times = 0; times < 4; times++) expect(await owner.ask()).toBe(200);
-  expect(await server.stranger.call(routes.health)).toEqual({ status: "ok", demo: false });
+  expect(await server.stranger.call(routes.health)).toEqual({ status: "ok", demo: false, serviceName: "Event Meetup" });
 });
 
 test("the reviewers' address signs in with its fixed code, under the limits on tries, and is never a moderator", async () => {

@@ -40,7 +40,7 @@ function sendPicture(reply: FastifyReply, picture: Buffer): FastifyReply {
 }
 
 function addPages(app: FastifyInstance, services: Services): void {
-  const { publicUrl } = services.settings;
+  const { settings } = services;
   async function eventAt(params: unknown): Promise<ListedEvent | undefined> {
     const given = byId.safeParse(params).data;
     return given && readPublicEvent(services, given.id);
@@ -48,7 +48,7 @@ function addPages(app: FastifyInstance, services: Services): void {
 
   app.get(sharedPages.event, async ({ params }, reply) => {
     const event = await eventAt(params);
-    return sendShared(reply, event && eventPage(event, publicUrl));
+    return sendShared(reply, event && eventPage(event, settings));
   });
   app.get(sharedPages.eventPicture, async ({ params }, reply) => {
     const event = await eventAt(params);
@@ -58,7 +58,7 @@ function addPages(app: FastifyInstance, services: Services): void {
   app.get(sharedPages.plainPicture, async (_, reply) => sendPicture(reply, await categoryArt("other")));
   app.get<{ Params: { id: string } }>(sharedPages.city, async ({ params }, reply) => {
     const city = cityById(params.id);
-    return sendShared(reply, city && cityPage(city, await cityPicks(services, city), publicUrl));
+    return sendShared(reply, city && cityPage(city, await cityPicks(services, city), settings));
   });
 }
 

@@ -1,4 +1,5 @@
 import { fillPath, sharedPages, type EventSummary, type ListedEvent } from "@meetup/contract";
+import type { Settings } from "../../infrastructure/services";
 import { cityById, type BundledCity } from "../cities";
 import { html, type Html } from "../pages";
 import { crowdOf, whenOf, whereOf } from "./wording";
@@ -19,16 +20,21 @@ const STYLE = html`<style>
   .pick h2 { margin: 2px 0; font-size: 1.0625rem; line-height: 1.3; } .pick .when { font-size: 0.875rem; }
 </style>`; // prettier-ignore
 
-const PITCH =
-  "Event Meetup shows you who else is going. If you like each other, you can chat and meet there. For adults only.";
 const ABOUT_CHARACTERS = 500;
 
-function previewTags(tags: { title: string; description: string; url: string; image: string }): Html {
+function pitchOf(serviceName: string): string {
+  return `${serviceName} shows you who else is going. If you like each other, you can chat and meet there. For adults only.`;
+}
+
+function previewTags(
+  serviceName: string,
+  tags: { title: string; description: string; url: string; image: string },
+): Html {
   return html`${STYLE}
     <link rel="canonical" href="${tags.url}" />
     <meta name="description" content="${tags.description}" />
     <meta property="og:type" content="website" />
-    <meta property="og:site_name" content="Event Meetup" />
+    <meta property="og:site_name" content="${serviceName}" />
     ${Object.entries(tags).map(([name, value]) => html`<meta property="og:${name}" content="${value}" />`)}
     <meta name="twitter:card" content="summary_large_image" />`;
 }
@@ -46,14 +52,14 @@ function opening(description: string): string {
     .replace(/\s+\S*$/, "")}…`;
 }
 
-export function eventPage(event: ListedEvent, publicUrl: string): SharedPage {
+export function eventPage(event: ListedEvent, { publicUrl, serviceName }: Settings): SharedPage {
   const { id, title, officialUrl } = event;
   const city = cityById(event.cityId);
   const [when, where, closed] = [whenOf(event, city?.countryCode), whereOf(event), whyClosed(event)];
   const crowd = closed ? undefined : crowdOf(event);
   const warning = closed ?? (event.listed ? undefined : "This event is no longer listed. Check with the organiser.");
   const picture = fillPath(sharedPages.eventPicture, { id });
-  const head = previewTags({
+  const head = previewTags(serviceName, {
     title,
     description: [warning, when, where, crowd].filter(Boolean).join(" · "),
     url: publicUrl + fillPath(sharedPages.event, { id }),
@@ -67,7 +73,7 @@ export function eventPage(event: ListedEvent, publicUrl: string): SharedPage {
       ${crowd && html`<p><strong>${crowd}</strong></p>`}
     </div>
     ${!closed && html`<a class="join" href="/app/events/${id}">Join and see who is going</a>`}
-    <p class="quiet">${PITCH}</p>
+    <p class="quiet">${pitchOf(serviceName)}</p>
     <p class="about">${opening(event.description)}</p>
     <p class="notice quiet">
       From ${event.source}. Confirm details with the organiser, and meet in public.
@@ -77,9 +83,9 @@ export function eventPage(event: ListedEvent, publicUrl: string): SharedPage {
   return { title, head, body };
 }
 
-export function cityPage(city: BundledCity, picks: EventSummary[], publicUrl: string): SharedPage {
+export function cityPage(city: BundledCity, picks: EventSummary[], { publicUrl, serviceName }: Settings): SharedPage {
   const title = `This week in ${city.name}`;
-  const head = previewTags({
+  const head = previewTags(serviceName, {
     title,
     description: `${picks.length > 0 ? "The week's best outings" : "Outings"} in ${city.name}, and people to go with.`,
     url: publicUrl + fillPath(sharedPages.city, city),
@@ -94,8 +100,8 @@ export function cityPage(city: BundledCity, picks: EventSummary[], publicUrl: st
         <p class="quiet">${[event.venueName || event.organiser, crowdOf(event)].filter(Boolean).join(" · ")}</p>
       </div>
     </a>`;
-  const body = html` <p class="quiet">${PITCH}</p>
-    <a class="join" href="/app/">Join Event Meetup</a>
+  const body = html` <p class="quiet">${pitchOf(serviceName)}</p>
+    <a class="join" href="/app/">Join ${serviceName}</a>
     ${picks.length > 0 ? picks.toSorted((one, other) => one.startsAt.localeCompare(other.startsAt)).map(card) : html`<p class="notice">Nothing is listed here this week yet.</p>`}`;
   return { title, head, body };
 }

@@ -32,7 +32,7 @@ export function awayMail({ toggle, subject, text, stillNews, ...kind }: AwayMail
       const unsubscribe = unsubscribeUrl(services, mail.userId, toggle);
       return {
         subject,
-        text: `${text}\n\nOpen Event Meetup: ${settings.publicUrl}/app/\n\nUnsubscribe: ${unsubscribe}\n`,
+        text: `${text}\n\nOpen ${settings.serviceName}: ${settings.publicUrl}/app/\n\nUnsubscribe: ${unsubscribe}\n`,
         headers: { "List-Unsubscribe": `<${unsubscribe}>`, "List-Unsubscribe-Post": "List-Unsubscribe=One-Click" },
       };
     },

@@ -1,4 +1,6 @@
-/** Markup that is safe to send. Only the `html` tag makes it. */
+import MarkdownIt from "markdown-it";
+
+/** Markup that is safe to send. Only this file makes it. */
 class Html {
   constructor(readonly markup: string) {}
 }
@@ -17,4 +19,9 @@ function toMarkup(piece: Piece): string {
 /** A template whose values stay text, in an element or a quoted attribute. */
 export function html(strings: TemplateStringsArray, ...pieces: Piece[]): Html {
   return new Html(String.raw({ raw: strings }, ...pieces.map(toMarkup)));
+}
+
+/** Tags in the text stay text, and a link cannot be a script. */
+export function markdown(text: string): Html {
+  return new Html(new MarkdownIt({ linkify: true }).render(text));
 }

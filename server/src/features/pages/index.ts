@@ -2,6 +2,7 @@ import { publicPages } from "@meetup/contract";
 import type { Feature } from "../../infrastructure/feature";
 import { addAppLinks } from "./appLinks";
 import { sendPage } from "./layout";
+import { legalFileName, readLegalText } from "./legalTexts";
 import { childSafetyPage, contactPage, privacyPage, termsPage } from "./policies";
 
 export { html, type Html } from "./html";
@@ -14,11 +15,16 @@ const POLICIES = [
   { ...publicPages.contact, write: contactPage },
 ];
 
+export const LEGAL_FILES = POLICIES.map(({ path }) => legalFileName(path));
+
 export const pagesFeature: Feature = {
   extend(app, { settings }) {
     addAppLinks(app, settings);
     for (const { path, title, write } of POLICIES) {
-      app.get(path, (_, reply) => sendPage(reply, title, write(settings.contactEmail)));
+      app.get(path, async (_, reply) => {
+        const own = settings.legalDir === undefined ? undefined : await readLegalText(settings.legalDir, path);
+        return sendPage(reply, title, own ?? write(settings));
+      });
     }
   },
 };

@@ -20,16 +20,17 @@ const STYLE = html`<style>
 
 /** Sends a whole web page. The content policy allows no script in it. `head` adds tags and styles. */
 export function sendPage(reply: FastifyReply, title: string, body: Html, head?: Html): FastifyReply {
+  const { serviceName } = reply.server;
   const page = html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>${title} · Event Meetup</title>
+        <title>${title} · ${serviceName}</title>
         ${STYLE} ${head}
       </head>
       <body>
-        <header><a href="/app/">Event Meetup</a></header>
+        <header><a href="/app/">${serviceName}</a></header>
         <main>
           <h1>${title}</h1>
           ${body}

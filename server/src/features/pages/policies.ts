@@ -1,11 +1,12 @@
 import { bounds, publicPages } from "@meetup/contract";
+import type { Settings } from "../../infrastructure/services";
 import { html, type Html } from "./html";
 
 function mailLink(address: string): Html {
   return html`<a href="mailto:${address}">${address}</a>`;
 }
 
-export function termsPage(contactEmail: string): Html {
+export function termsPage({ contactEmail }: Settings): Html {
   return html`<p>By creating an account you agree to these terms.</p>
     <h2>Who may join</h2>
     <p>
@@ -35,7 +36,7 @@ export function termsPage(contactEmail: string): Html {
     </p>`;
 }
 
-export function privacyPage(contactEmail: string): Html {
+export function privacyPage({ contactEmail }: Settings): Html {
   return html`<p>We store what the service needs. There are no advertisements or trackers, and nothing is sold.</p>
     <h2>Kept until you delete your account</h2>
     <dl>
@@ -88,10 +89,10 @@ export function privacyPage(contactEmail: string): Html {
     </p>`;
 }
 
-export function childSafetyPage(contactEmail: string): Html {
+export function childSafetyPage({ contactEmail, serviceName }: Settings): Html {
   return html`<p>
-      Event Meetup is for people aged ${bounds.adultAge} and older. Child sexual abuse and exploitation are forbidden in
-      every form, including grooming, sexualising a minor, and sharing or asking for abuse material.
+      ${serviceName} is for people aged ${bounds.adultAge} and older. Child sexual abuse and exploitation are forbidden
+      in every form, including grooming, sexualising a minor, and sharing or asking for abuse material.
     </p>
     <h2>What we do</h2>
     <ul>
@@ -109,7 +110,7 @@ export function childSafetyPage(contactEmail: string): Html {
     </p>`;
 }
 
-export function contactPage(contactEmail: string): Html {
+export function contactPage({ contactEmail }: Settings): Html {
   return html`<p>
       For help, privacy requests or to question a moderator's decision, write to ${mailLink(contactEmail)}.
     </p>

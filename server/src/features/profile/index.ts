@@ -7,6 +7,7 @@ import { loadPhoto, storePhoto, sweepPhotos } from "./photos";
 import { changeProfile, saveProfile } from "./profiles";
 import { receivePhoto, sweepUploads } from "./upload";
 
+export { countMissingPhotos } from "./missingPhotos";
 export { saveProfile, storePhoto, sweepPhotos };
 export { nameAt } from "./formerNames";
 export { readPhotoFile } from "./photoFiles";

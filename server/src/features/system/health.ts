@@ -13,10 +13,15 @@ const MAIL_CHECK_MS = 2 * MINUTE;
 export async function readHealth({ db, mailer, settings }: Services): Promise<RouteReply<typeof routes.health>> {
   const reached = await Promise.race([db.run(sql`SELECT 1`), pause(HEALTH_DEADLINE_MS, 0, { ref: false })]);
   if (!reached) throw unavailable();
-  const { demo } = settings;
+  const { demo, serviceName } = settings;
   return mailer.problem()
-    ? { status: "degraded", problem: "Mail is not going out, so nobody can sign in. The log says why.", demo }
-    : { status: "ok", demo };
+    ? {
+        status: "degraded",
+        problem: "Mail is not going out, so nobody can sign in. The log says why.",
+        demo,
+        serviceName,
+      }
+    : { status: "ok", demo, serviceName };
 }
 
 async function repeat(ms: number, signal: AbortSignal, work: () => Promise<unknown>): Promise<void> {

@@ -5,9 +5,12 @@ import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import { describeApi } from "../../infrastructure/http/openapi";
 import { sendQueuedMail } from "../../infrastructure/mailQueue";
+import { addCallerCheck } from "./callerCheck";
 import { readHealth } from "./health";
 
+export { CALLER_CHECK_PATH, callerCheckAuthorization, type Caller } from "./callerCheck";
 export { keepWatch } from "./health";
+export { requireSameSecretKey, WrongSecretKey } from "./secretKey";
 
 export const systemFeature: Feature = {
   endpoints: [endpoint(routes.health, readHealth)],
@@ -15,5 +18,8 @@ export const systemFeature: Feature = {
     { name: "send-mail", cron: "* * * * *", run: sendQueuedMail },
     { name: "forget-allowances", cron: "7 * * * *", run: ({ db, clock }) => forgetSpentAllowances(db, clock()) },
   ],
-  extend: (app) => describeApi(app, version),
+  async extend(app, { keyedHash }) {
+    await describeApi(app, version);
+    addCallerCheck(app, keyedHash);
+  },
 };

@@ -9,13 +9,13 @@ import { useAction } from "@/hooks/useAction";
 import { useSubmit } from "@/hooks/useSubmit";
 import type { SignInProps } from "@/navigation/types";
 import { showToast } from "@/services/toasts";
-import { useIsDemo } from "@/features/auth/hooks/useIsDemo";
+import { useService } from "@/features/auth/hooks/useService";
 import { requestCode, verifyCode } from "@/features/auth/services/signIn.service";
 
 export function CodeScreen({ route }: SignInProps<"Code">): ReactElement {
   const { email } = route.params;
   const [code, setCode] = useState("");
-  const demo = useIsDemo();
+  const { demo } = useService();
   const verify = useSubmit({ email, code }, verifyCode, { shownFields: ["code"] });
   const resend = useAction(requestCode, { onSuccess: () => showToast("We sent a new code.") });
   const { run: submit } = verify;

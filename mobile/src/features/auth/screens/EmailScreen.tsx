@@ -7,12 +7,12 @@ import { TextField } from "@/components/ui/TextField";
 import { useSubmit } from "@/hooks/useSubmit";
 import type { SignInProps } from "@/navigation/types";
 import { failedWith } from "@/services/api/apiError";
-import { useIsDemo } from "@/features/auth/hooks/useIsDemo";
+import { useService } from "@/features/auth/hooks/useService";
 import { requestCode } from "@/features/auth/services/signIn.service";
 
 export function EmailScreen({ navigation, route }: SignInProps<"Email">): ReactElement {
   const [email, setEmail] = useState("");
-  const demo = useIsDemo();
+  const { demo } = useService();
   const [limitedFor, setLimitedFor] = useState<string>();
   const request = useSubmit({ email }, requestCode, {
     shownFields: ["email"],

@@ -10,6 +10,7 @@ import { palette, radius, space } from "@/constants/tokens";
 import type { SignInProps } from "@/navigation/types";
 import { useSession, type SessionEnd } from "@/services/session";
 import { PageLinks } from "@/features/auth/components/PageLinks";
+import { useService } from "@/features/auth/hooks/useService";
 import { Invitation } from "@/features/events/components/Invitation";
 import { useInvitation } from "@/features/events/hooks/useInvitation";
 
@@ -26,6 +27,7 @@ const FAREWELLS: Partial<Record<SessionEnd, string>> = {
 
 export function WelcomeScreen({ navigation }: SignInProps<"Welcome">): ReactElement {
   const farewell = useSession(({ ended }) => ended && FAREWELLS[ended]);
+  const { serviceName } = useService();
   const invitation = useInvitation();
   const footer = (
     <>
@@ -42,7 +44,7 @@ export function WelcomeScreen({ navigation }: SignInProps<"Welcome">): ReactElem
             <Icon name="ticket" tone="onDark" size={28} />
           </View>
           <Copy variant="heading" tone="primary">
-            Event Meetup
+            {serviceName}
           </Copy>
         </View>
         <Copy role="heading" aria-level={1} variant="title">

@@ -16,6 +16,8 @@ export async function verifyCode(body: { email: string; code: string }): Promise
   await keepTokens(tokens);
 }
 
-export async function isDemoServer(): Promise<boolean> {
-  return (await api(routes.health)).demo;
+export type Service = { demo: boolean; serviceName: string };
+
+export function describeService(): Promise<Service> {
+  return api(routes.health);
 }
