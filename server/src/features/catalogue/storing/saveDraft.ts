@@ -99,9 +99,10 @@ function changesIn(draft: Draft, { derived, transitions }: Outcome): Change[] {
     else if (grown.has(id)) changes.push(changeOf("merged", id, event));
   }
   for (const { id, knownId, before, after, news } of transitions) {
+    if (id !== knownId || grown.has(id)) continue;
     // That one source lacks an event for now is no change to it.
-    const isUpdated = !grown.has(id) && !isDeepStrictEqual({ ...before, sourceIds: after.sourceIds }, after);
-    if (id === knownId && (news || isUpdated)) changes.push(changeOf(news ?? "updated", id, after));
+    const isUpdated = !isDeepStrictEqual({ ...before, sourceIds: after.sourceIds }, after);
+    if (news || isUpdated) changes.push(changeOf(news ?? "updated", id, after));
   }
   return changes;
 }
