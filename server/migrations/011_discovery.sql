@@ -1,9 +1,12 @@
 -- Each word of an event behind the number of its two-degree square, so that a search reads only what is near.
+-- A name's word is cut to four letters, since a look-up by prefix costs several times one by key.
+-- It is not marked parallel safe: starting workers takes ten times as long as a search.
 CREATE FUNCTION search_entries(words text, lat double precision, lng double precision) RETURNS tsvector
-IMMUTABLE PARALLEL SAFE LANGUAGE sql COST 1000
+IMMUTABLE LANGUAGE sql COST 1000
 RETURN (
-  SELECT array_to_tsvector(string_to_array(area || replace(words, ' ', ' ' || area), ' '))
-  FROM (VALUES ((floor((lat + 90) / 2)::int * 180 + floor((lng + 180) / 2)::int % 180)::text || ':')) square (area));
+  SELECT array_to_tsvector(ARRAY(
+    SELECT area || CASE WHEN entry ^@ '~' THEN entry ELSE left(entry, 4) END FROM (SELECT string_to_table(words, ' ')) split (entry)))
+  FROM (SELECT (floor((lat + 90) / 2)::int * 180 + floor((lng + 180) / 2)::int % 180)::text || ':' OFFSET 0) square (area));
 
 -- An import files the pending list on a second connection, so the limit is one that its inserts never reach.
 CREATE INDEX events_by_word ON events USING gin (search_entries(search_text, lat, lng))

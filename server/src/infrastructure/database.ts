@@ -77,10 +77,10 @@ function poolOptionsFor({ statementMs, connectionMs, lock }: Deadlines): pg.Pool
     connectionTimeoutMillis: connectionMs,
     idleTimeoutMillis: IDLE_CONNECTION_MS,
     query_timeout: statementMs + 1000,
-    // Not as start-up parameters, which a session pooler refuses.
+    // Not as start-up parameters, which a session pooler refuses. Compiling a search takes longer than running it.
     onConnect: (client) =>
       client.query(`
-        SET statement_timeout = ${statementMs}; SET lock_timeout = ${lock?.tryMs ?? 0};
+        SET jit = off; SET statement_timeout = ${statementMs}; SET lock_timeout = ${lock?.tryMs ?? 0};
         SET idle_in_transaction_session_timeout = ${ABANDONED_TRANSACTION_MS}`),
   };
 }

@@ -7,6 +7,8 @@ const FILLER = new Set(
   "a an and are as at be by for from has have in is it of on or our that the this to we will with you your".split(" "),
 );
 const DESCRIPTION_READ = 2000;
+// Each count of words is another prepared statement.
+const MOST_TERMS = 8;
 const LONGEST_WORD = 30;
 // From this length a word is often a compound, as "Oktoberfest" is, and is also found by its later parts.
 const COMPOUND_LENGTH = 10;
@@ -57,5 +59,5 @@ export function searchTerms(typed: string): SearchTerm[] {
   const words = [...new Set(wordsOf(typed).map(shortened))];
   const telling = words.filter((word) => !FILLER.has(word));
   const sought = [telling, words].find((list) => list.length > 0) ?? ["?"];
-  return sought.map((word) => ({ start: word, root: wordRoot(word) }));
+  return sought.slice(0, MOST_TERMS).map((word) => ({ start: word, root: wordRoot(word) }));
 }

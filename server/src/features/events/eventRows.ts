@@ -11,13 +11,17 @@ export function lastSyncedAt(): Sql {
   return sql`greatest(e.last_synced_at, (SELECT max(synced_at) FROM import_sources WHERE id = ANY (e.source_ids)))`;
 }
 
-/** Of `events e` and `mark`, the viewer's mark on it. */
+/**
+ * Of `events e` and `mark`, the viewer's mark on it. What `describeEvent` fills in has a column too, as adding fields to
+ * rows costs a tenth of a page's time.
+ */
 const SUMMARY_COLUMNS = sql`
   e.id, e.source, e.organiser, e.show_key AS "showKey", e.title, e.category, e.starts_at AS "startsAt",
   e.ends_at AS "endsAt", e.has_time AS "hasTime", e.time_zone AS "timeZone",
   e.utc_offset_minutes AS "utcOffsetMinutes", e.venue_name AS "venueName", e.address_text AS "addressText",
-  e.lat, e.lng, e.approximate, e.town, e.city_id AS "cityId",
-  ${EVENT_PICTURE} IS NOT NULL AND NOT e.withdrawn AS "hasImage",
+  e.lat, e.lng, e.approximate, CASE WHEN e.approximate THEN e.town END AS "cityName", e.city_id AS "cityId",
+  CASE WHEN NOT e.withdrawn AND ${EVENT_PICTURE} IS NOT NULL THEN '' END AS "imageUrl",
+  NULL AS "distanceKm", NULL AS "currentOffsetMinutes",
   e.official_url AS "officialUrl", e.status, e.listed AND NOT e.withdrawn AS listed,
   e.interested_count AS "interestedCount",
   CASE WHEN mark.kind IS NOT NULL THEN json_build_object('kind', mark.kind, 'hidden', mark.hidden) END AS interest`;
@@ -34,22 +38,16 @@ export function joinMark(viewerId: string | null): Sql {
   return sql`LEFT JOIN ${marksOf(sql`${viewerId}::uuid`)} mark ON mark.event_id = e.id`;
 }
 
-type Derived = "cityName" | "imageUrl" | "distanceKm" | "currentOffsetMinutes";
-export type SummaryRow = Omit<EventSummary, Derived> & {
-  hasImage: boolean;
-  timeZone: string;
-  town: string | null;
-  cityId: string;
-};
-export type EventRow = SummaryRow & Omit<ListedEvent, Derived>;
+export type SummaryRow = Omit<EventSummary, "cityName"> & { cityName: string | null; timeZone: string; cityId: string };
+export type EventRow = SummaryRow & Omit<ListedEvent, "cityName">;
 
 export function describeEvent<Row extends SummaryRow>(row: Row, from: Point | null, now: Date): Row & EventSummary {
   // The job that stores `past` runs only now and then.
   const isOver = row.status === "scheduled" && Date.parse(row.startsAt) <= pastCutoff(now).getTime();
   return Object.assign(row, {
     status: isOver ? "past" : row.status,
-    cityName: (row.approximate ? row.town : null) ?? cityById(row.cityId)?.name ?? row.cityId,
-    imageUrl: row.hasImage ? eventImageUrl(row.id) : null,
+    cityName: row.cityName ?? cityById(row.cityId)?.name ?? row.cityId,
+    imageUrl: row.imageUrl === null ? null : eventImageUrl(row.id),
     distanceKm: from && distanceKm(from, row),
     currentOffsetMinutes: utcOffsetMinutes(row.timeZone, now.getTime()),
   });

@@ -1,27 +1,10 @@
-import type { Category } from "@meetup/contract";
 import { LRUCache } from "lru-cache";
 import { raw, sql, type Database, type Sql } from "../../infrastructure/database";
-import { distanceKm, type Point } from "../../infrastructure/geo";
+import { distanceKm } from "../../infrastructure/geo";
 import { DAY, MINUTE, shifted } from "../../infrastructure/time";
 import { allAnswers, answers, IN_THE_EVENING, LOCAL_START, type Search } from "../events";
+import { shortlist, type Candidate } from "./ranking";
 import { tagsOfEvent } from "./tastes";
-
-/** What ranking knows of an event. All of it is public, so every member in an area can share it. */
-export type Candidate = Point & {
-  id: string;
-  category: Category;
-  /** The venue's date, `YYYY-MM-DD`. */
-  day: string;
-  show: string;
-  venueName: string;
-  featured: boolean;
-  interested: number;
-  evening: boolean;
-  sources: number;
-  /** How good an outing it is, below 20. */
-  appeal: number;
-  tags: string[];
-};
 
 const MOST_CANDIDATES = 2000;
 const DAYS_AHEAD = 14;
@@ -78,7 +61,7 @@ function widened({ anchor, filters, now }: Search): Search {
 }
 
 // Only where events or members are many: there the reading is dear, and one more mark changes little.
-const busyAreas = new LRUCache<string, Candidate[]>({ maxSize: 100_000, sizeCalculation: ({ length }) => length });
+const busyAreas = new LRUCache<string, Candidate[]>({ max: 200 });
 
 async function sharedCandidates(db: Database, search: Search): Promise<Candidate[]> {
   const shared = widened(search);
@@ -87,8 +70,10 @@ async function sharedCandidates(db: Database, search: Search): Promise<Candidate
   if (kept) return kept;
   const candidates = await readUnfeatured(db, shared);
   const marks = candidates.reduce((sum, { interested }) => sum + interested, 0);
-  if (candidates.length === MOST_CANDIDATES || marks >= BUSY_MARKS) busyAreas.set(key, candidates);
-  return candidates;
+  if (candidates.length < MOST_CANDIDATES && marks < BUSY_MARKS) return candidates;
+  const best = shortlist(candidates);
+  busyAreas.set(key, best);
+  return best;
 }
 
 /**

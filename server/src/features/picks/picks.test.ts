@@ -5,8 +5,7 @@ import { addCrowd, numberedId, type Traits } from "../../../testing/crowd";
 import { decide, mark } from "../../../testing/matching";
 import type { MemberOptions } from "../../../testing/members";
 import { sql } from "../../infrastructure/database";
-import type { Candidate } from "./candidates";
-import { choosePicks } from "./ranking";
+import { choosePicks, type Candidate } from "./ranking";
 import { tastesOf } from "./tastes";
 
 // A Wednesday.
@@ -143,6 +142,24 @@ test("the end of a deck offers that day's events with people, wherever the membe
   for (const crowded of [id, busy, later]) await addCrowd(server, crowded, 5);
   const { items } = await (await server.addMember()).call(routes.listSameDayEvents, { params: { id } });
   expect(items).toMatchObject([{ title: "Busy", toMeet: 5, distanceKm: null }]);
+});
+
+test("in a busy city, picks still serve a rare taste, and follow staff and takedowns at once", async () => {
+  const { server, join } = await berlin();
+  const ids: string[] = [];
+  for (let n = 0; n < 150; n++) ids.push(await server.addEvent({ title: `Gig ${n}`, starts_at: at(7, 20) }));
+  await server.addEvent({ title: "Ridge Hike", category: "sports", starts_at: at(11, 9) });
+  await addCrowd(server, ids[0], 5);
+  await server.db.run(sql`UPDATE events SET interested_count = 10 WHERE title LIKE 'Gig%'`);
+  const hiker = await join({ tags: ["hiking", "cats", "travel"] });
+  const before = await picksOf(hiker);
+  expect(before.map(({ title }) => title)).toContain("Ridge Hike");
+
+  await server.db.run(sql`UPDATE events SET taken_down = true WHERE id = ${before[0].id}`);
+  await server.addEvent({ title: "Gala", featured: true });
+  const after = await picksOf(hiker);
+  expect(after[0].title).toBe("Gala");
+  expect(after.map(({ id }) => id)).not.toContain(before[0].id);
 });
 
 test("a city whose members all take their first pick is spread over many events, none of them lonely", () => {

@@ -1,17 +1,51 @@
 import { hash } from "node:crypto";
-import { bounds, PEOPLE_BANDS } from "@meetup/contract";
-import type { Candidate } from "./candidates";
+import { bounds, PEOPLE_BANDS, type Category } from "@meetup/contract";
+import type { Point } from "../../infrastructure/geo";
 import type { Tastes } from "./tastes";
+
+/** What ranking knows of an event. All of it is public, so every member in an area can share it. */
+export type Candidate = Point & {
+  id: string;
+  category: Category;
+  /** The venue's date, `YYYY-MM-DD`. */
+  day: string;
+  show: string;
+  venueName: string;
+  featured: boolean;
+  interested: number;
+  evening: boolean;
+  sources: number;
+  /** How good an outing it is, below 20. */
+  appeal: number;
+  tags: string[];
+};
 
 /** A candidate as one member sees it. `taste` is 2 when it is about their `tag`, and 1 when only its category suits. */
 export type Rated = { event: Candidate; toMeet: number; taste: number; tag?: string };
 
 // The rest of the row is the same for everyone, which is what brings the first members together.
 const OWN_KIND = 3;
-const COUNTED = { busiest: 24, ownKind: 12 };
+const COUNTED = { busiest: 16, ownKind: 6, withRoom: 4 };
+const SHORTLISTED = { any: 80, withRoom: 40, ofAKind: 6 };
 const AT_MOST = { category: 4, day: 3, venueName: 2 } as const;
 const FULL_FROM = 60;
 const AHEAD_OF_FULL = 2;
+
+/** Of candidates in their order, those that could be among anyone's picks: the best overall, with room, and of each kind. */
+export function shortlist(candidates: Candidate[]): Candidate[] {
+  const taken = new Map<string, number>();
+  function takes(kind: string, most: number): boolean {
+    taken.set(kind, (taken.get(kind) ?? 0) + 1);
+    return taken.get(kind)! <= most;
+  }
+  return candidates.filter(({ category, tags, interested }) =>
+    [
+      takes("any", SHORTLISTED.any),
+      interested <= FULL_FROM && takes("with room", SHORTLISTED.withRoom),
+      ...[`category ${category}`, ...tags].map((kind) => takes(kind, SHORTLISTED.ofAKind)),
+    ].includes(true),
+  );
+}
 
 /** Before anyone is counted. */
 export function rate(event: Candidate, tastes: Tastes): Rated {
@@ -22,11 +56,11 @@ export function rate(event: Candidate, tastes: Tastes): Rated {
 /** The few events on which it pays to count who fits the member. `rated` is in the candidates' order. */
 export function worthCounting(rated: Rated[]): Rated[] {
   const withPeople = rated.filter(({ event }) => event.interested > 0 || event.featured);
-  const ownKind = withPeople.slice(COUNTED.busiest).filter(({ taste }) => taste > 0);
-  return [
-    ...withPeople.slice(0, COUNTED.busiest),
-    ...ownKind.sort((one, other) => other.taste - one.taste).slice(0, COUNTED.ownKind),
-  ];
+  const rest = withPeople.slice(COUNTED.busiest);
+  const ownKind = rest.filter(({ taste }) => taste > 0).sort((one, other) => other.taste - one.taste);
+  const withRoom = rest.filter(({ event }) => event.interested <= FULL_FROM);
+  const further = new Set([...ownKind.slice(0, COUNTED.ownKind), ...withRoom.slice(0, COUNTED.withRoom)]);
+  return [...withPeople.slice(0, COUNTED.busiest), ...further];
 }
 
 /** Each term outweighs all that follow. Below the first band, the public count says where the first members went. */
@@ -36,7 +70,10 @@ function merit({ event, toMeet }: Rated, taste: number): number {
 }
 
 function bestFirst(rated: Rated[], meritOf: (each: Rated) => number): Rated[] {
-  return rated.toSorted((one, other) => meritOf(other) - meritOf(one));
+  return rated
+    .map((each) => ({ each, merit: meritOf(each) }))
+    .sort((one, other) => other.merit - one.merit)
+    .map(({ each }) => each);
 }
 
 const toMember = (each: Rated): number => merit(each, each.taste);
@@ -76,7 +113,8 @@ function isFullFor(viewerId: string, { event, toMeet }: Rated): boolean {
 /** The member's picks, best first. Ties keep the candidates' order, which is the same for everyone. */
 export function choosePicks(viewerId: string, rated: Rated[]): Rated[] {
   const forAnyone = bestFirst(rated, toAnyone);
-  const withRoom = forAnyone.filter((each) => !isFullFor(viewerId, each));
+  const full = new Set(rated.filter((each) => isFullFor(viewerId, each)));
+  const withRoom = forAnyone.filter((each) => !full.has(each));
   const featured = withRoom.filter(({ event }) => event.featured).length;
   const shared = bounds.picks - OWN_KIND;
   const common = filled(filled([], withRoom, Math.min(shared, featured + AHEAD_OF_FULL)), forAnyone, shared);
@@ -86,6 +124,6 @@ export function choosePicks(viewerId: string, rated: Rated[]): Rated[] {
     (each) => each.taste * 1e7 + toMember(each),
   );
   const row = bestFirst(filled(filled(common, ownKind, bounds.picks, addsTaste), forAnyone, bounds.picks), toMember);
-  const leading = row.filter((each) => !isFullFor(viewerId, each)).slice(0, featured + AHEAD_OF_FULL);
+  const leading = row.filter((each) => !full.has(each)).slice(0, featured + AHEAD_OF_FULL);
   return [...leading, ...row.filter((each) => !leading.includes(each))];
 }

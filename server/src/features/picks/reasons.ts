@@ -1,6 +1,5 @@
 import { tagLabel } from "@meetup/contract";
-import type { Candidate } from "./candidates";
-import type { Rated } from "./ranking";
+import type { Candidate, Rated } from "./ranking";
 
 const WEEKDAYS = new Intl.DateTimeFormat("en", { weekday: "long", timeZone: "UTC" });
 

@@ -103,7 +103,7 @@ export function SourceNotice({ event: { source, lastSyncedAt }, now, onOpenPage 
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: space.small },
+  facts: { gap: space.card },
   fact: { minHeight: size.touch, flexDirection: "row", alignItems: "center", gap: space.card },
   words: { flex: 1 },
   link: { alignSelf: "flex-start", paddingHorizontal: 0, marginBottom: -space.card },
