@@ -23,5 +23,5 @@ module.exports = {
   globalSetup: "<rootDir>/testing/globalSetup.js",
   globalTeardown: "<rootDir>/testing/globalTeardown.js",
   testTimeout: 180_000,
-  maxWorkers: "50%",
+  maxWorkers: Math.max(2, Math.floor(require("node:os").availableParallelism() / 2)),
 };
