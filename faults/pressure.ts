@@ -5,7 +5,6 @@ import { routes, type Route } from "@meetup/contract";
 import pg from "pg";
 import type { Request } from "../server/testing/accessTable";
 import { apiClient } from "../server/testing/client";
-import { startSilentLink } from "../server/testing/silentLink";
 import { announce, expectThat, within } from "./findings";
 import type { Site } from "./site";
 import type { Town } from "./town";
@@ -37,12 +36,21 @@ function expectAnswers(what: string, answers: { status: number; ms: number }[], 
   );
 }
 
-async function sendTraffic(order: TrafficOrder) {
-  const child = fork(new URL("traffic.ts", import.meta.url), { execArgv: ["--import", "tsx"] });
-  child.send(order);
-  const [answers] = (await once(child, "message")) as [Answer[]];
-  child.disconnect();
-  return answers;
+/** Starts a file of this folder as a process that answers each message with one. */
+function startProcess(file: string) {
+  const child = fork(new URL(file, import.meta.url), { execArgv: ["--import", "tsx"] });
+  return {
+    async ask<Reply>(message: object | string) {
+      child.send(message);
+      return (await once(child, "message"))[0] as Reply;
+    },
+    stop: () => child.disconnect(),
+  };
+}
+
+function sendTraffic(order: TrafficOrder) {
+  const traffic = startProcess("traffic.ts");
+  return traffic.ask<Answer[]>(order).finally(traffic.stop);
 }
 
 export async function overload({ servers: [server] }: Site, town: Town) {
@@ -104,12 +112,12 @@ export async function lockedRow({ databaseUrl, servers: [server] }: Site, town: 
 }
 
 export async function silentDatabase({ databaseUrl, servers: [, server] }: Site, town: Town) {
-  const link = await startSilentLink(databaseUrl);
-  await server.restart({ DATABASE_URL: link.url });
+  const link = startProcess("link.ts");
+  await server.restart({ DATABASE_URL: await link.ask<string>(databaseUrl) });
   await fromEighty(server, town, routes.listConversations);
 
   announce("FAULT: every database connection of a server goes silent");
-  link.silence();
+  await link.ask("silence");
   const isServing = async () =>
     (await fromEighty(server, town, routes.listConversations)).every(({ status }) => status === 200);
   const [health] = await Promise.all([

@@ -55,7 +55,7 @@ export async function startServer({
   setMaxListeners(0, stopper.signal);
   const services: Services = {
     ...parts,
-    admit: createAdmission(requestDb.pool),
+    admission: createAdmission(requestDb.pool),
     // A job's statement may take minutes, so its own deadline would be slow to tell that it has gone silent too.
     hub: createHub(db, log, jobDb.interrupt),
     keyedHash,

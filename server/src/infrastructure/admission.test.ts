@@ -12,7 +12,7 @@ function simulate(workMs: number) {
   vi.useFakeTimers({ toFake: ["setInterval", "clearInterval", "setImmediate", "performance"] });
   const backlog: (() => void)[] = [];
   const pool = Object.defineProperty(new EventEmitter(), "waitingCount", { get: () => backlog.length });
-  const admit = createAdmission(pool as pg.Pool);
+  const admission = createAdmission(pool as pg.Pool);
   const [servedAfter, refusedAfter]: [number[], number[]] = [[], []];
   setInterval(() => {
     backlog.shift()?.();
@@ -20,7 +20,7 @@ function simulate(workMs: number) {
   }, workMs);
   function arrive(isGone = () => false) {
     const since = performance.now();
-    admit({
+    admission.enter({
       start: () => backlog.push(() => servedAfter.push(performance.now() - since)),
       refuse: () => refusedAfter.push(performance.now() - since),
       isGone,
@@ -74,6 +74,19 @@ test("a crowd in which each waits for their answer before asking again is served
   offer(1, 60);
   expect(refusedAfter).toEqual([]);
   expect(Math.max(...servedAfter)).toBeLessThanOrEqual(301 * 20);
+});
+
+test("while connections keep being accepted, their requests queue where they can be counted", async () => {
+  const admission = createAdmission(Object.assign(new EventEmitter(), { waitingCount: 0 }) as pg.Pool);
+  vi.spyOn(performance, "now").mockReturnValue(1000);
+  const start = vi.fn();
+  for (let round = 0; round < 30; round++) {
+    admission.onConnection();
+    admission.enter({ start, refuse: () => undefined, isGone: () => false });
+    await new Promise(setImmediate);
+  }
+  expect(start).toHaveBeenCalledTimes(1);
+  await vi.waitFor(() => expect(start).toHaveBeenCalledTimes(30), 30_000);
 });
 
 test("nothing is done for a caller who has left, and nobody waits past the deadline", () => {

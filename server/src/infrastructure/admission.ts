@@ -3,7 +3,11 @@ import type pg from "pg";
 /** Work that needs the database. Exactly one of `start` and `refuse` is called, unless `isGone` holds first. */
 export type Arrival = { start: () => void; refuse: () => void; isGone: () => boolean };
 
-export type Admission = (arrival: Arrival) => void;
+export type Admission = {
+  enter: (arrival: Arrival) => void;
+  /** To be called for each connection that the server accepts. */
+  onConnection: () => void;
+};
 
 export const ADMISSION = {
   /** Work is let in while fewer than this wait for a connection: enough to keep the pool busy. */
@@ -18,6 +22,8 @@ export const ADMISSION = {
 };
 
 const SWEEP_MS = 50;
+// However many connections keep coming, work is let in this often.
+const LONGEST_ACCEPTING_MS = 20;
 
 /**
  * Keeps the wait for the database in one queue in front of the work, where giving up costs nothing. It goes by that
@@ -30,8 +36,29 @@ export function createAdmission(pool: pg.Pool): Admission {
   let overloadedUntil = 0;
   let sweep: NodeJS.Timeout | undefined;
   let isDue = false;
+  let accepted = 0;
+  let isAccepting = false;
+  let lastStartAt = 0;
 
-  const hasRoom = (): boolean => pool.waitingCount < ADMISSION.poolBacklog;
+  function hasRoom(): boolean {
+    const yieldsToConnections = isAccepting && performance.now() - lastStartAt < LONGEST_ACCEPTING_MS;
+    return !yieldsToConnections && pool.waitingCount < ADMISSION.poolBacklog;
+  }
+
+  function start(arrival: Arrival): void {
+    lastStartAt = performance.now();
+    arrival.start();
+  }
+
+  /**
+   * Node accepts one connection for each round of its event loop. If every round also did a request's work, callers
+   * would queue unseen in the system. So new work waits for a round that finds no connection.
+   */
+  function watchAccepting(acceptedBefore: number): void {
+    isAccepting = accepted > acceptedBefore;
+    if (isAccepting) setImmediate(watchAccepting, accepted);
+    else if (queue.length > 0) admit();
+  }
 
   function refuseOverdue(): void {
     const now = performance.now();
@@ -52,7 +79,7 @@ export function createAdmission(pool: pg.Pool): Admission {
     for (let started = 0; started < ADMISSION.poolBacklog && queue.length > 0 && hasRoom();) {
       const next = queue.shift()!;
       if (next.isGone()) continue;
-      next.start();
+      start(next);
       started++;
     }
     if (queue.length === 0) clearInterval(sweep);
@@ -67,9 +94,9 @@ export function createAdmission(pool: pg.Pool): Admission {
 
   pool.on("acquire", admitSoon);
 
-  return (arrival) => {
+  function enter(arrival: Arrival): void {
     if (queue.length === 0) {
-      if (hasRoom()) return arrival.start();
+      if (hasRoom()) return start(arrival);
       greatestLength = 0;
       sweep = setInterval(admit, SWEEP_MS).unref();
     }
@@ -79,5 +106,14 @@ export function createAdmission(pool: pg.Pool): Admission {
     if (queue.length > ADMISSION.overloadLength && now - queue[0]!.since > ADMISSION.overloadMs) {
       overloadedUntil = now + ADMISSION.overloadMs;
     }
+  }
+
+  return {
+    enter,
+    onConnection() {
+      if (!isAccepting) setImmediate(watchAccepting, accepted);
+      isAccepting = true;
+      accepted++;
+    },
   };
 }

@@ -35,7 +35,7 @@ export type Settings = {
 export type Services = {
   db: Database;
   /** The queue in front of the database. Requests and handshakes pass it before any feature sees them. */
-  admit: Admission;
+  admission: Admission;
   clock: Clock;
   hub: Hub;
   /** Sends at once, for a request that waits for it. All other mail goes through `queueMail`. */

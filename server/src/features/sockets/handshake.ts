@@ -31,7 +31,7 @@ export function admitHandshake(
   stream: Duplex,
   accept: (viewer: Viewer) => void,
 ): void {
-  const { admit, clock, hub, throttle } = services;
+  const { admission, clock, hub, throttle } = services;
   async function check(): Promise<void> {
     if (request.url?.split("?")[0] !== SOCKET_PATH) throw new Refusal("not_found", `The socket is at ${SOCKET_PATH}.`);
     const viewer = await authorize(services, bearerHeader(request), "member");
@@ -42,7 +42,7 @@ export function admitHandshake(
     throttle(OPENINGS, viewer.id, clock());
     accept(viewer);
   }
-  admit({
+  admission.enter({
     start: () => void check().catch((error: unknown) => refuseHandshake(stream, error)),
     refuse: () => refuseHandshake(stream, unavailable()),
     isGone: () => stream.destroyed,

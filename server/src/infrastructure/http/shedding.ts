@@ -23,7 +23,7 @@ const BUSY_HEADERS = {
 const REPORT_EVERY_MS = 1000;
 
 /** Has every request wait for admission, but for health and the app's own files. */
-export function shedLoad(app: FastifyInstance, { admit, log }: Services): void {
+export function shedLoad(app: FastifyInstance, { admission, log }: Services): void {
   let refused = 0;
 
   function report(): void {
@@ -31,11 +31,12 @@ export function shedLoad(app: FastifyInstance, { admit, log }: Services): void {
     refused = 0;
   }
 
+  app.server.on("connection", admission.onConnection);
   app.decorateRequest("shed", false);
   app.addHook("onRequest", (request, reply, done) => {
     const { url } = request.routeOptions;
     if (url === routes.health.path || url === WEB_APP_ROUTE) return done();
-    admit({
+    admission.enter({
       start: done,
       isGone: () => reply.raw.destroyed,
       refuse() {
