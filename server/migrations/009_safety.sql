@@ -35,9 +35,9 @@ CREATE TABLE dealt_cards (
   -- No foreign key: reading a deck must not wait for the event's row.
   event_id uuid NOT NULL,
   dealt_at timestamptz NOT NULL,
-  PRIMARY KEY (viewer_id, person_id, event_id)
+  PRIMARY KEY (viewer_id, event_id, person_id)
 );
-CREATE INDEX dealt_cards_by_person ON dealt_cards (person_id);
+CREATE INDEX dealt_cards_by_person ON dealt_cards (person_id, viewer_id);
 
 -- Swipes and reports that were aimed at someone where they were not.
 CREATE TABLE wrong_event_guesses (

@@ -15,7 +15,7 @@ import {
   recordDeal,
   showsTo,
   THEM,
-  wasDealtToday,
+  dealtToday,
 } from "../people";
 import { openProgress, sealProgress } from "./deckCursor";
 import { requireBrowsing } from "./eligibility";
@@ -47,12 +47,13 @@ function readWaiting(
   return db.many<Row>(sql`
     WITH me AS MATERIALIZED (
       SELECT mine.*, ${progress.after}::float8 AS after, ${progress.early}::uuid[] AS early,
+             ${dealtToday(sql`mine.user_id`, sql`mine.event_id`, now)} AS dealt_today,
              ${lastMarkedAt(sql`mine.event_id`)} > ${lastVisit(sql`mine.user_id`, sql`mine.event_id`)} AS "markedSinceVisit"
       FROM ${marksOf(viewerId)} mine JOIN events ON events.id = mine.event_id
       WHERE mine.event_id = ${eventId} AND mine.active AND mine.has_photo
         AND ${isOpen(sql`events`, now)})
     SELECT dealt.*, ${personJson(sql`me.user_id`, sql`dealt.id`, now)} AS person,
-           ${wasDealtToday(sql`me.user_id`, sql`dealt.id`, MY_EVENT, now)} AS recorded, me."markedSinceVisit",
+           dealt.id = ANY (me.dealt_today) AS recorded, me."markedSinceVisit",
            (SELECT kind FROM ${marksOn(MY_EVENT)} theirs WHERE theirs.user_id = dealt.id)
     FROM me CROSS JOIN LATERAL (
       (SELECT 'inOrder' AS pile, * FROM ${toCome(sql`them.user_id <> ALL (me.early)`)}

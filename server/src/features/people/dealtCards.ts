@@ -22,12 +22,11 @@ export function wasDealt(viewer: Who, person: Who, eventId?: string | Sql): Sql 
       AND ${eventId ? sql`${eventMeantBy(sql`card.event_id`)} = ${eventId}` : sql`true`})`;
 }
 
-/** The card needs no `recordDeal`, so reading a page again writes nothing. */
-export function wasDealtToday(viewer: Who, person: Who, eventId: Sql, now: Date): Sql {
-  return sql`EXISTS (
-    SELECT FROM dealt_cards card
-    WHERE (card.viewer_id, card.person_id, card.event_id) = (${viewer}, ${person}, ${eventId})
-      AND card.dealt_at > ${shifted(now, -DAY)} OFFSET 0)`;
+/** An array of those whose cards need no `recordDeal`, so that reading a page again writes nothing. */
+export function dealtToday(viewer: Who, eventId: Sql, now: Date): Sql {
+  return sql`ARRAY(
+    SELECT card.person_id FROM dealt_cards card
+    WHERE card.viewer_id = ${viewer} AND card.event_id = ${eventId} AND card.dealt_at > ${shifted(now, -DAY)})`;
 }
 
 /** Call it before the cards go out. It refuses them all if they would take the viewer past the day's people. */

@@ -1,5 +1,5 @@
 export type { Who } from "../members";
-export { forgetOldDeals, mayGuessAbout, noteWrongGuess, recordDeal, wasDealt, wasDealtToday } from "./dealtCards";
+export { forgetOldDeals, mayGuessAbout, noteWrongGuess, recordDeal, wasDealt, dealtToday } from "./dealtCards";
 export { isEvidence, isNewPhoto, moderatorMaySee } from "./moderatorView";
 export { decidedOn, deckOf, inDeck, ME, passesLapse, THEM } from "./deck";
 export { preferencesFit, showsTo } from "./marks";
