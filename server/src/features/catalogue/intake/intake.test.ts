@@ -1,6 +1,6 @@
 import { routes } from "@meetup/contract";
 import { describe, expect, test } from "vitest";
-import { importScene, NOW, record } from "../../../../testing/importing";
+import { importNow, importScene, NOW, record } from "../../../../testing/importing";
 import { sql } from "../../../infrastructure/database";
 import { DAY, HOUR } from "../../../infrastructure/time";
 import { importRecords } from "../../importing";
@@ -246,6 +246,14 @@ describe("a venue without coordinates", () => {
       { kind: "updated" },
     ]);
     expect((await list())[1]).toMatchObject({ lat: 52.52, approximate: false });
+  });
+
+  test("takes them when only its source's label names it", async () => {
+    const { sync, list, server, feeds } = await importScene();
+    await sync("guide", [record({ venueName: "Ivy's Hall" })]);
+    feeds.serve("own", [{ ...unplaced, venueName: undefined }]);
+    await importNow(server, feeds.entryOf("own", { label: "Ivy&#039;s Hall" }));
+    expect((await list())[1]).toMatchObject({ source: "Ivy's Hall", venueName: "", lat: 52.52, approximate: false });
   });
 
   test.each([

@@ -18,6 +18,11 @@ function whereOf(said: Listing): Where {
   return { ...said, approximate: said.precision !== "exact" };
 }
 
+/** A venue's own feed often gives no place at all. Its label then stands for the venue, which others may have placed. */
+function atHome(said: Listing, { label }: Source): Listing {
+  return said.precision === "source" && !said.venueName && !said.addressText ? { ...said, venueName: label } : said;
+}
+
 function revisionsAfter(stored: StoredListing, change: Partial<StoredListing>, revision: number): Revisions {
   const { said = stored.said, status = stored.status } = change;
   // A new date is news that the event is on, even from a source that never reported it off.
@@ -41,7 +46,7 @@ export async function storeIncoming(draft: Draft, source: Source, given: Incomin
   await draft.load(incoming.flatMap(({ id, isNew }) => (isNew ? [] : id)));
   const spellingIds = await memory.venues.learn(
     tx,
-    incoming.map(({ said }) => said),
+    incoming.map(({ said }) => atHome(said, source)),
   );
   const listings = incoming.map(({ id, said, fingerprint, inferred }, index) => {
     const word = {

@@ -1,4 +1,5 @@
 import { category, typedLine } from "@meetup/contract";
+import { decodeHTMLStrict } from "entities";
 import * as z from "zod";
 import { cityById, citiesNamed } from "../../cities";
 import { isCharset } from "../fetching/text";
@@ -59,7 +60,8 @@ export const sourceEntry = z
     {
       id: words(ID_RULE).regex(/^[\w.-]{0,100}$/, ID_RULE),
       type: words(TYPES).toLowerCase().pipe(sourceType),
-      label: typedLine("the name that members see", { min: 1, max: 80 }),
+      // One that was copied from a page's source may still hold `&#039;`.
+      label: typedLine("the name that members see", { min: 1, max: 80 }).transform((text) => decodeHTMLStrict(text)),
       url: webAddress.optional(),
       path: words("give the path of a file").optional(),
       cityId: words('give a city id, like "berlin"')

@@ -10,7 +10,7 @@ const MEETING_LINK =
   /\b(?:zoom\.us|meet\.google\.com|teams\.(?:microsoft|live)\.com|webex\.com|meet\.jit\.si|twitch\.tv)\b/i;
 // Ways to say "no place yet".
 const NO_PLACE =
-  /^\W*(?:(?:(?:exact |secret )?(?:location|venue|address|details)s?:? )?(?:tb[acd]|to be (?:announced|confirmed|determined)|will be (?:sent|shared|announced|provided|e-?mailed)\b.*)|(?:please )?(?:see|check|refer to) (?:the |our |event )*(?:description|details|website|page|below|link|listing)\b.*|(?:register|rsvp|sign (?:in|up)|log ?in) (?:to|for) .*|(?:\w+ )?(?:available|provided|shared|sent) (?:upon|after|on|with) .*|general use|n\/a|none|null|undefined|unknown|(?:no |default )?(?:location|venue)(?: name)?|-?\d+\.\d{3,})\W*$/i;
+  /^\W*(?:(?:(?:exact |secret )?(?:location|venue|address|details)s?:? )?(?:tb[acd]|to be (?:announced|confirmed|determined)|will be (?:sent|shared|announced|provided|e-?mailed)\b.*)|(?:please )?(?:see|check|refer to) (?:the |our |event )*(?:description|details|website|page|below|link|listing)\b.*|(?:register|rsvp|sign (?:in|up)|log ?in) (?:to|for) .*|(?:\w+ )?(?:available|provided|shared|sent) (?:upon|after|on|with) .*|general use|(?:upcoming |all )?events|n\/a|none|null|undefined|unknown|(?:no |default )?(?:location|venue)(?: name)?|-?\d+\.\d{3,})\W*$/i;
 const LONGEST_NAME = 100;
 const LONGEST_MARKUP = 2000;
 const PLAIN = /^[\p{L}\d]+(?:,? [\p{L}\d]+)*$/u;
