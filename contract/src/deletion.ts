@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { account } from "./account";
+import { flagReason } from "./desk";
 import { interest } from "./events";
 import { decision } from "./matching";
 import type { RouteTable } from "./route";
@@ -32,6 +33,7 @@ export const accountExport = account.extend({
   messages: z.array(dated.extend({ conversationId: id, text: z.string() })),
   blocks: z.array(dated.extend({ displayName: z.string().nullable() })),
   reports: z.array(dated.extend({ reason: reportReason, note: z.string().nullable() })),
+  flags: z.array(atEvent.extend({ reason: flagReason, note: z.string() })),
   warnings: z.array(warning.extend({ acknowledgedAt: instant.nullable() })),
 });
 

@@ -2,8 +2,9 @@ import * as z from "zod";
 import type { RouteTable } from "./route";
 import { byId, instant, listOf } from "./values";
 
-export function eventImageUrl(eventId: string): string {
-  return `/events/${eventId}/image`;
+/** A new `version` gets past the phone's cache. */
+export function eventImageUrl(eventId: string, version?: string | null): string {
+  return `/events/${eventId}/image${version ? `?v=${version}` : ""}`;
 }
 
 /** Worst first. `waiting` has never run, and `off` lacks a key. */
@@ -26,6 +27,8 @@ export const sourceHealth = z.object({
   held: z.int(),
   /** From 0 to 1: the listed events that have no exact place. */
   unplacedShare: z.number(),
+  /** Staff's word on whether its events are listed. */
+  rule: z.boolean().nullable(),
 });
 
 export type SourceHealth = z.infer<typeof sourceHealth>;

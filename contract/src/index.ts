@@ -3,6 +3,7 @@ export * from "./age";
 export * from "./auth";
 export * from "./chat";
 export * from "./deletion";
+export * from "./desk";
 export * from "./errors";
 export * from "./events";
 export * from "./importing";

@@ -2,6 +2,7 @@ import { accountRoutes } from "./account";
 import { authRoutes } from "./auth";
 import { chatRoutes } from "./chat";
 import { deletionRoutes } from "./deletion";
+import { deskRoutes } from "./desk";
 import { eventRoutes } from "./events";
 import { importingRoutes } from "./importing";
 import { locationRoutes } from "./location";
@@ -26,5 +27,6 @@ export const routes = {
   ...notificationRoutes,
   ...safetyRoutes,
   ...moderationRoutes,
+  ...deskRoutes,
   ...deletionRoutes,
 };

@@ -1,7 +1,8 @@
-import { routes } from "@meetup/contract";
+import { routes, type NewEvent } from "@meetup/contract";
 import { openSession } from "../src/features/auth";
+import { DAY, shifted } from "../src/infrastructure/time";
 import { mark, matchUp } from "./matching";
-import { photoForm, plainPicture } from "./members";
+import { photoForm, plainPicture, type TestMember } from "./members";
 import { act, addModerator, report, write } from "./safety";
 import type { TestServer } from "./testServer";
 
@@ -15,6 +16,17 @@ export const ADA = {
   pushToken: "adalinds-push-token",
   position: { lat: 52.47, lng: 13.29 },
 };
+
+// A benchmark sets several scenes on one server, and each needs venues that are not yet joined.
+function staffEventAt({ services }: TestServer, venue: string) {
+  const startsAt = shifted(services.clock(), 3 * DAY).toISOString();
+  const venueName = `${venue} ${crypto.randomUUID().slice(0, 8)}`;
+  return { title: "Harbour Walk", startsAt, venueName, cityId: "berlin", category: "community" as const };
+}
+
+async function addStaffEvent(moderator: TestMember, body: NewEvent) {
+  return moderator.call(routes.readDeskEvent, { params: await moderator.call(routes.addEvent, { body }) });
+}
 
 /**
  * One of everything that a route can name. Ada is matched with Ben and Cleo, and has a group with them. Ben has a
@@ -46,7 +58,16 @@ export async function setScene(server: TestServer) {
   await act(moderator, await report(cleo, ben), { action: "warn" });
   await act(moderator, await report(cleo, hidden), { action: "hide" });
   const { calendarUrl } = await ada.call(routes.readEvent, { params: { id: eventId } });
+  const staffEvent = staffEventAt(server, "Old Boathouse");
+  const [one, other] = [
+    await addStaffEvent(moderator, staffEvent),
+    await addStaffEvent(moderator, staffEventAt(server, "Glass Pavilion")),
+  ];
   const ids = {
+    staffEventId: one.id,
+    otherStaffEventId: other.id,
+    venueId: one.venueId!,
+    otherVenueId: other.venueId!,
     eventId,
     adaId: ada.id,
     cleoId: cleo.id,
@@ -62,7 +83,7 @@ export async function setScene(server: TestServer) {
     restrictionId: (await moderator.call(routes.listRestrictions)).items[0]!.id,
   };
   const calendarKey = new URL(calendarUrl, server.url).searchParams.get("key")!;
-  return { server, ada, ben, moderator, ids, toggles, picture, calendarKey };
+  return { server, ada, ben, moderator, ids, toggles, picture, calendarKey, staffEvent };
 }
 
 export type Scene = Awaited<ReturnType<typeof setScene>>;

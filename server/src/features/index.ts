@@ -4,6 +4,7 @@ import { authFeature } from "./auth";
 import { catalogueFeature } from "./catalogue";
 import { citiesFeature } from "./cities";
 import { deletionFeature } from "./deletion";
+import { deskFeature } from "./desk";
 import { eventPagesFeature } from "./eventPages";
 import { eventsFeature } from "./events";
 import { importingFeature } from "./importing";
@@ -41,6 +42,7 @@ export const productFeatures: Feature[] = [
   safetyFeature,
   screeningFeature,
   moderationFeature,
+  deskFeature,
   deletionFeature,
   chatFeature,
   notificationsFeature,

@@ -49,11 +49,15 @@ export type Corrections = Partial<{
   imageUrl: string;
   officialUrl: string;
   start: Pick<Listing, "startsAt" | "hasTime">;
+  /** 0 is no end. */
   endsAt: number;
   timeZone: string;
   venueName: string;
   addressText: string;
-  position: Position;
+  /** Staff's own words on where it is, from which the desk makes `position`. */
+  cityId: string;
+  point: Pick<Position, "lat" | "lng">;
+  position: Position & { timeZone?: string };
   status: Listing["status"];
   featured: boolean;
   /** False holds the event, and true lists it whatever we or a wider rule make of it. */

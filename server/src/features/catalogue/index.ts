@@ -2,17 +2,30 @@ import type { Feature } from "../../infrastructure/feature";
 import { endPastEvents, forgetUnneededEvents } from "./retention";
 
 export { changeKinds, type Change, type ChangeKind } from "./deriving/changes";
+export type { Corrections } from "./dossier";
 export { countMisses, countUpcoming, dropSource, markedProviderIds } from "./intake/absence";
 export type { Delivery } from "./intake/delivery";
 export { takeIn } from "./intake/takeIn";
-export { PRECISIONS, type Listing, type Precision } from "./listing";
+export { isCloser, positionOf, PRECISIONS, type Listing, type Position, type Precision } from "./listing";
 export { previewEvents, type HeldListing, type PreviewedEvent } from "./preview";
+export { addListings, STAFF_SOURCE } from "./staff/adding";
 export { correctEvent, setListed, subjectsOfEvent, type CorrectionChanges } from "./staff/correcting";
 export { mergeEvents, undoMerge } from "./staff/merging";
+export {
+  isCorrected,
+  openEventFile,
+  readEventFile,
+  ruleOn,
+  showKeysOf,
+  STAFF_PICTURES,
+  wereParted,
+  type EventFile,
+} from "./staff/reading";
 export { eraseEvent, setTakenDown } from "./staff/takingDown";
-export { joinVenues, placeVenue } from "./staff/venues";
+export { joinVenues, knownPlaceOf, noSuchVenue, openVenue, placeVenue } from "./staff/venues";
 export type { Draft } from "./storing/draft";
-export { catalogueRevision, Editor } from "./storing/editor";
+export { Editor } from "./storing/editor";
+export { keptUntilRevised } from "./storing/keptAnswers";
 
 export const catalogueFeature: Feature = {
   jobs: [

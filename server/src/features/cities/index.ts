@@ -8,6 +8,7 @@ export { citiesNamed } from "./nameIndex";
 export { nearestCity } from "./nearestCity";
 export { postcodeArea, type PostcodeArea } from "./postcodes";
 export { areasCalled } from "./regions";
+export { searchCities };
 export { townKey, townsNamed, type Town } from "./towns";
 
 export const citiesFeature: Feature = {

@@ -5,6 +5,7 @@ import { asRefusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { HOUR } from "../../infrastructure/time";
 import { readAccount } from "../account";
+import { flagsBy } from "../desk";
 import { marksOf } from "../interests";
 import { identityOfMember, spendByIdentity } from "../members";
 import { reportsBy } from "../moderation";
@@ -56,6 +57,7 @@ export async function exportAccount({ db, clock, settings }: Services, userId: s
       sql`SELECT ${DATED}, display_name AS "displayName" FROM blocked_identities x WHERE blocker_id = ${userId}`,
     ),
     reports: await oldestFirst(sql`SELECT ${DATED}, reason, note FROM ${reportsBy(userId)} x`),
+    flags: await oldestFirst(sql`SELECT ${AT_EVENT}, reason, note FROM ${flagsBy(userId)} x`),
     warnings: await oldestFirst(
       sql`SELECT ${DATED}, id, reason, acknowledged_at AS "acknowledgedAt" FROM warnings x WHERE auth_id = ${identityOfMember(userId)}`,
     ),

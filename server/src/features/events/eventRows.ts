@@ -2,7 +2,7 @@ import { eventImageUrl, type EventSummary, type ListedEvent } from "@meetup/cont
 import { sql, type Sql } from "../../infrastructure/database";
 import { distanceKm, type Point } from "../../infrastructure/geo";
 import { utcOffsetMinutes } from "../../infrastructure/zones";
-import { EVENT_PICTURE, pastCutoff } from "../eventRules";
+import { EVENT_PICTURE, pastCutoff, posterVersion } from "../eventRules";
 import { cityById } from "../cities";
 import { marksOf } from "../interests";
 
@@ -20,7 +20,7 @@ const SUMMARY_COLUMNS = sql`
   e.ends_at AS "endsAt", e.has_time AS "hasTime", e.time_zone AS "timeZone",
   e.utc_offset_minutes AS "utcOffsetMinutes", e.venue_name AS "venueName", e.address_text AS "addressText",
   e.lat, e.lng, e.approximate, CASE WHEN e.approximate THEN e.town END AS "cityName", e.city_id AS "cityId",
-  CASE WHEN NOT e.withdrawn AND ${EVENT_PICTURE} IS NOT NULL THEN '' END AS "imageUrl",
+  CASE WHEN NOT e.withdrawn THEN ${EVENT_PICTURE} END AS "imageUrl",
   NULL AS "distanceKm", NULL AS "currentOffsetMinutes",
   e.official_url AS "officialUrl", e.status, e.listed AND NOT e.withdrawn AS listed,
   e.interested_count AS "interestedCount",
@@ -47,7 +47,7 @@ export function describeEvent<Row extends SummaryRow>(row: Row, from: Point | nu
   return Object.assign(row, {
     status: isOver ? "past" : row.status,
     cityName: row.cityName ?? cityById(row.cityId)?.name ?? row.cityId,
-    imageUrl: row.imageUrl === null ? null : eventImageUrl(row.id),
+    imageUrl: row.imageUrl === null ? null : eventImageUrl(row.id, posterVersion(row.imageUrl)),
     distanceKm: from && distanceKm(from, row),
     currentOffsetMinutes: utcOffsetMinutes(row.timeZone, now.getTime()),
   });

@@ -7,8 +7,9 @@ import { sql, type Sql } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { HOUR } from "../../infrastructure/time";
-import { EVENT_PICTURE, eventMeantBy, pastCutoff } from "../eventRules";
+import { EVENT_PICTURE, eventMeantBy, pastCutoff, POSTER_SCHEME } from "../eventRules";
 import { download } from "./fetching/download";
+import { readPoster, sweepPosters } from "./posters";
 
 const LONGEST_SIDE = 1024;
 // Inside the app's own 15 seconds.
@@ -69,20 +70,28 @@ async function cachedImage({ settings, clock, log }: Services, event: Pictured, 
   return image;
 }
 
+function providersImage(services: Services, event: Pictured): Promise<Buffer> {
+  const path = join(folderIn(services.settings.dataDir), fileName(event));
+  const pending = underWay.get(path) ?? cachedImage(services, event, path).finally(() => underWay.delete(path));
+  underWay.set(path, pending);
+  return pending;
+}
+
 export async function readEventImage(services: Services, id: string): Promise<Buffer> {
   const event = await services.db.maybe<Pictured>(picturedEvents(sql`id = ${eventMeantBy(id)}`, services.clock()));
   if (event) {
-    const path = join(folderIn(services.settings.dataDir), fileName(event));
-    const pending = underWay.get(path) ?? cachedImage(services, event, path).finally(() => underWay.delete(path));
-    underWay.set(path, pending);
-    const image = await pending;
+    const image = await (event.url.startsWith(POSTER_SCHEME)
+      ? readPoster(services, event.url)
+      : providersImage(services, event));
     if (image.length > 0) return image;
   }
   throw new Refusal("not_found", "This event has no image.");
 }
 
 /** Drops the images of events that are past, taken down, merged away or pictured anew. */
-export async function sweepEventImages({ db, clock, settings }: Services): Promise<void> {
+export async function sweepEventImages(services: Services): Promise<void> {
+  await sweepPosters(services);
+  const { db, clock, settings } = services;
   const folder = folderIn(settings.dataDir);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const files = await readdir(folder);

@@ -9,8 +9,9 @@ import { importDueSources, retireRemovedSources } from "./running/scheduled";
 
 export { discoverFile, discoverSite, type Discovery, type Success, type Trial } from "./discovery";
 export { siteOf } from "./fetching/hosts";
-export { heldReasons, listSourceHealth } from "./health";
+export { heldReasons, isKnownSource, listSourceHealth } from "./health";
 export { readEventImage } from "./images";
+export { posterUrl, storePoster } from "./posters";
 export type { Answer, Task } from "./running/child";
 export { collectGarbageEarly, importSources } from "./running/importSources";
 export { countChanges, type ChangeCounts, type Outcome, type SourceReport } from "./running/outcome";
@@ -19,7 +20,11 @@ export { importRecords } from "./running/scheduled";
 export { loadSourcesFile, SourceFailure, type Skipped, type SourceEntry } from "./sources";
 export { addEntry, entriesSoFar } from "./sources/addEntry";
 export { sourceEntry } from "./sources/entry";
-export { parseTime, writeTime } from "./translate/times";
+export { HORIZON_DAYS, importWindow } from "./translate/horizon";
+export { webLink } from "./translate/links";
+export { plainLine, plainText } from "./translate/plainText";
+export { isZone, parseTime, writeTime } from "./translate/times";
+export { placeTyped, readTypedRecord, settleTyped } from "./typedRecords";
 
 export const IMAGE_SWEEP_JOB = "sweep-event-images";
 

@@ -100,11 +100,15 @@ export function sameEvent(a: Comparable, b: Comparable, { oneSource = false } = 
 
 /** Whether two events are alike enough for staff to have a look. It holds for all that `sameEvent` accepts. */
 export function likelyDouble(a: Comparable, b: Comparable): boolean {
-  if (pointsOf({ event: a }, { event: b }, false) >= LIKELY_POINTS) return true;
-  if (blockingKey(a) !== blockingKey(b)) return false;
-  const { fit, telling } = weighTitles(titleWords(a.title), titleWords(b.title), a, b);
-  const nearby = distanceKm(a, b) <= SAME_EVENT_KM;
-  return TITLE_POINTS[fit] >= TITLE_POINTS.extends && telling > 1 && nearby && weighTimes(a, b) !== "different";
+  return areLikelyDoubles({ event: a }, { event: b });
+}
+
+function areLikelyDoubles(one: Entry, other: Entry): boolean {
+  if (pointsOf(one, other, false) >= LIKELY_POINTS) return true;
+  const [a, b] = [one.event, other.event];
+  if (weighTimes(a, b) === "different" || distanceKm(a, b) > SAME_EVENT_KM) return false;
+  const { fit, telling } = weighTitles(titleOf(one), titleOf(other), a, b);
+  return TITLE_POINTS[fit] >= TITLE_POINTS.extends && telling > 1;
 }
 
 // Keeps the work linear when a feed gives one word to every title of a day.
@@ -133,17 +137,7 @@ export class SameEventIndex<Event extends Comparable> {
 
   /** Likeliest first, then nearest in time. Two showings can both match one listing from another source: take only one. */
   matches(event: Event): Event[] {
-    const chains = this.days.get(blockingKey(event));
-    if (!chains) return [];
-    const sought = (this.latest = { event, title: undefined });
-    let weighed: Map<Event, number> | undefined;
-    for (const key of this.keysOf(sought)) {
-      for (let link = chains.get(key), count = 0; link && count < MOST_COMPARED; link = link.next, count++) {
-        const other = link.entry.event;
-        if (other === event || weighed?.has(other)) continue;
-        (weighed ??= new Map()).set(other, pointsOf(sought, link.entry, this.options.oneSource));
-      }
-    }
+    const weighed = this.weigh(event, (sought, entry) => pointsOf(sought, entry, this.options.oneSource));
     if (!weighed) return [];
     const gap = (other: Event): number => Math.abs(other.startsAt - event.startsAt);
     return [...weighed]
@@ -151,6 +145,30 @@ export class SameEventIndex<Event extends Comparable> {
       .reverse()
       .sort(([a, points], [b, otherPoints]) => otherPoints - points || gap(a) - gap(b))
       .map(([match]) => match);
+  }
+
+  /** Those of the wanted ones for which `likelyDouble` holds. */
+  likelyDoubles(event: Event, isWanted: (other: Event) => boolean): Event[] {
+    const weighed = this.weigh(event, (sought, entry) => isWanted(entry.event) && areLikelyDoubles(sought, entry));
+    return [...(weighed ?? [])].flatMap(([other, isLikely]) => (isLikely ? [other] : []));
+  }
+
+  private weigh<Weight>(
+    event: Event,
+    weightOf: (sought: Entry, entry: Entry<Event>) => Weight,
+  ): Map<Event, Weight> | undefined {
+    const chains = this.days.get(blockingKey(event));
+    if (!chains) return undefined;
+    const sought = (this.latest = { event, title: undefined });
+    let weighed: Map<Event, Weight> | undefined;
+    for (const key of this.keysOf(sought)) {
+      for (let link = chains.get(key), count = 0; link && count < MOST_COMPARED; link = link.next, count++) {
+        const other = link.entry.event;
+        if (other === event || weighed?.has(other)) continue;
+        (weighed ??= new Map()).set(other, weightOf(sought, link.entry));
+      }
+    }
+    return weighed;
   }
 
   private keysOf(entry: Entry): string[] {

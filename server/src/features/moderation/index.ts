@@ -11,6 +11,7 @@ import { mailModerators, WAITING_REPORTS_MAIL } from "./waitingMail";
 
 export { updateReview } from "./accountStatus";
 export { copyMessages, earlierClaims, fileReport, findSameReport, reportsBy, type Filing } from "./filing";
+export { logAction } from "./log";
 export { pendingRemovals, pendingWarnings } from "./notices";
 export { anonymiseReports } from "./retention";
 

@@ -5,11 +5,12 @@ import { endpoint } from "../../infrastructure/http/endpoint";
 import { forgetFormerNames } from "./formerNames";
 import { loadPhoto, storePhoto, sweepPhotos } from "./photos";
 import { changeProfile, saveProfile } from "./profiles";
-import { receivePhoto, sweepUploads } from "./upload";
+import { receivePicture, sweepUploads } from "./upload";
 
 export { countMissingPhotos } from "./missingPhotos";
-export { saveProfile, storePhoto, sweepPhotos };
+export { receivePicture, saveProfile, storePhoto, sweepPhotos };
 export { nameAt } from "./formerNames";
+export { encodeLargeCopy } from "./photoEncoding";
 export { readPhotoFile } from "./photoFiles";
 export { readOwnProfile, tagMask } from "./profiles";
 export { removeProfilePhoto, removeProfileText } from "./removal";
@@ -18,7 +19,7 @@ export const profileFeature: Feature = {
   endpoints: [
     endpoint(routes.listTags, () => ({ items: [...allTags], nextCursor: null })),
     endpoint(routes.uploadPhoto, async (services, { viewer, request }) => {
-      const id = await receivePhoto(services, viewer.id, request);
+      const id = await receivePicture(services, viewer.id, request, (path) => storePhoto(services, viewer.id, path));
       return { id, url: photoUrl(id) };
     }),
     endpoint(routes.readPhoto, (services, { viewer, params, query }) =>

@@ -11,13 +11,17 @@ const SIGNATURES = [Buffer.from("ffd8ff", "hex"), Buffer.from("89504e470d0a1a0a"
 
 export type PhotoCopies = Record<PhotoSize, Buffer>;
 
-/** Upright JPEGs with no metadata. The bytes decide the type, before any decoder sees them. */
-export async function encodePhoto(picture: Picture): Promise<PhotoCopies> {
+/** An upright JPEG with no metadata. The bytes decide the type, before any decoder sees them. */
+export async function encodeLargeCopy(picture: Picture): Promise<Buffer> {
   const start = typeof picture === "string" ? await buffer(createReadStream(picture, { end: 7 })) : picture;
   if (!SIGNATURES.some((signature) => start.subarray(0, signature.length).equals(signature))) {
     throw refuseField("photo", "A photo must be a JPEG or a PNG.", "unsupported_type");
   }
-  const large = await shrinkPicture({ picture, longestSide: LONGEST_SIDE.large, quality: QUALITY });
+  return shrinkPicture({ picture, longestSide: LONGEST_SIDE.large, quality: QUALITY });
+}
+
+export async function encodePhoto(picture: Picture): Promise<PhotoCopies> {
+  const large = await encodeLargeCopy(picture);
   const copyAt = (longestSide: number): Promise<Buffer> => resize({ picture: large, longestSide, quality: QUALITY });
   const [medium, small] = await Promise.all([copyAt(LONGEST_SIDE.medium), copyAt(LONGEST_SIDE.small)]);
   return { large, medium, small };

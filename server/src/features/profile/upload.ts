@@ -8,7 +8,6 @@ import type { FastifyRequest } from "fastify";
 import { isSystemError, Refusal, refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { HOUR } from "../../infrastructure/time";
-import { storePhoto } from "./photos";
 
 const UPLOADS_AT_ONCE = { ofOneMember: bounds.photos.max, inAll: 300 };
 const STALLED_AFTER_MS = 20_000;
@@ -56,8 +55,13 @@ async function receiveInto(path: string, request: FastifyRequest): Promise<void>
   throw refuseField("photo", 'Send the picture as the multipart field "photo".');
 }
 
-/** Resolves to the photo's id. The upload goes to a file and never into memory, so a stalled one costs next to nothing. */
-export async function receivePhoto(services: Services, userId: string, request: FastifyRequest): Promise<string> {
+/** Resolves to what `use` makes of it. The upload goes to a file and never into memory, so a stalled one costs next to nothing. */
+export async function receivePicture<Result>(
+  services: Services,
+  userId: string,
+  request: FastifyRequest,
+  use: (path: string) => Promise<Result>,
+): Promise<Result> {
   if (Number(request.headers["content-length"]) > bounds.photoBytes + bounds.bodyBytes) throw tooLarge();
   const folder = folderIn(services.settings.dataDir);
   await mkdir(folder, { recursive: true, mode: 0o700 });
@@ -66,7 +70,7 @@ export async function receivePhoto(services: Services, userId: string, request: 
   const path = join(folder, randomUUID());
   try {
     await receiveInto(path, request);
-    return await storePhoto(services, userId, path);
+    return await use(path);
   } finally {
     uploaders.splice(uploaders.indexOf(userId), 1);
     await rm(path, { force: true });

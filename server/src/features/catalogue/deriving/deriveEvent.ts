@@ -16,8 +16,8 @@ export function latestWords(corrections: Correction[]): Corrections {
   return Object.fromEntries(oldestFirst.map(({ field, value }) => [field, value]));
 }
 
-function correctedTimes(told: Times, { start, endsAt, timeZone }: Corrections): Times {
-  if (!start && !endsAt && !timeZone) return told;
+function correctedTimes(told: Times, { start, endsAt, position, timeZone = position?.timeZone }: Corrections): Times {
+  if (!start && endsAt === undefined && !timeZone) return told;
   const times = { ...told, ...start, timeZone: timeZone ?? told.timeZone };
   times.utcOffsetMinutes = utcOffsetMinutes(times.timeZone, times.startsAt);
   // The source's end goes with the source's day.

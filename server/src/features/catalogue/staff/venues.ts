@@ -1,14 +1,30 @@
 import { sql } from "../../../infrastructure/database";
 import { Refusal, refuseField } from "../../../infrastructure/refusal";
-import type { Position } from "../listing";
+import { positionOf, type Listing, type Position } from "../listing";
 import type { Draft } from "../storing/draft";
 import { loadRules } from "../storing/memory";
 import type { Venue } from "../venues/venue";
 
-async function openVenue({ tx, memory }: Draft, id: string): Promise<Venue> {
+export function noSuchVenue(): Refusal {
+  return new Refusal("not_found", "There is no such venue. It may have been joined with another.");
+}
+
+export async function openVenue({ tx, memory }: Draft, id: string): Promise<Venue> {
   const venue = await memory.venues.open(tx, id);
-  if (!venue) throw new Refusal("not_found", "There is no such venue. It may have been joined with another.");
+  if (!venue) throw noSuchVenue();
   return venue;
+}
+
+/** The closest position that the venue records have for a place, or else its own. They learn nothing from it. */
+export function knownPlaceOf(
+  { tx, memory }: Draft,
+  place: Position & Pick<Listing, "venueName" | "addressText">,
+): Promise<Position> {
+  return memory.venues.lookUp(tx, {
+    venueName: place.venueName,
+    addressText: place.addressText,
+    given: positionOf(place),
+  });
 }
 
 /** All its events follow, also those to come. Null leaves its position to the sources again. */

@@ -35,7 +35,7 @@ export function keysOf({ venueName, addressText }: Pick<Spelling, "venueName" | 
   return [venueKey(venueName), streetKey(addressText)].filter(Boolean);
 }
 
-type Told = Pick<Spelling, "venueName" | "addressText" | "given">;
+export type Told = Pick<Spelling, "venueName" | "addressText" | "given">;
 
 function mayBeOne(one: Told, other: Told): boolean {
   const areExact = one.given.precision === "exact" && other.given.precision === "exact";

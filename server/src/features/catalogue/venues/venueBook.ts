@@ -7,7 +7,7 @@ import type { VenueFacts } from "../deriving/voices";
 import { isCloser, positionOf, type Listing, type Position } from "../listing";
 import { squaresAround } from "../storing/squares";
 import { closestPosition, keysOf, NAMESAKE_KM, SAME_SPOT_KM, spellingIdOf, venueAmong } from "./venue";
-import type { Spelling, Venue } from "./venue";
+import type { Spelling, Told, Venue } from "./venue";
 import { loadVenues, saveSpellings } from "./venueTable";
 
 // A name in more places than this is a chain's or a room's, and says nothing of where it is.
@@ -66,6 +66,13 @@ export class VenueBook {
     return ids;
   }
 
+  /** The position that a spelling would get. */
+  async lookUp(tx: Queries, told: Told): Promise<Position> {
+    await this.loadAround(tx, [told.given]);
+    const spelling = this.spell("", told);
+    return closestPosition(spelling, this.relatedTo(spelling));
+  }
+
   /** Null leaves its position to the sources again. */
   place(venue: Venue, position: Position | null): void {
     Object.assign(venue, { placedByStaff: position !== null, position: position ?? venue.position });
@@ -103,10 +110,8 @@ export class VenueBook {
     return keysOf(spelling).flatMap((key) => this.byKey.get(key) ?? []);
   }
 
-  private add(id: string, listing: Listing): void {
-    const { venueName, addressText } = listing;
-    const given = positionOf(listing);
-    const told = { venueName, addressText, given };
+  private spell(id: string, told: Told): Spelling {
+    const { venueName, addressText, given } = told;
     const venue = venueAmong(this.byKey.get(keysOf(told)[0] ?? "") ?? [], told) ?? {
       id: randomUUID(),
       name: venueName || addressText,
@@ -114,7 +119,13 @@ export class VenueBook {
       placedByStaff: false,
       spellings: [],
     };
-    const spelling = { ...told, id, venue, position: given };
+    return { ...told, id, venue, position: given };
+  }
+
+  private add(id: string, listing: Listing): void {
+    const { venueName, addressText } = listing;
+    const spelling = this.spell(id, { venueName, addressText, given: positionOf(listing) });
+    const { venue } = spelling;
     venue.spellings.push(spelling);
     this.venues.set(venue.id, venue);
     this.index(spelling);

@@ -1,7 +1,6 @@
 import { sourceStates, type SourceHealth } from "@meetup/contract";
 import { sql, type Database, type Queries } from "../../../infrastructure/database";
-import { MINUTE } from "../../../infrastructure/time";
-import { catalogueRevision } from "../../catalogue";
+import { keptUntilRevised, ruleOn } from "../../catalogue";
 import type { Outcome } from "../running/outcome";
 
 type Counts = { listed: number; held: number; unplaced: number };
@@ -18,16 +17,10 @@ async function countEvents(db: Queries, now: Date): Promise<Map<string, Counts>>
   return new Map(rows.map(({ id, ...counts }) => [id, counts]));
 }
 
-// Counting reads every upcoming event, so it is done again only when the catalogue has changed or time has passed.
-const COUNTS_LAST = 5 * MINUTE;
-const lastCounts = new WeakMap<object, { key: string; counts: Map<string, Counts> }>();
+const recentCounts = keptUntilRevised(countEvents);
 
-async function recentCounts(db: Database, now: Date): Promise<Map<string, Counts>> {
-  const key = `${await catalogueRevision(db)} ${Math.floor(now.getTime() / COUNTS_LAST)}`;
-  const last = lastCounts.get(db.pool);
-  const counts = last?.key === key ? last.counts : await countEvents(db, now);
-  lastCounts.set(db.pool, { key, counts });
-  return counts;
+export async function isKnownSource(db: Queries, id: string): Promise<boolean> {
+  return (await db.maybe(sql`SELECT FROM import_sources WHERE id = ${id}`)) !== undefined;
 }
 
 /** Why upcoming events of these sources are held, commonest first. */
@@ -38,7 +31,7 @@ export function heldReasons(db: Queries, sourceIds: string[], now: Date): Promis
     GROUP BY hold_reason ORDER BY count(*) DESC, hold_reason`);
 }
 
-type Run = Pick<SourceHealth, "id" | "label" | "lastRunAt" | "lastSuccessAt" | "troubledSince"> & {
+type Run = Pick<SourceHealth, "id" | "label" | "lastRunAt" | "lastSuccessAt" | "troubledSince" | "rule"> & {
   outcome: Outcome | null;
 };
 
@@ -66,11 +59,12 @@ export async function listSourceHealth(
   entries?: { id: string; label: string }[],
 ): Promise<SourceHealth[]> {
   const runs = await db.many<Run>(sql`
-    SELECT id, label, started_at AS "lastRunAt", synced_at AS "lastSuccessAt", troubled_since AS "troubledSince", outcome
+    SELECT id, label, started_at AS "lastRunAt", synced_at AS "lastSuccessAt", troubled_since AS "troubledSince", outcome,
+           ${ruleOn("source", sql`ARRAY[import_sources.id]`)} AS rule
     FROM import_sources WHERE ${entries !== undefined} OR NOT removed`);
   const counts = await recentCounts(db, now);
   const byId = new Map(runs.map((run) => [run.id, run]));
-  const neverRun = { lastRunAt: null, lastSuccessAt: null, troubledSince: null, outcome: null };
+  const neverRun = { lastRunAt: null, lastSuccessAt: null, troubledSince: null, outcome: null, rule: null };
   return (entries ?? runs)
     .map(({ id, label }) => healthOf(byId.get(id) ?? { id, label, ...neverRun }, counts.get(id)))
     .sort((a, b) => sourceStates.indexOf(a.state) - sourceStates.indexOf(b.state) || (a.id < b.id ? -1 : 1));

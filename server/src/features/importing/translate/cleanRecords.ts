@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { bounds } from "@meetup/contract";
 import { DAY } from "../../../infrastructure/time";
 import { cityById } from "../../cities";
 import { SourceFailure, type Fetched, type RawRecord, type Skipped, type SourceEntry } from "../sources/eventSource";
@@ -27,8 +28,8 @@ export type Cleaned = {
   covers: Span | null;
 };
 
-const LONGEST_TITLE = 200;
-const LONGEST_DESCRIPTION = 5000;
+const LONGEST_TITLE = bounds.eventLine;
+const LONGEST_DESCRIPTION = bounds.eventDescription;
 const MOST_GENRES = 20;
 const ONLINE = "It is online only.";
 const PAST = "It started more than a day ago.";

@@ -1,13 +1,13 @@
+import { bounds } from "@meetup/contract";
 import { decodeHTMLStrict } from "entities";
 
 const TRACKING = /^(?:utm_\w+|fbclid|gclid|mc_[ce]id|aff)=/i;
-const LONGEST_LINK = 2000;
 // Most links are already as `URL` would write them.
 const TIDY_LINK = /^https?:\/\/(?:(?!xn--)[a-z\d-]+\.)+[a-z]+(?:\/[\w-][\w.-]*)+\/?$/;
 
 /** A whole http or https address without tracking parameters, or null. */
 export function webLink(given: string | undefined, baseUrl?: string): string | null {
-  if (!given || given.length > LONGEST_LINK) return null;
+  if (!given || given.length > bounds.link) return null;
   if (TIDY_LINK.test(given)) return given;
   const text = given.includes("&") ? decodeHTMLStrict(given) : given;
   const url = URL.parse(text.startsWith("www.") ? `https://${text}` : text, baseUrl);

@@ -1,0 +1,329 @@
+import * as z from "zod";
+import { category, eventBrief } from "./events";
+import { bounds } from "./limits";
+import type { RouteTable } from "./route";
+import { byId, cursor, id, instant, listOf, typedLine, typedText } from "./values";
+
+const LATITUDE = "The latitude is a number from -90 to 90.";
+const LONGITUDE = "The longitude is a number from -180 to 180.";
+const lat = z.number(LATITUDE).min(-90, LATITUDE).max(90, LATITUDE);
+const lng = z.number(LONGITUDE).min(-180, LONGITUDE).max(180, LONGITUDE);
+const yesOrNo = z.boolean("Use true or false.");
+const searched = typedLine("The search", { max: bounds.searchText }).optional();
+const line = { max: bounds.eventLine };
+
+/** The fields of a `json` source's record. A time with no offset is the venue's, and a date alone has no time. */
+const record = {
+  title: typedLine("The title", { min: 1, ...line }),
+  startsAt: typedLine("The start", { min: 1, max: 40 }),
+  endsAt: typedLine("The end", { max: 40 }),
+  timeZone: typedLine("The time zone", { min: 1, max: 60 }),
+  venueName: typedLine("The venue", line),
+  addressText: typedLine("The address", line),
+  cityId: typedLine("The city", { min: 1, ...line }).toLowerCase(),
+  lat,
+  lng,
+  category: z.enum(category.options, "Choose a category."),
+  description: typedText("The description", { max: bounds.eventDescription }),
+  organiser: typedLine("The organiser", line),
+  officialUrl: typedLine("The link", { max: bounds.link }),
+  imageUrl: typedLine("The picture's address", { max: bounds.link }),
+  /** From `uploadPoster`. It takes the place of `imageUrl`. */
+  posterId: id,
+  status: z.enum(["scheduled", "cancelled"], "The status is scheduled or cancelled."),
+  featured: yesOrNo,
+  listed: yesOrNo,
+};
+
+export type EventField = keyof typeof record;
+
+const anyOf = z.object(
+  Object.fromEntries(Object.entries(record).map(([field, schema]) => [field, schema.nullish()])) as {
+    [Field in EventField]: z.ZodOptional<z.ZodNullable<(typeof record)[Field]>>;
+  },
+);
+
+export const newEvent = anyOf.extend({
+  title: record.title,
+  startsAt: record.startsAt,
+  cityId: record.cityId,
+  category: record.category,
+});
+
+export type NewEvent = z.infer<typeof newEvent>;
+
+/** For each corrected field, a number that changes whenever its correction does. */
+const corrected = z.record(z.string(), z.int());
+
+/** Null drops a field's correction. With `seen`, a field that someone else has since changed is refused. */
+export const eventChanges = anyOf.extend({ seen: corrected.optional() });
+export type EventChanges = z.infer<typeof eventChanges>;
+
+/** An event as members see it, or as one source tells it. */
+const told = eventBrief.omit({ id: true, status: true }).extend({
+  /** As the venue's clocks show it: "2027-06-01T19:00", or a date alone. */
+  localStart: z.string(),
+  localEnd: z.string(),
+  timeZone: z.string(),
+  addressText: z.string(),
+  town: z.string(),
+  cityId: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  approximate: z.boolean(),
+  category,
+  description: z.string(),
+  organiser: z.string(),
+  officialUrl: z.string(),
+  status: z.enum(["scheduled", "cancelled", "postponed", "past"]),
+});
+
+export type ToldEvent = z.infer<typeof told>;
+
+const deskListing = told.extend({
+  id,
+  label: z.string(),
+  /** Its source no longer lists it. */
+  dropped: z.boolean(),
+  /** `undoMerge` with its id makes it an event of its own. */
+  canPart: z.boolean(),
+});
+
+export type DeskListing = z.infer<typeof deskListing>;
+
+const ruleScope = z.enum(["show", "venue", "source"], "The scope is show, venue or source.");
+
+/** `id` is a venue's or a source's, or for a show that of any of its dates. `listed` is null when staff have not said. */
+const rule = z.object({
+  scope: ruleScope,
+  id: typedLine("The id", { min: 1, max: 100 }),
+  listed: yesOrNo.nullable(),
+});
+
+export type ListingRule = z.infer<typeof rule>;
+
+export const deskEvent = told.extend({
+  id,
+  /** Relative to the server. */
+  imageUrl: z.string().nullable(),
+  venueId: id.nullable(),
+  featured: z.boolean(),
+  /** Staff's word on this one event. */
+  listed: z.boolean().nullable(),
+  holdReason: z.string().nullable(),
+  takenDown: z.boolean(),
+  corrected,
+  listings: z.array(deskListing),
+  rules: z.array(rule.extend({ name: z.string() })),
+});
+
+export type DeskEvent = z.infer<typeof deskEvent>;
+
+const deskBrief = eventBrief.extend({ source: z.string(), interestedCount: z.int() });
+export type DeskBrief = z.infer<typeof deskBrief>;
+
+const heldEvent = deskBrief.extend({ reason: z.string() });
+export type HeldEvent = z.infer<typeof heldEvent>;
+
+export const flagReason = z.enum(["wrong", "doubled", "unsuitable"], "Choose what is the matter.");
+export type FlagReason = z.infer<typeof flagReason>;
+
+const deskTask = z.object({
+  id,
+  kind: z.enum(["flag", "double", "time"]),
+  event: deskBrief,
+  /** The likely double. */
+  other: deskBrief.nullable(),
+  /** The latest, without who sent them. */
+  flags: z.array(z.object({ reason: flagReason, note: z.string(), createdAt: instant })),
+});
+
+export type DeskTask = z.infer<typeof deskTask>;
+
+const venueSummary = z.object({
+  id,
+  name: z.string(),
+  town: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  approximate: z.boolean(),
+  placedByStaff: z.boolean(),
+  /** Its listed events to come. */
+  upcoming: z.int(),
+  addressText: z.string(),
+});
+
+export type VenueSummary = z.infer<typeof venueSummary>;
+
+const deskVenue = venueSummary.extend({
+  listed: z.boolean().nullable(),
+  spellings: z.array(z.object({ venueName: z.string(), addressText: z.string() })),
+});
+
+export type DeskVenue = z.infer<typeof deskVenue>;
+
+const point = z.object({ lat, lng }, "Give lat and lng.");
+
+/** With `town`, it is the centre of that town and no exact place. */
+const venuePosition = point.extend({ town: typedLine("The town", { min: 1, ...line }).optional() });
+export type VenuePosition = z.infer<typeof venuePosition>;
+
+const nearbyTown = point.extend({ name: z.string(), area: z.string(), distanceKm: z.number() });
+export type NearbyTown = z.infer<typeof nearbyTown>;
+
+const counts = z.object({
+  signUps: z.int(),
+  profiles: z.int(),
+  marks: z.int(),
+  /** Marks whose deck has had someone in it. */
+  marksWithPeople: z.int(),
+  matches: z.int(),
+  /** Matches in which someone wrote. */
+  firstMessages: z.int(),
+});
+
+export type Counts = z.infer<typeof counts>;
+
+/** `members` have a profile now. The other totals are of all time, and `weeks` begin on Mondays in UTC, oldest first. */
+const figures = counts.extend({ members: z.int(), weeks: z.array(counts.extend({ week: z.iso.date() })) });
+export type Figures = z.infer<typeof figures>;
+
+const into = z.object({ intoId: id });
+
+export const deskRoutes = {
+  flagEvent: {
+    method: "POST",
+    path: "/events/:id/flags",
+    summary: "Tell staff that an event is wrong, doubled or unsuitable; it hides nothing",
+    params: byId,
+    body: z.object({ reason: flagReason, note: typedText("The note", { max: bounds.reportNote }).optional() }),
+  },
+  addEvent: {
+    method: "POST",
+    path: "/moderation/events",
+    summary: "Add an event; repeating the request adds no second one",
+    access: "moderator",
+    body: newEvent,
+    reply: byId,
+  },
+  uploadPoster: {
+    method: "POST",
+    path: "/moderation/posters",
+    summary: "Upload a poster, to be given to an event within the hour",
+    access: "moderator",
+    upload: "photo",
+    reply: byId,
+  },
+  listHeldEvents: {
+    method: "GET",
+    path: "/moderation/events/held",
+    summary: "Upcoming held events with their reasons, soonest first",
+    access: "moderator",
+    query: z.object({ cursor, q: searched }),
+    reply: listOf(heldEvent),
+  },
+  readDeskEvent: {
+    method: "GET",
+    path: "/moderation/events/:id",
+    summary: "An event, held or not, beside what each source says",
+    access: "moderator",
+    params: byId,
+    reply: deskEvent,
+  },
+  correctEvent: {
+    method: "PATCH",
+    path: "/moderation/events/:id",
+    summary: "Correct, feature, hold or list an event; null drops a correction",
+    access: "moderator",
+    params: byId,
+    body: eventChanges,
+    reply: deskEvent,
+  },
+  mergeEvent: {
+    method: "POST",
+    path: "/moderation/events/:id/merge",
+    summary: "Merge an event into another",
+    access: "moderator",
+    params: byId,
+    body: into,
+    reply: byId,
+  },
+  undoMerge: {
+    method: "DELETE",
+    path: "/moderation/events/:id/merge",
+    summary: "Undo the merge of an event or a listing",
+    access: "moderator",
+    params: byId,
+    reply: byId,
+  },
+  saveRule: {
+    method: "PUT",
+    path: "/moderation/rules",
+    summary: "Hold or list a whole show, venue or source, future dates included",
+    access: "moderator",
+    body: rule.extend({ seen: yesOrNo.nullish() }),
+  },
+  listDeskTasks: {
+    method: "GET",
+    path: "/moderation/tasks",
+    summary: "Flags, likely doubles and suspicious times, those with marks first",
+    access: "moderator",
+    query: z.object({ cursor }),
+    reply: listOf(deskTask),
+  },
+  closeDeskTask: {
+    method: "DELETE",
+    path: "/moderation/tasks/:id",
+    summary: "Close an event's flags, or dismiss a suspicion for all dates of its show",
+    access: "moderator",
+    params: byId,
+  },
+  listVenues: {
+    method: "GET",
+    path: "/moderation/venues",
+    summary: "Venues that still need a place first, then by their upcoming events",
+    access: "moderator",
+    query: z.object({ cursor, q: searched }),
+    reply: listOf(venueSummary),
+  },
+  readVenue: {
+    method: "GET",
+    path: "/moderation/venues/:id",
+    summary: "A venue with its spellings",
+    access: "moderator",
+    params: byId,
+    reply: deskVenue,
+  },
+  listNearbyTowns: {
+    method: "GET",
+    path: "/moderation/venues/:id/towns",
+    summary: "Towns and cities of a name, nearest to the venue first",
+    access: "moderator",
+    params: byId,
+    query: z.object({ q: searched }),
+    reply: listOf(nearbyTown),
+  },
+  placeVenue: {
+    method: "PUT",
+    path: "/moderation/venues/:id/position",
+    summary: "Place a venue and all its events; null leaves it to the sources again",
+    access: "moderator",
+    params: byId,
+    body: z.object({ position: venuePosition.nullable(), seen: point.nullish() }),
+  },
+  joinVenue: {
+    method: "POST",
+    path: "/moderation/venues/:id/join",
+    summary: "Make a venue's spellings another's",
+    access: "moderator",
+    params: byId,
+    body: into,
+  },
+  readFigures: {
+    method: "GET",
+    path: "/moderation/figures",
+    summary: "Sign-ups, marks, matches and first messages, in all and by week",
+    access: "moderator",
+    reply: figures,
+  },
+} as const satisfies RouteTable;
