@@ -35,7 +35,7 @@ export async function searchFor(db: Queries, userId: string, filters: EventFilte
 }
 
 /** The haversine formula, stopped before its square root and arcsine: those are applied to the radius instead. */
-export function withinRadius({ lat, lng }: Point, radiusKm: number): Sql {
+function withinRadius({ lat, lng }: Point, radiusKm: number): Sql {
   return sql`
     sin(radians(e.lat - ${lat}) / 2) ^ 2
       + ${Math.cos((lat * Math.PI) / 180)} * cos(radians(e.lat)) * sin(radians(e.lng - ${lng}) / 2) ^ 2

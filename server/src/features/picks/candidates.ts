@@ -1,6 +1,8 @@
 import { LRUCache } from "lru-cache";
 import { raw, sql, type Database, type Sql } from "../../infrastructure/database";
 import { distanceKm } from "../../infrastructure/geo";
+import { memoized } from "../../infrastructure/memo";
+import { wordsOf } from "../../infrastructure/searchText";
 import { DAY, MINUTE, shifted } from "../../infrastructure/time";
 import { allAnswers, answers, IN_THE_EVENING, LOCAL_START, type Search } from "../events";
 import { shortlist, type Candidate } from "./ranking";
@@ -14,21 +16,29 @@ const KM_PER_DEGREE = 111.2;
 
 function appeal(now: Date): Sql {
   const weekday = sql`date_part('isodow', ${LOCAL_START})`;
+  const weekend = sql`${weekday} = 6 OR ${weekday} = CASE WHEN ${IN_THE_EVENING} THEN 5 ELSE 7 END`;
   // Less than a day leaves no time to gather, and people seldom plan further than nine.
   const timely = sql`e.starts_at BETWEEN ${shifted(now, DAY)} AND ${shifted(now, 9 * DAY)}`;
   return sql`
-    3 * ${IN_THE_EVENING}::int + 2 * (${weekday} >= 6 OR (${weekday} = 5 AND ${IN_THE_EVENING}))::int + e.has_time::int
+    3 * ${IN_THE_EVENING}::int + 2 * (${weekend})::int + e.has_time::int
     + 2 * (e.venue_name <> '')::int + (NOT e.approximate)::int
     + least(3, 2 * greatest(0, cardinality(e.source_ids) - 1))
     + (e.image_url IS NOT NULL)::int + (octet_length(e.description) >= 80)::int + (e.category <> 'other')::int
     + 2 * (${timely})::int`;
 }
 
+const houseOf = memoized((venueName) =>
+  wordsOf(venueName)
+    .filter((word) => word !== "the")
+    .slice(0, 2)
+    .join(" "),
+);
+
 /** `events` is what follows FROM. */
 async function readCandidates(db: Database, events: Sql, now: Date): Promise<Candidate[]> {
   const rows = await db.many<Candidate & { names: string; concertText: string | null }>(sql`
     SELECT e.id, e.lat, e.lng, e.category, ${LOCAL_START}::date AS day, coalesce(e.show_key, e.id::text) AS show,
-           e.venue_name AS "venueName", e.featured, e.interested_count AS interested, ${IN_THE_EVENING} AS evening,
+           e.venue_name AS venue, e.featured, e.interested_count AS interested, ${IN_THE_EVENING} AS evening,
            cardinality(e.source_ids) AS sources, ${appeal(now)} AS appeal,
            concat_ws(' ', e.title, e.organiser, e.source) AS names,
            CASE WHEN e.category = 'concert' THEN e.search_key END AS "concertText"
@@ -36,6 +46,7 @@ async function readCandidates(db: Database, events: Sql, now: Date): Promise<Can
     ORDER BY interested DESC, appeal DESC, e.id LIMIT ${raw(String(MOST_CANDIDATES))}`);
   return rows.map(({ names, concertText, ...row }) => ({
     ...row,
+    venue: houseOf(row.venue),
     tags: tagsOfEvent(row.category, names, concertText),
   }));
 }

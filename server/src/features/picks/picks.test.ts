@@ -39,7 +39,7 @@ test("with no members, picks are the best outings: the same for everyone, with r
       await server.addEvent({
         title: `Night ${n} ${day}`,
         category,
-        venue_name: `Hall ${n} ${day}`,
+        venue_name: `Hall ${n}x${day}`,
         starts_at: at(day, 20),
       });
     }
@@ -164,7 +164,7 @@ test("in a busy city, picks still serve a rare taste, and follow staff and taked
 
 test("a city whose members all take their first pick is spread over many events, none of them lonely", () => {
   const events = Array.from({ length: 60 }, (_, n) => {
-    const event = { id: `${n}`, show: `${n}`, day: `${n % 7}`, venueName: "", category: "concert", appeal: 0 };
+    const event = { id: `${n}`, show: `${n}`, day: `${n % 7}`, venue: "", category: "concert", appeal: 0 };
     return { ...event, featured: false, interested: 0 } as Candidate;
   });
   for (let member = 0; member < 1000; member++) {

@@ -10,7 +10,8 @@ export type Candidate = Point & {
   /** The venue's date, `YYYY-MM-DD`. */
   day: string;
   show: string;
-  venueName: string;
+  /** The first words of its name, which the rooms of one house share. Empty when there is none. */
+  venue: string;
   featured: boolean;
   interested: number;
   evening: boolean;
@@ -27,7 +28,7 @@ export type Rated = { event: Candidate; toMeet: number; taste: number; tag?: str
 const OWN_KIND = 3;
 const COUNTED = { busiest: 16, ownKind: 6, withRoom: 4 };
 const SHORTLISTED = { any: 80, withRoom: 40, ofAKind: 6 };
-const AT_MOST = { category: 4, day: 3, venueName: 2 } as const;
+const AT_MOST = { category: 4, day: 3, venue: 2 } as const;
 const FULL_FROM = 60;
 const AHEAD_OF_FULL = 2;
 
@@ -35,8 +36,9 @@ const AHEAD_OF_FULL = 2;
 export function shortlist(candidates: Candidate[]): Candidate[] {
   const taken = new Map<string, number>();
   function takes(kind: string, most: number): boolean {
-    taken.set(kind, (taken.get(kind) ?? 0) + 1);
-    return taken.get(kind)! <= most;
+    const before = taken.get(kind) ?? 0;
+    taken.set(kind, before + 1);
+    return before < most;
   }
   return candidates.filter(({ category, tags, interested }) =>
     [
@@ -83,7 +85,7 @@ function addsVariety({ event, toMeet }: Rated, row: Rated[]): boolean {
   if (event.featured || toMeet > 0) return true;
   const alike = (field: keyof typeof AT_MOST): number =>
     row.filter((other) => event[field] !== "" && other.event[field] === event[field]).length;
-  return (["category", "day", "venueName"] as const).every((field) => alike(field) < AT_MOST[field]);
+  return (["category", "day", "venue"] as const).every((field) => alike(field) < AT_MOST[field]);
 }
 
 function addsTaste({ event, tag }: Rated, row: Rated[]): boolean {
