@@ -5,7 +5,7 @@ import { sql } from "../server/src/infrastructure/database";
 import { DAY } from "../server/src/infrastructure/time";
 import { addPair, addTrio, say, wholeHistory } from "../server/testing/chats";
 import { matchUp } from "../server/testing/matching";
-import { act, addModerator, report } from "../server/testing/safety";
+import { act, addModerator } from "../server/testing/safety";
 import { button, expect, field, heading, inspect, openPhone, testServer, words } from "./testing";
 import type { TestMember, TestServer } from "./testing";
 
@@ -234,7 +234,18 @@ test("a stuck message marks its chat's row, an offensive one is folded, and a pa
   await expect(heading(page, "Report Ben")).toBeVisible();
   await button(page, "Back").click();
 
-  const reportId = await report(ana, ben, { reason: "underage" });
+  const { id: messageId } = await say(await ben.connect(), chatId, "I am 16");
+  await choose(page, "Flag a message");
+  await expect(words(page, "Tap Report under the message")).toBeVisible();
+  await expect(button(page, "Report")).toHaveCount(2);
+  await inspect(page, "chat-picking");
+  await bubble(page, "I am 16").locator("../..").getByRole("button", { name: "Report" }).click();
+  await page.getByRole("radio", { name: /^Underage/ }).click();
+  const filed = page.waitForResponse("**/reports");
+  await button(page, "Send report").click();
+  expect((await filed).request().postDataJSON()).toMatchObject({ messageIds: [messageId] });
+  const { id: reportId } = await (await filed).json();
+  await button(page, "Not now").click();
   await expect(heading(page, "This chat is not available")).toBeVisible();
   await inspect(page, "chat-paused");
   await act(moderator, reportId, { action: "dismiss" });

@@ -232,3 +232,16 @@ test("a chat's version changes with what its old messages would show, and with n
     expect(await hasChanged(), String(change)).toBe(true);
   }
 });
+
+test("when a member who lost their last photo adds one, their chats are told to open again", async () => {
+  const server = await testServer();
+  const { ana, ben, chatId } = await addPair(server);
+  await server.db.run(sql`UPDATE profiles SET photo_ids = '{}' WHERE user_id = ${ben.id}`);
+  const anas = await ana.connect();
+  expect(await ana.refused(routes.readConversation, { params: { id: chatId } })).toMatchObject({ status: 409 });
+
+  await ben.call(routes.changeProfile, { body: { photoIds: ben.profile.photoIds } });
+
+  expect(await anas.next("conversation:changed")).toEqual({ conversationId: chatId });
+  expect(await ana.call(routes.readConversation, { params: { id: chatId } })).toMatchObject({ name: "Ben" });
+});

@@ -12,7 +12,9 @@ export type RowActions = {
   /** Left out while nothing can be sent. */
   onRetry?: () => void;
   onDelete: (clientId: string) => void;
-  /** Left out for a sender who cannot be reported from here. */
+  /** Every message that can be reported offers it, and not only the folded ones. */
+  picking: boolean;
+  /** Undefined for a sender who cannot be reported from here. */
   reportOf: (message: Message) => (() => void) | undefined;
 };
 
@@ -22,7 +24,7 @@ type Props = RowActions & {
   fold?: { open: boolean; onToggle: () => void };
 };
 
-export function ChatLogRow({ row, fold, onRetry, onDelete, reportOf }: Props): ReactElement {
+export function ChatLogRow({ row, fold, picking, onRetry, onDelete, reportOf }: Props): ReactElement {
   if (row.type === "notice") {
     return (
       <Copy variant="meta" tone="muted" centered style={styles.notice}>
@@ -45,12 +47,12 @@ export function ChatLogRow({ row, fold, onRetry, onDelete, reportOf }: Props): R
   }
   const { message, own, sender, note } = row;
   const folded = fold && !fold.open;
-  const onReport = fold && reportOf(message);
+  const onReport = (fold || picking) && !own ? reportOf(message) : undefined;
   return (
     <Bubble own={own} text={folded ? FOLDED_TEXT : message.text} standIn={folded} sender={sender} note={note}>
-      {fold && (
+      {(fold || onReport) && (
         <View style={styles.choices}>
-          <Button kind="link" label={folded ? "Show message" : "Hide message"} onPress={fold.onToggle} />
+          {fold && <Button kind="link" label={folded ? "Show message" : "Hide message"} onPress={fold.onToggle} />}
           {onReport && <Button kind="link" label="Report" onPress={onReport} />}
         </View>
       )}

@@ -1,7 +1,8 @@
 import type { FullConversation, Message } from "@meetup/contract";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { NotLoaded } from "@/components/feedback/Loaded";
+import { Button } from "@/components/ui/Button";
 import { Copy } from "@/components/ui/Copy";
 import { MenuButton, type MenuItem } from "@/components/ui/MenuButton";
 import { Page } from "@/components/ui/Page";
@@ -31,6 +32,7 @@ export function OpenChat({ chat, leave, endings }: Props): ReactElement {
   const ownId = useAccount().id;
   const online = useOnline();
   const { query, rows, ...log } = useChatLog(chat);
+  const [picking, setPicking] = useState(false);
   const { id: conversationId, person, event } = chat;
 
   const viewEvent: MenuItem = {
@@ -54,10 +56,29 @@ export function OpenChat({ chat, leave, endings }: Props): ReactElement {
   }
 
   function reportOf({ id, text, senderId: targetId, senderName: name }: Message): (() => void) | undefined {
-    return targetId
-      ? () => navigation.navigate("Report", { targetId, name, conversationId, pickedMessage: { id, text } })
-      : undefined;
+    if (!targetId) return undefined;
+    return () => {
+      setPicking(false);
+      navigation.navigate("Report", { targetId, name, conversationId, pickedMessage: { id, text } });
+    };
   }
+
+  const flag: MenuItem = {
+    label: "Flag a message",
+    icon: "chatbubble-outline",
+    danger: true,
+    onPress: () => setPicking(true),
+  };
+  const canFlag = rows?.some((row) => row.type === "message" && !row.own && row.message.senderId);
+  const menu = [...(who ? [who] : []), viewEvent, ...endings, ...(canFlag ? [flag] : [])];
+  const pickingFooter = (
+    <>
+      <Copy tone="muted" centered>
+        Tap Report under the message that a moderator should read.
+      </Copy>
+      <Button kind="outline" label="Cancel" onPress={() => setPicking(false)} />
+    </>
+  );
 
   const portrait = <ChatPortrait chat={chat} size={size.touch} />;
   const footer = chat.readOnly ? (
@@ -81,8 +102,8 @@ export function OpenChat({ chat, leave, endings }: Props): ReactElement {
           portrait
         )
       }
-      actions={<MenuButton title={chat.name} items={[...(who ? [who] : []), viewEvent, ...endings]} />}
-      footer={footer}
+      actions={<MenuButton title={chat.name} items={menu} />}
+      footer={picking ? pickingFooter : footer}
     >
       <ChatNotices chat={chat} leave={leave} />
       {rows ? (
@@ -92,6 +113,7 @@ export function OpenChat({ chat, leave, endings }: Props): ReactElement {
           ownId={ownId}
           onRetry={online && !chat.readOnly ? () => messageOutbox.retry(conversationId) : undefined}
           onDelete={deleteUnsent}
+          picking={picking}
           reportOf={reportOf}
         />
       ) : (
