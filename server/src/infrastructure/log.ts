@@ -10,13 +10,26 @@ function describeError(error: unknown): object {
 
 const MAX_UNWRITTEN_BYTES = 4 * 1024 * 1024;
 
-function dropFailedWrite(): void {}
+let unwritten = "";
 
 /** Drops the lines that a full disk or a stalled reader does not take. Pino's own writer would wait for them for ever. */
+function flush(): void {
+  if (unwritten && process.stdout.writableLength < MAX_UNWRITTEN_BYTES) process.stdout.write(unwritten);
+  unwritten = "";
+}
+
+function dropFailedWrite(): void {}
+
+/** The lines of one round of the event loop share one write. */
 function standardOutput(): DestinationStream {
-  const { stdout } = process;
-  stdout.off("error", dropFailedWrite).on("error", dropFailedWrite);
-  return { write: (line) => void (stdout.writableLength < MAX_UNWRITTEN_BYTES && stdout.write(line)) };
+  process.stdout.off("error", dropFailedWrite).on("error", dropFailedWrite);
+  process.off("exit", flush).on("exit", flush);
+  return {
+    write(line) {
+      if (!unwritten) setImmediate(flush);
+      unwritten += line;
+    },
+  };
 }
 
 export function createLog(level: string, destination = standardOutput()): Log {

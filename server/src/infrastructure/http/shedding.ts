@@ -2,7 +2,6 @@ import { errorStatus, routes, type ErrorReply } from "@meetup/contract";
 import type { FastifyInstance } from "fastify";
 import type { Services } from "../services";
 import { RETRY_AFTER_SECONDS } from "./failures";
-import { WEB_APP_ROUTE } from "./webApp";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -34,8 +33,7 @@ export function shedLoad(app: FastifyInstance, { admission, log }: Services): vo
   app.server.on("connection", admission.onConnection);
   app.decorateRequest("shed", false);
   app.addHook("onRequest", (request, reply, done) => {
-    const { url } = request.routeOptions;
-    if (url === routes.health.path || url === WEB_APP_ROUTE) return done();
+    if (request.url.startsWith(routes.health.path) || request.url.startsWith("/app/")) return done();
     admission.enter({
       start: done,
       isGone: () => reply.raw.destroyed,

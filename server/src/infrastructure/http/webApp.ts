@@ -4,7 +4,6 @@ import fastifyStatic from "@fastify/static";
 import type { FastifyInstance, FastifyReply } from "fastify";
 import { packagePath } from "../paths";
 
-export const WEB_APP_ROUTE = "/app/*";
 const WEB_BUILD = "mobile/dist/web";
 const MANIFEST = "manifest.webmanifest";
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
@@ -24,7 +23,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     preCompressed: true,
   });
   for (const path of ["/", "/app"]) app.get(path, (_, reply) => reply.redirect("/app/"));
-  app.get<{ Params: { "*": string } }>(WEB_APP_ROUTE, ({ params }, reply) => {
+  app.get<{ Params: { "*": string } }>("/app/*", ({ params }, reply) => {
     const path = params["*"];
     if (path === MANIFEST) return sendManifest(reply);
     if (!/\.\w+$/.test(path)) return reply.sendFile("index.html");
