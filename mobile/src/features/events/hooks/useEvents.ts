@@ -15,7 +15,7 @@ import {
   fetchOwnEvents,
   fetchPicks,
   fetchSuggestions,
-  forgetOtherLists,
+  forgetOlderEvents,
   listedCopy,
   refetchEvents,
   type KnownEvent,
@@ -33,7 +33,7 @@ export function useEventList(location: LocationSetting, filters: Filters): Paged
   });
   const freshlyKeptAt = !filters.q && list.isFetchedAfterMount && list.isSuccess && list.dataUpdatedAt;
   useEffect(() => {
-    if (freshlyKeptAt) forgetOtherLists();
+    if (freshlyKeptAt) forgetOlderEvents();
   }, [freshlyKeptAt]);
   return list;
 }
@@ -76,6 +76,7 @@ export function useEvent(eventId: string): EventQuery {
     queryKey: eventKeys.detail(eventId),
     queryFn: ({ signal }) => fetchEvent(eventId, signal),
     staleTime: 0,
+    ...keptOffline,
   });
   const gone = failedWith(query.error, "not_found", "invalid_input");
   return { ...query, gone, data: gone ? undefined : (query.data ?? listedCopy(eventId)) };

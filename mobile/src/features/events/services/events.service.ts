@@ -1,13 +1,15 @@
 import { routes } from "@meetup/contract";
 import type { EventFilters, EventSuggestions, EventSummary, EventToMeetAt, FullEvent } from "@meetup/contract";
 import type { InterestKind, OwnEvent, Paged, PickedEvent, PublicEvent } from "@meetup/contract";
-import type { InfiniteData } from "@tanstack/react-query";
+import type { InfiniteData, Query, QueryKey } from "@tanstack/react-query";
 import { allPages } from "@/services/api/allPages";
 import { api } from "@/services/api/client";
 import { failedWith } from "@/services/api/apiError";
 import { queryClient } from "@/services/queryCache";
 import { eventKeys } from "./eventKeys";
 import type { Filters } from "./filters";
+
+const OPENED_EVENTS_KEPT = 20;
 
 type Pages = InfiniteData<Paged<EventSummary>>;
 
@@ -85,12 +87,16 @@ export function listedCopy(eventId: string): KnownEvent | undefined {
 
 export type SavedList = { filters: Filters; events: EventSummary[] };
 
+function latestFirst(queryKey: QueryKey): Query[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey, predicate: ({ state }) => state.data !== undefined })
+    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt);
+}
+
 /** The list that the server last gave, with the filters that it was for. */
 export function lastSavedList(): SavedList | undefined {
-  const [latest] = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: eventKeys.lists, predicate: ({ state }) => state.data !== undefined })
-    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt);
+  const [latest] = latestFirst(eventKeys.lists);
   return latest && { filters: latest.queryKey.at(-1) as Filters, events: eventsIn(latest.state.data as Pages) };
 }
 
@@ -130,8 +136,10 @@ export function refreshEvents(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: eventKeys.all }, { throwOnError: true });
 }
 
-/** Storage is small, so lists that are no longer shown must not crowd out the member's own events and chats. */
-export function forgetOtherLists(): void {
-  for (const queryKey of [eventKeys.lists, eventKeys.pickRows])
+/** Storage is small, so what is no longer shown must not crowd out the member's own events and chats. */
+export function forgetOlderEvents(): void {
+  const opened = latestFirst(eventKeys.details).slice(OPENED_EVENTS_KEPT);
+  for (const queryKey of [eventKeys.lists, eventKeys.pickRows, ...opened.map((query) => query.queryKey)]) {
     queryClient.removeQueries({ queryKey, type: "inactive" });
+  }
 }
