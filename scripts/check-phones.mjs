@@ -64,7 +64,18 @@ function checkBundles() {
   // Hermes's compiler is not published for Linux on Arm.
   const bytecode = process.platform !== "linux" || process.arch === "x64";
   const output = join(mobile, "dist/phones");
-  const options = ["-p", "ios", "-p", "android", "--output-dir", output, ...(bytecode ? [] : ["--no-bytecode"])];
+  // Each worker warms up Babel anew, and the other stages need the cores.
+  const options = [
+    "-p",
+    "ios",
+    "-p",
+    "android",
+    "--max-workers",
+    "2",
+    "--output-dir",
+    output,
+    ...(bytecode ? [] : ["--no-bytecode"]),
+  ];
   run(process.execPath, [expoCli, "export", ...options], { cwd: mobile, env: { ...env, NODE_ENV: "production" } });
   const { fileMetadata } = JSON.parse(readFileSync(join(output, "metadata.json"), "utf8"));
   for (const platform of ["ios", "android"]) {

@@ -24,7 +24,7 @@ const { runStages } = await import("./stages.mjs");
 const cores = availableParallelism();
 await runStages(
   [
-    { name: "server and Chromium", command: `npx vitest run --maxWorkers ${Math.max(2, Math.ceil(cores * 0.75))}` },
+    { name: "server and Chromium", command: `npx vitest run --maxWorkers ${Math.max(2, cores)}` },
     { name: "iOS and Android presets", command: "npx jest", cwd: join(root, "mobile") },
     { name: "phone builds", command: "node scripts/check-phones.mjs" },
     { name: "lint", command: "npm run --silent lint" },

@@ -21,7 +21,7 @@ export async function closeBrowser() {
   browser = undefined;
 }
 
-export const PHONE = {
+const PHONE = {
   viewport: { width: 390, height: 780 },
   hasTouch: true,
   locale: "en-IE",
@@ -39,7 +39,8 @@ type PhoneOptions = BrowserContextOptions & {
 
 /** The web build in a phone-sized browser of its own. The test fails if the page throws or breaks the content policy. */
 export async function openPhone(server: { url: string }, { as, path = "", prepare, ...options }: PhoneOptions = {}) {
-  browser ??= chromium.launch({ executablePath: findChromium() });
+  // With no graphics card, Chromium would emulate one.
+  browser ??= chromium.launch({ executablePath: findChromium(), args: ["--disable-gpu"] });
   const tokens = as && [
     { name: "tokens", value: JSON.stringify({ sessionToken: as.sessionToken, refreshToken: as.refreshToken }) },
   ];

@@ -9,7 +9,7 @@ import { createLog } from "../src/infrastructure/log";
 import { migrate } from "../src/infrastructure/migrations";
 import { freePort } from "./ports";
 
-export const TEMPLATE = "migrated";
+const TEMPLATE = "migrated";
 export const quietLog = createLog("silent");
 
 // initdb refuses root.

@@ -20,7 +20,7 @@ export function entryWith(given: object = {}) {
 }
 
 /** Records as `preview` shows them: cleaned and classified, with the held ones among the skipped. */
-export function previewed(input: CleanInput, context: CleanContext) {
+function previewed(input: CleanInput, context: CleanContext) {
   const cleaned = cleanRecords(input, context);
   const { events, held } = previewEvents(cleaned.events, context.entry);
   return { ...cleaned, events, skipped: [...cleaned.skipped, ...held] };

@@ -6,7 +6,7 @@ export type { Corrections } from "./dossier";
 export { countMisses, countUpcoming, dropSource, markedProviderIds } from "./intake/absence";
 export type { Delivery } from "./intake/delivery";
 export { takeIn } from "./intake/takeIn";
-export { isCloser, positionOf, PRECISIONS, type Listing, type Position, type Precision } from "./listing";
+export { isCloser, positionOf, type Listing, type Position } from "./listing";
 export { previewEvents, type HeldListing, type PreviewedEvent } from "./preview";
 export { addListings, STAFF_SOURCE } from "./staff/adding";
 export { correctEvent, setListed, subjectsOfEvent, type CorrectionChanges } from "./staff/correcting";

@@ -19,7 +19,7 @@ export function pastCutoff(now: Date): Date {
  * `withdrawn` (taken down, held or merged away), which also ends its row, page, image and calendar file. It does not
  * wait for the job that marks events past.
  */
-export function closedReason(event: Sql, now: Date): Sql {
+function closedReason(event: Sql, now: Date): Sql {
   return sql`CASE
     WHEN ${event}.withdrawn THEN 'not_found'
     WHEN ${event}.status = 'cancelled' THEN 'event_cancelled'

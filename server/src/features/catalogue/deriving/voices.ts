@@ -15,7 +15,7 @@ export type Voice = Omit<StoredListing, "fingerprint" | "spellingId"> & {
   yieldedAt: number;
 };
 
-export function placeOf({ said, spellingId }: StoredListing, venueOf: VenueLookup): Place {
+function placeOf({ said, spellingId }: StoredListing, venueOf: VenueLookup): Place {
   const venue = spellingId === null ? undefined : venueOf(spellingId);
   const placedByStaff = venue?.placedByStaff ?? false;
   const { lat, lng, precision, cityId, town } =
