@@ -125,6 +125,7 @@ test("history pages both ways with nothing skipped or repeated", async () => {
   expect(await ben.call(routes.listMessages, { params, query: { after: all[119]!.id } })).toEqual({
     items: [],
     nextCursor: null,
+    version: expect.any(String),
   });
   for (const [field, value] of [
     ["after", crypto.randomUUID()],
