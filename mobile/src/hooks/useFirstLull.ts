@@ -2,10 +2,9 @@ import { useEffect, useState } from "react";
 import { queryClient } from "@/services/queryCache";
 
 const LOOK_EVERY_MS = 100;
-const LONGEST_WAIT_MS = 1500;
 
 /** Turns true for good once the first screen has its data, or has kept the rest of the app waiting long enough. */
-export function useFirstLull(): boolean {
+export function useFirstLull(longestWaitMs = 3000): boolean {
   const [reached, setReached] = useState(false);
   useEffect(() => {
     if (reached) return undefined;
@@ -16,11 +15,11 @@ export function useFirstLull(): boolean {
       if (quiet && wasQuiet) setReached(true);
       wasQuiet = quiet;
     }, LOOK_EVERY_MS);
-    const giveUp = setTimeout(() => setReached(true), LONGEST_WAIT_MS);
+    const giveUp = setTimeout(() => setReached(true), longestWaitMs);
     return () => {
       clearInterval(look);
       clearTimeout(giveUp);
     };
-  }, [reached]);
+  }, [reached, longestWaitMs]);
   return reached;
 }

@@ -1,3 +1,4 @@
+import { bounds } from "@meetup/contract";
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
@@ -11,6 +12,8 @@ import type * as Parts from "./laterParts";
 
 // There is one later download and not one a screen, since Expo loads whatever two of them share at the start.
 // Suspense is not used either: it holds a fallback for 300 ms, however soon the code is there.
+
+const PAINTED_WITHIN_MS = 100;
 
 const useDownload = create<{ parts?: typeof Parts; failed?: boolean }>(() => ({}));
 
@@ -49,9 +52,10 @@ export function WhileLoading(): ReactElement {
 
 /** Fetches the rest of the app once the first screen has its data. */
 export function Preloader(): null {
-  const due = useFirstLull();
+  const due = useFirstLull(bounds.requestTimeoutMs);
   useEffect(() => {
-    if (due) void download();
+    // A frame later, since on a slow phone the last reply may not be painted yet.
+    if (due) requestAnimationFrame(() => setTimeout(() => void download(), PAINTED_WITHIN_MS));
   }, [due]);
   return null;
 }
