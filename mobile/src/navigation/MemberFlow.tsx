@@ -24,6 +24,13 @@ export function MemberFlow(): ReactElement {
         <Stack.Screen name="EditProfile" component={later("EditProfileScreen")} />
         <Stack.Screen name="Report" component={later("ReportScreen")} />
         <Stack.Screen name="Review" component={later("ReviewScreen")} />
+        <Stack.Screen name="FlagEvent" component={later("FlagEventScreen")} />
+        <Stack.Screen name="DeskEvent" component={later("DeskEventScreen")} />
+        <Stack.Screen name="CorrectEvent" component={later("CorrectEventScreen")} />
+        <Stack.Screen name="MergeEvent" component={later("MergeEventScreen")} />
+        <Stack.Screen name="AddEvent" component={later("AddEventScreen")} />
+        <Stack.Screen name="Venue" component={later("VenueScreen")} />
+        <Stack.Screen name="JoinVenue" component={later("JoinVenueScreen")} />
         <Stack.Screen name="DeleteAccount" component={later("DeleteAccountScreen")} />
       </Stack.Navigator>
       <BehindTheScreens />

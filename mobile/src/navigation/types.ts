@@ -37,6 +37,11 @@ export type SettingsTabRoutes = {
   ClosedReports: undefined;
   NewPhotos: undefined;
   Restrictions: undefined;
+  DeskQueue: undefined;
+  HeldEvents: undefined;
+  Venues: undefined;
+  Sources: undefined;
+  Figures: undefined;
 };
 
 export type HomeRoutes = {
@@ -64,6 +69,14 @@ export type MemberRoutes = {
 
   Report: { targetId: string; name?: string; conversationId?: string; pickedMessage?: { id: string; text: string } };
   Review: { reportId: string };
+
+  FlagEvent: { eventId: string };
+  DeskEvent: { eventId: string };
+  CorrectEvent: { eventId: string };
+  MergeEvent: { eventId: string; otherId?: string };
+  AddEvent: undefined;
+  Venue: { venueId: string };
+  JoinVenue: { venueId: string };
 };
 
 export type SignInProps<Name extends keyof SignInRoutes> = NativeStackScreenProps<SignInRoutes, Name>;

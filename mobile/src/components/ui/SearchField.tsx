@@ -2,7 +2,13 @@ import { bounds } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { TextField } from "./TextField";
 
-type Props = { label: string; placeholder: string; value: string; onChangeText: (text: string) => void };
+type Props = {
+  label: string;
+  placeholder: string;
+  value: string;
+  autoFocus?: boolean;
+  onChangeText: (text: string) => void;
+};
 
 export function SearchField(props: Props): ReactElement {
   return (

@@ -15,6 +15,11 @@ export function SettingsTab(): ReactElement {
       <Stack.Screen name="ClosedReports" component={later("ClosedReportsScreen")} />
       <Stack.Screen name="NewPhotos" component={later("NewPhotosScreen")} />
       <Stack.Screen name="Restrictions" component={later("RestrictionsScreen")} />
+      <Stack.Screen name="DeskQueue" component={later("DeskQueueScreen")} />
+      <Stack.Screen name="HeldEvents" component={later("HeldEventsScreen")} />
+      <Stack.Screen name="Venues" component={later("VenuesScreen")} />
+      <Stack.Screen name="Sources" component={later("SourcesScreen")} />
+      <Stack.Screen name="Figures" component={later("FiguresScreen")} />
       <Stack.Screen name="Blocked" component={later("BlockedScreen")} />
       <Stack.Screen name="PastMatches" component={later("PastMatchesScreen")} />
       <Stack.Screen name="SafetyTips" component={later("SafetyTipsScreen")} />

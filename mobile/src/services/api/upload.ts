@@ -15,15 +15,15 @@ const REPLY_MS = 3 * bounds.requestTimeoutMs;
 export async function upload<R extends Route & { upload: string }>(
   route: R,
   file: Blob,
-  { onProgress, signal }: UploadWatch,
+  { onProgress, signal }: Partial<UploadWatch> = {},
 ): Promise<RouteReply<R>> {
   const data = new FormData();
   data.append(route.upload, file);
   const request = new AbortController();
   const stop = (): void => request.abort();
   let timer = setTimeout(stop, bounds.requestTimeoutMs);
-  signal.addEventListener("abort", stop);
-  if (signal.aborted) stop();
+  signal?.addEventListener("abort", stop);
+  if (signal?.aborted) stop();
   try {
     return await sendSignedIn<RouteReply<R>>({
       method: route.method,
@@ -36,13 +36,13 @@ export async function upload<R extends Route & { upload: string }>(
       onUploadProgress({ progress = 0 }) {
         clearTimeout(timer);
         timer = setTimeout(stop, progress < 1 ? bounds.requestTimeoutMs : REPLY_MS);
-        onProgress(progress);
+        onProgress?.(progress);
       },
     });
   } catch (error) {
-    throw request.signal.aborted && !signal.aborted ? new ApiError("timeout") : error;
+    throw request.signal.aborted && !signal?.aborted ? new ApiError("timeout") : error;
   } finally {
     clearTimeout(timer);
-    signal.removeEventListener("abort", stop);
+    signal?.removeEventListener("abort", stop);
   }
 }

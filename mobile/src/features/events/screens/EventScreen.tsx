@@ -46,7 +46,7 @@ export function EventScreen({ navigation, route: { params } }: MemberProps<"Even
 
 function EventPage({ event, navigation }: { event: KnownEvent; navigation: Navigation }): ReactElement {
   const { id: eventId, title, description, interest, officialUrl, calendarUrl, withdrawn } = event;
-  const [online, now, { profile }] = [useOnline(), useNow(), useAccount()];
+  const [online, now, { profile, role }] = [useOnline(), useNow(), useAccount()];
   const marking = useMarking(event);
   const dates = useOtherDates(event);
   const [choosingDate, setChoosingDate] = useState(false);
@@ -79,7 +79,19 @@ function EventPage({ event, navigation }: { event: KnownEvent; navigation: Navig
     <Page
       title="Event"
       actions={
-        !withdrawn && <IconButton icon="share-outline" label="Share" tone="primary" disabled={!share} onPress={share} />
+        <>
+          {role === "moderator" && (
+            <IconButton
+              icon="create-outline"
+              label="Manage event"
+              tone="primary"
+              onPress={() => navigation.navigate("DeskEvent", { eventId })}
+            />
+          )}
+          {!withdrawn && (
+            <IconButton icon="share-outline" label="Share" tone="primary" disabled={!share} onPress={share} />
+          )}
+        </>
       }
       footer={footer}
     >
@@ -118,6 +130,14 @@ function EventPage({ event, navigation }: { event: KnownEvent; navigation: Navig
         <Copy tone="muted">The description will load once you are back online.</Copy>
       )}
       <MeetInPublic />
+      {open && (
+        <Button
+          kind="link"
+          icon="flag-outline"
+          label="Flag this event"
+          onPress={() => navigation.navigate("FlagEvent", { eventId })}
+        />
+      )}
       {choosingDate && <DatesSheet title={title} dates={dates} onClosed={closeDates} />}
       {marking.firstMark && (
         <FirstMarkSheet

@@ -21,7 +21,14 @@ export function openWebPage(url: string): void {
   if (isWebLink(url)) open(url, "web pages");
 }
 
-export function openInMaps({ venueName, addressText, cityName, approximate, lat, lng }: EventSummary): void {
+export function openInMaps({
+  venueName,
+  addressText,
+  cityName,
+  approximate,
+  lat,
+  lng,
+}: Pick<EventSummary, "venueName" | "addressText" | "cityName" | "lat" | "lng" | "approximate">): void {
   // With no address, an exact position is surer than a name that many venues share.
   const words = [venueName, addressText || cityName].filter(Boolean).join(", ");
   showOnMap(addressText || approximate ? words : `${lat},${lng}`).catch(() => noAppFor("maps"));

@@ -1,9 +1,9 @@
 import { profileInput, routes, type ProfileInput } from "@meetup/contract";
-import { ApiError, checkInput } from "@/services/api/apiError";
+import { checkInput } from "@/services/api/apiError";
 import { api } from "@/services/api/client";
 import { upload, type UploadWatch } from "@/services/api/upload";
-import { picturePart } from "@/services/device/formFile";
-import { asSmallPicture, type LibraryPicture } from "@/services/device/photoLibrary";
+import type { LibraryPicture } from "@/services/device/photoLibrary";
+import { pictureToUpload } from "@/services/device/pictureToUpload";
 import { queryClient } from "@/services/queryCache";
 import { updateAccount } from "@/features/account/services/account.service";
 import { discardProfileEdits, type ProfileDraft } from "./profileDraft";
@@ -25,8 +25,5 @@ export async function saveProfile(draft: ProfileDraft, editedFields?: string[]):
 }
 
 export async function uploadPhoto(picture: LibraryPicture, watch: UploadWatch): Promise<string> {
-  const part = await asSmallPicture(picture)
-    .then(picturePart)
-    .catch(() => Promise.reject(new ApiError("unsupported_type", "It is not a picture that we can read.")));
-  return (await upload(routes.uploadPhoto, part, watch)).id;
+  return (await upload(routes.uploadPhoto, await pictureToUpload(picture), watch)).id;
 }

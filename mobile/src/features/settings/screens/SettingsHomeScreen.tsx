@@ -11,6 +11,7 @@ import type { SettingsTabProps, SettingsTabRoutes } from "@/navigation/types";
 import { useHomeScreenOffer } from "@/services/device/homeScreen";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { signOut } from "@/features/auth/services/signOut.service";
+import { DeskSection } from "@/features/desk/components/DeskSection";
 import { LocationSection } from "@/features/location/components/LocationSection";
 import { ModerationSection } from "@/features/moderation/components/ModerationSection";
 import { NotificationSection } from "@/features/notifications/components/NotificationSection";
@@ -41,6 +42,7 @@ export function SettingsHomeScreen({ navigation }: SettingsTabProps<"Settings">)
       </Card>
 
       {role === "moderator" && <ModerationSection onOpen={open} />}
+      {role === "moderator" && <DeskSection onOpen={open} onAdd={() => navigation.navigate("AddEvent")} />}
       {homeScreen && <HomeScreenSection onAdd={homeScreen.add} />}
       <NotificationSection {...notifications} />
       <LocationSection mode={location?.mode} onOpen={() => open("LocationMode")} />

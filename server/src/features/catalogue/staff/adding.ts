@@ -7,7 +7,7 @@ import type { Listing } from "../listing";
 import type { Draft } from "../storing/draft";
 
 /** No entry of the sources file can have this id, so no import counts its listings as missing. */
-export const STAFF_SOURCE = { id: "@staff", type: "json", label: "Our team" };
+export const STAFF_SOURCE = { id: "@staff", type: "json", label: "our team" };
 
 /**
  * Stores staff's own listings, which join their twins as any source's do and are believed as a venue's own feed is. One
