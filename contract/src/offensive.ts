@@ -1,21 +1,27 @@
-import { DataSet, englishDataset, englishRecommendedTransformers, RegExpMatcher } from "obscenity";
+import { DataSet, englishDataset, englishRecommendedTransformers, parseRawPattern, RegExpMatcher } from "obscenity";
 import type * as z from "zod";
 
 // Neither slurs nor explicit, or mostly something else: scat is jazz, and a tit a bird.
 const TOLERATED = new Set(["abo", "arse", "bastard", "bollocks", "piss", "prick", "scat", "sex", "turd"]);
+// What the library lacks. It reads a doubled "z" as one.
+const ADDED = "beaner coon gook jiz milf paki raghead rimjob shemale spic towelhead wetback".split(" ");
 
 // The library finds its words inside others too, as in Fukuoka and Dickinson. Only these may stand around one.
-const BEFORE = /^(|mother|bull|dumb|dip|cyber|e)$/i;
+const BEFORE = /^(|mother|bull|dumb|dip|cyber|big|hot|cum|x+|e)$/i;
 const AFTER =
-  /^([gmt]?(ing|ed|ers?|y|ies)|[dgsz]|e?s|g?ots?|e|os?|ion|io|ity|(head|hole|face|s?ucker|bag|star|shot)s?)?$/i;
+  /^([gmt]?(ing|ed|ers?|y|ies)|[dgsz]|e?s|g?ots?|e|os?|ion|io|ity|(head|hole|face|s?ucker|bag|star|shot|eater|lover|queen|ass)s?|x+)?$/i;
 const NEVER_INNOCENT = /fuck|(?<!s)nigger|faggot|masturbat|ejaculat|cocksuck/i;
 
 // With a capital, these are names of people and places.
 const NAMES =
-  /^(Anal|Ass[eoy]r?|B[ií]ch|Booby|Cock(s|er)?|Cum(mings?)?|Dicke?[rsy]?|Dykes?|Fage?r?|Fu|Fuk[eo]?|Hooker|Kike|Negro|Nig|Pussy|Raper|Semen|Wanke)$/;
-const NOT_BEFORE_A_NAME = /\b(my|your|ur|his|a|big|suck|eat|you)\s+$/i;
+  /^(Ass[eoy]r?|B[ií]ch|Bitche|Cocker|Cummings?|Dicke?[rsy]?|Fager?|Fu|Fuk[eo]?|Hooker|Kike|Paki|Semen|Wanke)$/;
+// These need a second word with a capital, as in Van Dyke: a phone gives every sentence's first word one.
+const PARTS_OF_NAMES = /^(Anal|Booby|Cocks?|Coons?|Cum|Dykes?|Gook|Negro|Pussy|Raper)$/;
+const NOT_BEFORE_A_NAME = /\b(my|your|ur|his|a|big|huge|hard|wet|nice|dirty|filthy|stupid|suck|eat|you)\s+$/i;
+const NOT_AFTER_A_NAME = /^\s+(pics?|sex|(lov|eat|suck)(ers?|ing))\b/i;
 const INNOCENT =
-  /\b(cum laude|[a-z]anal|tit for tat|kung[ -]fu|(blue|great|coal) tits?|cocker spaniels?|chink (of|in)|bad[ -]ass|kick[ -]ass)\b/gi;
+  /\b(cum laude|-cum-|[a-z]anal|tit for tat|kung[ -]fu|(blue|great|coal) tits?|cocker spaniels?|maine coons?|spic and span|chink (of|in)|bad[ -]ass|kick[ -]ass)\b/gi;
+const SPELT_OUT = /\b(?![ai] )([a-z][ ._-]){3,}[a-z]\b/gi;
 
 const LETTERS_AT_END = /[\p{L}\p{M}]*$/u;
 const LETTERS_AT_START = /^[\p{L}\p{M}]*/u;
@@ -26,12 +32,22 @@ function buildMatcher(): RegExpMatcher {
   const words = new DataSet<{ originalWord: string }>()
     .addAll(englishDataset)
     .removePhrasesIf(({ metadata }) => TOLERATED.has(metadata?.originalWord ?? ""));
+  for (const word of ADDED) words.addPhrase((phrase) => phrase.addPattern(parseRawPattern(`|${word}[s]|`)));
   return new RegExpMatcher({ ...words.build(), ...englishRecommendedTransformers });
 }
 
-/** Whether text holds an English slur or explicit word, also when spelt with digits or look-alike letters. */
+function readsAsName(before: string, word: string, after: string): boolean {
+  if (NOT_BEFORE_A_NAME.test(before) || NOT_AFTER_A_NAME.test(after)) return false;
+  const besideACapital = /\p{Lu}\p{Ll}+[ -]$/u.test(before) || /^[ -]\p{Lu}\p{Ll}/u.test(after);
+  return NAMES.test(word) || (PARTS_OF_NAMES.test(word) && besideACapital);
+}
+
+/** Whether text holds an English slur or explicit word, also when spaced out or spelt with digits or look-alike letters. */
 export function isOffensive(given: string): boolean {
-  const text = given.replace(/\p{Default_Ignorable_Code_Point}/gu, "").replace(INNOCENT, " ");
+  const text = given
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, "")
+    .replace(SPELT_OUT, (letters) => letters.replace(/[ ._-]/g, ""))
+    .replace(INNOCENT, " ");
   if (NEVER_INNOCENT.test(text)) return true;
   matcher ??= buildMatcher();
   return matcher.getAllMatches(text).some(({ startIndex, endIndex }) => {
@@ -41,7 +57,8 @@ export function isOffensive(given: string): boolean {
     // A letter that only repeats the last one draws the word out.
     const ending = [...after].every((letter) => letter === found.at(-1)) ? "" : after;
     if (!/\p{L}/u.test(found) || !BEFORE.test(before) || !AFTER.test(ending)) return false;
-    return !NAMES.test(before + found + after) || NOT_BEFORE_A_NAME.test(head.slice(-20));
+    const tail = text.slice(endIndex + 1 + after.length);
+    return !readsAsName(head.slice(-30, head.length - before.length), before + found + after, tail);
   });
 }
 

@@ -6,14 +6,16 @@ import { addTrio, allowPush, say } from "../../../testing/chats";
 
 test("slurs and explicit words are found, also in disguise", () => {
   const texts = `fuck you|f*ck|motherfucker|ｆｕｃｋ|fuuuck|fu\u200bck|n1gger|faggot|CUNT|suck my dick|Suck My Dick|big cock|whore
-    |sluts|blowjob|anal|porno|retarded|tranny|kike|Bitch|sh1t|asshole|rapist|dickhead|masturbation|tits|wanker`;
+    |sluts|blowjob|anal|porno|retarded|tranny|kike|Bitch|sh1t|asshole|rapist|dickhead|masturbation|tits|wanker
+    |Pussy|Anal sex|Cum on me|Dick pic?|Fag|Dyke|Filthy Kike|PussyEater|bigdick69|f u c k|a c.u.n.t|spic|wetback|jizz`;
   expect(texts.split("|").filter((text) => !isOffensive(text.trim()))).toEqual([]);
 });
 
 test("real names and everyday words pass", () => {
   const texts = `Dick|Van Dyke|Fanny|Dikshit|Phúc|Bich|Cockburn|Hancock|Wang Fu|Analise|Shital|Nigar|Kike|Semen|Cumming|Cassandra
     |Yoshito|Takeshita|Titus|Anusha|Kuntz|Porntip|Slutsky|Scunthorpe|Penistone|Middlesex|Niger|magna cum laude|kung fu
-    |cocktails and bass|scat singing|same-sex|therapist|grape|rapper|analyst|shiitake|cumin|cumbia|canal|455 records|sniggering`;
+    |cocktails and bass|scat singing|same-sex|therapist|grape|rapper|analyst|shiitake|cumin|cumbia|canal|455 records|sniggering
+    |Moby Dick|Pussy Riot|Coon Rapids|maine coon|Chorlton-cum-Hardy|Bitche|Pakistan|spicy|spices|Milford|J R R T`;
   expect(texts.split("|").filter((text) => isOffensive(text.trim()))).toEqual([]);
 });
 
