@@ -116,7 +116,7 @@ export const fullEvent = listedEvent.extend({
 
 export type FullEvent = z.infer<typeof fullEvent>;
 
-/** `newPeople` counts those in the member's deck who marked the event since the member last opened that deck. */
+/** `newPeople` counts those in the member's deck who marked the event after the member did, and since they last opened that deck. */
 export const ownEvent = fullEvent.extend({ newPeople: z.int() });
 export type OwnEvent = z.infer<typeof ownEvent>;
 

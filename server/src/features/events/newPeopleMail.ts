@@ -12,7 +12,7 @@ import { newPeople } from "./peopleToMeet";
 function missedSomeone(member: Who, since: Date, now: Date): Sql {
   return sql`EXISTS (
     SELECT FROM ${newPeople(member, now)} fresh
-    WHERE fresh.created_at > greatest(${since}, mark.created_at) AND NOT ${seenSince(member, sql`fresh.created_at`)})`;
+    WHERE fresh.created_at > ${since} AND NOT ${seenSince(member, sql`fresh.created_at`)})`;
 }
 
 export const NEW_PEOPLE_MAIL = awayMail({

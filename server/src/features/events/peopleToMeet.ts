@@ -15,9 +15,12 @@ export function bandToMeet(viewerId: string, eventId: Sql, now: Date): Sql {
     FROM (SELECT FROM ${deckOf(viewerId, eventId, now)} deck LIMIT ${raw(String(PEOPLE_BANDS[0]))}) counted)`;
 }
 
-/** A relation of those in a member's deck on `events e` who came since the member last opened it. */
+/**
+ * A relation of those in a member's deck on `events e` who came since the member's `mark` and their last visit. Whoever
+ * was there before is left out, or marking events and comparing counts around a block would find one person.
+ */
 export function newPeople(member: Who, now: Date): Sql {
   return sql`(
     SELECT * FROM ${deckOf(member, sql`e.id`, now)} deck
-    WHERE ${isOpen(sql`e`, now)} AND deck.created_at > ${lastVisit(member, sql`e.id`)})`;
+    WHERE ${isOpen(sql`e`, now)} AND deck.created_at > greatest(mark.created_at, ${lastVisit(member, sql`e.id`)}))`;
 }

@@ -5,9 +5,9 @@ import { refuseField, Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { MINUTE } from "../../infrastructure/time";
 import { openDirectConversation } from "../chat";
-import { hasMarked, marksOf } from "../interests";
+import { marksOf } from "../interests";
 import { notifyMatch } from "../notifications";
-import { inDeck, mayGuessAbout, noteWrongGuess, passesLapse, wasDealt } from "../people";
+import { inDeck, mayGuessAbout, noteWrongGuess, passesLapse, showsAtEvent, wasDealt } from "../people";
 import { requireBrowsing } from "./eligibility";
 import { lockPair, matchWith } from "./matches";
 
@@ -86,7 +86,9 @@ export async function swipe(
     const made: Swipe = { fromUserId, toUserId, eventId, decision };
     if (correction) await withdrawOpposite(tx, made);
     const stored = await store(tx, made, now);
-    if (!stored) await noteWrongGuess(tx, fromUserId, toUserId, now, sql`NOT ${hasMarked(toUserId, eventId)}`);
+    // Someone who hides is a miss like someone who is absent, or the misses left would tell the two apart.
+    const missed = sql`NOT ${showsAtEvent(fromUserId, toUserId, eventId, now)}`;
+    if (!stored) await noteWrongGuess(tx, fromUserId, toUserId, now, missed);
     if (decision === "pass") {
       if (stored) await rememberPass(tx, made);
       return undefined;

@@ -4,4 +4,12 @@ export { isEvidence, isNewPhoto, moderatorMaySee } from "./moderatorView";
 export { decidedOn, deckOf, inDeck, ME, passesLapse, THEM } from "./deck";
 export { preferencesFit, showsTo } from "./marks";
 export { ageOf, personJson, readPerson } from "./person";
-export { blockedWith, couldHaveSeen, maySee, maySeeAtEvent, mayViewProfile, notBlocked } from "./visibility";
+export {
+  blockedWith,
+  couldHaveSeen,
+  maySee,
+  maySeeAtEvent,
+  mayViewProfile,
+  notBlocked,
+  showsAtEvent,
+} from "./visibility";

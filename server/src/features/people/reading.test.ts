@@ -83,6 +83,25 @@ test("swipes and reports by id cannot search events for someone, while a dealt c
   expect(statuses).toEqual(Array(5).fill(404));
 });
 
+test("the misses left do not tell an event where she hides from one that she never marked", async () => {
+  const { ada, eve, metAt, others } = await watched();
+  await mark(ada, others[0]!, { hidden: true });
+  for (const id of others.slice(0, 3)) {
+    await mark(eve, id);
+    await decide(eve, "pass", ada, id);
+  }
+
+  await decide(eve, "pass", ada, metAt);
+
+  expect((await eve.call(routes.exportAccount)).swipes).toEqual([]);
+});
+
+test("a fresh mark has no new people, whose exact count would change with a block and so tell where she goes", async () => {
+  const { eve, probeEach } = await watched();
+  const newPeople = async () => (await eve.call(routes.listOwnEvents)).items[0]!.newPeople;
+  expect(await probeEach(newPeople)).toEqual(Array(5).fill(0));
+});
+
 test("someone with no gender set does not see a member who shows herself only to one gender", async () => {
   const server = await testServer();
   const eventId = await server.addEvent();

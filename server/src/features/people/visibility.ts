@@ -45,15 +45,21 @@ export function couldHaveSeen(viewer: Who, other: Who, now: Date): Sql {
   return markedTogether(viewer, other, now, beforeAnyBlock, notHiding);
 }
 
+/** Both marked the event, and neither hiding nor a block keeps the other from the viewer there. */
+export function showsAtEvent(viewer: Who, other: Who, eventId: string, now: Date): Sql {
+  const here = sql`viewer_mark.event_id = ${eventId}`;
+  return sql`(${markedTogether(viewer, other, now, here)} AND ${notBlocked(viewer, other)})`;
+}
+
 /**
- * `maySee` on one event, for the group picker. Every match has liked the viewer, so only a like given on this event
+ * `showsAtEvent` for the group picker. Every match has liked the viewer, so only a like given on this event
  * or from hiding lifts a hidden mark here: an open like elsewhere does not give away a hidden plan.
  */
-export function maySeeAtEvent(viewer: Who, other: Who, eventId: string | Sql, now: Date): Sql {
-  const here = sql`viewer_mark.event_id = ${eventId} AND (NOT other_mark.hidden OR EXISTS (
-    SELECT FROM swipes liked JOIN ${marksOf(other)} liked_from USING (event_id)
-    WHERE liked.from_user_id = ${other} AND liked.to_user_id = ${viewer} AND liked_from.hidden))`;
-  return sql`(${markedTogether(viewer, other, now, here)} AND ${notBlocked(viewer, other)})`;
+export function maySeeAtEvent(viewer: Who, other: Who, eventId: string, now: Date): Sql {
+  return sql`(${showsAtEvent(viewer, other, eventId, now)} AND EXISTS (
+    SELECT FROM ${marksOf(other)} here WHERE here.event_id = ${eventId} AND (NOT here.hidden OR EXISTS (
+      SELECT FROM swipes liked JOIN ${marksOf(other)} liked_from USING (event_id)
+      WHERE liked.from_user_id = ${other} AND liked.to_user_id = ${viewer} AND liked_from.hidden))))`;
 }
 
 /**
