@@ -29,7 +29,7 @@ export type ReportedProfile = z.infer<typeof reportedProfile>;
 const reportedMember = reportedProfile.extend({
   id,
   age: z.int(),
-  accountStatus: z.enum(["active", "hidden", "suspended"]),
+  standing: z.enum(["active", "hidden", "suspended"]),
 });
 
 /** A member's id and details are null once their account is deleted. */

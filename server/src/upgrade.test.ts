@@ -26,7 +26,7 @@ async function databaseInFormat1(moreRows = "") {
 
 /** What the released server answered, less what is meant to differ now. */
 function stillTrue(reply: object, { imported }: { imported: boolean }) {
-  return JSON.parse(JSON.stringify(reply).replaceAll('"standing":', '"accountStatus":'), function (key, value) {
+  return JSON.parse(JSON.stringify(reply), function (key, value) {
     if (key === "shareUrl" || key === "nextCursor" || (imported && key === "lastSyncedAt")) return undefined;
     // "Blue Hall" became "The Blue Hall", which is no move.
     if (key === "movedFrom" && this.providerId === "respelt") return null;

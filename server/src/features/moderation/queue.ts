@@ -33,7 +33,7 @@ function targetJson(now: Date): Sql {
     SELECT json_build_object(
       'id', u.id, 'displayName', p.display_name, 'bio', p.bio, 'age', ${ageOf(sql`u`, now)},
       'photos', ARRAY(SELECT ${PHOTO_JSON} FROM unnest(p.photo_ids) photo_id),
-      'accountStatus', CASE WHEN u.status = 'suspended' THEN 'suspended' WHEN u.under_review THEN 'hidden' ELSE 'active' END)
+      'standing', CASE WHEN u.status = 'suspended' THEN 'suspended' WHEN u.under_review THEN 'hidden' ELSE 'active' END)
     FROM users u JOIN profiles p ON p.user_id = u.id WHERE u.id = r.target_id)`;
 }
 

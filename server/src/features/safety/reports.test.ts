@@ -28,7 +28,7 @@ test("a report reaches the queue with the messages as they were, and its target 
       target: {
         displayName: "Ben",
         bio: "Plays the tuba.",
-        accountStatus: "active",
+        standing: "active",
         photos: [{ url: ben.profile.photos[0] }],
       },
       evidence: [

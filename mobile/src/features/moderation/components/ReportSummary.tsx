@@ -35,7 +35,7 @@ export function ReportSummary({ report, onPress }: { report: QueuedReport; onPre
         <View style={styles.outcome}>
           <Badge kind="quiet" label={outcomeOf(report)} />
         </View>
-        {target && target.accountStatus !== "active" && <Badge kind="quiet" label={`Member ${target.accountStatus}`} />}
+        {target && target.standing !== "active" && <Badge kind="quiet" label={`Member ${target.standing}`} />}
       </View>
       {!onPress && claimsUnderage && reason !== "underage" && (
         <Copy variant="meta" tone="muted">
