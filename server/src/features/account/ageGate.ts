@@ -3,11 +3,12 @@ import { sql } from "../../infrastructure/database";
 import { refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { MINUTE, shifted, utcDate } from "../../infrastructure/time";
+import { forgetCode } from "../auth";
 import { refusalFor, refuseIdentity, removeAccount, requireWelcomeIdentity, storeBirthDate } from "../members";
 
 /** Stores an adult's birth date for good. For a minor, nothing remains but the refusal of their identity. */
 export async function confirmAge(
-  { db, clock }: Services,
+  { db, clock, keyedHash }: Services,
   userId: string,
   birthDate: string,
   utcOffsetMinutes = 0,
@@ -20,8 +21,8 @@ export async function confirmAge(
 
   const adult = age >= bounds.adultAge;
   await db.transaction(async (tx) => {
-    const user = await tx.one<{ authId: string; stored: string | null }>(sql`
-      SELECT auth_id AS "authId", birth_date AS stored FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+    const user = await tx.one<{ authId: string; email: string; stored: string | null }>(sql`
+      SELECT auth_id AS "authId", email, birth_date AS stored FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
     if (user.stored === birthDate) return;
     if (user.stored) throw refuseField("birthDate", "Your date of birth cannot be changed.", "conflict");
     if (adult) {
@@ -29,6 +30,7 @@ export async function confirmAge(
       await storeBirthDate(tx, userId, birthDate, now);
     } else {
       await refuseIdentity(tx, user.authId, "underage", now);
+      await forgetCode(tx, keyedHash, user.email);
       await removeAccount(tx, userId);
     }
   });
