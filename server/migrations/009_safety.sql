@@ -65,6 +65,7 @@ CREATE TABLE former_members (
   auth_id text NOT NULL,
   deleted_at timestamptz NOT NULL
 );
+CREATE INDEX former_members_by_identity ON former_members (auth_id);
 
 CREATE TABLE former_contacts (
   former_id uuid NOT NULL REFERENCES former_members ON DELETE CASCADE,
@@ -74,7 +75,9 @@ CREATE TABLE former_contacts (
   display_name text,
   ended_at timestamptz NOT NULL,
   -- The deleted member had unmatched or blocked the viewer.
-  cut_off boolean NOT NULL
+  cut_off boolean NOT NULL,
+  -- The viewer had done so to the deleted member.
+  turned_away boolean NOT NULL
 );
 CREATE INDEX former_contacts_by_member ON former_contacts (former_id);
 CREATE INDEX former_contacts_by_viewer ON former_contacts (viewer_id);

@@ -1,7 +1,6 @@
 import { bounds } from "@meetup/contract";
 import { sql, type Sql } from "../../infrastructure/database";
 import { DAY, shifted } from "../../infrastructure/time";
-import { identityOfMember, type Who } from "../members";
 import { maySee } from "../people";
 import { nameAt } from "../profile";
 
@@ -30,17 +29,24 @@ export function contacts(): Sql {
     WHERE ${viewer} <> ${other})`;
 }
 
-/** The other blocks the viewer, or ended their latest match, with any account of either. */
-export function isCutOff(viewer: Who, other: Who): Sql {
-  const accountsLike = (member: Who): Sql =>
-    sql`(SELECT twin.id FROM users twin WHERE twin.auth_id = ${identityOfMember(member)})`;
+/**
+ * Between two identities: the other blocks the viewer, or ended their latest match. It holds for any account of either,
+ * also a deleted one.
+ */
+export function isCutOff(viewerAuthId: string | Sql, otherAuthId: string | Sql): Sql {
+  const [viewers, others] = [viewerAuthId, otherAuthId].map(
+    (authId) => sql`(SELECT twin.id FROM users twin WHERE twin.auth_id = ${authId})`,
+  );
+  const beforeADeletion = sql`EXISTS (
+    SELECT FROM former_members former JOIN former_contacts was ON was.former_id = former.id
+    WHERE former.auth_id IN (${viewerAuthId}, ${otherAuthId}) AND CASE former.auth_id
+      WHEN ${otherAuthId} THEN was.cut_off AND was.viewer_id IN ${viewers}
+      ELSE was.turned_away AND was.viewer_id IN ${others} END)`;
   return sql`(
-    EXISTS (
-      SELECT FROM blocked_identities barred
-      WHERE barred.auth_id = ${identityOfMember(viewer)} AND barred.blocker_id IN ${accountsLike(other)})
+    EXISTS (SELECT FROM blocked_identities barred WHERE barred.auth_id = ${viewerAuthId} AND barred.blocker_id IN ${others})
     OR coalesce((
       SELECT latest.status <> 'active' AND (latest.ended_by IS NULL OR latest.ended_by = theirs.id)
-      FROM ${accountsLike(viewer)} mine, ${accountsLike(other)} theirs, matches latest
+      FROM ${viewers} mine, ${others} theirs, matches latest
       WHERE (latest.user_a, latest.user_b) = (least(mine.id, theirs.id), greatest(mine.id, theirs.id))
-      ORDER BY latest.ended_at DESC NULLS FIRST LIMIT 1), false))`;
+      ORDER BY latest.ended_at DESC NULLS FIRST LIMIT 1), ${beforeADeletion}))`;
 }

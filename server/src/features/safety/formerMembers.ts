@@ -51,8 +51,9 @@ export async function keepReportable(
     written AS (
       INSERT INTO former_messages (message_id, former_id)
       SELECT id, ${formerId} FROM messages WHERE sender_id = ${userId} AND conversation_id IN (SELECT conversation_id FROM met))
-    INSERT INTO former_contacts (former_id, viewer_id, conversation_id, display_name, ended_at, cut_off)
-    SELECT ${formerId}, viewer_id, conversation_id, display_name, ended_at, ${isCutOff(sql`met.viewer_id`, userId)}
+    INSERT INTO former_contacts (former_id, viewer_id, conversation_id, display_name, ended_at, cut_off, turned_away)
+    SELECT ${formerId}, viewer_id, conversation_id, display_name, ended_at, ${isCutOff(sql`users.auth_id`, authId)},
+           conversation_id IS NOT NULL AND ${isCutOff(authId, sql`users.auth_id`)}
     FROM met JOIN users ON users.id = met.viewer_id FOR KEY SHARE OF users`);
 }
 

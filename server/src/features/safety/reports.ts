@@ -5,7 +5,7 @@ import { networkOf } from "../../infrastructure/networks";
 import { Refusal, refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
 import { DAY } from "../../infrastructure/time";
-import { lockMembers, spendByIdentity } from "../members";
+import { identityOfMember, lockMembers, spendByIdentity } from "../members";
 import { copyMessages, earlierClaims, fileReport, findSameReport, type Filing } from "../moderation";
 import { couldHaveSeen, mayGuessAbout, noteWrongGuess, wasDealt } from "../people";
 import { isCutOff } from "./contacts";
@@ -38,17 +38,23 @@ const NETWORK_UNDERAGE_REPORTS: Allowance = {
 };
 
 /** Chats that are closed, or that either has left, count too. */
-function readGrounds(tx: Queries, reporterId: string, { userId, formerId }: Target, now: Date): Promise<Grounds> {
+function readGrounds(
+  tx: Queries,
+  reporterId: string,
+  { authId, userId, formerId }: Target,
+  now: Date,
+): Promise<Grounds> {
+  const cutOff = isCutOff(identityOfMember(reporterId), authId);
   if (userId === null) {
     return tx.one(sql`
-      SELECT true AS met, array_remove(array_agg(conversation_id), NULL) AS "chatIds", bool_or(cut_off) AS "cutOff"
+      SELECT true AS met, array_remove(array_agg(conversation_id), NULL) AS "chatIds", ${cutOff} AS "cutOff"
       FROM former_contacts WHERE former_id = ${formerId} AND viewer_id = ${reporterId}`);
   }
   const chats = sql`
     SELECT conversation_id FROM conversation_members mine JOIN conversation_members theirs USING (conversation_id)
     WHERE mine.user_id = ${reporterId} AND theirs.user_id = ${userId}`;
   return tx.one(sql`
-    SELECT ARRAY(${chats}) AS "chatIds", ${isCutOff(reporterId, userId)} AS "cutOff",
+    SELECT ARRAY(${chats}) AS "chatIds", ${cutOff} AS "cutOff",
       EXISTS (${chats}) OR ${wasDealt(reporterId, userId)}
         OR EXISTS (SELECT FROM swipes WHERE from_user_id = ${reporterId} AND to_user_id = ${userId})
         OR ${mayGuessAbout(reporterId, userId, now)} AND ${couldHaveSeen(reporterId, userId, now)} AS met`);

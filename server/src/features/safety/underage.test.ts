@@ -89,6 +89,34 @@ test.each(["unmatches", "blocks", "blocks and deletes"])(
   },
 );
 
+test.each(["he", "she"])("an unmatch still holds against his claim after %s deleted and came back", async (who) => {
+  const server = await testServer();
+  const { matchId, eventId, ...pair } = await matchedPair(server);
+  await pair.ada.call(routes.unmatch, { params: { id: matchId } });
+  const leaver = who === "he" ? pair.ben : pair.ada;
+  await leaver.call(routes.deleteAccount);
+  const returned = await server.addMember({ email: leaver.email });
+  await mark(returned, eventId);
+  const [ada, ben] = who === "he" ? [pair.ada, returned] : [returned, pair.ben];
+
+  await report(ben, ada, underage);
+  await report(ada, ben, underage);
+
+  expect([await isHidden(ada), await isHidden(ben)]).toEqual([false, true]);
+});
+
+test("her deleted account is no way around the block that her new one made", async () => {
+  const server = await testServer();
+  const { ada, ben } = await matchedPair(server);
+  await ada.call(routes.deleteAccount);
+  const returned = await server.addMember({ email: ada.email });
+  await block(returned, ben);
+
+  await report(ben, ada, underage);
+
+  expect(await isHidden(returned)).toBe(false);
+});
+
 test("the one who blocked can still hide the other, and a warning does not end the review", async () => {
   const server = await testServer();
   const { ada, ben, moderator } = await matchedPair(server);
