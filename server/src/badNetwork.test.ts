@@ -33,6 +33,12 @@ async function phoneOf(member: TestMember, serverUrl: () => string, stored?: Rec
     app: await device.launch(),
     restart: async () => void (phone.app = await device.launch()),
     setSignal: (next: Signal) => relay.set((signal = next)),
+    async withSignal(work: () => Promise<unknown>) {
+      const before = signal;
+      phone.setSignal("good");
+      await work();
+      phone.setSignal(before);
+    },
   };
   return phone;
 }
@@ -76,9 +82,10 @@ test.each([1, 2, 3])(
         phone.app.write(chatIds[chat]!, `Step ${step}`);
         written[chat]!.push(`Step ${step}`);
       } else if (act === "like" || act === "pass") {
+        if (deck.cardsLeft() === 0) await phone.withSignal(() => eventually(deck.lookAgain).toBeGreaterThan(0));
         const id = deck.decide(act);
-        expect(chosen.has(id!), "nobody is dealt again after a choice").toBe(false);
-        if (id) chosen.set(id, act);
+        expect(chosen.has(id), "nobody is dealt again after a choice").toBe(false);
+        chosen.set(id, act);
       } else if (act === "undo") {
         chosen.delete(deck.undo()!);
       } else if (act === "openChat") {

@@ -11,9 +11,11 @@ export type HeadlessApp = {
   retry: (conversationId: string) => void;
   draftIn: (conversationId: string) => string | undefined;
   openDeck: (eventId: string) => {
-    /** Each returns whom it concerned, or undefined if there was no card for it. */
-    decide: (decision: Decision) => string | undefined;
+    /** Each returns whom it concerned. */
+    decide: (decision: Decision) => string;
     undo: () => string | undefined;
+    /** Asks for more cards, and returns how many there are now. */
+    lookAgain: () => number;
     cardsLeft: () => number;
   };
   /** As from a card that the member was dealt earlier. */
