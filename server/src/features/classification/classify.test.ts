@@ -29,6 +29,11 @@ describe("holds", () => {
     { title: "Marimba Concert", hour: 10, genres: ["Family Series"] },
     { title: "Acorn Craft", ...library },
     { title: "Bubble Science", venueName: "Lakeside Children's Museum" },
+    ...titled("Harbour Crafts for Kids", "Sing & Play with Mommy & Me"),
+    { title: "Tiny Twirlers", hour: 10, venueName: "Hill Community Center" },
+    { title: "Pond Dipping", description: "Ages 2-4 with an adult." },
+    { title: "Three Authors", description: "New adventures for readers 8-12." },
+    { title: "Cookie Afternoon", description: "Children ice a biscuit and hear a story." },
   ])("%o is for children", (given) => expect(verdictOn(given)?.hold?.kind).toBe("children"));
 
   test.each<Given>([
@@ -36,6 +41,11 @@ describe("holds", () => {
     { title: "Sunrise Group", hour: 20, description: "An open meeting of Alcoholics Anonymous." },
     { title: "Widows", hour: 20, venueName: "Parish Hall" },
     { title: "Tuesday Supper", description: "A free hot meal for anyone in need." },
+    { title: "Second Look", description: "A gallery morning for people with early stage dementia." },
+    { title: "Keep It Simple Group", hour: 19, venueName: "Grace Church" },
+    { title: "Riverside AA", hour: 19 },
+    { title: "Breathing Better Class", venueName: "Valley Medical Center" },
+    { title: "The Basket", description: "Groceries for eligible households." },
   ])("%o is sensitive", (given) => expect(verdictOn(given)?.hold?.kind).toBe("sensitive"));
 
   test.each<Given>([
@@ -50,6 +60,7 @@ describe("holds", () => {
     { title: "Closed for a private event", hour: 20, venueName: "Blue Music Hall" },
     { title: "Excel for Managers", ...library },
     { title: "Data Night", venueName: "", description: "We meet via Zoom." },
+    ...titled("Ambassadors Meeting", "Landlord Training", "Food Handler Recertification", "Grounds Team"),
   ])("%o is an errand", (given) => expect(verdictOn(given)?.hold?.kind).toBe("errand"));
 
   test.each<Given>([
@@ -77,6 +88,13 @@ describe("holds", () => {
     { title: "Mira Voss", hour: 20, genres: ["Music"], description: "Those 13 to 15 years old come with an adult." },
     { title: "Mira Voss", description: "Children's priced tickets are for ages 3 to 9." },
     { title: "Author Talk", description: "Also streamed via Zoom." },
+    ...titled("Quilters Monthly Meeting", "Strength Training", "Pickleball Clinic"),
+    { title: "Mini Golf Open", hour: 10, venueName: "Hill Park" },
+    { title: "Nas", hour: 15 },
+    { title: "Ghost Walk", description: "Not recommended for young children." },
+    { title: "The Long Way", description: "A film about a man with dementia." },
+    { title: "Harvest Festival", description: "Cider, bands and rides for children." },
+    { title: "Soup Night", description: "Benefits the food bank." },
   ])("%o is an outing", (given) => expect(verdictOn(given)?.hold).toBeNull());
 
   test("the reason names the words and where they stood", () => {
@@ -93,6 +111,12 @@ describe("holds", () => {
     const innocent = { title: "The Open Door" };
     expect(verdictsOn([innocent, ...aid])[0]?.hold).toMatchObject({ kind: "sensitive", bySource: true });
     expect(verdictsOn([innocent, ...aid, ...shows])[0]?.hold).toBeNull();
+  });
+
+  test("a calendar of meetings holds a bare name, and not its parade", () => {
+    const bodies = Array.from({ length: 12 }, (_, ward) => ({ title: `Ward ${ward} Advisory Board` }));
+    const kinds = verdictsOn([...titled("Harbour Works", "Lantern Parade"), ...bodies]).map(({ hold }) => hold?.kind);
+    expect(kinds.slice(0, 2)).toEqual(["errand", undefined]);
   });
 
   test("a series counts once in what its source is like", () => {

@@ -4,7 +4,7 @@ import { readListings } from "./reading";
 import type { Evidence, SourceHints, Verdict } from "./verdict";
 
 /** Changes with the rules or the weights, so that the next import judges every stored listing again. */
-export const CLASSIFIER_VERSION = "4";
+export const CLASSIFIER_VERSION = "5";
 
 /**
  * A verdict on each of one source's listings, in their order. Give it all of them: each is judged partly by the rest.
@@ -16,7 +16,8 @@ export function classify(listings: Evidence[], source: SourceHints, weights: Wei
   const findings = findHolds(readings, choices);
   const filter = operatorFilter(source);
   const verdicts = readings.map(({ listing }, index): Verdict => {
-    const [choice, finding] = [choices[index], findings[index]];
+    const choice = choices[index];
+    const finding = findings[index];
     const hold = filter(listing) ?? finding?.hold ?? null;
     const verdict: Verdict = { category: choice?.category ?? "other", confidence: choice?.confidence ?? 0, hold };
     if (finding?.forAdults) verdict.forAdults = true;

@@ -9,15 +9,24 @@ export type Concern = (typeof CONCERNS)[number];
 
 export const concernBit = (concern: Concern): number => 1 << CONCERNS.indexOf(concern);
 
-/** `nowhere`: the listing has no venue or address. */
-export type Setting = "nowhere" | "libraryByDay";
+/** What must be so of a listing for a cue to count. `holds/settings.ts` tells each. */
+export type Setting =
+  | "nowhere"
+  | "familyPlaceByDay"
+  | "libraryByDay"
+  | "placeOfCare"
+  | "church"
+  | "aboutAnAffliction"
+  | "noPastime"
+  | "noOtherAudience";
 
 /** Points towards a hold, or against one, for each of `FIELDS` in order. */
 export type Points = readonly [title: number, tags: number, text: number, venue: number, host: number];
 
 /**
  * Phrases that mean the same to the classifier. Commas part them, `a/b` offers either word, and the last word may take an s.
- * `^` and `$` are the start and the end of a title. A phrase hides the shorter ones inside it: "board game" is no board.
+ * An "and" may be written "&". `^` and `$` are the start and the end of a title.
+ * A phrase hides the shorter ones inside it: "board game" is no board.
  */
 export type Cue = {
   name: string;
@@ -26,6 +35,8 @@ export type Cue = {
   leans?: Partial<Record<Category, number>>;
   /** It names a kind of place or host, and so says little in a title. */
   isPlace?: true;
+  /** It names something done for pleasure, which a meeting or a clinic may be about. */
+  isPastime?: true;
   /** Its points count only there. */
   onlyIn?: Setting;
   /** It counts only beside a positive cue of the same concern. */

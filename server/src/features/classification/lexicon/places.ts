@@ -1,5 +1,8 @@
 import type { Cue } from "./cue";
 
+const CHURCHES = `church, parish, chapel, cathedral, congregation, synagogue, mosque, fellowship hall, methodist,
+  baptist, lutheran, presbyterian, episcopal, unitarian, umc, ministry, ministries`;
+
 const KINDS: Cue[] = [
   {
     name: "musicVenue",
@@ -26,7 +29,8 @@ const KINDS: Cue[] = [
   {
     name: "comedyClub",
     leans: { comedy: 5 },
-    phrases: `comedy club/bar/theater/theatre/cellar/attic/works/zone/store/lounge, funny bone, laugh factory`,
+    phrases: `comedy club/bar/theater/theatre/cellar/attic/works/zone/store/lounge, funny bone, laugh factory, chuckle,
+      laughs, improv theater/theatre`,
   },
   {
     name: "playhouse",
@@ -85,9 +89,18 @@ const KINDS: Cue[] = [
     name: "communityHall",
     leans: { community: 1.3 },
     confirms: { children: [0, 0, 0, 1, 1], sensitive: [0, 0, 0, 1, 1], errand: [0, 0, 0, 0.5, 0.5] },
-    phrases: `community/recreation/rec/senior center/centre, parks and recreation/rec, parks recreation/rec, ymca,
-      ywca, jcc, grange, legion, church, parish, chapel, cathedral, congregation, synagogue, mosque, fellowship hall,
-      methodist, baptist, lutheran, presbyterian, episcopal, unitarian, umc, ministry, ministries`,
+    phrases: `community/recreation/rec/senior center/centre, parks and recreation/rec, ymca,
+      ywca, jcc, grange, legion, lgbt/lgbtq/pride/wellness center/centre, ${CHURCHES}`,
+  },
+  { name: "church", phrases: CHURCHES },
+  {
+    name: "hospital",
+    phrases: `hospital, health, healthcare, medical, clinic, cancer center/centre/institute, hospice, infirmary`,
+  },
+  {
+    name: "aidAgency",
+    phrases: `social/human/family/community/immigrant/refugee/disability services, community action, catholic charities,
+      rescue/gospel mission, outreach center/centre, recovery center/centre/community, counseling center/centre`,
   },
   {
     name: "club",

@@ -28,7 +28,7 @@ const excerpt = (text: string): string =>
   text.length > OPENING + ENDING ? `${text.slice(0, OPENING)}\n${text.slice(-ENDING)}` : text;
 
 const tagLinesIn = (text: string): string[] =>
-  text.match(TAG_LINE)?.map((line) => line.slice(line.indexOf(":") + 1)) ?? [];
+  (text.includes(":") ? text.match(TAG_LINE) : null)?.map((line) => line.slice(line.indexOf(":") + 1)) ?? [];
 
 function noteHour(reading: Reading, { hasTime, startsAt, utcOffsetMinutes }: Evidence): void {
   if (!hasTime) return;
@@ -76,9 +76,9 @@ export function readListings(
     const text = excerpt(description);
     const venue = letters(venueName);
     // Some sources tag an event with its venue, which says no more the second time.
-    const tags = genres
-      .concat(audience, tagLinesIn(text))
-      .filter((tag, index, all) => all.indexOf(tag) === index && (!venue || letters(tag) !== venue));
+    const tags = [...new Set(genres.concat(audience, tagLinesIn(text)))].filter(
+      (tag) => !venue || letters(tag) !== venue,
+    );
     return {
       listing,
       passages: [readTitle(title), name(tags.join(APART)), readPassage(text), name(venueName), host(organiser)],

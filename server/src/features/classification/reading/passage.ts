@@ -1,24 +1,30 @@
-import { AGE_WORDS, CUES } from "../lexicon";
+import { AGE_WORDS, concernBit, CUES } from "../lexicon";
 import { agesIn, type StatedAges } from "./ages";
-import { phraseFinder, TITLE_EDGE, type Phrase } from "./phrases";
+import { EDGE, phraseFinder, type Phrase } from "./phrases";
 import { hashedWords } from "./words";
 
-/** `words` are the text's first ones. Its phrases and ages come from all of it. */
+/** `words` are the text's first ones. Its phrases and ages come from all of it. `concerns` are those it speaks to. */
 export type Passage = { words: number[]; phrases: Phrase[]; concerns: number; ages: readonly StatedAges[] };
 
 const WORDS_KEPT = 40;
+const CHILDREN = concernBit("children");
 const NO_AGES: readonly StatedAges[] = [];
-const EDGE = hashedWords(TITLE_EDGE)[0] ?? 0;
 const RESPELLED = /(?<!mani)fest\b|palooza\b|[$€£]\d[\d.]*/gi;
-const AGE_RANGE = /\d ?[-–] ?\d/;
+const AGE_FLOOR = /(?:18|19|21) ?\+/;
+const AGE_RANGE = /\d ?(?:[-–]|to) ?\d/;
 
 let findPhrases: ((words: number[]) => Phrase[]) | undefined;
 
-function passageOf(text: string, words: number[], hasAges: boolean): Passage {
+function passageOf(text: string, words: number[], isTitle: boolean): Passage {
   const phrases = (findPhrases ??= phraseFinder(CUES))(words);
-  const ages = hasAges || phrases.some(({ cues }) => cues.includes(AGE_WORDS)) ? agesIn(text) : NO_AGES;
-  const concerns = phrases.reduce((bits, phrase) => bits | phrase.concerns, 0);
-  return { words: words.slice(0, WORDS_KEPT), phrases, concerns, ages };
+  let concerns = phrases.reduce((bits, phrase) => bits | phrase.concerns, 0);
+  const hasAges =
+    phrases.some(({ cues }) => cues.includes(AGE_WORDS)) ||
+    (text.includes("+") && AGE_FLOOR.test(text)) ||
+    ((isTitle || concerns & CHILDREN) && AGE_RANGE.test(text));
+  const ages = hasAges ? agesIn(text) : NO_AGES;
+  if (ages.length > 0) concerns |= CHILDREN;
+  return { words: words.length > WORDS_KEPT ? words.slice(0, WORDS_KEPT) : words, phrases, concerns, ages };
 }
 
 export function readPassage(text: string): Passage {
@@ -32,7 +38,7 @@ export function readTitle(title: string): Passage {
     [EDGE],
   );
   words.push(EDGE);
-  return passageOf(title, words, AGE_RANGE.test(title));
+  return passageOf(title, words, true);
 }
 
 export function mentions({ phrases }: Passage, cueNames: string[]): boolean {

@@ -2,13 +2,14 @@ import { concernBit, CONCERNS, FIELDS, type Concern, type Cue, type Setting } fr
 import { hashedWords } from "./words";
 
 /** What a phrase counts towards one concern, by field. */
-type Stake = { points: number[]; confirming: number[]; onlyIn: Setting | undefined };
+type Stake = { points: number[]; onlyIn: Setting | undefined };
 
 /** `concerns` has the bit of each concern in which it has a stake. */
 export type Phrase = { text: string; length: number; cues: Cue[]; concerns: number; stakes: Record<Concern, Stake[]> };
 
 /** A word that no text has, put on both sides of a title. */
-export const TITLE_EDGE = "zzedgezz";
+const TITLE_EDGE = "zzedgezz";
+export const EDGE = hashedWords(TITLE_EDGE)[0] ?? 0;
 
 const SIEVE = 0xffff;
 
@@ -19,7 +20,10 @@ const newBranch = (): Branch => ({ phrase: undefined, next: undefined });
 function spellings(pattern: string): string[] {
   const choices = pattern.split(/\s+/).map((choice) => choice.split("/"));
   const texts = choices.reduce((starts, words) => starts.flatMap((start) => words.map((word) => `${start} ${word}`)));
-  return texts.flatMap((text) => (/[a-z][a-rt-z]$/.test(text) ? [text, `${text}s`] : text));
+  // An ampersand is no word, so "song & dance" is read as "song dance". Two letters take no s: "NAs" is a name.
+  return texts
+    .flatMap((text) => (text.includes(" and ") ? [text, text.replace(" and ", " ")] : text))
+    .flatMap((text) => (/.[a-z][a-rt-z]$/.test(text) ? [text, `${text}s`] : text));
 }
 
 /** A phrase that belongs to two cues counts once. */
@@ -40,7 +44,8 @@ function add(root: Branch, text: string, cue: Cue): void {
   }
   branch.phrase ??= {
     text: text.replace(/[$^]/g, "").trim(),
-    length: words.length,
+    // The title's end is left out, so that "guided tour" hides "tour $".
+    length: words.length - Number(text.endsWith("$")),
     cues: [],
     concerns: 0,
     stakes: { children: [], sensitive: [], errand: [] },
@@ -49,11 +54,10 @@ function add(root: Branch, text: string, cue: Cue): void {
   if (cues.includes(cue)) return;
   cues.push(cue);
   for (const concern of CONCERNS) {
-    if (!cue[concern] && !cue.confirms?.[concern]) continue;
+    if (!cue[concern]) continue;
     const earlier = stakes[concern].find(({ onlyIn }) => onlyIn === cue.onlyIn);
-    const stake = earlier ?? { points: [], confirming: [], onlyIn: cue.onlyIn };
+    const stake = earlier ?? { points: [], onlyIn: cue.onlyIn };
     stake.points = weightiest(stake.points, cue[concern]);
-    stake.confirming = weightiest(stake.confirming, cue.confirms?.[concern]);
     branch.phrase.concerns |= concernBit(concern);
     if (!earlier) stakes[concern].push(stake);
   }
@@ -80,6 +84,8 @@ export function phraseFinder(cues: Cue[]): (words: number[]) => Phrase[] {
         longest = branch?.phrase ?? longest;
       }
       if (!longest || start + longest.length <= covered) continue;
+      // "Mini golf" hides "^ mini", which began a word earlier only because of the title's edge.
+      if (start === 1 && words[0] === EDGE) found.length = 0;
       covered = start + longest.length;
       if (!found.includes(longest)) found.push(longest);
     }
