@@ -139,7 +139,9 @@ function coverage(extent: Fetched["extent"], events: Listing[], now: Date): Span
     (last, { providerId, startsAt }) => (isLaterDay(providerId) ? last : Math.max(last, startsAt)),
     from,
   );
-  const until = { whole: horizon, capped: Math.min(horizon, lastStart), partial: from }[extent];
+  // A feed that shows only the next few events, and shows none, has none.
+  const capped = lastStart > from ? Math.min(horizon, lastStart) : horizon;
+  const until = { whole: horizon, capped, partial: from }[extent];
   return until > from ? { from, until } : null;
 }
 

@@ -17,6 +17,12 @@ function millisecondsAt(hours: string, minutes = "0", half?: string): number | u
   return (half && hour <= 12 ? (hour % 12) + (half === "p" ? 12 : 0) : hour) * HOUR + Number(minutes) * MINUTE;
 }
 
+/** An end with no am or pm, as in "11am-2", is the next time that a twelve-hour clock shows it. */
+export function nextAfter(start: number, end: number): number {
+  const later = (end + 12 * HOUR) % DAY;
+  return end < 13 * HOUR && (later - start + DAY) % DAY < (end - start + DAY) % DAY ? later : end;
+}
+
 /** Reads "19:30", "7:30 pm", "7pm", "19h30", "noon" and "7-9 pm". Undefined when the text is no time. */
 export function readClock(cell: string): TypedClock | undefined {
   const typed = cell
@@ -24,6 +30,9 @@ export function readClock(cell: string): TypedClock | undefined {
     .toLowerCase()
     .replace(/\s+/g, " ")
     .replace(/^[ ,@]+/, "")
+    // "(18+)", "(doors 7pm)" and a zone's name in brackets.
+    .replace(/(?<=\d.*) ?[([].*/, "")
+    .replace(/(?:gmt|utc)(?=[+-]\d\d:?\d\d)/, "")
     .trim();
   if (NO_TIME.test(typed)) return {};
   if (FRACTION_OF_DAY.test(typed))
@@ -34,8 +43,13 @@ export function readClock(cell: string): TypedClock | undefined {
     .replace(OFFSET, "")
     .replace(/(?:12 ?)?(?:noon|midday)/g, "12pm")
     .replace(/(?:12 ?)?midnight/g, "24:00")
-    // Of "doors 7pm, show 8pm", the show.
-    .replace(/^doors.*?(?=show|music|start)|[ ,(/]+doors.*$/, "");
+    // Of "doors 7pm, show 8pm", "7pm doors, 8pm show" and "7:30 for 8pm", the show.
+    .replace(
+      /^(?:doors|einlass).*?(?=show|music|start|beginn)|^.*?\d.*? (?:doors\W+|for )(?=\d.*(?:show|start|music)|(?<=for )\d)/,
+      "",
+    )
+    .replace(/[ ,/|]+(?:doors|einlass).*$/, "")
+    .replace(/,? ends (?:at )?/, "-");
   const [, hours, minutes, ownHalf, endHours, endMinutes, endHalf] = TIMES.exec(text) ?? [];
   const end = endHours ? millisecondsAt(endHours, endMinutes, endHalf) : undefined;
   let start = hours ? millisecondsAt(hours, minutes, ownHalf ?? endHalf) : undefined;
@@ -45,7 +59,7 @@ export function readClock(cell: string): TypedClock | undefined {
   const hasHalf = Boolean(ownHalf ?? endHalf);
   return {
     start,
-    end,
+    end: end !== undefined && ownHalf && !endHalf ? nextAfter(start, end) : end,
     offset: offset?.trim().toUpperCase(),
     hasHalf,
     lacksHalf: !hasHalf && /^(?:[1-9]|1[01])$/.test(hours),

@@ -38,6 +38,7 @@ const WEEKDAY = /^(?:(\p{L}+)\.?,? +)?/u.source;
 const YEAR = /(?:,? +(?:de )?|[-/])'?(\d{4}|\d\d(?![:.h]| ?[ap]m| ?[-–]))(?!\d)/u.source;
 const YEAR_FIRST = new RegExp(`${WEEKDAY}(\\d{4})[-/.]?(\\d\\d?)[-/.]?(\\d\\d?)(?!\\d)`, "u");
 const YEAR_LAST = new RegExp(`${WEEKDAY}(\\d\\d?)([-/.]) ?(\\d\\d?)\\3 ?(\\d{4}|\\d\\d)(?!\\d)`, "u");
+const NO_YEAR = new RegExp(`${WEEKDAY}(\\d\\d?)/(\\d\\d?)(?![\\d/])`, "u");
 const DAY_MONTH = new RegExp(
   `${WEEKDAY}(\\d\\d?)(?:st|nd|rd|th|er|\\.)?[-/ ]*(?:of |de )?(\\p{L}{3,})\\.?(?:${YEAR})?`,
   "iu",
@@ -51,8 +52,24 @@ function either(day: number | undefined, rest: string): TypedDate | undefined {
   return day === undefined ? undefined : { dmy: day, mdy: day, rest };
 }
 
-function withMonthName(text: string, now: Date): TypedDate | undefined {
-  const { months, weekdays } = wordsOfCalendar();
+/** The weekday tells the year. Without it, last year's sheet would come round again. */
+function dayOnWeekday(word = "", inYear: (year: number) => number | undefined, now?: Date): number | undefined {
+  const weekday = wordsOfCalendar().weekdays.get(foldText(word).slice(0, 3));
+  const days = now ? [-1, 0, 1].map((ahead) => inYear(now.getUTCFullYear() + ahead)) : [];
+  return days.find((day) => day !== undefined && new Date(day).getUTCDay() === weekday);
+}
+
+function withoutYear(text: string, now?: Date): TypedDate | undefined {
+  const [whole, weekday, first, second] = NO_YEAR.exec(text) ?? [];
+  if (!whole) return undefined;
+  const at = (month?: string, day?: string): number | undefined =>
+    dayOnWeekday(weekday, (year) => dayAt(year, Number(month), Number(day)), now);
+  const [dmy, mdy] = [at(second, first), at(first, second)];
+  return { dmy, mdy, rest: text.slice(whole.length), lacksYear: (dmy ?? mdy) === undefined };
+}
+
+function withMonthName(text: string, now?: Date): TypedDate | undefined {
+  const { months } = wordsOfCalendar();
   for (const [pattern, dayGroup, monthGroup] of [
     [DAY_MONTH, 2, 3],
     [MONTH_DAY, 3, 2],
@@ -65,21 +82,13 @@ function withMonthName(text: string, now: Date): TypedDate | undefined {
       (year: number) => dayAt(year, month + 1, Number(match[dayGroup])),
     ];
     if (match[4]) return either(inYear(Number(match[4])), rest);
-    // The weekday tells the year. Without it, last year's sheet would come round again.
-    const weekday = weekdays.get(foldText(match[1] ?? ""));
-    const days = [-1, 0, 1].map((ahead) => inYear(now.getUTCFullYear() + ahead));
-    return (
-      either(
-        days.find((day) => day !== undefined && new Date(day).getUTCDay() === weekday),
-        rest,
-      ) ?? { rest, lacksYear: true }
-    );
+    return either(dayOnWeekday(match[1], inYear, now), rest) ?? { rest, lacksYear: true };
   }
   return undefined;
 }
 
-/** Undefined when the text does not begin with a date. */
-export function readDate(cell: string, now: Date): TypedDate | undefined {
+/** Undefined when the text does not begin with a date. Without `now`, a date needs its year. */
+export function readDate(cell: string, now?: Date): TypedDate | undefined {
   const text = cell.slice(0, 100).replace(/\s+/g, " ");
   const [, serial, fraction = ""] = SERIAL.exec(text) ?? [];
   if (serial) return either(SERIAL_EPOCH + Number(serial) * DAY, fraction && `0${fraction}`);
@@ -95,7 +104,7 @@ export function readDate(cell: string, now: Date): TypedDate | undefined {
   const iso = YEAR_FIRST.exec(text);
   return iso
     ? either(dayAt(Number(iso[2]), Number(iso[3]), Number(iso[4])), text.slice(iso[0].length))
-    : withMonthName(text, now);
+    : (withMonthName(text, now) ?? withoutYear(text, now));
 }
 
 export function isAmbiguous({ dmy, mdy }: TypedDate): boolean {

@@ -1,22 +1,25 @@
-import { DAY } from "../../../../infrastructure/time";
+import { DAY, HOUR } from "../../../../infrastructure/time";
 import { cityById } from "../../../cities";
 import { plainLine } from "../../translate/plainText";
 import { isZone, writeTime } from "../../translate/times";
 import { SourceFailure, type RawRecord, type Skipped, type SourceEntry } from "../eventSource";
 import type { FeedContent, FeedContext } from "../feed";
 import { numberOf, statusOf, textsOf } from "../json";
-import { readClock, type TypedClock } from "./clock";
+import { nextAfter, readClock, type TypedClock } from "./clock";
 import { isAmbiguous, provenOrders, readDate, type DateOrder, type TypedDate } from "./dates";
+import { splitRange } from "./ranges";
 import { readTable, type Row } from "./table";
 
 const ORDER_SETTING = 'Set "dateOrder" (--date-order) to "dmy" for day first, or "mdy" for month first.';
+const CALLED_OFF = /(?<!not )(?:cancell?ed|postponed)/i;
+const UNPUBLISHED = /^(?:draft|private|hidden|unpublished)\b/i;
 const YES = /^(?:y|yes|true|x|1|ja|wahr|oui|si)$/i;
 
 /** Its message says why a row is skipped. */
 class RowRefusal extends Error {}
 
 /** What holds for the whole sheet. `order` is unknown when it mixes both. */
-type Habits = { order?: DateOrder; usesHalves: boolean; now: Date };
+type Habits = { order?: DateOrder; usesHalves: boolean; counts24Hours: boolean; now: Date };
 
 function orderOf(rows: Row[], entry: SourceEntry, now: Date): DateOrder | undefined {
   if (entry.dateOrder) return entry.dateOrder;
@@ -65,21 +68,38 @@ function endOf(row: Row, day: number, clock: TypedClock, habits: Habits): string
   const date = inEnd ?? inEndDate;
   const lastDay = date && (habits.order ? date[habits.order] : undefined);
   const ending = readClock(inEnd?.rest ?? row.end ?? inEndDate?.rest ?? "");
-  const time = clock.start === undefined ? undefined : (ending?.start ?? clock.end);
+  const { start, hasHalf } = clock;
+  const isBare = hasHalf && ending?.hasHalf === false;
+  const given =
+    start !== undefined && ending?.start !== undefined && isBare ? nextAfter(start, ending.start) : ending?.start;
+  const time = start === undefined ? undefined : (given ?? clock.end);
   if (lastDay === undefined && time === undefined) return undefined;
   const isOvernight = (lastDay ?? day) === day && time !== undefined && time < (clock.start ?? 0);
   return written((lastDay ?? day) + (isOvernight ? DAY : 0), time, ending?.offset ?? clock.offset);
+}
+
+/** Spreadsheets add a date to a bare time, and midnight to a bare date. */
+function clockCellOf({ time, doors, date = "" }: Row, now: Date): string {
+  const own = time ?? doors;
+  return own ? (readDate(own, now)?.rest ?? own) : (readDate(date, now)?.rest ?? "");
+}
+
+function withRangeSplit(row: Row, now: Date): Row {
+  const [date, endDate] = splitRange(row.date ?? "", now) ?? [];
+  return date ? { endDate, ...row, date } : row;
 }
 
 function timesOf(row: Row, habits: Habits): Pick<RawRecord, "start" | "end"> {
   if (!row.date || !/\d/.test(row.date)) return {};
   const date = readDate(row.date, habits.now);
   const day = dayOf(date, row.date, habits);
-  // Spreadsheets add a date to a bare time, and midnight to a bare date.
-  const cell = row.time ? (readDate(row.time, habits.now)?.rest ?? row.time) : (date?.rest ?? "");
+  const cell = clockCellOf(row, habits.now);
   const clock = YES.test(row.allDay ?? "") ? {} : clockOf(cell);
   if (clock.lacksHalf && habits.usesHalves)
     throw new RowRefusal(`"${cell.trim()}" needs am or pm, as other rows have.`);
+  // A programme of "7:30" and "8:00" is no breakfast club.
+  if (clock.lacksHalf && !habits.counts24Hours && (clock.start ?? 0) < 9 * HOUR)
+    throw new RowRefusal(`"${cell.trim()}" needs am or pm, or two digits for the hour.`);
   return { start: written(day, clock.start, clock.offset), end: endOf(row, day, clock, habits) };
 }
 
@@ -94,7 +114,7 @@ function toRecord(row: Row, habits: Habits): RawRecord {
     title,
     ...times,
     timeZone: isZone(timeZone) ? timeZone : undefined,
-    status: YES.test(row.cancelled ?? "") ? "cancelled" : statusOf(row.status),
+    status: YES.test(row.cancelled ?? "") ? "cancelled" : statusOf(CALLED_OFF.exec(row.status ?? "")?.[0]),
     description: row.description,
     genres: [...list(row.category), ...list(row.tags)],
     audience: list(row.audience).map((words) => (/^\d/.test(words) ? `ages ${words}` : words)),
@@ -114,15 +134,22 @@ function toRecord(row: Row, habits: Habits): RawRecord {
 
 /** Reads a spreadsheet that was saved as CSV, one row a date. */
 export function readSheet(bytes: Buffer, { entry, now, charset }: FeedContext): FeedContent {
-  const { rows, brokenAt } = readTable(bytes, charset);
-  const usesHalves = rows.some(({ time, date = "" }) => readClock(time ?? readDate(date, now)?.rest ?? "")?.hasHalf);
-  const habits: Habits = { order: orderOf(rows, entry, now), usesHalves, now };
+  const { rows: typed, brokenAt } = readTable(bytes, charset);
+  const rows = typed.map((row) => withRangeSplit(row, now));
+  const clocks = rows.flatMap((row) => readClock(clockCellOf(row, now)) ?? []);
+  const habits: Habits = {
+    order: orderOf(rows, entry, now),
+    usesHalves: clocks.some(({ hasHalf }) => hasHalf),
+    counts24Hours: clocks.some(({ start = 0 }) => start >= 13 * HOUR),
+    now,
+  };
   const records: RawRecord[] = [];
   const skipped: Skipped[] = [];
   for (const row of rows) {
     const title = row.title ?? `Row ${row.number}`;
     try {
-      if (YES.test(row.private ?? "")) skipped.push({ title, cause: "placeholder", reason: "It is marked private." });
+      if (YES.test(row.private ?? "") || UNPUBLISHED.test(row.status ?? ""))
+        skipped.push({ title, cause: "placeholder", reason: "It is marked private, or a draft." });
       else if (!row.title) skipped.push({ title, cause: "placeholder", reason: "It has no title." });
       else records.push(toRecord(row, habits));
     } catch (error) {

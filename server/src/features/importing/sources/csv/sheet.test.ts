@@ -16,6 +16,11 @@ test.each([
     'Our summer, 2030\n\n,,,\n VENUE ,start_time,Event name,Date (DD/MM)\n\n,,,\nBlue Hall, 7:30pm, "Jazz, Café",27 July 2030',
   ],
   ["German headers", "Datum;Beginn;Veranstaltung;Ort\nSa, 27. Juli 2030;19:30 Uhr;Jazz, Café;Blue Hall"],
+  [
+    "a form's headers",
+    "Name;Name of event;Event start date;Doors;Venue / room\nJo;Jazz, Café;Sat 7/27;19:30;Blue Hall",
+  ],
+  ["doors but no show time", "Band name;Date of event;Doors;Start;Venue\nJazz, Café;27 July 2030;19:30;;Blue Hall"],
   ["one column for date and time", "Subject|Start|Where\nJazz, Café|July 27th, 2030 at 7:30 p.m.|Blue Hall"],
 ])("a sheet with %s", (_, sheet) => {
   expect(read(sheet)).toMatchObject({
@@ -41,6 +46,12 @@ test.each<[string, string, string?]>([
   ["19:00-22:00", "19:00", "22:00"],
   ["Doors 7pm, show 8pm", "20:00"],
   ["8pm (doors 7pm)", "20:00"],
+  ["7pm doors / 8pm show", "20:00"],
+  ["7:30 for 8pm", "20:00"],
+  ["Einlass 19:00, Beginn 20:00", "20:00"],
+  ["7pm to 10pm (18+)", "19:00", "22:00"],
+  ["11am-2", "11:00", "14:00"],
+  ["7:30 PM, ends 10", "19:30", "22:00"],
   ["0.8125", "19:30"],
   ["17:30:00Z", "19:30"],
 ])("the time %s is %s to %s", (time, start, end) => {
@@ -103,4 +114,30 @@ test("what is no sheet, or not in its character set, fails with the remedy", () 
 
 test("a cell that a failure quotes holds nothing that a terminal or the database would act on", () => {
   expect(() => read("Title,Date\nJazz Night,08/07/2030 \0\x1b")).toThrow('as in "08/07/2030" in row 2');
+});
+
+test.each([
+  "26-27 July 2030", "Fri 26th – Sat 27th July", "July 26-27, 2030", "26 July to 27 July 2030", "7/26/2030 - 7/27/2030",
+  "26.-27.07.2030", "2030-07-26 - 2030-07-27",
+])("%s is two days", (dates) =>
+  expect(startsOf(oneRow(dates, "10:00"))).toEqual(["2030-07-26T08:00", "2030-07-27T21:59"])); // prettier-ignore
+
+test("a range may run over New Year, and a weekday may be cut anywhere", () => {
+  expect(startsOf(oneRow("31 Dec - 1 Jan 2031", "10:00"))).toEqual(["2030-12-31T09:00", "2031-01-01T22:59"]);
+  expect(startsOf(oneRow("Thurs 25th July", "10:00"))).toEqual(["2030-07-25T08:00"]);
+});
+
+test("a bare hour is not taken for the morning unless the sheet counts to 24", () => {
+  expect(oneRow("2030-07-27", "7:30").skipped).toMatchObject([{ reason: expect.stringContaining("am or pm") }]);
+  expect(read("Title,Date,Time\nRun,2030-07-27,7:30\nJazz Night,2030-07-27,20:00").events).toHaveLength(2);
+  expect(read("Title,Date,Start,End\nJazz Night,2030-07-27,7 pm,9:30").events).toMatchObject([
+    { endsAt: local("21:30") },
+  ]);
+});
+
+test("a status is read among other words, and a draft is not listed", () => {
+  expect(read("Title,Date,Status\nJazz Night,2030-07-27,Cancelled (rain)\nFolk Night,2030-07-28,Draft")).toMatchObject({
+    events: [{ status: "cancelled" }],
+    skipped: [{ title: "Folk Night" }],
+  });
 });

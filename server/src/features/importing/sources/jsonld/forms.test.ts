@@ -104,3 +104,23 @@ describe("eventSchedule", () => {
     }),
   );
 });
+
+test.each<[string, object?]>([
+  ["Jun 7, 2030 8:00 PM"],
+  ["Fri Jun 07 2030 14:00:00 GMT-0400 (Eastern Daylight Time)"],
+  ["Fri, 07 Jun 2030 18:00:00 +0000"],
+  ["2030-06-07T20:00:00CEST"],
+  ["2030-06-07T20:00:00+02:00[Europe/Berlin]"],
+  ["2030-06-07", { doorTime: "20:00" }],
+])("the start %s %j is read", (start, more) =>
+  expect(startsOf(read(eventData("Folk Evening", start, more)))).toEqual(["2030-06-07T18:00"]),
+);
+
+test.each(["06/07/2030 20:00", "Fri 7 June", "7 June 2030 8:00"])("the start %s has two readings", (start) =>
+  expect(read(eventData("Folk Evening", start)).skipped).toMatchObject([{ cause: "unreadable" }]),
+);
+
+test("a programme that has emptied says so of every date", () => {
+  expect(read("<p>Nothing is on.</p>").covers).not.toBeNull();
+  expect(read(eventData("Folk Evening", "2030-01-07T20:00")).covers).not.toBeNull();
+});

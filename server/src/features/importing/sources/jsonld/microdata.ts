@@ -6,7 +6,7 @@ import type { JsonObject } from "../json";
 // Where an element keeps its value, if not in its text. Sites also put `content` on any element.
 const VALUE_ATTRIBUTES: Record<string, string> = {
   a: "href", area: "href", link: "href", img: "src", source: "src", iframe: "src", embed: "src", video: "src",
-  audio: "src", object: "data", data: "value", meter: "value", time: "datetime",
+  audio: "src", object: "data", data: "value", meter: "value", time: "datetime", abbr: "title",
 }; // prettier-ignore
 
 // The standard makes a link's value its address, but sites put these properties on links and mean the words.

@@ -136,7 +136,7 @@ export function joinPages(pages: Page[], now: Date): FeedContent {
     records: withoutLogo(dates.records),
     skipped,
     // A site shows only the next few events.
-    extent: isWhole && !isEmpty ? "capped" : "partial",
+    extent: isWhole ? "capped" : "partial",
     warnings: isEmpty ? ["The page holds no schema.org events. Those that a script adds later cannot be read."] : [],
   };
 }

@@ -3,6 +3,7 @@ import { parseDuration, parseTime, writeTime } from "../../translate/times";
 import type { RawRecord } from "../eventSource";
 import { isObject, numberOf, statusOf, textOf, textsOf, type JsonObject } from "../json";
 import { namesOf, typesOf, valuesOf, wordsOf, type FoundEvent, type Resolve } from "./nodes";
+import { asIsoTime } from "./typedTimes";
 
 /** An event as its page states it. Its schedules become dates later, as those depend on the day. */
 export type PageEvent = Omit<RawRecord, "providerId"> & { schedules: JsonObject[] };
@@ -29,7 +30,8 @@ function endOf(node: JsonObject, start = ""): string | undefined {
   const [time, length] = [parseTime(start), parseDuration(wordsOf(node, "duration"))];
   const offset = /(?:Z|[+-][\d:.]+)$/i.exec(start)?.[0] ?? "";
   return (
-    wordsOf(node, "endDate") ?? (time?.hasTime && length ? writeTime(time.wallMs + length, true) + offset : undefined)
+    asIsoTime(wordsOf(node, "endDate")) ??
+    (time?.hasTime && length ? writeTime(time.wallMs + length, true) + offset : undefined)
   );
 }
 
@@ -75,7 +77,7 @@ export function toPageEvent({ node: own, host }: FoundEvent, resolve: Resolve, b
   const locations = named.length === 0 && host && !isPart && host.address ? [host] : named;
   const physical = locations.find((location) => !isObject(location) || !typesOf(location).includes("VirtualLocation"));
   const title = wordsOf(node, "name") ?? "";
-  const start = wordsOf(node, "startDate");
+  const start = asIsoTime(wordsOf(node, "startDate"), wordsOf(node, "startTime") ?? wordsOf(node, "doorTime"));
   const [offer] = valuesOf(node, "offers");
   const officialUrl = wordsOf(node, "url") ?? (isObject(offer) ? wordsOf(offer, "url") : undefined);
   const saysOnline = ["eventAttendanceMode", "eventStatus"].some((name) => wordsOf(node, name)?.includes("Online"));
