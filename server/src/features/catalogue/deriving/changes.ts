@@ -1,7 +1,9 @@
-import { isRelocated, isRetimed, pastCutoff } from "../../eventRules";
+import { foldText } from "../../../infrastructure/text";
+import { isRelocated, isRetimed, pastCutoff, type Where } from "../../eventRules";
 import type { Derived, Dossier } from "../dossier";
+import { hasHour } from "./consensus";
 import { latestWords, type Surroundings } from "./deriveEvent";
-import { currentOn, voicesOf } from "./voices";
+import { currentOn, voicesOf, type Voice } from "./voices";
 
 export const changeKinds = [
   "added", "held", "merged", "moved", "cancelled", "restored", "unlisted", "updated",
@@ -19,9 +21,18 @@ export function changeOf(kind: ChangeKind, eventId: string, { title, holdReason 
 function isStillGiven(before: Derived, dossier: Dossier, { venueOf }: Surroundings): boolean {
   const { venueName, addressText, position } = latestWords(dossier.corrections);
   if (dossier.listings.length < 2 || (venueName ?? addressText ?? position) !== undefined) return false;
+  const wordsOf = (place: Where): string => foldText(`${place.venueName} ${place.addressText}`);
   return currentOn("place", voicesOf(dossier, venueOf)).some(
-    ({ place }) => place.venueName === before.venueName && !isRelocated(before, place),
+    ({ place }) =>
+      wordsOf(place) === wordsOf(before) || (place.venueName === before.venueName && !isRelocated(before, place)),
   );
+}
+
+/** A midnight that a source still gives stood for an unknown hour, so another source's hour is an added one. */
+function hadHour(before: Derived, dossier: Dossier, { venueOf }: Surroundings): boolean {
+  if (dossier.listings.length < 2 || latestWords(dossier.corrections).start) return before.hasTime;
+  const isStandIn = (voice: Voice): boolean => voice.said.startsAt === before.startsAt && !hasHour(voice);
+  return before.hasTime && !currentOn("time", voicesOf(dossier, venueOf)).some(isStandIn);
 }
 
 function isWithdrawn({ takenDown, holdReason }: Derived): boolean {
@@ -48,7 +59,8 @@ export function differenceBetween(
   surroundings: Surroundings,
 ): Difference {
   const moved =
-    isRetimed(before, after) || (isRelocated(before, after) && !isStillGiven(before, dossier, surroundings));
+    (isRetimed(before, after) && isRetimed({ ...before, hasTime: hadHour(before, dossier, surroundings) }, after)) ||
+    (isRelocated(before, after) && !isStillGiven(before, dossier, surroundings));
   const isOver = Math.max(before.startsAt, after.startsAt) <= pastCutoff(surroundings.now).getTime();
   return { moved, news: isOver ? undefined : newsBetween(before, after, moved) };
 }

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from "../../../infrastructure/time";
+import { DAY, HOUR, MINUTE } from "../../../infrastructure/time";
 import { isRelocated } from "../../eventRules";
 import { blockingKey } from "../../likeness";
 import type { ListingStatus } from "../dossier";
@@ -12,7 +12,7 @@ function startTogether(one: Voice, other: Voice): boolean {
 }
 
 /** Feeds write midnight for an hour that they do not know. */
-function hasHour({ said }: Voice): boolean {
+export function hasHour({ said }: Voice): boolean {
   return said.hasTime && (said.startsAt + said.utcOffsetMinutes * MINUTE) % DAY !== 0;
 }
 
@@ -21,9 +21,11 @@ function mostLikelyStart(voices: Voice[]): Voice {
     preferring(voices, ({ said }) => said.hasTime),
     hasHour,
   );
-  // Of 10:00 and 22:00, the first is the slip.
-  const isSlip = (one: Voice): boolean => timed.some(({ said }) => said.startsAt - one.said.startsAt === DAY / 2);
-  return believed([...timed.filter((one) => !isSlip(one)), ...timed.filter(isSlip)], startTogether);
+  // Of 10:00 and 22:00, or of 8:00 and doors at 19:00, the first is the slip, however many feeds have copied it.
+  const isSlip = (one: Voice): boolean =>
+    timed.some(({ said }) => Math.abs(said.startsAt - one.said.startsAt - DAY / 2) <= 2 * HOUR);
+  const likely = preferring(timed, (one) => one.inferred.ownVenue || !isSlip(one));
+  return believed([...likely.filter((one) => !isSlip(one)), ...likely.filter(isSlip)], startTogether);
 }
 
 export function agreedTimes(voices: Voice[]): Times {

@@ -8,8 +8,11 @@ import type { StoredListing } from "../dossier";
 import type { Listing } from "../listing";
 import { idsOf } from "./pairing";
 
-/** Whether a listing is of an event whose text was erased, and so must not be stored again. */
-export type Erasures = (sourceId: string, listing: Listing) => boolean;
+/**
+ * Whether a listing is of an event whose text was erased, and so must not be stored again. One that is stored already
+ * is known by its ids alone: another pub's quiz of that name and day must still hear of its changes.
+ */
+export type Erasures = (sourceId: string, listing: Listing, isNew: boolean) => boolean;
 
 /** Hashes, since the text itself is to be gone: one for each id, and one for the title on its day. */
 function tracesOf(sourceId: string, providerIds: string[], listing: Listing): string[] {
@@ -33,10 +36,10 @@ export async function loadErasures(tx: Queries): Promise<Erasures> {
   for (const row of await tx.many<Point & { trace: string }>(sql`SELECT trace, lat, lng FROM erasures`)) {
     fileUnder(places, row.trace, row);
   }
-  return (sourceId, listing) => {
+  return (sourceId, listing, isNew) => {
     if (places.size === 0) return false;
     const [title = "", ...ids] = tracesOf(sourceId, idsOf(listing), listing);
     const isNear = (place: Point): boolean => distanceKm(place, listing) <= SAME_EVENT_KM;
-    return ids.some((id) => places.has(id)) || (places.get(title) ?? []).some(isNear);
+    return ids.some((id) => places.has(id)) || (isNew && (places.get(title) ?? []).some(isNear));
   };
 }

@@ -266,3 +266,14 @@ describe("a venue without coordinates", () => {
     expect((await list()).at(-1)).toMatchObject({ title: "Harbour Quiz", approximate: true });
   });
 });
+
+test("a twin's hour for a midnight is no move, and a morning slip loses however often it is copied", async () => {
+  const { sync, list, read, mark } = await importScene();
+  await sync("diary", [record({ startsAt: "2030-06-07T00:00" })]);
+  const { id } = (await list())[0]!;
+  await mark(id);
+  await sync("club", [record()]);
+  expect(await read(id)).toMatchObject({ startsAt: record().startsAt, movedFrom: null });
+  for (const source of ["guide", "paper"]) await sync(source, [record({ startsAt: "2030-06-07T08:00" })]);
+  expect(await list()).toMatchObject([{ id, startsAt: record().startsAt }]);
+});

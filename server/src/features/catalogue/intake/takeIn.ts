@@ -42,8 +42,11 @@ function restate(draft: Draft, stored: StoredListing, change: Partial<StoredList
 /** Stores one source's new and changed listings, and joins them with other sources' listings of the same events. */
 export async function storeIncoming(draft: Draft, source: Source, given: Incoming[]): Promise<void> {
   const { tx, memory, revision } = draft;
-  const incoming = given.filter(({ said }) => !memory.isErased(source.id, said));
-  await draft.load(incoming.flatMap(({ id, isNew }) => (isNew ? [] : id)));
+  await draft.load(given.flatMap(({ id, isNew }) => (isNew ? [] : id)));
+  // A listing that was erased since it was compared has lost its ids.
+  const incoming = given.filter(
+    ({ id, said }) => !memory.isErased(source.id, said, !draft.listing(id)?.providerIds.length),
+  );
   const spellingIds = await memory.venues.learn(
     tx,
     incoming.map(({ said }) => atHome(said, source)),

@@ -14,7 +14,7 @@ export const STAFF_SOURCE = { id: "@staff", type: "json", label: "our team" };
  * with a provider id that is stored replaces that. Resolves to the id of each one's event.
  */
 export async function addListings(draft: Draft, listings: Listing[], category: Category): Promise<string[]> {
-  if (listings.some((said) => draft.memory.isErased(STAFF_SOURCE.id, said)))
+  if (listings.some((said) => draft.memory.isErased(STAFF_SOURCE.id, said, true)))
     throw refuseField("title", "This event was erased, which is for good.", "conflict");
   const stored = await draft.tx.many<{ id: string; providerId: string }>(sql`
     SELECT id, provider_ids[1] AS "providerId" FROM listings WHERE source_id = ${STAFF_SOURCE.id} AND provider_ids <> '{}'`);

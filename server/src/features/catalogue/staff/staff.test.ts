@@ -152,6 +152,18 @@ test("erasing leaves none of a provider's text in the database, and no import or
   expect(dump.text).not.toMatch(/zebra/i);
 });
 
+test("an erasure does not freeze another venue's event of the same name and day", async () => {
+  const { server, sync, list, read } = await importScene();
+  const elsewhere = record({ venueName: "Red Barn", lat: 52.45, lng: 13.2 });
+  await sync("club", [record()]);
+  const { id } = (await list())[0]!;
+  await sync("barn", [elsewhere]);
+  await revise(server, (draft) => eraseEvent(draft, id));
+  const other = (await list())[0]!;
+  await sync("barn", [{ ...elsewhere, status: "cancelled" }]);
+  expect(await read(other.id)).toMatchObject({ status: "cancelled" });
+});
+
 describe("holding", () => {
   const date = (day: number, more = {}) =>
     record({ providerId: `d${day}`, startsAt: `2030-06-${day}T18:00:00Z`, ...more });
