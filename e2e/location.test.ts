@@ -132,6 +132,37 @@ test("in city and off the app never reads the position, and Settings says what i
   await expect.poll(() => stored(server)).toEqual({ mode: "city", lat: null, lng: null });
 });
 
+test("two phones follow each other's choices, and one that missed a choice does not undo it", async () => {
+  const server = await twoCities();
+  const ana = await addBerliner(server);
+  await ana.call(routes.saveLocation, { body: { mode: "device", lat: 52.52, lng: 13.38 } });
+  const first = await openPhone(server, { as: ana, permissions: ["geolocation"], geolocation: BERLIN });
+  await expect(tile(first, "Jazz Night")).toBeVisible();
+  const second = await openPhone(server, { as: await server.addAccount(ana.email) });
+  await expect(tile(second, "Jazz Night")).toBeVisible();
+  await expect(button(second, "Dismiss")).toBeVisible();
+  await inspect(second, "location-second-phone");
+  expect(await stored(server)).toEqual({ mode: "device", lat: 52.52, lng: 13.38 });
+
+  await ana.call(routes.saveLocation, { body: { cityId: "lisbon" } });
+  await expect(radio(first, /Lisbon/)).toBeChecked();
+  await expect(tile(first, "Fado Evening")).toBeVisible();
+  await expect(tile(first, "Jazz Night")).toBeHidden();
+  await inspect(first, "location-other-phone-picked");
+
+  await radio(first, "Near me").click();
+  await expect(tile(second, "Jazz Night")).toBeVisible();
+  // With no announcement, as when its socket was down.
+  await server.db.run(sql`UPDATE location_settings SET mode = 'off', lat = NULL, lng = NULL`);
+  await button(first, "Filters").click();
+  await button(first, "Larger radius").click();
+  await button(first, "Show events").click();
+  await expect.poll(async () => (await ana.call(routes.readAccount)).location?.radiusKm).toBe(30);
+  await expect(tile(first, "Fado Evening")).toBeVisible();
+  await expect(radio(first, /Lisbon/)).toBeChecked();
+  expect(await stored(server)).toEqual({ mode: "off", lat: null, lng: null });
+});
+
 test("with location off and no city, Events asks for one, and picking it leaves location off", async () => {
   const server = await twoCities();
   const ana = await server.addMember();
