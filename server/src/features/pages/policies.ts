@@ -42,6 +42,8 @@ export function privacyPage({ contactEmail }: Settings): Html {
     <dl>
       <dt>Your e-mail address and date of birth</dt>
       <dd>For signing in, notifications and the age limit. Other members see only your age.</dd>
+      <dt>A keyed hash of each network that you signed in from</dt>
+      <dd>For 90 days, so that a stranger who guesses at codes cannot lock you out. We store no IP address.</dd>
       <dt>Your profile and photos</dt>
       <dd>
         Members at the same event or in your chats see your name, bio, interests and photos, and never your gender or
