@@ -64,8 +64,8 @@ export function createAdmission(pool: pg.Pool): Admission {
     const now = performance.now();
     const isOverloaded = now < overloadedUntil;
     const cutoff = now - (isOverloaded ? ADMISSION.overloadedWaitMs : ADMISSION.longestWaitMs);
-    while (queue[0] && queue[0].since < cutoff) {
-      const overdue = queue.shift()!;
+    for (let overdue = queue[0]; overdue && overdue.since < cutoff; overdue = queue[0]) {
+      queue.shift();
       if (!overdue.isGone()) overdue.refuse();
       greatestLength = queue.length;
       if (isOverloaded) overloadedUntil = now + ADMISSION.overloadMs;
@@ -77,8 +77,8 @@ export function createAdmission(pool: pg.Pool): Admission {
     refuseOverdue();
     // A few at a time, since work that first reads its body does not show in the pool's backlog at once.
     for (let started = 0; started < ADMISSION.poolBacklog && queue.length > 0 && hasRoom();) {
-      const next = queue.shift()!;
-      if (next.isGone()) continue;
+      const next = queue.shift();
+      if (!next || next.isGone()) continue;
       start(next);
       started++;
     }
@@ -103,7 +103,7 @@ export function createAdmission(pool: pg.Pool): Admission {
     const now = performance.now();
     if (queue.push({ ...arrival, since: now }) <= greatestLength) return;
     greatestLength = queue.length;
-    if (queue.length > ADMISSION.overloadLength && now - queue[0]!.since > ADMISSION.overloadMs) {
+    if (queue.length > ADMISSION.overloadLength && now - (queue[0]?.since ?? now) > ADMISSION.overloadMs) {
       overloadedUntil = now + ADMISSION.overloadMs;
     }
   }

@@ -85,7 +85,8 @@ function claimDue({ db, clock, mailKinds }: Services): Promise<DueMail[]> {
 
 async function deliver(services: Services, { kind: name, email, deliverable, ...mail }: DueMail): Promise<void> {
   const { db, clock, log, mailer, mailKinds } = services;
-  const kind = mailKinds.find((known) => known.name === name)!;
+  const kind = mailKinds.find((known) => known.name === name);
+  if (!kind) return;
   const composing = deliverable ? kind.compose(services, mail) : Promise.resolve(undefined);
   const content = await composing.catch((err: unknown) => {
     log.error({ err, kind: name }, "could not write a mail");
