@@ -53,8 +53,6 @@ export function privacyPage({ contactEmail }: Settings): Html {
       <dd>For finding events. No member sees it. The position is erased when you stop using device location.</dd>
       <dt>Events that you marked, whose cards you saw, likes, passes, matches, chats and blocks</dt>
       <dd>Moderators read no chat, apart from the messages that are copied into a report.</dd>
-      <dt>A keyed hash of each network that you signed in from, for 90 days</dt>
-      <dd>So that a stranger's guesses cannot lock you out.</dd>
       <dt>Notification settings, and when you were last online</dt>
       <dd>Notification e-mails hold no names or message text.</dd>
     </dl>
