@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { Row } from "@/components/ui/Row";
 import { Section } from "@/components/ui/Section";
 import { TextField } from "@/components/ui/TextField";
-import { whereabouts } from "@/features/location/services/cities.service";
+import { whereabouts } from "@/features/location/services/wording";
 import type { EventForm } from "@/features/desk/hooks/useEventForm";
 
 const CITIES_OFFERED = 5;

@@ -3,7 +3,8 @@ import { useRef } from "react";
 import { useAction, type Action } from "@/hooks/useAction";
 import { failedWith } from "@/services/api/apiError";
 import { correctEvent } from "@/features/desk/services/desk.service";
-import { bodyOf, valuesOf, type FormField } from "@/features/desk/services/eventForm";
+import { valuesOf, type FormField } from "@/features/desk/services/eventForm";
+import { bodyOf } from "@/features/desk/services/eventRequest";
 import { useEventForm, type EventForm } from "./useEventForm";
 
 export function useCorrections(event: DeskEvent): { form: EventForm; drop: Action<FormField> } {

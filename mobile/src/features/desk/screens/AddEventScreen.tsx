@@ -11,7 +11,8 @@ import { FeatureSwitch } from "@/features/desk/components/FeatureSwitch";
 import { SaveFooter } from "@/features/desk/components/SaveFooter";
 import { useEventForm } from "@/features/desk/hooks/useEventForm";
 import { addEvent } from "@/features/desk/services/desk.service";
-import { BLANK, bodyOf, FORM_FIELDS } from "@/features/desk/services/eventForm";
+import { BLANK, FORM_FIELDS } from "@/features/desk/services/eventForm";
+import { bodyOf } from "@/features/desk/services/eventRequest";
 
 const FIELDS = FORM_FIELDS.filter((field) => field !== "status" && field !== "timeZone");
 

@@ -1,9 +1,8 @@
-import type { Category, City, EventChanges, ToldEvent } from "@meetup/contract";
+import type { Category, City, ToldEvent } from "@meetup/contract";
 import type { LibraryPicture } from "@/services/device/photoLibrary";
 import { CATEGORIES } from "@/features/events/services/categories";
-import { checkCoordinates, writeCoordinates, type Point } from "./coordinates";
-import { uploadPoster } from "./desk.service";
-import { describeTime, NO_TIME, typedTimeOf, writeEnd, writeStart, type TypedTime } from "./typedTimes";
+import { writeCoordinates } from "./coordinates";
+import { describeTime, NO_TIME, typedTimeOf, type TypedTime } from "./typedTimes";
 
 /** Each value goes by the name under which the server complains of it. `lat` holds both coordinates, as they are pasted. */
 export type EventValues = {
@@ -56,23 +55,4 @@ export function wordsFor(field: FormField, values: EventValues): string {
   if (field === "category") return values.category ? CATEGORIES[values.category].label : "";
   if (field === "cityId") return values.cityId.name;
   return field === "posterId" ? "" : values[field];
-}
-
-/** The request for these fields. The poster goes last, once all that the phone can check is right. */
-export async function bodyOf(values: EventValues, fields: FormField[], near?: Point): Promise<EventChanges> {
-  const { startsAt, endsAt, cityId, lat, posterId, status, timeZone } = values;
-  const written = {
-    ...values,
-    startsAt: writeStart(startsAt),
-    endsAt: writeEnd(endsAt, startsAt),
-    cityId: cityId.id,
-    status: status === "cancelled" ? status : "scheduled",
-    timeZone: timeZone.trim() || null,
-    lat: null,
-  };
-  return {
-    ...Object.fromEntries(fields.map((field) => [field, written[field]])),
-    ...(fields.includes("lat") && lat.trim() ? await checkCoordinates("lat", lat, near) : {}),
-    posterId: posterId && (await uploadPoster(posterId)),
-  };
 }

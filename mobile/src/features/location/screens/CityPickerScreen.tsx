@@ -15,7 +15,8 @@ import { useAccount } from "@/features/account/hooks/useAccount";
 import { TroubleNotice } from "@/features/location/components/TroubleNotice";
 import { useTroubleNotice } from "@/features/location/hooks/useLocationControls";
 import { useCitySearch } from "@/features/location/hooks/useCitySearch";
-import { useRecentCities, whereabouts } from "@/features/location/services/cities.service";
+import { useRecentCities } from "@/features/location/services/cities.service";
+import { whereabouts } from "@/features/location/services/wording";
 import { chooseCity } from "@/features/location/services/location.service";
 
 export function CityPickerScreen({ navigation }: MemberProps<"CityPicker">): ReactElement {

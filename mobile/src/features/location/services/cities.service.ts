@@ -14,8 +14,3 @@ export function rememberCity(city: City): void {
 export async function findCities(q: string, signal: AbortSignal): Promise<City[]> {
   return (await api(routes.searchCities, { query: { q }, signal })).items;
 }
-
-/** "Maine, United States". A region that only repeats the city's name is left out. */
-export function whereabouts({ name, region, country }: City): string {
-  return region && !region.includes(name) ? `${region}, ${country}` : country;
-}

@@ -1,4 +1,4 @@
-import type { LocationMode, LocationSetting } from "@meetup/contract";
+import type { City, LocationMode, LocationSetting } from "@meetup/contract";
 
 export const MODES: Record<LocationMode, { label: string; detail: string }> = {
   device: { label: "Device location", detail: "Reads your rough position when you open the app." },
@@ -12,4 +12,9 @@ export function whatIsStored({ lat, lng, city }: LocationSetting): string {
       ? "No position."
       : `Your last position, rounded to about 1 km (${lat.toFixed(2)}, ${lng.toFixed(2)}).`;
   return `${position} ${city ? `Your chosen city, ${city.name}.` : "No city."} No other member ever sees either.`;
+}
+
+/** "Maine, United States". A region that only repeats the city's name is left out. */
+export function whereabouts({ name, region, country }: City): string {
+  return region && !region.includes(name) ? `${region}, ${country}` : country;
 }
