@@ -1,4 +1,4 @@
-import { sql, type Queries, type Sql } from "../../infrastructure/database";
+import { sql, type Queries, type Sql, type Transaction } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import { blockedWith, maySee, type Who } from "../people";
 
@@ -36,14 +36,27 @@ export function visibleMessages(): Sql {
         AND NOT EXISTS (SELECT FROM withheld_messages WHERE message_id = m.id AND user_id = membership.user_id))`;
 }
 
+/** Keeps the group messages `m` that fit `condition` from the members, as `membership`, who fit it. */
+async function withhold(tx: Transaction, condition: Sql): Promise<void> {
+  const changed = await tx.many<{ userId: string; conversationId: string }>(sql`
+    WITH withheld AS (
+      INSERT INTO withheld_messages (user_id, message_id)
+      SELECT membership.user_id, m.id FROM messages m
+      JOIN conversations c ON c.id = m.conversation_id AND c.type = 'group'
+      JOIN conversation_members membership ON membership.conversation_id = c.id AND membership.left_at IS NULL
+      WHERE ${condition} ON CONFLICT DO NOTHING RETURNING *)
+    SELECT DISTINCT user_id AS "userId", conversation_id AS "conversationId" FROM withheld JOIN messages ON id = message_id`);
+  for (const { userId, ...data } of changed) tx.announce([userId], { type: "conversation:changed", data });
+}
+
 /** Call it before a member's deletion, which would otherwise show their messages to those whom a block kept out. */
-export async function withholdFromBlocked(tx: Queries, senderId: string): Promise<void> {
-  await tx.run(sql`
-    INSERT INTO withheld_messages (user_id, message_id)
-    SELECT membership.user_id, m.id FROM messages m
-    JOIN conversations c ON c.id = m.conversation_id AND c.type = 'group'
-    JOIN conversation_members membership ON membership.conversation_id = c.id AND membership.left_at IS NULL
-    WHERE m.sender_id = ${senderId} AND membership.user_id IN (${blockedWith(senderId)})`);
+export function withholdFromBlocked(tx: Transaction, senderId: string): Promise<void> {
+  return withhold(tx, sql`m.sender_id = ${senderId} AND membership.user_id IN (${blockedWith(senderId)})`);
+}
+
+/** For a block of a deleted account, whose messages are given as a query of ids. */
+export function withholdFromBlocker(tx: Transaction, blockerId: string, messageIds: Sql): Promise<void> {
+  return withhold(tx, sql`m.id IN (${messageIds}) AND membership.user_id = ${blockerId}`);
 }
 
 export function unreadMessages(): Sql {

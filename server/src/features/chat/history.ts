@@ -37,6 +37,8 @@ function parseCursor(cursor: string | undefined): Range {
 function historyVersion(): Sql {
   return sql`(
     SELECT left(md5(concat_ws(' ', c.edited_messages, count(*),
+      (SELECT nullif(count(*), 0) FROM withheld_messages kept_out JOIN messages ON messages.id = kept_out.message_id
+       WHERE kept_out.user_id = membership.user_id AND messages.conversation_id = c.id),
       string_agg(sender.user_id || display_name, ' ' ORDER BY sender.user_id)
         FILTER (WHERE ${maySee(sql`membership.user_id`, sql`sender.user_id`)}))), 12)
     FROM conversation_members sender LEFT JOIN profiles USING (user_id) WHERE sender.conversation_id = c.id)`;

@@ -8,7 +8,7 @@ import { createGroup, leaveGroup, listGroupCandidates } from "./groups";
 import { listMessages, markRead } from "./history";
 import { GROUP_MAIL, MATCH_MAIL, MESSAGE_MAIL } from "./mails";
 
-export { withholdFromBlocked } from "./access";
+export { withholdFromBlocked, withholdFromBlocker } from "./access";
 export { closeDirectConversation, openDirectConversation, refreshChatsWith, separateInGroups } from "./membership";
 export { REMOVED_MESSAGE, removeEmptiedChats, removeGroupName, removeMessageText } from "./removal";
 export { createMessageIntake, type MessageIntake } from "./sending";

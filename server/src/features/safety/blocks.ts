@@ -3,7 +3,7 @@ import { sql, type Queries, type Sql, type Transaction } from "../../infrastruct
 import { pageByOffset } from "../../infrastructure/paging";
 import { refuseField } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
-import { closeDirectConversation, separateInGroups } from "../chat";
+import { closeDirectConversation, separateInGroups, withholdFromBlocker } from "../chat";
 import { endMatchBetween } from "../matching";
 import { accountsOf, lockIdentity, lockMembers } from "../members";
 import { mayViewProfile } from "../people";
@@ -30,13 +30,17 @@ function nameLastSeen(blockerId: string, userId: string, now: Date): Sql {
     ${nameAt(userId, blockedAt)})`;
 }
 
-/** A deleted account's chat stays open to read, until a block ends it as it ends any other. */
-async function closeChatsWithFormer(tx: Transaction, blockerId: string, authId: string, now: Date): Promise<void> {
+/** A deleted account's chat and group messages stay to be read, until a block takes them away like anyone's. */
+async function separateFromFormer(tx: Transaction, blockerId: string, authId: string, now: Date): Promise<void> {
   const chats = await tx.many<{ matchId: string }>(sql`
     SELECT c.match_id AS "matchId"
     FROM former_members former JOIN former_contacts ON former_id = former.id JOIN conversations c ON c.id = conversation_id
     WHERE viewer_id = ${blockerId} AND former.auth_id = ${authId} AND c.type = 'direct'`);
   for (const { matchId } of chats) await closeDirectConversation(tx, matchId, now);
+  const written = sql`
+    SELECT message_id FROM former_messages JOIN former_contacts USING (former_id) JOIN former_members ON id = former_id
+    WHERE viewer_id = ${blockerId} AND auth_id = ${authId}`;
+  await withholdFromBlocker(tx, blockerId, written);
 }
 
 /** Blocks the person and not only this account: their `+tag` accounts too, and any that they make later. */
@@ -60,7 +64,7 @@ export async function block(services: Services, blockerId: string, givenId: stri
       await endMatchBetween(tx, blockerId, id, now);
       await separateInGroups(tx, blockerId, id, now);
     }
-    await closeChatsWithFormer(tx, blockerId, authId, now);
+    await separateFromFormer(tx, blockerId, authId, now);
   });
 }
 

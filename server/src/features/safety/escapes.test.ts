@@ -90,6 +90,22 @@ test("two deleted members of one group are told apart, in the list and in the ev
   expect((await moderator.call(routes.readReport, { params: { id } })).evidence).toMatchObject([{ text: "From Ben" }]);
 });
 
+test("blocking a deleted member takes his messages out of a group, for the blocker alone", async () => {
+  const server = await testServer();
+  const { ana, ben, cleo, groupId } = await addTrio(server);
+  const read = (member: TestMember) => member.call(routes.listMessages, { params: { id: groupId } });
+  await write(ben, groupId, "A threat");
+  await ben.call(routes.deleteAccount);
+  const before = await read(cleo);
+
+  await block(cleo, ben);
+
+  const after = await read(cleo);
+  expect(after.items).toEqual([]);
+  expect(after.version).not.toBe(before.version);
+  expect((await read(ana)).items).toMatchObject([{ text: "A threat" }]);
+});
+
 test("a name that is chosen after contact ended reaches nobody", async () => {
   const server = await testServer();
   const { ana, ben, cleo, groupId, match } = await addTrio(server);
