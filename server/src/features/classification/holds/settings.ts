@@ -41,7 +41,9 @@ export const SETTINGS: Record<Setting, (reading: Reading) => boolean> = {
   nowhere: ({ hasPlace }) => !hasPlace,
   familyPlaceByDay: (reading) => isByDay(reading) && isAt(reading, ["library", "communityHall", "outdoors", "gallery"]),
   libraryByDay: (reading) => isByDay(reading) && reading.hasPlace && isAt(reading, ["library"]),
-  placeOfCare: (reading) => isAt(reading, ["hospital", "aidAgency"]),
+  // Hospitals give their names to gyms and ballparks, and medical schools hold public talks.
+  placeOfCare: (reading) =>
+    isAt(reading, ["hospital", "aidAgency"]) && !isAt(reading, ["campus"]) && !isAboutAPastime(reading),
   church: (reading) => isAt(reading, ["church"]),
   aboutAnAffliction: ({ passages: [title, , text] }) =>
     [title, text].some((one) => mentions(one, ["affliction", "care"])),

@@ -59,7 +59,7 @@ export const ACTIVITIES: Cue[] = [
     sensitive: [-4, 0, 0, 0, 0],
     phrases: `mens/womens soccer/volleyball/basketball/golf/tennis/lacrosse/hockey/rugby/swimming/wrestling/rowing/cross/track/water/ice`,
   },
-  { name: "fixture", leans: { sports: 3.2 }, phrases: `vs, versus` },
+  { name: "fixture", isPastime: true, leans: { sports: 3.2 }, phrases: `vs, versus` },
   {
     name: "contest",
     leans: { sports: 1.8 },

@@ -45,7 +45,7 @@ export const ERRANDS: Cue[] = [
     name: "bareBusiness",
     onlyIn: "noPastime",
     errand: [4.2, 0, 1.6, 0, 0],
-    phrases: `team/district $, sign up/ups $, signup $, registration $, reservations $, hiring, mentoring, election,
+    phrases: `team $, sign up/ups $, signup $, registration $, reservations $, hiring, mentoring, election,
       information/info night/day/table/meeting, rented, drill, inspection, intake, renewal, permit, testing $, test $,
       drop off, examination, thesis, dissertation, faculty learning/development/workshop, unemployment, internship,
       resume, icloud, outreach, scam, fraud, identity theft, insurance, taxes, credit score/repair, budgeting,

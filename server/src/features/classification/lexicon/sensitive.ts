@@ -57,7 +57,7 @@ export const SENSITIVE: Cue[] = [
       shower program, mobile shower, banco de alimentos, despensa, banque alimentaire, lebensmittelausgabe,
       free food/lunch/breakfast/supper program, free community lunch/breakfast/dinner/supper, senior/summer meals,
       senior nutrition, commodity/commodities distribution, mobile market, free market/store, blessing box,
-      housing help/support/navigation/worker, access to housing, homeless outreach/services,
+      housing help/support/navigation/worker, homeless outreach/services,
       benefits enrollment/screening, laundry love, tenant clinic, food share/program, free lunch/breakfast/supper $,
       second harvest, feeding america, veterans/veteran service/services officer/office, va benefits,
       anyone/neighbors/families in need, congregate lunch/dining, senior/commodity box, usda food/commodities, tefap,
@@ -118,7 +118,7 @@ export const SENSITIVE: Cue[] = [
     name: "bareService",
     onlyIn: "noPastime",
     sensitive: [4.2, 0, 1, 0, 0],
-    phrases: `clinic $, navigator, caseworker, support $, assistance $, therapy $, giveaway $`,
+    phrases: `clinic $, navigator, caseworker, assistance $, therapy $`,
   },
   {
     // With no story, talk or cause around it, an illness or a hardship is what brings people.
