@@ -132,6 +132,8 @@ test("erasing leaves none of a provider's text in the database, and no import or
   const secret = record({
     title: "Zebra Gala",
     description: "Zebra words.",
+    venueName: "Zebra's Flat",
+    addressText: "Zebra Street 3",
     imageUrl: "https://example.org/zebra.jpg",
   });
   await sync("club", [secret]);

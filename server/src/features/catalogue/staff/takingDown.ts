@@ -29,6 +29,11 @@ export async function eraseEvent(draft: Draft, givenId: string): Promise<string>
     dossier.listings.filter(({ said }) => said.title !== ERASED.title),
   );
   memory.isErased = await loadErasures(tx);
+  await tx.run(sql`UPDATE listings SET spelling_id = NULL WHERE id = ANY (${idsIn(dossier)})`);
+  await memory.venues.forgetUnused(
+    tx,
+    dossier.listings.flatMap(({ spellingId }) => spellingId ?? []),
+  );
   for (const listing of dossier.listings) {
     const inferred = { ...listing.inferred, hold: null };
     draft.change(listing, { said: { ...listing.said, ...ERASED }, inferred, providerIds: [], spellingId: null });

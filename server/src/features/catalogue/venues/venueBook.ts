@@ -8,7 +8,7 @@ import { isCloser, positionOf, type Listing, type Position } from "../listing";
 import { squaresAround } from "../storing/squares";
 import { closestPosition, keysOf, NAMESAKE_KM, SAME_SPOT_KM, spellingIdOf, venueAmong } from "./venue";
 import type { Spelling, Told, Venue } from "./venue";
-import { loadVenues, saveSpellings } from "./venueTable";
+import { deleteUnusedSpellings, loadVenues, saveSpellings } from "./venueTable";
 
 // A name in more places than this is a chain's or a room's, and says nothing of where it is.
 const MOST_NAMESAKES = 50;
@@ -83,6 +83,18 @@ export class VenueBook {
     for (const spelling of venue.spellings) into.spellings.push(Object.assign(spelling, { venue: into }));
     this.venues.delete(venue.id);
     this.place(into, [into, venue].find(({ placedByStaff }) => placedByStaff)?.position ?? null);
+  }
+
+  /** For an erasure: a place that only that event named may be somebody's home. */
+  async forgetUnused(tx: Queries, ids: string[]): Promise<void> {
+    for (const id of await deleteUnusedSpellings(tx, ids)) {
+      const spelling = this.spellings.get(id);
+      if (!spelling) continue;
+      const without = (spellings: Spelling[] = []): Spelling[] => spellings.filter((one) => one !== spelling);
+      this.spellings.delete(id);
+      spelling.venue.spellings = without(spelling.venue.spellings);
+      for (const key of keysOf(spelling)) this.byKey.set(key, without(this.byKey.get(key)));
+    }
   }
 
   /** Stores what changed. Resolves to the stored spellings whose events must be derived again. */

@@ -33,3 +33,17 @@ export async function saveSpellings(tx: Queries, spellings: Spelling[]): Promise
     ON CONFLICT (id) DO UPDATE
     SET given = excluded.given, position = excluded.position, venue_id = excluded.venue_id, square = excluded.square`);
 }
+
+/** Deletes those of these spellings that no listing has and staff have no word on, and the venues left with none. */
+export async function deleteUnusedSpellings(tx: Queries, ids: string[]): Promise<string[]> {
+  const deleted = await tx.many<{ id: string; venueId: string }>(sql`
+    DELETE FROM venue_spellings s USING venues v
+    WHERE s.id = ANY (${ids}) AND v.id = s.venue_id AND NOT v.placed_by_staff
+      AND NOT EXISTS (SELECT FROM listings WHERE spelling_id = s.id COLLATE "C")
+      AND NOT EXISTS (SELECT FROM corrections WHERE scope IN ('venue', 'show') AND right(subject, 36) = v.id::text)
+    RETURNING s.id, s.venue_id AS "venueId"`);
+  await tx.run(sql`
+    DELETE FROM venues v
+    WHERE id = ANY (${deleted.map(({ venueId }) => venueId)}) AND NOT EXISTS (SELECT FROM venue_spellings WHERE venue_id = v.id)`);
+  return deleted.map(({ id }) => id);
+}
