@@ -145,3 +145,29 @@ describe("a site", () => {
       expect(trials).toContainEqual(expect.objectContaining({ failure: expect.stringContaining(cause) }));
   });
 });
+
+describe("from a home page", () => {
+  const gig = eventData("The Owls", "2030-06-07T20:00");
+  async function waysFound(pages: Record<string, string>) {
+    const { origin } = await loopbackSite(pages);
+    const { successes } = await discoverSite([`${origin}/`], { draft: entryWith(), now });
+    return successes.map(({ where }) => where.replace(origin, ""));
+  }
+
+  test.each([
+    "<nav><a href='/now'>What’s On</a></nav>",
+    "<nav><a href='/now'>Tickets</a></nav>",
+    "<iframe src='/now'></iframe>",
+    "<nav><a href='/events'>Events</a></nav>",
+    "<meta http-equiv='Refresh' content='0; URL=/now'>",
+  ])("%s leads to the programme", async (home) => {
+    const list = linksTo("/now?view=detail&nr=7");
+    const pages = { "/": home, "/events": "<iframe src='/now'></iframe>", "/now": list, "/now?view=detail&nr=7": gig };
+    expect(await waysFound(pages)).toEqual(["/now"]);
+  });
+
+  test("one event's own calendar file is no source", async () => {
+    const owls = calendarOf([["The Owls", "2030-06-07T20:00"]]);
+    expect(await waysFound({ "/": "<a href='/owls.ics'>Add to calendar</a>", "/owls.ics": owls })).toEqual([]);
+  });
+});

@@ -9,7 +9,7 @@ import { SourceFailure, type SourceEntry } from "../sources";
 import { REST_PATH } from "../sources/eventsCalendar";
 import { pageAddress, parseHtml } from "../sources/html";
 import { nameOfFeed, nameOfSite, typeOfDocument } from "./documents";
-import { CALENDAR_ADDRESS, programmesOf, waysIn, type LinkedWay } from "./pageWays";
+import { CALENDAR_ADDRESS, framedPages, programmesOf, waysIn, type LinkedWay } from "./pageWays";
 import { productsAt, usualAddresses, type SitePage } from "./products";
 import { tryEntry, type Yield } from "./trial";
 
@@ -67,13 +67,14 @@ class Survey {
 
   async run(): Promise<Discovery> {
     const home = await this.open(this.address);
-    const { own = [], elsewhere = [] } = home ? programmesOf(home) : {};
+    const { own = [], unlikely = [], elsewhere = [] } = home ? programmesOf(home) : {};
     const isHomePage = home !== undefined && /^\/(?:[a-z]{2}\/?|home|index\.\w+)?$/.test(new URL(home.url).pathname);
     // A programme page goes before the home page, which shows only a few of its events.
     if (isHomePage) await this.explore(own);
     if (home) await this.tryPage(home);
     if (this.isAtALoss) await this.explore(own);
     if (this.isAtALoss && home) for (const way of usualAddresses(home.url)) await this.tryWay(way, home.url);
+    if (this.isAtALoss) await this.explore(unlikely);
     if (this.isAtALoss) await this.explore(elsewhere);
 
     const successes = this.trials.filter(isSuccess).sort((a, b) => b.yield.worth - a.yield.worth);
@@ -91,10 +92,13 @@ class Survey {
     return this.seen.size < this.seen.add(key).size;
   }
 
-  private async explore(addresses: string[]): Promise<void> {
+  private async explore(addresses: string[], mayGoOn = true): Promise<void> {
     for (const address of addresses) {
       const page = await this.open(address);
-      if (page) await this.tryPage(page);
+      if (!page) continue;
+      await this.tryPage(page);
+      // A programme page may only frame the list.
+      if (this.isAtALoss && mayGoOn) await this.explore(framedPages(page), false);
     }
   }
 

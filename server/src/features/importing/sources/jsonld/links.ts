@@ -8,7 +8,7 @@ import { linksOf, pageAddress, textIn, type Html, type Link } from "../html";
 export type ProgrammeLinks = { pages: { url: string; wording: string }[]; next?: string };
 
 export const PROGRAMME_WORDS =
-  /event|calendar|kalend|agenda|program|what-?s[- ]?on|shows?\b|gigs?\b|concert|konzert|veranstalt|termin|spielplan|spectacle|[eé]v[eè]nement|evenement|performance|production|screening|line-?up|schedule|upcoming|live[- ]music/i;
+  /event|calendar|kalend|agenda|program|what[-'’]?s[- ]?(?:on|happening)|now[- ](?:playing|showing)|shows?\b|gigs?\b|concert|konzert|veranstalt|termin|spielplan|spectacle|[eé]v[eè]nement|evenement|performance|production|screening|line-?up|schedule|upcoming|live[- ]music/i;
 
 const NO_PAGE = /\.(?:jpe?g|png|gif|webp|avif|svg|ico|pdf|zip|mp[34]|mov|docx?|xlsx?|css|js|json|xml|rss|ics|csv)$/i;
 // A GET to one of these may do something, or leads to a copy of the list.
@@ -18,7 +18,7 @@ const NEXT_WORDS =
   /^(?:(?:next|later|nächste|suivante?|page suivante|siguiente|volgende)(?: (?:page|events|shows|month|seite))?|(?:(?:load|show|see|view) )?more (?:events|shows))\W*$/i;
 // These also stand on each event's card.
 const MORE_WORDS = /^(?:(?:(?:load|show|see|view) )?more|weiter|mehr|[›»→>])\W*$/i;
-const EVENT_PARAMETER = /[?&](?:\w*id|p|e|event|show|slug)=/i;
+const EVENT_PARAMETER = /[?&](?:\w*id|p|e|nr|event|show|slug|item|detail)=|(?:\]|%5D)=\d/i;
 const PAGE_NUMBER = /(?<=\/(?:page|seite)\/|[?&](?:page|paged|pg|seite|tribe_paged)=)\d+/i;
 
 /** Pages that are probably of one kind: `/events/a` and `/events/b`, or `/show.php?id=1` and `?id=2`. */
