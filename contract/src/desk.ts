@@ -122,7 +122,8 @@ export type DeskEvent = z.infer<typeof deskEvent>;
 const deskBrief = eventBrief.extend({ source: z.string(), interestedCount: z.int() });
 export type DeskBrief = z.infer<typeof deskBrief>;
 
-const heldEvent = deskBrief.extend({ reason: z.string() });
+/** `dates` counts the upcoming dates of its show that are held for the same reason. */
+const heldEvent = deskBrief.extend({ reason: z.string(), dates: z.int() });
 export type HeldEvent = z.infer<typeof heldEvent>;
 
 export const flagReason = z.enum(["wrong", "doubled", "unsuitable"], "Choose what is the matter.");
@@ -217,9 +218,9 @@ export const deskRoutes = {
   listHeldEvents: {
     method: "GET",
     path: "/moderation/events/held",
-    summary: "Upcoming held events with their reasons, soonest first",
+    summary: "Upcoming held events with their reasons, soonest first; `byShow` gives only each show's next",
     access: "moderator",
-    query: z.object({ cursor, q: searched }),
+    query: z.object({ cursor, q: searched, byShow: z.union([z.boolean(), z.stringbool()]).optional() }),
     reply: listOf(heldEvent),
   },
   readDeskEvent: {

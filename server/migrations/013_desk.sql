@@ -1,8 +1,6 @@
 -- What a desk action was about: an event, venue, show or source, and the fields or the other id concerned.
 ALTER TABLE moderation_log ADD COLUMN subject text, ADD COLUMN detail text;
 
-CREATE INDEX events_held ON events (starts_at, id) WHERE hold_reason IS NOT NULL AND NOT merged AND NOT taken_down;
-
 -- The desk's queue. `topic` is the same on every date of a suspicion about one show.
 CREATE TABLE desk_tasks (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -74,6 +74,8 @@ test("a show, a venue or a source is held and listed from any of its events, and
     await sync("club", [...feed, on(13)]);
     expect([await list(), (await open(id)).rules[index].listed]).toEqual([[], false]);
     expect(await held("jazz")).toMatchObject(Array(3).fill({ reason: `Staff hold this ${rule.scope}.` }));
+    const shows = await staff.call(routes.listHeldEvents, { query: { q: "jazz", byShow: true } });
+    expect(shows.items).toMatchObject([{ id, dates: 3 }]);
     expect((await staff.call(routes.listSources)).items[0].rule).toBe(rule.scope === "source" ? false : null);
     await staff.call(routes.saveRule, { body: { ...rule, listed: null } });
   }

@@ -1,14 +1,10 @@
-import { eventImageUrl, type DeskEvent, type HeldEvent, type Paged, type ToldEvent } from "@meetup/contract";
-import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
-import { pageByOffset } from "../../infrastructure/paging";
-import type { Services } from "../../infrastructure/services";
+import { eventImageUrl, type DeskEvent, type ToldEvent } from "@meetup/contract";
+import { sql, type Queries, type Sql } from "../../infrastructure/database";
 import { toWallClock } from "../../infrastructure/zones";
 import { readEventFile, ruleOn, showKeysOf, STAFF_SOURCE, type EventFile, type Listing } from "../catalogue";
 import { cityById } from "../cities";
 import { posterVersion } from "../eventRules";
 import { EVENT_FIELDS, STORED_AS } from "./typedFields";
-
-const HELD_A_PAGE = 50;
 
 /** Of a row of `events`: the contract's `DeskBrief`. */
 export function briefColumns(event: Sql): Sql {
@@ -71,17 +67,4 @@ export async function readDeskEvent(db: Queries, givenId: string): Promise<DeskE
     })),
     rules: await rulesOver(db, file),
   };
-}
-
-/** `q` is part of the title, the venue, the source or the reason. */
-export function listHeldEvents(
-  { db, clock }: Services,
-  { q, cursor }: { q?: string; cursor?: string },
-): Promise<Paged<HeldEvent>> {
-  const sought = sql`AND strpos(lower(concat_ws(' ', title, venue_name, source, hold_reason)), lower(${q})) > 0`;
-  const held = sql`
-    SELECT ${briefColumns(sql`e`)}, hold_reason AS reason FROM events e
-    WHERE hold_reason IS NOT NULL AND NOT merged AND NOT taken_down AND starts_at >= ${clock()} ${q ? sought : empty}
-    ORDER BY starts_at, id`;
-  return pageByOffset(db, held, HELD_A_PAGE, cursor);
 }

@@ -3,11 +3,11 @@ import { sql, type Database } from "../../infrastructure/database";
 import { distanceKm, type Point } from "../../infrastructure/geo";
 import { pageOf } from "../../infrastructure/paging";
 import type { Services } from "../../infrastructure/services";
-import { foldText } from "../../infrastructure/text";
 import { keptUntilRevised, noSuchVenue, openVenue, placeVenue, positionOf, ruleOn, type Position } from "../catalogue";
 import { cityById, searchCities, townKey, townsNamed } from "../cities";
 import { placeTyped } from "../importing";
 import { act, changedMeanwhile } from "./acting";
+import { findable, search } from "./searching";
 import { requireOnMap } from "./typedFields";
 
 const VENUES_A_PAGE = 30;
@@ -18,7 +18,6 @@ type VenueRow = Pick<DeskVenue, "id" | "name" | "placedByStaff" | "upcoming" | "
   position: Position;
 };
 
-/** Every venue by id, in the order of the list, with the words that it is found by. */
 const allVenues = keptUntilRevised(async (db: Database, now: Date) => {
   const rows = await db.many<VenueRow>(sql`
     SELECT v.id, name, position, placed_by_staff AS "placedByStaff", coalesce(upcoming, 0) AS upcoming, spellings,
@@ -29,46 +28,44 @@ const allVenues = keptUntilRevised(async (db: Database, now: Date) => {
       LEFT JOIN (SELECT venue_id AS id, count(*) AS upcoming FROM events
                  WHERE on_list AND starts_at >= ${now} GROUP BY venue_id) used USING (id)
     ORDER BY upcoming IS NULL OR placed_by_staff OR position ->> 'precision' = 'exact', coalesce(upcoming, 0) DESC, name, v.id`);
-  return new Map(
-    rows.map(({ position: { lat, lng, precision, town, cityId }, ...row }) => {
-      const venue: DeskVenue = {
-        ...{ ...row, lat, lng, approximate: precision !== "exact" },
-        town: town || (cityById(cityId)?.name ?? ""),
-        addressText: row.spellings.find(({ addressText }) => addressText)?.addressText ?? "",
-      };
-      return [row.id, { venue, words: foldText(row.spellings.flatMap(Object.values).join(" ")) }];
-    }),
-  );
+  const venues = rows.map(({ position: { lat, lng, precision, town, cityId }, ...row }): DeskVenue => ({
+    ...{ ...row, lat, lng, approximate: precision !== "exact" },
+    town: town || (cityById(cityId)?.name ?? ""),
+    addressText: row.spellings.find(({ addressText }) => addressText)?.addressText ?? "",
+  }));
+  return {
+    byId: new Map(venues.map((venue) => [venue.id, venue])),
+    inOrder: venues.map((venue) =>
+      findable(
+        venue,
+        venue.spellings.map(({ venueName, addressText }) => `${venueName} ${addressText}`),
+      ),
+    ),
+  };
 });
 
 export async function listVenues(
   { db, clock }: Services,
-  { q = "", cursor }: { q?: string; cursor?: string },
+  { q, cursor }: { q?: string; cursor?: string },
 ): Promise<Paged<DeskVenue>> {
-  const sought = foldText(q).split(" ");
-  const found = [...(await allVenues(db, clock())).values()].filter(({ words }) =>
-    sought.every((word) => words.includes(word)),
-  );
-  return pageOf(
-    found.map(({ venue }) => venue),
-    VENUES_A_PAGE,
-    cursor,
-  );
+  return pageOf(search((await allVenues(db, clock())).inOrder, q), VENUES_A_PAGE, cursor);
 }
 
 export async function readVenue({ db, clock }: Services, id: string): Promise<DeskVenue> {
-  const found = (await allVenues(db, clock())).get(id);
+  const found = (await allVenues(db, clock())).byId.get(id);
   if (!found) throw noSuchVenue();
-  return found.venue;
+  return found;
 }
 
 /** Cities are found by their first letters, and smaller places by their whole name. */
 export async function listNearbyTowns(services: Services, venueId: string, q = ""): Promise<NearbyTown[]> {
   const venue = await readVenue(services, venueId);
-  const cities = (q ? searchCities(q) : []).map((city) => ({
-    ...city,
-    area: `${city.countryCode}.${city.regionCode}`,
-  }));
+  const cities = searchCities(q)
+    .filter((city) => q && townKey(city.name).startsWith(townKey(q)))
+    .map((city) => ({
+      ...city,
+      area: `${city.countryCode}.${city.regionCode}`,
+    }));
   const isACity = (town: Point): boolean =>
     cities.some((city) => distanceKm(city, town) < SAME_TOWN_KM && townKey(city.name) === townKey(q));
   return [...cities, ...townsNamed(townKey(q)).filter((town) => !isACity(town))]

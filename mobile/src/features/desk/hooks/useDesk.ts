@@ -11,7 +11,9 @@ export function useTasks(): PagedQuery<DeskTask> {
 }
 
 export function useHeldEvents(q: string): PagedQuery<HeldEvent> {
-  return usePagedQuery(deskKeys.held(q), (cursor) => api(routes.listHeldEvents, { query: { q, cursor } }));
+  return usePagedQuery(deskKeys.held(q), (cursor) =>
+    api(routes.listHeldEvents, { query: { q, cursor, byShow: true } }),
+  );
 }
 
 export function useVenues(q: string): PagedQuery<VenueSummary> {

@@ -7,6 +7,7 @@ import type { SettingsTabProps } from "@/navigation/types";
 import { EventRow } from "@/features/desk/components/EventRow";
 import { PagedRows } from "@/features/desk/components/PagedRows";
 import { useHeldEvents } from "@/features/desk/hooks/useDesk";
+import { inLine } from "@/features/desk/services/wording";
 
 export function HeldEventsScreen({ navigation }: SettingsTabProps<"HeldEvents">): ReactElement {
   const [typed, setTyped] = useState("");
@@ -16,7 +17,7 @@ export function HeldEventsScreen({ navigation }: SettingsTabProps<"HeldEvents">)
     ? "Try part of a title, a venue, a source or a reason."
     : "What is no outing is kept from members, and comes here.";
   return (
-    <Page title="Held events" subtitle="Soonest first">
+    <Page title="Held events" subtitle="The next date of each show">
       <SearchField
         label="Search held events"
         placeholder="Title, venue, source or reason"
@@ -28,7 +29,7 @@ export function HeldEventsScreen({ navigation }: SettingsTabProps<"HeldEvents">)
         {(event) => (
           <EventRow
             event={event}
-            note={event.reason}
+            note={inLine(event.dates > 1 && `${event.dates} dates`, event.reason)}
             onPress={() => navigation.navigate("DeskEvent", { eventId: event.id })}
           />
         )}
