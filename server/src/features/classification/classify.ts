@@ -4,7 +4,7 @@ import { readListings } from "./reading";
 import type { Evidence, SourceHints, Verdict } from "./verdict";
 
 /** Changes with the rules or the weights, so that the next import judges every stored listing again. */
-export const CLASSIFIER_VERSION = "6";
+export const CLASSIFIER_VERSION = "7";
 
 /**
  * A verdict on each of one source's listings, in their order. Give it all of them: each is judged partly by the rest.

@@ -13,6 +13,8 @@ test("sample events fill 25 cities on five continents, and move on with the days
   expect(places.length).toBeGreaterThanOrEqual(25);
   expect(new Set(places.map(({ time_zone }) => time_zone.split("/")[0])).size).toBeGreaterThanOrEqual(5);
 
+  expect(await server.db.many(sql`SELECT DISTINCT title, hold_reason FROM events WHERE withdrawn`)).toEqual([]);
+
   const ada = await server.addMember();
   await ada.call(routes.saveLocation, { body: { mode: "city", cityId: "nairobi" } });
   const before = (await ada.call(routes.listEvents)).items;

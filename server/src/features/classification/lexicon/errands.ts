@@ -69,7 +69,7 @@ export const ERRANDS: Cue[] = [
     phrases: `office/offices/library/libraries/branch/branches/museum/center/centre/building/buildings/hall/campus/university/college/pool/park/facility/facilities/gallery/shop/store/taproom/bar/winery/venue/room/lab/road/school/schools/were closed/closure/closing/closes,
       closed for/today/on/to/until/all/due, we are closed, will be closed, closes/closing/close at/early,
       early closure/closing/close/dismissal/release, holiday closure/closing/hours/schedule, closure,
-      delayed/late opening,
+      delayed opening, ^ late opening $, late opening due/today, library/branch/office/offices late opening,
       no school/class/classes/meeting/practice/rehearsal/service/program/programs/show/music/trivia/event/events/storytime/yoga,
       limited/reduced/modified/special/summer/winter hours,
       private event/party/hire/booking/function/rental/reservation, venue/facility/room/hall rental/reservation,
