@@ -123,7 +123,7 @@ export function describeHealth(sources: SourceHealth[], now: Date): string {
       problem?.replace(/\s+/g, " ") ?? "",
     ]),
   ];
-  const widthOf = (column: number): number => Math.min(32, Math.max(...rows.map((row) => row[column]?.length ?? 0)));
+  const widthOf = (column: number): number => Math.min(50, Math.max(...rows.map((row) => row[column]?.length ?? 0)));
   const widths = [0, 1, 2, 3, 4, 5].map(widthOf);
   const fitted = (cell: string, column: number): string =>
     column < 3 ? cell.padEnd(widths[column] ?? 0) : cell.padStart(widths[column] ?? 0);

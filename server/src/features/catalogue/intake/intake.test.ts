@@ -1,6 +1,7 @@
 import { routes } from "@meetup/contract";
 import { describe, expect, test } from "vitest";
 import { importNow, importScene, NOW, record } from "../../../../testing/importing";
+import { freePort } from "../../../../testing/ports";
 import { sql } from "../../../infrastructure/database";
 import { DAY, HOUR } from "../../../infrastructure/time";
 import { importRecords } from "../../importing";
@@ -276,4 +277,13 @@ test("a twin's hour for a midnight is no move, and a morning slip loses however 
   expect(await read(id)).toMatchObject({ startsAt: record().startsAt, movedFrom: null });
   for (const source of ["guide", "paper"]) await sync(source, [record({ startsAt: "2030-06-07T08:00" })]);
   expect(await list()).toMatchObject([{ id, startsAt: record().startsAt }]);
+});
+
+test("a site that refuses the connection is a failed source, and the others are imported", async () => {
+  const { server, feeds, list } = await importScene();
+  feeds.serve("club", [record()]);
+  const dead = feeds.entryOf("dead", { url: `http://127.0.0.1:${await freePort()}/feed` });
+  const reports = await importNow(server, dead, feeds.entryOf("club"));
+  expect(reports.find(({ sourceId }) => sourceId === "dead")?.outcome).toMatchObject({ result: "failed" });
+  expect(await list()).toHaveLength(1);
 });

@@ -64,8 +64,9 @@ async function runSource(
     const reading = await read(await readRequest(importer, entry, run));
     return await storing(() => handOver(editor, entry, run, reading));
   } catch (error) {
-    if (isOutage(error)) throw error;
+    // First, since a site that refuses the connection reads like a database that does.
     if (error instanceof SourceFailure) return endEarly("failed", error.message, error.state);
+    if (isOutage(error)) throw error;
     return endEarly("failed", `Unexpected failure: ${String(error)}`);
   }
 }
