@@ -17,6 +17,7 @@ export { MergeEventScreen } from "@/features/desk/screens/MergeEventScreen";
 export { SourcesScreen } from "@/features/desk/screens/SourcesScreen";
 export { VenueScreen } from "@/features/desk/screens/VenueScreen";
 export { JoinVenueScreen, VenuesScreen } from "@/features/desk/screens/VenuesScreen";
+export { FilterSheet } from "@/features/events/components/FilterSheet";
 export { EventScreen } from "@/features/events/screens/EventScreen";
 export { OwnEventsScreen } from "@/features/events/screens/OwnEventsScreen";
 export { CityPickerScreen } from "@/features/location/screens/CityPickerScreen";

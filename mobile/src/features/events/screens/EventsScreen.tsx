@@ -13,15 +13,18 @@ import { useAccount } from "@/features/account/hooks/useAccount";
 import { PlaceToggle } from "@/features/location/components/PlaceToggle";
 import { TroubleNotice } from "@/features/location/components/TroubleNotice";
 import { usePlaceToggle, useTroubleNotice } from "@/features/location/hooks/useLocationControls";
-import { FilterSheet } from "@/features/events/components/FilterSheet";
 import { OwnEventsButton } from "@/features/events/components/OwnEventsButton";
 import { RefreshButton } from "@/features/events/components/RefreshButton";
 import { useOwnEvents } from "@/features/events/hooks/useEvents";
 import { useFilters } from "@/features/events/hooks/useFilters";
 import { refreshEvents } from "@/features/events/services/events.service";
 import type { Filters } from "@/features/events/services/filters";
+import { later } from "@/navigation/later";
 import type { EventsTabProps } from "@/navigation/types";
 import { EventResults } from "./EventResults";
+
+// Its slider brings the whole of react-native-web with it.
+const FilterSheet = later("FilterSheet");
 
 type Navigation = EventsTabProps<"Events">["navigation"];
 
