@@ -236,4 +236,20 @@ test("a failed Refresh says so, and a filter changed as the network drops leaves
   await page.reload();
   await expect(tile(page, "Jazz Night")).toBeVisible();
   await expect(checkbox(page, "Evenings")).not.toBeChecked();
+
+  // A signal that drops packets and refuses nothing, with the app's deadlines cut short.
+  await page.route(
+    (url) => !url.pathname.startsWith("/app"),
+    () => undefined,
+  );
+  await page.addInitScript(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      this.timeout /= 10;
+      send.call(this, body);
+    };
+  });
+  await page.reload();
+  await expect(tile(page, "Jazz Night")).toBeVisible();
+  await expect(words(page, /^Offline/)).toBeVisible();
 });

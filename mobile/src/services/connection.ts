@@ -2,11 +2,24 @@ import { routes } from "@meetup/contract";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
 import { AppState } from "react-native";
-import { toApiError } from "./api/apiError";
+import { failedWith, toApiError } from "./api/apiError";
 import { backOffMs } from "./api/backOff";
 import { http } from "./api/http";
 
 const PROBE_TIMEOUT_MS = 8000;
+
+function probe(): Promise<unknown> {
+  return http.get(routes.health.path, { timeout: PROBE_TIMEOUT_MS });
+}
+
+let doubt: Promise<unknown> | undefined;
+
+/** For a request that timed out: a weak signal drops packets and tells nobody, and one slow answer looks the same. */
+export function doubtConnection(): void {
+  doubt ??= probe()
+    .catch((error) => failedWith(toApiError(error), "offline", "timeout") && onlineManager.setOnline(false))
+    .finally(() => (doubt = undefined));
+}
 
 /**
  * Keeps the query cache's idea of "online" true. The app goes offline when the phone says so or a request finds no
@@ -20,7 +33,7 @@ export function watchConnection(): () => void {
     clearTimeout(timer);
     if (!watching || onlineManager.isOnline()) return;
     timer = setTimeout(() => {
-      http.get(routes.health.path, { timeout: PROBE_TIMEOUT_MS }).then(
+      probe().then(
         () => onlineManager.setOnline(true),
         (error) => probeAfter(backOffMs(failures, toApiError(error)), failures + 1),
       );

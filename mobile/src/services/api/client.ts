@@ -1,6 +1,7 @@
 import { fillPath, routes, type Route, type RouteInput, type RouteReply, type Tokens } from "@meetup/contract";
 import { onlineManager } from "@tanstack/react-query";
 import type { AxiosRequestConfig } from "axios";
+import { doubtConnection } from "@/services/connection";
 import { wasDeletionAsked } from "@/services/deletionAsked";
 import { endSession, keepTokens, useSession } from "@/services/session";
 import { checkInput, failedWith, toApiError } from "./apiError";
@@ -13,6 +14,7 @@ async function send<Reply>(config: AxiosRequestConfig, token?: string): Promise<
   } catch (cause) {
     const error = toApiError(cause);
     if (failedWith(error, "offline")) onlineManager.setOnline(false);
+    if (failedWith(error, "timeout")) doubtConnection();
     if (failedWith(error, "suspended")) await endSession("suspended");
     if (failedWith(error, "underage")) await endSession("underage");
     throw error;

@@ -1,6 +1,7 @@
 import type { EventSummary, LocationSetting, PickedEvent } from "@meetup/contract";
 import dayjs, { type Dayjs } from "dayjs";
 import { useMemo, useState } from "react";
+import { useOnline } from "@/hooks/useOnline";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 import { foldRepeats } from "@/features/events/services/agenda";
 import { lastSavedList } from "@/features/events/services/events.service";
@@ -25,7 +26,8 @@ type Browsing = {
 export function useBrowsing(location: LocationSetting, wanted: Filters, now: number): Browsing {
   const list = useEventList(location, wanted);
   const picks = usePicks(location, wanted);
-  const saved = useMemo(() => (!list.data && list.isPaused ? lastSavedList() : undefined), [list.data, list.isPaused]);
+  const online = useOnline();
+  const saved = useMemo(() => (list.data || online ? undefined : lastSavedList()), [list.data, online]);
   const events = list.data ?? saved?.events;
   const rows = useMemo(() => events && foldRepeats(events), [events]);
 
