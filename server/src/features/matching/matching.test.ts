@@ -87,6 +87,7 @@ test.each(["like", "pass"] as const)(
         ben.call(routes.listConversations),
         ben.call(routes.exportAccount).then((data) => ({ ...data, exportedAt: null })),
       ]);
+    await ben.call(routes.listPeople, { params });
     const before = await everything();
 
     await decide(ada, decision, ben, eventId);
