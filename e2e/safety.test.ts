@@ -82,6 +82,33 @@ test("acceptance 11: a harassment report survives a failed send, is open in the 
   await expect(words(queue, "Something rude")).toBeVisible();
 });
 
+test("a double tap on Send report does not skip the offer to block", async () => {
+  const server = await testServer();
+  const { ada, conversationId } = await matchedPair(server);
+  const page = await openPhone(server, {
+    as: ada,
+    path: `chats/${conversationId}`,
+    prepare: (page) => page.clock.install(),
+  });
+  await choose(page, "Report");
+  await page.getByRole("radio", { name: "Harassment" }).click();
+  await button(page, "Send report").hover();
+  const tap = () => page.mouse.down().then(() => page.mouse.up());
+
+  // The page's clock stands almost still between the taps, however slow the machine is.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await tap();
+  await expect.poll(() => page.clock.runFor(1).then(() => heading(page, "Report sent").isVisible())).toBe(true);
+  await tap();
+  await page.clock.runFor(1000);
+  await page.clock.resume();
+  await expect(button(page, "Block Ben")).toBeVisible();
+
+  // The same spot does leave, once it is a tap of its own.
+  await tap();
+  await expect(heading(page, "Report sent")).toBeHidden();
+});
+
 test("a card and a group member's profile can be reported and blocked; past the limit, underage goes as other", async () => {
   const server = await testServer();
   const { ada, ben, moderator, eventId } = await matchedPair(server);

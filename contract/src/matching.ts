@@ -2,7 +2,7 @@ import * as z from "zod";
 import { eventBrief, interestKind } from "./events";
 import { person } from "./profile";
 import type { RouteTable } from "./route";
-import { byId, cursor, id, instant, listOf } from "./values";
+import { byId, clientId, cursor, id, instant, listOf } from "./values";
 
 export const card = person.extend({ kind: interestKind });
 export type Card = z.infer<typeof card>;
@@ -15,6 +15,8 @@ export const swipeInput = z.object({
   decision,
   /** Set when an earlier swipe on this person went unanswered: if that was stored and differs, this one replaces it. */
   correction: z.boolean().optional(),
+  /** Names a pass for its undo. A copy of the pass that arrives after that undo is not stored. */
+  clientId: clientId.optional(),
 });
 
 export type SwipeInput = z.infer<typeof swipeInput>;
@@ -51,6 +53,7 @@ export const matchingRoutes = {
     path: "/passes/:id",
     summary: "Undo the last pass, which was on this member",
     params: byId,
+    query: z.object({ clientId: clientId.optional() }),
   },
   readPerson: {
     method: "GET",

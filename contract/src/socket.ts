@@ -3,7 +3,7 @@ import { message, messageText } from "./chat";
 import { errorCode } from "./errors";
 import { match } from "./matching";
 import { pushKind } from "./notifications";
-import { id, typedLine } from "./values";
+import { clientId, id } from "./values";
 
 export const SOCKET_PATH = "/socket";
 
@@ -26,7 +26,7 @@ export const appEvents = {
   "message:send": z.object({
     conversationId: id,
     text: messageText,
-    clientId: typedLine("The client id", { min: 1, max: 64 }).optional(),
+    clientId: clientId.optional(),
   }),
 };
 

@@ -32,6 +32,9 @@ export function typedLine(what: string, length: { min?: number; max: number }): 
   return typedText(what, length).overwrite((value) => value.replace(/\s+/g, " "));
 }
 
+/** A client's own name for a write, by which a repeat is known. */
+export const clientId = typedLine("The client id", { min: 1, max: 64 });
+
 export function listOf<Item extends z.ZodType>(
   item: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {

@@ -29,3 +29,11 @@ CREATE TABLE event_news (
   PRIMARY KEY (user_id, event_id)
 );
 CREATE INDEX event_news_by_event ON event_news (event_id);
+
+-- A request that timed out can still arrive, even after its own undo.
+CREATE TABLE undone_passes (
+  from_user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  client_id text NOT NULL,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (from_user_id, client_id)
+);

@@ -155,7 +155,7 @@ test("an old message waits for Retry, with those after it, unless it turns out t
   await eventually(phone.app.unsentMessages).toMatchObject([{ stuck: true }, { stuck: true }]);
 
   const longAgo = `"askedAt":${Date.now() - 11 * MINUTE}`;
-  phone.storage.set("unsentMessages", phone.storage.get("unsentMessages")!.replaceAll(/"askedAt":\d+/g, longAgo));
+  for (const [key, value] of phone.storage) phone.storage.set(key, value.replace(/"askedAt":\d+/, longAgo));
   await phone.restart();
   phone.setSignal("good");
   phone.app.write(chatId, "New");
@@ -250,8 +250,11 @@ test("what another member left in a restored phone's storage is never sent", asy
   const anas = await phoneOf(ana, () => server.url);
   anas.setSignal("silent");
   anas.app.write(chatId, "From Ana");
+  const left = [...anas.storage].filter(([, value]) => value.includes("From Ana"));
+  expect(left).toHaveLength(1);
 
-  const bens = await phoneOf(ben, () => server.url, { unsentMessages: anas.storage.get("unsentMessages")! });
+  const bens = await phoneOf(ben, () => server.url, Object.fromEntries(left));
+  expect(bens.storage.has(left[0]![0])).toBe(false);
   await eventually(bens.app.chats).toHaveLength(1);
   bens.app.write(chatId, "From Ben");
   await eventually(async () => texts(await wholeHistory(ben, chatId))).toEqual(["From Ben"]);
@@ -268,4 +271,27 @@ test("a swipe that the server refuses holds up no other", async () => {
   app.like(eventId, other!.id);
 
   await eventually(() => [app.unsentSwipes(), app.newMatches().length]).toEqual([0, 1]);
+});
+
+test("a pass or an undo that reaches the server late, after what followed it, changes nothing", async () => {
+  const server = await testServer();
+  const { ana, eventId } = await addPair(server);
+  const [other] = await addCrowd(server, eventId, 1);
+  const phone = await phoneOf(ana, () => server.url);
+  const deck = phone.app.openDeck(eventId);
+  await eventually(deck.cardsLeft).toBe(1);
+  const stored = () =>
+    server.db.many(sql`SELECT decision FROM swipes WHERE from_user_id = ${ana.id} AND to_user_id = ${other!.id}`);
+
+  deck.decide("pass");
+  const clientId = JSON.parse(phone.storage.get("lastPass")!).state.pass.id;
+  deck.undo();
+  await eventually(phone.app.unsentSwipes).toBe(0);
+  await ana.call(routes.swipe, { params: { id: eventId }, body: { toUserId: other!.id, decision: "pass", clientId } });
+  expect(await stored()).toEqual([]);
+
+  deck.decide("pass");
+  await eventually(phone.app.unsentSwipes).toBe(0);
+  await ana.call(routes.undoPass, { params: { id: other!.id }, query: { clientId } });
+  expect(await stored()).toEqual([{ decision: "pass" }]);
 });

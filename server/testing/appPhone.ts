@@ -113,13 +113,16 @@ export function createAppPhone(
         getItem: (key: string) => whileAlive(() => storage.get(key) ?? null),
         setItem: (key: string, value: string) => whileAlive(() => storage.set(key, value)),
         removeItem: (key: string) => whileAlive(() => storage.delete(key)),
+        getAllKeys: () => whileAlive(() => [...storage.keys()]),
+        multiGet: (keys: string[]) => whileAlive(() => keys.map((key) => [key, storage.get(key) ?? null])),
+        multiRemove: (keys: string[]) => whileAlive(() => keys.forEach((key) => storage.delete(key))),
       },
     };
     const module = { exports: {} as { launch: (ownId: string) => Promise<HeadlessApp> } };
     (compiled ??= compileApp())(
       module,
       (name: string) => modules[name] ?? createRequire(packagePath("mobile/package.json"))(name),
-      { location: { origin: "" } },
+      { location: { origin: "" }, addEventListener() {}, removeEventListener() {} },
       Socket,
       startTimer,
       (timer: NodeJS.Timeout) => (timers.delete(timer), clearTimeout(timer)),

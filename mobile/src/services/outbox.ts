@@ -1,15 +1,17 @@
 import { onlineManager } from "@tanstack/react-query";
-import type { StoreApi, UseBoundStore } from "zustand";
+import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { endsSession, failedWith, isRetryable } from "./api/apiError";
 import { backOffMs } from "./api/backOff";
-import { remembered, whenRestored } from "./remembered";
 import { onSessionEnd } from "./session";
 import { onServerEvent } from "./socket/memberSocket";
+import { keepStored } from "./unsentStorage";
 
 /** Something that the member did and the server has not confirmed. */
 export type Outgoing<Item> = {
   id: string;
   item: Item;
+  /** Rises with each entry that is added. */
+  order: number;
   /** When the member last asked for it to go, in epoch milliseconds. */
   askedAt: number;
   /** A try has failed, and more will follow. */
@@ -28,11 +30,12 @@ type Rules<Item> = {
   onRefused: (entry: Outgoing<Item>, error: Error) => void;
 };
 
-type Stored<Item> = { ownerId?: string; entries: Outgoing<Item>[] };
-
 export type Outbox<Item> = {
-  useStore: UseBoundStore<StoreApi<Stored<Item>>>;
-  add: (item: Item, earlier?: Pick<Outgoing<Item>, "id" | "failure">) => void;
+  useStore: UseBoundStore<StoreApi<{ entries: Outgoing<Item>[] }>>;
+  /** Resolves once the store holds what the member left in storage. */
+  whenRestored: () => Promise<void>;
+  /** Returns the entry's id. */
+  add: (item: Item, earlier?: Pick<Outgoing<Item>, "id" | "failure">) => string;
   remove: (isGone: (entry: Outgoing<Item>) => boolean) => void;
   /** Tries a queue again now, from its first entry. */
   retry: (queue: string) => void;
@@ -42,11 +45,10 @@ export type Outbox<Item> = {
 
 export const NOT_SENT = "Not sent. Check your connection.";
 
-const counters = new Set<() => number>();
+const stores = new Set<{ getState: () => { entries: unknown[] } }>();
 
-/** How many entries of every outbox are still being tried. */
-export function countOnTheirWay(): number {
-  return [...counters].reduce((sum, count) => sum + count(), 0);
+export function isAnythingUnsent(): boolean {
+  return [...stores].some((store) => store.getState().entries.length > 0);
 }
 
 /** Keeps what the member did in the phone's storage until the server has it, through silence and restarts. */
@@ -54,10 +56,11 @@ export function createOutbox<Item>(
   name: string,
   { queueOf, deliver, tryForMs = Infinity, onRefused }: Rules<Item>,
 ): Outbox<Item> {
-  const useStore = remembered<Stored<Item>>(name, { entries: [] });
+  const useStore = create<{ entries: Outgoing<Item>[] }>(() => ({ entries: [] }));
   const entries = (): Outgoing<Item>[] => useStore.getState().entries;
   const draining = new Set<string>();
   const pauses = new Map<string, { end: () => void; forNetwork: boolean }>();
+  const restored = create(() => false);
   let run: AbortController | undefined;
 
   function change(picks: (entry: Outgoing<Item>) => boolean, changes: Partial<Outgoing<Item>>): void {
@@ -85,7 +88,7 @@ export function createOutbox<Item>(
   async function drain(queue: string): Promise<void> {
     if (draining.has(queue)) return;
     draining.add(queue);
-    for (let failures = 0; run;) {
+    for (let failures = 0; run && restored.getState();) {
       const { signal } = run;
       const first = entries().find(({ item }) => queueOf(item) === queue);
       if (!first || first.failure) break;
@@ -124,20 +127,33 @@ export function createOutbox<Item>(
   function stop(): void {
     run?.abort();
     run = undefined;
+    restored.setState(false);
     for (const { end } of [...pauses.values()]) end();
   }
 
-  onSessionEnd(stop);
-  counters.add(() => entries().filter(({ failure }) => !failure).length);
+  // Stopped first, so that the storage keeps its copy: whether that goes depends on how the session ended.
+  onSessionEnd(() => {
+    stop();
+    useStore.setState({ entries: [] });
+  });
+  stores.add(useStore);
 
   return {
     useStore,
     remove,
+    whenRestored: () =>
+      new Promise((resolve) => {
+        if (restored.getState()) return resolve();
+        const stopWaiting = restored.subscribe(() => (stopWaiting(), resolve()));
+      }),
     add(item, earlier) {
       // `crypto.randomUUID` is missing from a web page that is served over plain HTTP.
       const id = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
-      useStore.setState({ entries: [...entries(), { id, item, askedAt: Date.now(), ...earlier }] });
+      const order = Math.max(Date.now(), (entries().at(-1)?.order ?? 0) + 1);
+      const entry = { id, item, order, askedAt: Date.now(), ...earlier };
+      useStore.setState({ entries: [...entries(), entry] });
       void drain(queueOf(item));
+      return entry.id;
     },
     retry(queue) {
       change(({ item }) => queueOf(item) === queue, { askedAt: Date.now(), delayed: false, failure: undefined });
@@ -145,12 +161,11 @@ export function createOutbox<Item>(
       void drain(queue);
     },
     start(ownerId) {
-      const started = (run = new AbortController());
-      void whenRestored(useStore).then(() => {
-        if (started.signal.aborted) return;
-        // A phone restored from a backup has an earlier member's storage without their tokens.
-        const isAnothers = (useStore.getState().ownerId ?? ownerId) !== ownerId;
-        useStore.setState({ ownerId, ...(isAnothers && { entries: [] }) });
+      const { signal } = (run = new AbortController());
+      // Storage that cannot be read must not keep new entries from going.
+      void keepStored(useStore, { name, ownerId, signal, onArrival: drainAll }).finally(() => {
+        if (signal.aborted) return;
+        restored.setState(true);
         drainAll();
       });
       const endings = [

@@ -1,5 +1,6 @@
 import type { Tokens } from "@meetup/contract";
 import { create } from "zustand";
+import { onStoredByOtherTab } from "./device/otherTabs";
 import { eraseTokens, loadTokens, storeTokens } from "./device/tokenStore";
 
 export type SessionEnd = "signedOut" | "expired" | "suspended" | "underage" | "deleted";
@@ -22,14 +23,20 @@ export async function keepTokens(tokens: Tokens): Promise<void> {
   await storeTokens(tokens);
 }
 
-const cleanups = new Set<() => unknown>();
+// A tab that kept its tokens through another's renewals would be refused, and sign both out.
+onStoredByOtherTab(({ oldValue, newValue }) => {
+  const renewed = newValue && oldValue === JSON.stringify(useSession.getState().tokens);
+  if (renewed) useSession.setState({ tokens: JSON.parse(newValue) as Tokens });
+});
+
+const cleanups = new Set<(ended: SessionEnd) => unknown>();
 
 /** For whatever keeps a member's data on the phone. Call it once, at the top level of that module. */
-export function onSessionEnd(cleanup: () => unknown): void {
+export function onSessionEnd(cleanup: (ended: SessionEnd) => unknown): void {
   cleanups.add(cleanup);
 }
 
 export async function endSession(ended: SessionEnd): Promise<void> {
   useSession.setState({ tokens: null, ended });
-  await Promise.allSettled([eraseTokens, ...cleanups].map(async (cleanup) => cleanup()));
+  await Promise.allSettled([eraseTokens, ...cleanups].map(async (cleanup) => cleanup(ended)));
 }

@@ -26,6 +26,7 @@ export async function launch(ownId: string): Promise<HeadlessApp> {
   connectMember();
   watchChats(ownId);
   swipeOutbox.start(ownId);
+  await Promise.all([messageOutbox.whenRestored(), swipeOutbox.whenRestored()]);
   new QueryObserver(queryClient, chatListQuery).subscribe(() => undefined);
 
   return {
@@ -63,7 +64,7 @@ export async function launch(ownId: string): Promise<HeadlessApp> {
         cardsLeft: () => deck.store.getState().cards.length,
       };
     },
-    like: (eventId, id) => swipeOutbox.add({ eventId, person: { id, displayName: id }, decision: "like" }),
+    like: (eventId, id) => void swipeOutbox.add({ eventId, person: { id, displayName: id }, decision: "like" }),
     unsentSwipes: () => swipeOutbox.useStore.getState().entries.length,
     newMatches: () => useMatchNews.getState().waiting,
     isIdle: () => queryClient.isFetching() === 0,

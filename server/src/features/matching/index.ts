@@ -17,7 +17,9 @@ export const matchingFeature: Feature = {
     ),
     endpoint(routes.readPerson, (services, { viewer, params }) => readPerson(services, viewer.id, params.id)),
     endpoint(routes.swipe, (services, { viewer, params, body }) => swipe(services, viewer.id, params.id, body)),
-    endpoint(routes.undoPass, (services, { viewer, params }) => undoPass(services, viewer.id, params.id)),
+    endpoint(routes.undoPass, (services, { viewer, params, query }) =>
+      undoPass(services, viewer.id, params.id, query.clientId),
+    ),
     endpoint(routes.listMatches, (services, { viewer, query }) => listMatches(services, viewer.id, query)),
     endpoint(routes.markMatchSeen, (services, { viewer, params }) => markMatchSeen(services, viewer.id, params.id)),
     endpoint(routes.unmatch, (services, { viewer, params }) => unmatch(services, viewer.id, params.id)),

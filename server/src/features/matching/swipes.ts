@@ -3,7 +3,7 @@ import type { Allowance } from "../../infrastructure/allowances";
 import { sql, type Queries, type Sql, type Transaction } from "../../infrastructure/database";
 import { refuseField, Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
-import { MINUTE } from "../../infrastructure/time";
+import { DAY, MINUTE, shifted } from "../../infrastructure/time";
 import { openDirectConversation } from "../chat";
 import { marksOf } from "../interests";
 import { notifyMatch } from "../notifications";
@@ -73,7 +73,7 @@ export async function swipe(
   services: Services,
   fromUserId: string,
   givenEventId: string,
-  { toUserId, decision, correction }: SwipeInput,
+  { toUserId, decision, correction, clientId }: SwipeInput,
 ): Promise<{ match: Match | null }> {
   const { db, clock, throttle } = services;
   const now = clock();
@@ -83,6 +83,7 @@ export async function swipe(
   const match = await db.transaction(async (tx) => {
     await lockPair(tx, fromUserId, toUserId);
     const eventId = await requireBrowsing(tx, fromUserId, givenEventId, now, { pin: true });
+    if (decision === "pass" && clientId && (await wasUndone(tx, fromUserId, clientId))) return undefined;
     const made: Swipe = { fromUserId, toUserId, eventId, decision };
     if (correction) await withdrawOpposite(tx, made);
     const stored = await store(tx, made, now);
@@ -105,11 +106,28 @@ async function rememberPass(tx: Queries, { fromUserId, toUserId }: Swipe): Promi
     ON CONFLICT (from_user_id) DO UPDATE SET to_user_id = excluded.to_user_id`);
 }
 
+async function wasUndone(tx: Queries, fromUserId: string, clientId: string): Promise<boolean> {
+  const undone = sql`SELECT FROM undone_passes WHERE from_user_id = ${fromUserId} AND client_id = ${clientId}`;
+  return (await tx.maybe(undone)) !== undefined;
+}
+
 /** With no pass on that person there is nothing to do, so an undo can be resent too. */
-export async function undoPass({ db, clock, throttle }: Services, fromUserId: string, toUserId: string): Promise<void> {
+export async function undoPass(
+  { db, clock, throttle }: Services,
+  fromUserId: string,
+  toUserId: string,
+  clientId?: string,
+): Promise<void> {
   throttle(SWIPES, fromUserId, clock());
   await db.transaction(async (tx) => {
     await lockPair(tx, fromUserId, toUserId);
+    if (clientId) {
+      const isNew = await tx.maybe(sql`
+        INSERT INTO undone_passes (from_user_id, client_id, created_at) VALUES (${fromUserId}, ${clientId}, ${clock()})
+        ON CONFLICT DO NOTHING RETURNING client_id`);
+      // A late copy of an undo must not take back a newer pass on the same person.
+      if (!isNew) return;
+    }
     const thePass = sql`from_user_id = ${fromUserId} AND to_user_id = ${toUserId} AND decision = 'pass'`;
     await tx.run(sql`
       DELETE FROM swipes WHERE ${thePass} AND (from_user_id, to_user_id) IN (SELECT * FROM last_passes)`);
@@ -121,4 +139,5 @@ export async function undoPass({ db, clock, throttle }: Services, fromUserId: st
 
 export async function forgetLapsedPasses({ db, clock }: Services): Promise<void> {
   await db.run(sql`DELETE FROM swipes WHERE decision = 'pass' AND created_at <= ${passesLapse(clock())}`);
+  await db.run(sql`DELETE FROM undone_passes WHERE created_at <= ${shifted(clock(), -DAY)}`);
 }

@@ -8,8 +8,8 @@ import { Page } from "@/components/ui/Page";
 import { Portrait } from "@/components/ui/Portrait";
 import { palette, radius, space } from "@/constants/tokens";
 import type { SignInProps } from "@/navigation/types";
-import { useSession, type SessionEnd } from "@/services/session";
 import { PageLinks } from "@/features/auth/components/PageLinks";
+import { useFarewell } from "@/features/auth/hooks/useFarewell";
 import { useService } from "@/features/auth/hooks/useService";
 import { Invitation } from "@/features/events/components/Invitation";
 import { useInvitation } from "@/features/events/hooks/useInvitation";
@@ -20,13 +20,8 @@ const STEPS: { icon: IconName; title: string; text: string }[] = [
   { icon: "chatbubbles", title: "Chat when it is mutual", text: "Then meet there, in public." },
 ];
 
-const FAREWELLS: Partial<Record<SessionEnd, string>> = {
-  expired: "You were signed out. Sign in again to continue.",
-  deleted: "Your account has been deleted.",
-};
-
 export function WelcomeScreen({ navigation }: SignInProps<"Welcome">): ReactElement {
-  const farewell = useSession(({ ended }) => ended && FAREWELLS[ended]);
+  const farewell = useFarewell();
   const { serviceName } = useService();
   const invitation = useInvitation();
   const footer = (

@@ -2,7 +2,7 @@ import { routes } from "@meetup/contract";
 import { failedWith, isRetryable } from "@/services/api/apiError";
 import { api } from "@/services/api/client";
 import { loadEndedSessions, storeEndedSessions } from "@/services/device/tokenStore";
-import { countOnTheirWay } from "@/services/outbox";
+import { isAnythingUnsent } from "@/services/outbox";
 import { queryClient } from "@/services/queryCache";
 import { ask } from "@/services/questions";
 import { endSession, useSession } from "@/services/session";
@@ -28,7 +28,7 @@ function mayDropUnsent(): Promise<boolean> {
 
 /** Works offline too: the phone forgets the member at once, and keeps only what it needs to tell the server later. */
 export async function signOut(): Promise<void> {
-  if (countOnTheirWay() > 0 && !(await mayDropUnsent())) return;
+  if (isAnythingUnsent() && !(await mayDropUnsent())) return;
   const refreshToken = useSession.getState().tokens?.refreshToken;
   const earlier = await loadEndedSessions();
   await endSession("signedOut");

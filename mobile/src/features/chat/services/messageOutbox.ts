@@ -42,7 +42,7 @@ function isWanted(clientId: string): boolean {
   return messageOutbox.useStore.getState().entries.some(({ id }) => id === clientId);
 }
 
-export const messageOutbox = createOutbox<Written>("unsentMessages", {
+export const messageOutbox = createOutbox<Written>("messages", {
   queueOf: ({ conversationId }) => conversationId,
   deliver: transmit,
   tryForMs: TRY_FOR_MS,
@@ -84,7 +84,7 @@ export async function adoptFirstReleaseOutbox(): Promise<void> {
   const stored = await AsyncStorage.getItem(FIRST_RELEASE_KEY);
   if (!stored) return;
   const { unsent, drafts } = (JSON.parse(stored) as { state: FirstReleaseOutbox }).state;
-  await Promise.all([whenRestored(messageOutbox.useStore), whenRestored(useDrafts)]);
+  await Promise.all([messageOutbox.whenRestored(), whenRestored(useDrafts)]);
   useDrafts.setState({ ...drafts, ...useDrafts.getState() });
   for (const { clientId: id, conversationId, text } of unsent) {
     if (!isWanted(id)) messageOutbox.add({ conversationId, text }, { id, failure: NOT_SENT });

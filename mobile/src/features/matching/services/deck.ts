@@ -58,14 +58,14 @@ export function createDeck(eventId: string): Deck {
     if (failedWith(error, ...CLOSING_CODES)) update({ refusal: error });
   }
 
-  function send({ id, displayName }: Card, decision: Swipe["decision"]): void {
-    swipeOutbox.add({ eventId, person: { id, displayName }, decision, correction: returned.has(id) });
+  function send({ id, displayName }: Card, decision: Swipe["decision"], passId?: string): string {
+    return swipeOutbox.add({ eventId, person: { id, displayName }, decision, correction: returned.has(id), passId });
   }
 
   async function fetchPage(): Promise<void> {
     if (!cursor) {
       // A new walk finds those who joined behind the last one.
-      dealt = decidedButUnsent();
+      dealt = await decidedButUnsent();
       walkFoundAny = false;
     }
     const page = await api(routes.listPeople, { params, query: { cursor: cursor ?? undefined } });
@@ -103,18 +103,19 @@ export function createDeck(eventId: string): Deck {
     recheck: () => void api(routes.listPeople, { params }).catch(closeIfRefused),
     decide(card, decision) {
       if (!now().cards.some(({ id }) => id === card.id)) return;
-      send(card, decision);
-      if (decision === "pass") useLastPass.setState({ pass: { eventId, card, at: Date.now() } });
+      const id = send(card, decision);
+      if (decision === "pass") useLastPass.setState({ pass: { id, eventId, card, at: Date.now() } });
       update({ cards: others(card.id), emptyReason: null });
       refill();
     },
     undo() {
-      const card = undoableIn(eventId, useLastPass.getState().pass);
+      const { pass } = useLastPass.getState();
+      const card = undoableIn(eventId, pass);
       if (!card) return;
       useLastPass.setState({ pass: null });
       dealt.add(card.id);
       returned.add(card.id);
-      send(card, "undo");
+      send(card, "undo", pass?.id);
       update({ cards: [card, ...others(card.id)] });
     },
     drop(userId) {

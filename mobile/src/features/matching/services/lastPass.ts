@@ -4,7 +4,7 @@ import { remembered, whenRestored } from "@/services/remembered";
 /** After this, the stored card may no longer be true. */
 const UNDO_MS = 24 * 60 * 60 * 1000;
 
-type LastPass = { eventId: string; card: Card; at: number };
+type LastPass = { id: string; eventId: string; card: Card; at: number };
 
 /** A member has one, as on the server, and it outlives the deck's screen. */
 export const useLastPass = remembered<{ pass: LastPass | null }>("lastPass", { pass: null });

@@ -11,6 +11,8 @@ export type Swipe = {
   decision: Decision | "undo";
   /** The server may still hold an earlier choice on this person, which this one replaces. */
   correction?: boolean;
+  /** On an undo, the id of its pass. */
+  passId?: string;
 };
 
 const refusalListeners = new Set<(swipe: Swipe) => void>();
@@ -21,12 +23,13 @@ export function onSwipeRefused(listener: (swipe: Swipe) => void): () => void {
   return () => void refusalListeners.delete(listener);
 }
 
-export const swipeOutbox = createOutbox<Swipe>("unsentSwipes", {
+export const swipeOutbox = createOutbox<Swipe>("swipes", {
   // One queue for all decks: the server can undo only the last pass that it heard of.
   queueOf: () => "swipes",
-  async deliver({ item: { eventId, person, decision, correction } }, signal) {
-    if (decision === "undo") return api(routes.undoPass, { params: { id: person.id }, signal });
-    const body = { toUserId: person.id, decision, correction };
+  async deliver({ id, item: { eventId, person, decision, correction, passId } }, signal) {
+    if (decision === "undo")
+      return api(routes.undoPass, { params: { id: person.id }, query: { clientId: passId }, signal });
+    const body = { toUserId: person.id, decision, correction, clientId: id };
     const { match } = await api(routes.swipe, { params: { id: eventId }, body, signal });
     if (match) announceMatches([match]);
   },
@@ -42,7 +45,8 @@ export const swipeOutbox = createOutbox<Swipe>("unsentSwipes", {
 });
 
 /** Those on whom the member has decided, though the server may not know it yet. */
-export function decidedButUnsent(): Set<string> {
+export async function decidedButUnsent(): Promise<Set<string>> {
+  await swipeOutbox.whenRestored();
   const decided = new Set<string>();
   for (const { item } of swipeOutbox.useStore.getState().entries) {
     if (item.decision === "undo") decided.delete(item.person.id);
