@@ -136,3 +136,17 @@ test("figures count by week at once, keep the past after a deletion, and are not
     { week: "2030-06-10", signUps: 2, profiles: 2, marks: 3, marksWithPeople: 2, matches: 1, firstMessages: 1 },
   ]);
 });
+
+test("a member who was told of two events that then merge has one notice, and dismisses it once", async () => {
+  const { sync, ids, mark, patch, staff, member, news } = await deskScene();
+  await sync("club", [on(10), on(11)]);
+  const [id, intoId] = await ids();
+  for (const one of [id, intoId]) {
+    await mark(one);
+    await patch(one, { startsAt: "2030-06-12 21:00" });
+  }
+  await staff.call(routes.mergeEvent, { params: { id }, body: { intoId } });
+  expect(await news()).toMatchObject([{ event: { id: intoId } }]);
+  await member.call(routes.dismissEventNews, { params: (await news())[0] });
+  expect(await news()).toEqual([]);
+});

@@ -20,22 +20,25 @@ export async function keepEventNews(
     ON CONFLICT (user_id, event_id) DO UPDATE SET id = excluded.id, created_at = excluded.created_at`);
 }
 
-/** Each says how its event stands now, and ends with the member's mark. */
+/** Each says how its event stands now, and ends with the member's mark. Of events that merged, the latest counts. */
 export function listEventNews(db: Queries, userId: string): Promise<EventNews[]> {
   return db.many<EventNews>(sql`
-    SELECT news.id, ${eventBriefJson(sql`e.id`)} AS event, news.created_at AS "createdAt",
+    SELECT DISTINCT ON (e.starts_at, e.id) news.id, ${eventBriefJson(sql`e.id`)} AS event, news.created_at AS "createdAt",
       CASE WHEN e.status = 'cancelled' THEN 'cancelled' WHEN e.withdrawn OR NOT e.listed THEN 'unlisted'
         ELSE 'changed' END AS change
     FROM event_news news JOIN events e ON e.id = ${eventMeantBy(sql`news.event_id`)}
     WHERE news.user_id = ${userId} AND ${hasMarked(userId, sql`e.id`)}
-    ORDER BY e.starts_at, news.id`);
+    ORDER BY e.starts_at, e.id, news.created_at DESC, news.id`);
 }
 
 /** What a member has been shown needs no mail. */
 export async function dismissEventNews({ db }: Services, userId: string, newsId: string): Promise<void> {
   await db.transaction(async (tx) => {
-    const shown = await tx.maybe<{ subjectId: string }>(sql`
-      DELETE FROM event_news WHERE user_id = ${userId} AND id = ${newsId} RETURNING event_id AS "subjectId"`);
-    if (shown) await forgetMail(tx, { userId, ...shown });
+    const shown = await tx.many<{ subjectId: string }>(sql`
+      DELETE FROM event_news news USING event_news seen
+      WHERE seen.user_id = ${userId} AND seen.id = ${newsId} AND news.user_id = ${userId}
+        AND news.created_at <= seen.created_at AND ${eventMeantBy(sql`news.event_id`)} = ${eventMeantBy(sql`seen.event_id`)}
+      RETURNING news.event_id AS "subjectId"`);
+    for (const one of shown) await forgetMail(tx, { userId, ...one });
   });
 }

@@ -11,7 +11,7 @@ import { EventRow } from "./EventRow";
 
 const KINDS = {
   flag: { badge: "Flagged", act: "Open", close: "Done" },
-  double: { badge: "Likely double", act: "Merge", close: "Not the same" },
+  double: { badge: "Likely double", act: "Merge", close: "Different" },
   time: { badge: "Odd time", act: "Correct", close: "It is right" },
 };
 
