@@ -32,6 +32,8 @@ test("a backup made as docs/operating.md says restores every row, photo and sess
   const { dataDir, publicUrl } = original.services.settings;
   // So that the dump also holds the schedule's tables.
   await (await servedProcess({ DATABASE_URL: original.db.url, DATA_DIR: dataDir })).stop();
+  // The restored server runs these at its start, and must find nothing left to do.
+  for (const job of ["review-events", "settle-figures"]) await original.runJob(job);
 
   const [dump, DATA_DIR] = [join(await scratchFolder(), "meetup.dump"), await scratchFolder()];
   await postgres("pg_dump", "--format=custom", `--file=${dump}`, original.db.url);

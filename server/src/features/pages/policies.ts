@@ -53,6 +53,8 @@ export function privacyPage({ contactEmail }: Settings): Html {
       <dd>For finding events. No member sees it. The position is erased when you stop using device location.</dd>
       <dt>Events that you marked, whose cards you saw, likes, passes, matches, chats and blocks</dt>
       <dd>Moderators read no chat, apart from the messages that are copied into a report.</dd>
+      <dt>Events that you flagged, with your note</dt>
+      <dd>Only until a moderator has dealt with them or the event is past. Moderators do not see who flagged.</dd>
       <dt>Notification settings, and when you were last online</dt>
       <dd>Notification e-mails hold no names or message text.</dd>
     </dl>
