@@ -32,6 +32,11 @@ async function phoneOf(member: TestMember, serverUrl: () => string, stored?: Rec
     storage: device.storage,
     app: await device.launch(),
     restart: async () => void (phone.app = await device.launch()),
+    async restartMuchLater() {
+      const longAgo = `"askedAt":${Date.now() - 11 * MINUTE}`;
+      for (const [key, value] of device.storage) device.storage.set(key, value.replace(/"askedAt":\d+/, longAgo));
+      await phone.restart();
+    },
     setSignal: (next: Signal) => relay.set((signal = next)),
     async withSignal(work: () => Promise<unknown>) {
       const before = signal;
@@ -154,9 +159,7 @@ test("an old message waits for Retry, with those after it, unless it turns out t
   phone.app.write(chatId, "Old");
   await eventually(phone.app.unsentMessages).toMatchObject([{ stuck: true }, { stuck: true }]);
 
-  const longAgo = `"askedAt":${Date.now() - 11 * MINUTE}`;
-  for (const [key, value] of phone.storage) phone.storage.set(key, value.replace(/"askedAt":\d+/, longAgo));
-  await phone.restart();
+  await phone.restartMuchLater();
   phone.setSignal("good");
   phone.app.write(chatId, "New");
 
@@ -167,6 +170,20 @@ test("an old message waits for Retry, with those after it, unless it turns out t
   expect(await wholeHistory(ben, chatId)).toEqual([]);
   phone.app.retry(chatId);
   await eventually(async () => texts(await wholeHistory(ben, chatId))).toEqual(["Old", "New"]);
+});
+
+test("a message for a chat that closed while the app was away is said not to be sent, and leaves the phone", async () => {
+  const server = await testServer();
+  const { ana, ben, chatId, match } = await addPair(server);
+  const phone = await phoneOf(ana, () => server.url);
+  phone.setSignal("silent");
+  phone.app.write(chatId, "Too late");
+  await ben.call(routes.unmatch, { params: { id: match.id } });
+  await phone.restartMuchLater();
+  phone.setSignal("good");
+
+  await eventually(phone.app.toast).toContain("Your message was not sent.");
+  expect([...phone.storage.values()].join()).not.toContain("Too late");
 });
 
 test("likes outlive the app, and one whose reply was lost still brings its match", async () => {

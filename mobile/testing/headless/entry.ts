@@ -15,6 +15,7 @@ import { watchConnection } from "@/services/connection";
 import { persistOptions, queryClient } from "@/services/queryCache";
 import { restoreSession } from "@/services/session";
 import { connectMember, onServerEvent } from "@/services/socket/memberSocket";
+import { useToast } from "@/services/toasts";
 import type { HeadlessApp } from "./types";
 
 const unsent = () => messageOutbox.useStore.getState().entries;
@@ -44,6 +45,7 @@ export async function launch(ownId: string): Promise<HeadlessApp> {
         stuck: !!(delayed || failure),
         failure,
       })),
+    toast: () => useToast.getState()?.text,
     retry: messageOutbox.retry,
     draftIn: (id) => useDrafts.getState()[id],
     openDeck(eventId) {

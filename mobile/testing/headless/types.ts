@@ -8,6 +8,7 @@ export type HeadlessApp = {
   chats: () => Conversation[];
   messagesIn: (conversationId: string) => Message[];
   unsentMessages: () => { id: string; text: string; stuck: boolean; failure?: string }[];
+  toast: () => string | undefined;
   retry: (conversationId: string) => void;
   draftIn: (conversationId: string) => string | undefined;
   openDeck: (eventId: string) => {

@@ -7,10 +7,11 @@ import {
   type RouteInput,
 } from "@meetup/contract";
 import { allPages } from "@/services/api/allPages";
+import { failedWith } from "@/services/api/apiError";
 import { api } from "@/services/api/client";
 import { keptOffline, queryClient } from "@/services/queryCache";
 import { chatKeys } from "./chatKeys";
-import { discardUnsent } from "./messageOutbox";
+import { discardUnsent, messageOutbox } from "./messageOutbox";
 
 async function fetchChats(): Promise<Conversation[]> {
   const chats = await allPages((cursor) => api(routes.listConversations, { query: { cursor } }));
@@ -65,6 +66,16 @@ export function forgetChat(id: string): void {
   discardUnsent(id);
   void queryClient.resetQueries({ queryKey: chatKeys.one(id) });
   void queryClient.resetQueries({ queryKey: chatKeys.transcript(id) });
+}
+
+/** A chat that closed while the app was away has no row, so nothing else would show or remove what waits for it. */
+export async function discardUnsentOfClosedChats(): Promise<void> {
+  await messageOutbox.whenRestored();
+  for (const id of new Set(messageOutbox.useStore.getState().entries.map(({ item }) => item.conversationId))) {
+    if (listedChats().some((chat) => chat.id === id)) continue;
+    // A list of several pages can miss a chat that moved up meanwhile.
+    await fetchChat(id).catch((error) => failedWith(error, "conversation_closed", "not_found") && discardUnsent(id));
+  }
 }
 
 export async function fetchGroupCandidates(eventId: string): Promise<Person[]> {

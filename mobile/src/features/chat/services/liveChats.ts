@@ -3,7 +3,7 @@ import { queryClient } from "@/services/queryCache";
 import { onServerEvent } from "@/services/socket/memberSocket";
 import { forgetMatches, matchKeys } from "@/features/matching/services/matches.service";
 import { chatKeys } from "./chatKeys";
-import { forgetChat, listedChats, noteMessage, refetchChats } from "./chats.service";
+import { discardUnsentOfClosedChats, forgetChat, listedChats, noteMessage, refetchChats } from "./chats.service";
 import { adoptFirstReleaseOutbox, messageOutbox } from "./messageOutbox";
 import { fetchAhead, receiveMessage, refreshOpenTranscripts, refreshTranscript } from "./transcript";
 
@@ -15,6 +15,8 @@ function refetchTab(): void {
 /** Sends the member's messages, and keeps the cached chats in step with the socket. Returns the function that stops it. */
 export function watchChats(ownId: string): () => void {
   void adoptFirstReleaseOutbox();
+  // Later on, a chat that leaves the list may only be paused, and its messages wait for it.
+  let isFirstList = true;
   const endings = [
     onServerEvent("connected", () => {
       refreshOpenTranscripts();
@@ -36,7 +38,10 @@ export function watchChats(ownId: string): () => void {
     onServerEvent("event:changed", () => refetchChats()),
     queryClient.getQueryCache().subscribe((event) => {
       const fetched = event.type === "updated" && event.action.type === "success" && !event.action.manual;
-      if (fetched && event.query.queryHash === hashKey(chatKeys.list)) void fetchAhead(listedChats());
+      if (!fetched || event.query.queryHash !== hashKey(chatKeys.list)) return;
+      void fetchAhead(listedChats());
+      if (isFirstList) void discardUnsentOfClosedChats();
+      isFirstList = false;
     }),
     messageOutbox.start(ownId),
   ];

@@ -17,6 +17,9 @@ export type Unsent = Outgoing<Written>;
 
 const TRY_FOR_MS = 10 * 60 * 1000;
 
+// True of a chat that has ended, and of one that is paused.
+const CHAT_GONE = "Your message was not sent. Its chat is not available.";
+
 /** Resolves on the server's copy of the message. */
 function transmit({ id, item }: Unsent, signal: AbortSignal): Promise<void> {
   const send = (): void => sendFrame({ type: "message:send", data: { ...item, clientId: id } });
@@ -49,7 +52,7 @@ export const messageOutbox = createOutbox<Written>("messages", {
   onRefused(_, error) {
     if (!failedWith(error, "conversation_closed", "not_found")) return;
     // The chat's row is about to go, and its mark with it.
-    showToast(`Your message was not sent. ${error.message}`);
+    showToast(CHAT_GONE);
     void queryClient.invalidateQueries({ queryKey: chatKeys.all });
   },
 });
@@ -69,8 +72,7 @@ export function deleteUnsent(clientId: string): void {
 
 export function discardUnsent(conversationId: string): void {
   const isOfChat = ({ item }: Unsent): boolean => item.conversationId === conversationId;
-  if (messageOutbox.useStore.getState().entries.some(isOfChat))
-    showToast("Your message was not sent. This chat is closed.");
+  if (messageOutbox.useStore.getState().entries.some(isOfChat)) showToast(CHAT_GONE);
   messageOutbox.remove(isOfChat);
   saveDraft(conversationId, "");
 }
