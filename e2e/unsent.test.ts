@@ -45,6 +45,20 @@ test("unsent messages outlive a second tab and an expired session, reach no othe
   const tab = await page.context().newPage();
   await tab.goto(chatUrl);
   await expect(field(tab, "Message")).toBeVisible();
+  // The server remembers one renewal, so a tab that missed two would sign both out.
+  for (let renewal = 0; renewal < 2; renewal++) {
+    await server.db.run(sql`UPDATE sessions SET token_expires_at = '2000-01-01' WHERE user_id = ${ana.id}`);
+    const tokens = () => page.evaluate(() => localStorage.tokens);
+    const before = await tokens();
+    await page.reload();
+    await expect.poll(tokens).not.toBe(before);
+  }
+  await Promise.all([
+    tab.waitForResponse((response) => response.url().endsWith(`/conversations/${groupId}`) && response.ok()),
+    button(tab, "Group members").click(),
+  ]);
+  await button(tab, "Back").click();
+
   await write(page, "One");
   await expect(tab.getByRole("log")).toContainText("One");
   await write(tab, "Two");
