@@ -14,7 +14,7 @@ const CLUB = [
   on(10, "Brass Band", { startsAt: "2030-06-10T08:00" }),
   on(11, "Marlow Quartet"),
   on(12, "Sales Seminar Party"),
-  on(13, "Toddler Story Time", { venueName: "Reading Room", lat: 52.55 }),
+  on(13, "Toddler Rhyme Time", { venueName: "Reading Room", lat: 52.55 }),
   on(14, "Barn Dance", { venueName: "Old Mill", ...NOWHERE }),
   on(15, "Harvest Supper", { venueName: "Kornhaus", ...NOWHERE }),
 ];
@@ -96,7 +96,7 @@ test(
     await button(desk, "Held events").click();
     await expect(button(desk, /Sales Seminar Party.*Staff hold this show/s)).toBeVisible();
     await inspect(desk, "desk-held");
-    await button(desk, /^Toddler Story Time/).click();
+    await button(desk, /^Toddler Rhyme Time/).click();
     await radio(desk, "This date", "List").click();
     await expect(words(desk, "As members see it")).toBeVisible();
     await back(desk);
@@ -182,7 +182,7 @@ test(
     expect(await list()).toMatchObject([
       { title: "Big Brass Band", startsAt: "2030-06-10T18:00:00.000Z", organiser: "", description: "Edited." },
       { title: "Marlow Quartet", interest: { kind: "going" } },
-      { title: "Toddler Story Time" },
+      { title: "Toddler Rhyme Time" },
       { title: "Barn Dance", ...atTheMill },
       { title: "Harvest Supper", ...atTheMill },
       { title: "Lantern Walk", ...atTheMill },

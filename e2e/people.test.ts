@@ -189,7 +189,7 @@ test("choices that cannot be sent are said to be waiting, and go in order after 
   const second = await topName(page);
   for (const name of ["Pass", "Undo last pass", "Like"]) await button(page, name).click();
   await expect(words(page, "4 choices are not sent yet.")).toBeVisible();
-  await inspect(page, "people-held-up");
+  await inspect(page, "people-unsent");
 
   await page.reload();
   expect([first, second]).not.toContain(await topName(page));

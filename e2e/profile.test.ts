@@ -149,14 +149,14 @@ test("signing out leaves nothing of the member on the phone, and ends the sessio
 test("a returning member sees events before any request has finished", async () => {
   const { page } = await openSettings();
   await expect.poll(() => page.evaluate(() => localStorage.getItem("cache"))).toContain("Jazz Night");
-  const held: string[] = [];
+  const unanswered: string[] = [];
   await page.route(
     ({ pathname }) => !pathname.startsWith("/app/"),
-    (route) => void held.push(new URL(route.request().url()).pathname),
+    (route) => void unanswered.push(new URL(route.request().url()).pathname),
   );
   await page.routeWebSocket("**/socket", () => undefined);
   await page.goto(new URL("/app/", page.url()).href);
 
   await expect(words(page, "Jazz Night")).toBeVisible();
-  await expect.poll(() => held).toContain("/events");
+  await expect.poll(() => unanswered).toContain("/events");
 });

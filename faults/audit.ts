@@ -76,7 +76,7 @@ export async function audit(site: Site, db: Database, town: Town, phones: Phone[
   compare("new accounts", ledger.newcomerTokens, accounts);
 }
 
-/** The imports and mails that the outages held up. */
+/** The imports and mails that the outages delayed. */
 export async function auditOutages(site: Site, db: Database, town: Town) {
   compare(
     "imported events",

@@ -1,16 +1,9 @@
 import * as z from "zod";
+import { into, lat, line, lng, searched, yesOrNo } from "./deskInputs";
 import { category, eventBrief } from "./events";
 import { bounds } from "./limits";
 import type { RouteTable } from "./route";
 import { byId, cursor, id, instant, listOf, typedLine, typedText } from "./values";
-
-const LATITUDE = "The latitude is a number from -90 to 90.";
-const LONGITUDE = "The longitude is a number from -180 to 180.";
-const lat = z.number(LATITUDE).min(-90, LATITUDE).max(90, LATITUDE);
-const lng = z.number(LONGITUDE).min(-180, LONGITUDE).max(180, LONGITUDE);
-const yesOrNo = z.boolean("Use true or false.");
-const searched = typedLine("The search", { max: bounds.searchText }).optional();
-const line = { max: bounds.eventLine };
 
 /** The fields of a `json` source's record. A time with no offset is the venue's, and a date alone has no time. */
 const record = {
@@ -100,7 +93,7 @@ const rule = z.object({
   listed: yesOrNo.nullable(),
 });
 
-export type ListingRule = z.infer<typeof rule>;
+export type HoldRule = z.infer<typeof rule>;
 
 export const deskEvent = told.extend({
   id,
@@ -141,37 +134,6 @@ const deskTask = z.object({
 
 export type DeskTask = z.infer<typeof deskTask>;
 
-const venueSummary = z.object({
-  id,
-  name: z.string(),
-  town: z.string(),
-  lat: z.number(),
-  lng: z.number(),
-  approximate: z.boolean(),
-  placedByStaff: z.boolean(),
-  /** Its listed events to come. */
-  upcoming: z.int(),
-  addressText: z.string(),
-});
-
-export type VenueSummary = z.infer<typeof venueSummary>;
-
-const deskVenue = venueSummary.extend({
-  listed: z.boolean().nullable(),
-  spellings: z.array(z.object({ venueName: z.string(), addressText: z.string() })),
-});
-
-export type DeskVenue = z.infer<typeof deskVenue>;
-
-const point = z.object({ lat, lng }, "Give lat and lng.");
-
-/** With `town`, it is the centre of that town and no exact place. */
-const venuePosition = point.extend({ town: typedLine("The town", { min: 1, ...line }).optional() });
-export type VenuePosition = z.infer<typeof venuePosition>;
-
-const nearbyTown = point.extend({ name: z.string(), area: z.string(), distanceKm: z.number() });
-export type NearbyTown = z.infer<typeof nearbyTown>;
-
 const counts = z.object({
   signUps: z.int(),
   profiles: z.int(),
@@ -188,8 +150,6 @@ export type Counts = z.infer<typeof counts>;
 /** `members` have a profile now. The other totals are of all time, and `weeks` begin on Mondays in UTC, oldest first. */
 const figures = counts.extend({ members: z.int(), weeks: z.array(counts.extend({ week: z.iso.date() })) });
 export type Figures = z.infer<typeof figures>;
-
-const into = z.object({ intoId: id });
 
 export const deskRoutes = {
   flagEvent: {
@@ -278,47 +238,6 @@ export const deskRoutes = {
     summary: "Close an event's flags, or dismiss a suspicion for all dates of its show",
     access: "moderator",
     params: byId,
-  },
-  listVenues: {
-    method: "GET",
-    path: "/moderation/venues",
-    summary: "Venues that still need a place first, then by their upcoming events",
-    access: "moderator",
-    query: z.object({ cursor, q: searched }),
-    reply: listOf(venueSummary),
-  },
-  readVenue: {
-    method: "GET",
-    path: "/moderation/venues/:id",
-    summary: "A venue with its spellings",
-    access: "moderator",
-    params: byId,
-    reply: deskVenue,
-  },
-  listNearbyTowns: {
-    method: "GET",
-    path: "/moderation/venues/:id/towns",
-    summary: "Towns and cities of a name, nearest to the venue first",
-    access: "moderator",
-    params: byId,
-    query: z.object({ q: searched }),
-    reply: listOf(nearbyTown),
-  },
-  placeVenue: {
-    method: "PUT",
-    path: "/moderation/venues/:id/position",
-    summary: "Place a venue and all its events; null leaves it to the sources again",
-    access: "moderator",
-    params: byId,
-    body: z.object({ position: venuePosition.nullable(), seen: point.nullish() }),
-  },
-  joinVenue: {
-    method: "POST",
-    path: "/moderation/venues/:id/join",
-    summary: "Make a venue's spellings another's",
-    access: "moderator",
-    params: byId,
-    body: into,
   },
   readFigures: {
     method: "GET",

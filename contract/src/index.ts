@@ -4,6 +4,7 @@ export * from "./auth";
 export * from "./chat";
 export * from "./deletion";
 export * from "./desk";
+export * from "./deskVenues";
 export * from "./errors";
 export * from "./events";
 export * from "./importing";

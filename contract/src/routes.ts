@@ -3,6 +3,7 @@ import { authRoutes } from "./auth";
 import { chatRoutes } from "./chat";
 import { deletionRoutes } from "./deletion";
 import { deskRoutes } from "./desk";
+import { deskVenueRoutes } from "./deskVenues";
 import { eventRoutes } from "./events";
 import { importingRoutes } from "./importing";
 import { locationRoutes } from "./location";
@@ -28,5 +29,6 @@ export const routes = {
   ...safetyRoutes,
   ...moderationRoutes,
   ...deskRoutes,
+  ...deskVenueRoutes,
   ...deletionRoutes,
 };

@@ -64,7 +64,7 @@ function municipalityOf({ area, countryCode }: Place): string | undefined {
 }
 
 const large = places.filter((place) => place.population >= SMALLEST_WITH_DISTRICTS && place.featureCode !== "PPLX");
-const seats = new Map(large.toReversed().map((city) => [municipalityOf(city), city]));
+const largestIn = new Map(large.toReversed().map((city) => [municipalityOf(city), city]));
 const listed = large.filter(({ name }) => name in CITY_AREAS || name in NAMED_DISTRICTS);
 
 function isListedIn(city: Place, place: Place): boolean {
@@ -78,9 +78,10 @@ function isListedIn(city: Place, place: Place): boolean {
 /** The city of which a place is a part, where that can be told. */
 export function cityAround(place: Place): Place | undefined {
   const municipality = municipalityOf(place);
-  const seat = municipality && !/^PPLA[234]?$/.test(place.featureCode) ? seats.get(municipality) : undefined;
-  const isInSeat = seat && seat.population > 3 * place.population && distanceKm(seat, place) <= MUNICIPALITY_KM;
-  return isInSeat ? seat : listed.find((city) => isListedIn(city, place));
+  const largest = municipality && !/^PPLA[234]?$/.test(place.featureCode) ? largestIn.get(municipality) : undefined;
+  const isInLargest =
+    largest && largest.population > 3 * place.population && distanceKm(largest, place) <= MUNICIPALITY_KM;
+  return isInLargest ? largest : listed.find((city) => isListedIn(city, place));
 }
 
 export function isDistrict(place: Place): boolean {

@@ -44,7 +44,7 @@ export class MatchingModel {
     return (showMe === "everyone" || !gender || GENDER_SOUGHT[showMe] === gender) && age <= maxAge;
   }
 
-  standingSwipe(from: number, to: number) {
+  swipeInForce(from: number, to: number) {
     return this.swipes.find(
       (swipe) => swipe.from === from && swipe.to === to && (swipe.decision === "like" || this.day < swipe.day + 30),
     );
@@ -63,7 +63,7 @@ export class MatchingModel {
   deck(who: number, event: number) {
     return [...this.members.keys()].filter((other) => {
       const mark = this.marks.get(`${other} ${event}`);
-      const theirs = this.standingSwipe(other, who);
+      const theirs = this.swipeInForce(other, who);
       if (other === who || !mark || this.members[other].status !== "active") return false;
       if (this.blocks.has(`${who} ${other}`) || this.blocks.has(`${other} ${who}`)) return false;
       if (mark.hidden && theirs?.decision !== "like") return false;
@@ -71,7 +71,7 @@ export class MatchingModel {
       const sought = this.wouldSee(other, who) && (showMe === "everyone" || this.members[who].gender);
       if (onlyPeopleIWouldSee && !sought) return false;
       if (this.matchesBetween(who, other).some((match) => match.event === event)) return false;
-      return this.wouldSee(who, other) && !this.standingSwipe(who, other);
+      return this.wouldSee(who, other) && !this.swipeInForce(who, other);
     });
   }
 
@@ -93,12 +93,12 @@ export class MatchingModel {
     const swipe = { from, to, event, decision, day: this.day };
     this.swipes.push(swipe);
     if (decision === "pass") this.lastPass.set(from, swipe);
-    else if (this.standingSwipe(to, from)?.decision === "like")
+    else if (this.swipeInForce(to, from)?.decision === "like")
       this.matches.push({ pair: [from, to], event, active: true });
   }
 
   undo(from: number, to: number) {
-    const pass = this.standingSwipe(from, to);
+    const pass = this.swipeInForce(from, to);
     if (pass?.decision !== "pass") return;
     if (pass !== this.lastPass.get(from)) return "conflict";
     this.swipes = this.swipes.filter((swipe) => swipe !== pass);

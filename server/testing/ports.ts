@@ -5,11 +5,11 @@ import { createServer } from "node:net";
 // hands out, in a slice that depends on the process.
 const SLICE = 40;
 const first = 11_000 + (process.pid % 500) * SLICE;
-let turn = Math.floor(Math.random() * SLICE);
+let offset = Math.floor(Math.random() * SLICE);
 
 export async function freePort() {
   for (let tries = 0; tries < SLICE; tries++) {
-    const port = first + (turn++ % SLICE);
+    const port = first + (offset++ % SLICE);
     const probe = createServer().listen(port, "127.0.0.1");
     const isFree = await once(probe, "listening").then(
       () => true,

@@ -56,7 +56,7 @@ export async function startServerProcess(env: Record<string, string>, { built = 
   };
 }
 
-/** The most memory that a process has held. Only Linux tells: elsewhere it is 0. */
+/** The most memory that a process has used. Only Linux tells: elsewhere it is 0. */
 export async function peakMegabytes(pid: number) {
   if (!existsSync("/proc/self/status")) return 0;
   return Number(/VmHWM:\s*(\d+)/.exec(await readFile(`/proc/${pid}/status`, "utf8"))![1]) / 1024;

@@ -3,7 +3,7 @@ import { hashKey, useMutation } from "@tanstack/react-query";
 import { useCallback, useRef } from "react";
 import { endsSession, fieldsOf, isRetryable } from "@/services/api/apiError";
 import { wordsFor } from "@/services/api/errorWords";
-import { hideToast, showToast, useToast } from "@/services/toasts";
+import { dismissToast, showToast, useToast } from "@/services/toasts";
 import { useOnline } from "./useOnline";
 import { useRetryOffer } from "./useRetryOffer";
 
@@ -41,7 +41,7 @@ export function useAction<Input = void, Result = unknown>(
   const { mutate, isPending, error } = useMutation<Result, Error, Input>({
     mutationFn: (input) => perform(input),
     // An older Retry would undo what the member is doing now.
-    onMutate: () => (useToast.getState()?.retry ? hideToast() : undefined),
+    onMutate: () => (useToast.getState()?.retry ? dismissToast() : undefined),
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError: (failure, input) => {
       const shown = Object.keys(fieldsOf(failure)).some((field) => shownFields.includes(field));

@@ -1,6 +1,6 @@
 import { NavigationContext } from "@react-navigation/native";
 import { useContext, useEffect, useRef } from "react";
-import { hideToast, showToast, useToast } from "@/services/toasts";
+import { dismissToast, showToast, useToast } from "@/services/toasts";
 
 /** Gives the way to show a failure with Retry. The offer ends when the screen is left, or `possible` turns false. */
 export function useRetryOffer(possible: boolean): (text: string, retry: () => void) => void {
@@ -11,7 +11,7 @@ export function useRetryOffer(possible: boolean): (text: string, retry: () => vo
 
   useEffect(() => {
     function withdraw(): void {
-      if (offered.current && useToast.getState()?.retry === offered.current) hideToast();
+      if (offered.current && useToast.getState()?.retry === offered.current) dismissToast();
     }
     open.current = possible;
     const stopListening = navigation?.addListener("blur", withdraw);

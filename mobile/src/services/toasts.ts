@@ -9,9 +9,9 @@ export function showToast(text: string, retry?: () => void): void {
   useToast.setState({ text, retry }, true);
 }
 
-export function hideToast(): void {
+export function dismissToast(): void {
   useToast.setState(null, true);
 }
 
 // One with a Retry never times out, and may name a person.
-onSessionEnd(hideToast);
+onSessionEnd(dismissToast);

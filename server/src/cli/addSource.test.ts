@@ -57,7 +57,7 @@ test("other entries stay as they were written, and the same site twice changes n
     "/": '<title>Home | Blue Hall</title><link type="text/calendar" href="/all.ics">',
     "/all.ics": calendarOf([
       ["Jazz Night", inDays(2)],
-      ["Toddler Story Time", inDays(3)],
+      ["Toddler Rhyme Time", inDays(3)],
     ]),
   });
   expect((await add(file, origin.replace("http://", ""))).stdout).toMatch(

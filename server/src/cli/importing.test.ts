@@ -36,7 +36,7 @@ test("`import` sums up with failures last, `--verbose` has the detail, and `sour
   const jazz = record({ startsAt: inDays(3) });
   const others = [
     record({ providerId: "p", title: "Some day", startsAt: "" }),
-    record({ providerId: "t", title: "Toddler Story Time", startsAt: inDays(2), category: undefined }),
+    record({ providerId: "t", title: "Toddler Rhyme Time", startsAt: inDays(2), category: undefined }),
   ];
   feeds.serve("club", [jazz, ...others]);
 

@@ -57,10 +57,10 @@ test("health is 503 while the database is down, and a job that the outage cut sh
     SMTP_URL: (await workingMailbox()).url,
   };
   const server = await servedProcess(env);
-  const heldReply = await asked;
+  const pendingReply = await asked;
 
   await cluster.crash();
-  heldReply.end("[]");
+  pendingReply.end("[]");
   await expect.poll(() => server.logLines.join(), PATIENTLY).toContain('"job":"import-events"');
   expect(await server.stranger.refused(routes.health)).toMatchObject({ status: 503, code: "unavailable" });
 

@@ -1,6 +1,8 @@
 export type Point = { lat: number; lng: number };
 
 export const EARTH_RADIUS_KM = 6371;
+/** Of latitude, rounded. */
+export const KM_PER_DEGREE = 111.2;
 const RADIANS = Math.PI / 180;
 
 /** The haversine formula. */

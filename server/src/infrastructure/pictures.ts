@@ -17,7 +17,7 @@ const LARGE_WAITS_MS = 10_000;
 const smallPictures = pLimit(2);
 const largePictures = pLimit(1);
 
-/** An interlaced PNG or a progressive JPEG is held whole while it is decoded. The others pass through in strips. */
+/** An interlaced PNG or a progressive JPEG is in memory whole while it is decoded. The others pass through in strips. */
 function decoderBytes({ format, width, height, channels, depth, isProgressive, chromaSubsampling }: Metadata): number {
   const wideSamples = format === "jpeg" ? isProgressive && chromaSubsampling !== "4:2:0" : depth === "ushort";
   return width * (isProgressive ? height : Math.min(height, ROWS_IN_MEMORY)) * channels * (wideSamples ? 2 : 1);

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette, radius, size, space } from "@/constants/tokens";
-import { hideToast, useToast } from "@/services/toasts";
+import { dismissToast, useToast } from "@/services/toasts";
 import { Copy } from "@/components/ui/Copy";
 import { IconButton } from "@/components/ui/IconButton";
 import { Touchable } from "@/components/ui/Touchable";
@@ -18,7 +18,7 @@ export function Toast(): ReactElement | null {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.text);
     // One that offers a retry stays until it is answered.
-    const timer = toast.retry ? undefined : setTimeout(hideToast, SHOWN_MS);
+    const timer = toast.retry ? undefined : setTimeout(dismissToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -33,7 +33,7 @@ export function Toast(): ReactElement | null {
         <Touchable
           style={styles.retry}
           onPress={() => {
-            hideToast();
+            dismissToast();
             retry();
           }}
         >
@@ -42,7 +42,7 @@ export function Toast(): ReactElement | null {
           </Copy>
         </Touchable>
       )}
-      <IconButton icon="close" label="Dismiss message" tone="onDark" onPress={hideToast} />
+      <IconButton icon="close" label="Dismiss message" tone="onDark" onPress={dismissToast} />
     </View>
   );
 }

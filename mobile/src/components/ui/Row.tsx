@@ -27,7 +27,7 @@ export function RowWords({ label, detail, danger }: Pick<RowProps, "label" | "de
   );
 }
 
-/** One tappable line of a menu or a settings card. */
+/** One tappable row of a menu or a settings card. */
 export function Row({ label, detail, icon, danger, trailing, ...rest }: RowProps): ReactElement {
   return (
     <Touchable style={styles.row} {...rest}>

@@ -13,7 +13,7 @@ type Props = {
 export function SearchField(props: Props): ReactElement {
   return (
     <TextField
-      hideLabel
+      noVisibleLabel
       autoFocus
       autoCorrect={false}
       autoCapitalize="none"

@@ -28,7 +28,7 @@ function SlidingSheet({ open, title, onClosed, children }: SheetProps): ReactEle
   const { top, bottom } = useSafeAreaInsets();
   const dismiss = (): void => modal.current?.dismiss();
 
-  // The library calls the callback that it held when the closing began, which is a render behind.
+  // The library calls the callback that it had when the closing began, which is a render behind.
   const latestOnClosed = useRef(onClosed);
   useEffect(() => {
     latestOnClosed.current = onClosed;

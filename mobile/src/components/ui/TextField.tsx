@@ -6,16 +6,16 @@ import { Labelled } from "./Labelled";
 type Props = TextInputProps & {
   label: string;
   /** For a search box or a chat input, where only a screen reader needs the label. */
-  hideLabel?: boolean;
+  noVisibleLabel?: boolean;
   hint?: string;
   error?: string;
   boxStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 };
 
-export function TextField({ label, hideLabel, hint, error, boxStyle, style, ...rest }: Props): ReactElement {
+export function TextField({ label, noVisibleLabel, hint, error, boxStyle, style, ...rest }: Props): ReactElement {
   return (
-    <Labelled label={hideLabel ? undefined : label} hint={hint} error={error} style={boxStyle}>
+    <Labelled label={noVisibleLabel ? undefined : label} hint={hint} error={error} style={boxStyle}>
       <TextInput
         aria-label={label}
         placeholderTextColor={palette.muted}

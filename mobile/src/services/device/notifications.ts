@@ -40,7 +40,7 @@ export async function showNotification(notification: LocalNotification): Promise
 
 let scheduling: Promise<unknown> = Promise.resolve();
 
-/** Makes these the phone's only reminders. Calls take turns, so the last one wins. */
+/** Makes these the phone's only reminders. Calls run in order, so the last one wins. */
 export function replaceReminders(reminders: Reminder[]): Promise<unknown> {
   async function replace(): Promise<void> {
     await Notifications.cancelAllScheduledNotificationsAsync();

@@ -19,7 +19,13 @@ const library = { venueName: "Elm Street Library" };
 
 describe("holds", () => {
   test.each<Given>([
-    ...titled("Toddler Tunes", "Teen Drop-in", "Chess for Grades 1-5", "Junior High Volleyball", "Ballet I (6-8yrs)"),
+    ...titled(
+      "Toddler Tunes",
+      "Drop-in for Teens",
+      "Origami for Grades 2-4",
+      "Junior High Basketball",
+      "Ballet I (6-8yrs)",
+    ),
     ...titled("Girls Soccer vs Central", "Drawing Basics (8-12)", "Paw Patrol Live!", "Märchen für Kinder"),
     { title: "Pond Dipping", description: "A morning for five- to eight-year-olds." },
     { title: "Dungeons & Dragons", hour: 19, description: `${"Bring dice. ".repeat(200)}Ages 12-17.` },
@@ -37,9 +43,16 @@ describe("holds", () => {
   ])("%o is for children", (given) => expect(verdictOn(given)?.hold?.kind).toBe("children"));
 
   test.each<Given>([
-    ...titled("AA meeting", "NA", "Al-Anon", "Grief Support Group", "Mobile Food Pantry", "Yoga for Cancer Survivors"),
+    ...titled(
+      "Noon AA meeting",
+      "NA",
+      "Tuesday Al-Anon",
+      "Autumn Grief Support Group",
+      "Mobile Food Pantry",
+      "Yoga for Cancer Survivors",
+    ),
     { title: "Sunrise Group", hour: 20, description: "An open meeting of Alcoholics Anonymous." },
-    { title: "Widows", hour: 20, venueName: "Parish Hall" },
+    { title: "Widows", hour: 20, venueName: "Millpond Parish Hall" },
     { title: "Tuesday Supper", description: "A free hot meal for anyone in need." },
     { title: "Second Look", description: "A gallery morning for people with early stage dementia." },
     { title: "Keep It Simple Group", hour: 19, venueName: "Millpond Church" },
@@ -49,12 +62,18 @@ describe("holds", () => {
   ])("%o is sensitive", (given) => expect(verdictOn(given)?.hold?.kind).toBe("sensitive"));
 
   test.each<Given>([
-    ...titled("City Council Meeting", "Planning Commission", "Utilities Board", "OPEN HOURS 2-6PM", "Office Hours"),
     ...titled(
-      "$4 Pints",
-      "Town Offices Closed",
-      "No School - Spring Break",
-      "Library closes at 3pm today",
+      "Borough Council Meeting",
+      "County Planning Commission",
+      "Utilities Board",
+      "OPEN HOURS 1-4PM",
+      "Thursday Office Hours",
+    ),
+    ...titled(
+      "$3 Drafts",
+      "Village Offices Closed",
+      "No School - Winter Recess",
+      "Pool closes at 2pm today",
       "Labor Day",
     ),
     { title: "Closed for a private event", hour: 20, venueName: "Blue Music Hall" },
@@ -73,7 +92,7 @@ describe("holds", () => {
     ),
     { title: "The Paper Boat Kids", description: "The folk duo in concert." },
     { title: "Cancer Bats", hour: 20, description: "Doors at 7, with special guests." },
-    { title: "The Kitchen Is Closed: a comedy", hour: 19, description: "A new play in two acts." },
+    { title: "The Bakery Is Closed: a comedy", hour: 19, description: "A new play in two acts." },
     { title: "Children of Men", hour: 19, venueName: "Star Cinema" },
     {
       title: "Maple Street Fair",
@@ -156,17 +175,17 @@ describe("a source's own words", () => {
 
 describe("categories", () => {
   test.each<[Given, string]>([
-    [{ title: "Chamber Music Recital", genres: ["Performances, shows, and films"] }, "concert"],
+    [{ title: "A Recital of Chamber Music", genres: ["Performances, shows, and films"] }, "concert"],
     [{ title: "Mira Voss", hour: 20, venueName: "Blue Music Hall" }, "concert"],
     [{ title: "Trivia Night", hour: 20, venueName: "Blue Music Hall" }, "community"],
     [{ title: "Mira Voss", hour: 20, description: "A stand-up comedian on her first tour." }, "comedy"],
-    [{ title: "Pecker", hour: 19, genres: ["Film", "Rex-Theatre"], venueName: "Rex Theatre" }, "film"],
+    [{ title: "Quillon", hour: 19, genres: ["Film", "Rex-Theatre"], venueName: "Rex Theatre" }, "film"],
     [{ title: "Owls vs Foxes" }, "sports"],
     [{ title: "Garlicfest" }, "festival"],
     [{ title: "Watercolour Workshop" }, "arts"],
     [{ title: "Wine Tasting" }, "food"],
     [{ title: "Techno Rave", hour: 23 }, "nightlife"],
-    [{ title: "Pecker" }, "other"],
+    [{ title: "Quillon" }, "other"],
   ])("%o is %s", (given, expected) => expect(verdictOn(given)?.category).toBe(expected));
 
   test("a bare name takes after the rest of its source", () => {

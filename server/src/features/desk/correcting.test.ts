@@ -122,7 +122,7 @@ test("of two moderators who edit at once, neither overwrites the other unseen", 
 test("an added event is listed whatever it is called, heads the picks, is added once, and joins a source's twin", async () => {
   const { server, sync, list, staff, member } = await deskScene();
   await sync("club", [record()]);
-  const body = { ...WALK, title: "Toddler Story Time for Grown-ups", featured: true };
+  const body = { ...WALK, title: "Toddler Rhyme Time for Grown-ups", featured: true };
   const { id } = await staff.call(routes.addEvent, { body });
   expect(await staff.call(routes.addEvent, { body })).toEqual({ id });
   expect((await member.call(routes.listPicks)).items[0]).toMatchObject({ id, startsAt: "2030-06-08T18:00:00.000Z" });

@@ -57,11 +57,11 @@ test("flags join the queue with no name, hide nothing, follow a merge, and are f
 
 test("a show, a venue or a source is held and listed from any of its events, and held ones give their reasons", async () => {
   const { sync, list, staff, open, patch } = await deskScene();
-  const feed = [on(10), on(11), on(12, { title: "Toddler Story Time", venueName: "Reading Room", lat: 52.55 })];
+  const feed = [on(10), on(11), on(12, { title: "Toddler Rhyme Time", venueName: "Reading Room", lat: 52.55 })];
   await sync("club", feed);
   const held = async (q?: string) => (await staff.call(routes.listHeldEvents, { query: { q } })).items;
   const [story] = await held();
-  expect(story).toMatchObject({ title: "Toddler Story Time", reason: expect.stringMatching(/\w+ \w+/) });
+  expect(story).toMatchObject({ title: "Toddler Rhyme Time", reason: expect.stringMatching(/\w+ \w+/) });
   const { id, rules } = await open((await list())[0].id);
   expect(rules.map(({ scope, name }) => `${scope} ${name}`)).toEqual([
     "show Jazz Night",

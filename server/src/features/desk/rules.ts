@@ -1,4 +1,4 @@
-import { id as validId, type ListingRule } from "@meetup/contract";
+import { id as validId, type HoldRule } from "@meetup/contract";
 import { sql } from "../../infrastructure/database";
 import { Refusal } from "../../infrastructure/refusal";
 import type { Services } from "../../infrastructure/services";
@@ -6,7 +6,7 @@ import { openVenue, ruleOn, setListed, subjectsOfEvent, type Draft } from "../ca
 import { isKnownSource } from "../importing";
 import { act, changedMeanwhile } from "./acting";
 
-async function subjectsOf(draft: Draft, { scope, id }: ListingRule): Promise<string[]> {
+async function subjectsOf(draft: Draft, { scope, id }: HoldRule): Promise<string[]> {
   const uuid = validId.safeParse(id).data;
   if (scope === "show" && uuid) return subjectsOfEvent(draft, scope, uuid);
   if (scope === "venue" && uuid) return [(await openVenue(draft, uuid)).id];
@@ -17,12 +17,12 @@ async function subjectsOf(draft: Draft, { scope, id }: ListingRule): Promise<str
 export async function saveRule(
   services: Services,
   moderatorId: string,
-  { seen, ...rule }: ListingRule & { seen?: boolean | null },
+  { seen, ...rule }: HoldRule & { seen?: boolean | null },
 ): Promise<void> {
   await act(services, moderatorId, async (draft) => {
     const { scope, id, listed } = rule;
     const subjects = await subjectsOf(draft, rule);
-    const stored = await draft.tx.one<Pick<ListingRule, "listed">>(
+    const stored = await draft.tx.one<Pick<HoldRule, "listed">>(
       sql`SELECT ${ruleOn(scope, sql`${subjects}`)} AS listed`,
     );
     if (seen !== undefined && stored.listed !== seen && stored.listed !== listed) throw changedMeanwhile(["listed"]);

@@ -58,7 +58,7 @@ export async function markersOf(tx: Queries, eventIds: string[]): Promise<string
   return rows.map(({ id }) => id);
 }
 
-/** Notes on each mark the plan that held until now, unless its event has moved before since it was made. */
+/** Notes on each mark the plan as it was until now, unless its event has moved before since it was made. */
 export async function rememberPlans(tx: Queries, plans: { eventId: string; plan: Plan }[]): Promise<void> {
   if (plans.length === 0) return;
   await tx.run(sql`

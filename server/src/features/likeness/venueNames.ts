@@ -38,7 +38,7 @@ export const readVenueName = memoized((name): VenueName => {
   return { words, telling, isVague: telling.length === 0 || ROOM.test(key) || TROUPE.test(key) || GROUNDS.test(key) };
 });
 
-/** "SU Cinema" for "State University Cinema", and "MoMA" for "Museum of Modern Art", which keeps a filler's letter. */
+/** "NU Cinema" for "North University Cinema", and "MoMA" for "Museum of Modern Art", which keeps a filler's letter. */
 function abbreviates(short: VenueName, long: VenueName, longName: string): boolean {
   const [letters, ...others] = short.words.filter((word) => !long.words.includes(word));
   if (!letters || others.length > 0 || letters.length < (short.words.length > 1 ? 2 : 3)) return false;

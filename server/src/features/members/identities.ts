@@ -39,7 +39,7 @@ export async function lockIdentity(tx: Queries, authId: string): Promise<void> {
   await tx.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${authId}, 0))`);
 }
 
-/** `lockIdentity` by account. Resolves to nothing if the account is gone once the lock is held. */
+/** `lockIdentity` by account. Resolves to nothing if the account is gone once the lock is taken. */
 export async function lockIdentityOf(
   tx: Queries,
   userId: string,

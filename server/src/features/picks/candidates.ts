@@ -1,6 +1,6 @@
 import { LRUCache } from "lru-cache";
 import { raw, sql, type Database, type Sql } from "../../infrastructure/database";
-import { distanceKm } from "../../infrastructure/geo";
+import { distanceKm, KM_PER_DEGREE } from "../../infrastructure/geo";
 import { memoized } from "../../infrastructure/memo";
 import { wordsOf } from "../../infrastructure/searchText";
 import { DAY, MINUTE, shifted } from "../../infrastructure/time";
@@ -12,7 +12,6 @@ const MOST_CANDIDATES = 2000;
 const DAYS_AHEAD = 14;
 const BUSY_MARKS = 1000;
 const KEPT_MS = 5 * MINUTE;
-const KM_PER_DEGREE = 111.2;
 
 function appeal(now: Date): Sql {
   const weekday = sql`date_part('isodow', ${LOCAL_START})`;

@@ -1,3 +1,4 @@
+import { KM_PER_DEGREE } from "../../infrastructure/geo";
 import type { Services } from "../../infrastructure/services";
 import { DAY, shifted, utcDate } from "../../infrastructure/time";
 import { cityById } from "../cities";
@@ -6,7 +7,6 @@ import { readSampleData, type SampleEvent } from "./sampleData";
 
 export const SAMPLE_SOURCE = { id: "sample-events", label: "Sample events" };
 
-const KM_A_DEGREE = 111.2;
 const DAYS_AHEAD = 14;
 // Each sample comes round this often, on days fixed by the calendar, so a marked event keeps its date.
 const CYCLE_DAYS = 10;
@@ -15,7 +15,7 @@ function toRecord(sample: SampleEvent, cityId: string, date: string): object {
   const city = cityById(cityId);
   if (!city) throw new Error(`The sample city ${cityId} is not in the city list.`);
   const bearing = [...sample.venue].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
-  const degrees = sample.km / KM_A_DEGREE;
+  const degrees = sample.km / KM_PER_DEGREE;
   return {
     providerId: `${cityId}/${date}/${sample.title}`,
     title: sample.title,

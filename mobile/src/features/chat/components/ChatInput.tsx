@@ -12,7 +12,7 @@ export function ChatInput({ draft, error, disabled, onType, onSend }: Composer):
     <View style={styles.row}>
       <TextField
         multiline
-        hideLabel
+        noVisibleLabel
         label="Message"
         placeholder="Write a message"
         value={draft}

@@ -16,7 +16,7 @@ export function ChatPortrait({ chat, size }: { chat: Conversation; size?: number
 type Props = {
   chat: Conversation;
   ownId: string;
-  /** The first message that is held up. */ stuckText?: string;
+  /** The first message that is stuck. */ stuckText?: string;
   onPress: () => void;
 };
 

@@ -31,10 +31,10 @@ export function isStuck({ delayed, failure }: Unsent): boolean {
 }
 
 function unsentRows(unsent: Unsent[]): UnsentRow[] {
-  const heldUp = unsent[0] && isStuck(unsent[0]);
+  const isQueueStuck = unsent[0] && isStuck(unsent[0]);
   return unsent.map(({ id, item: { text }, failure }, index) => {
     const row = { type: "unsent", key: id, text } as const;
-    if (!heldUp) return { ...row, note: "Sending…" };
+    if (!isQueueStuck) return { ...row, note: "Sending…" };
     if (index > 0) return { ...row, trouble: "behind", note: "Not sent. It follows the message above." };
     return { ...row, trouble: "stuck", note: failure ?? "Not sent yet. Trying again…" };
   });

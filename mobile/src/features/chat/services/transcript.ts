@@ -16,7 +16,7 @@ const CHATS_FETCHED_AHEAD = 20;
 /** Chats in which something has happened since their fetch began. */
 const outdated = new Set<string>();
 
-function held(id: string): Transcript | undefined {
+function cached(id: string): Transcript | undefined {
   return queryClient.getQueryData<Transcript>(chatKeys.transcript(id));
 }
 
@@ -38,8 +38,8 @@ async function fetchPage(id: string, signal?: AbortSignal, before?: string): Pro
 async function fetchAfresh(id: string, signal: AbortSignal): Promise<Transcript> {
   let fresh = await fetchPage(id, signal);
   for (;;) {
-    const [first, firstHeld] = [fresh.messages[0], held(id)?.messages[0]];
-    if (!fresh.hasEarlier || !first || !firstHeld || first.position <= firstHeld.position) return fresh;
+    const [first, firstCached] = [fresh.messages[0], cached(id)?.messages[0]];
+    if (!fresh.hasEarlier || !first || !firstCached || first.position <= firstCached.position) return fresh;
     const { messages, hasEarlier } = await fetchPage(id, signal, first.id);
     fresh = { ...fresh, messages: [...messages, ...fresh.messages], hasEarlier };
   }
@@ -47,7 +47,7 @@ async function fetchAfresh(id: string, signal: AbortSignal): Promise<Transcript>
 
 /** Adds what was missed. All is read again only when a block, a deletion or a removal has changed the `version`. */
 async function catchUp(id: string, signal: AbortSignal): Promise<Transcript> {
-  const start = held(id);
+  const start = cached(id);
   const after = start?.messages.at(-1)?.id;
   if (!start || !after) return fetchAfresh(id, signal);
   let { version } = start;
@@ -56,7 +56,7 @@ async function catchUp(id: string, signal: AbortSignal): Promise<Transcript> {
     ({ version } = page);
     return page;
   });
-  return version === start.version ? withNewer(held(id) ?? start, missed) : fetchAfresh(id, signal);
+  return version === start.version ? withNewer(cached(id) ?? start, missed) : fetchAfresh(id, signal);
 }
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- `queryOptions` is there to infer it.
@@ -66,7 +66,7 @@ export function transcriptQuery(id: string) {
     queryKey: chatKeys.transcript(id),
     staleTime: 0,
     // While there is something to read, nothing shows a failure, so a gap must close by itself.
-    retry: (failures, error) => isRetryable(error) && (failures < 1 || held(id) !== undefined),
+    retry: (failures, error) => isRetryable(error) && (failures < 1 || cached(id) !== undefined),
     async queryFn({ signal }) {
       for (;;) {
         outdated.delete(id);
@@ -100,14 +100,14 @@ export function refreshOpenTranscripts(): void {
 export async function fetchAhead(chats: Conversation[]): Promise<void> {
   for (const { id, lastMessage } of chats.slice(0, CHATS_FETCHED_AHEAD)) {
     const stillListed = queryClient.getQueryData<Conversation[]>(chatKeys.list)?.some((chat) => chat.id === id);
-    if (stillListed && lastMessage && lastMessage.position > lastPosition(held(id))) await refreshTranscript(id);
+    if (stillListed && lastMessage && lastMessage.position > lastPosition(cached(id))) await refreshTranscript(id);
   }
 }
 
 /** After a gap only the server knows whether something was missed, or is hidden from this member. */
 export function receiveMessage(message: Message): void {
   const id = message.conversationId;
-  const transcript = held(id);
+  const transcript = cached(id);
   const next = lastPosition(transcript) + 1;
   if (transcript && message.position === next) {
     queryClient.setQueryData(chatKeys.transcript(id), withNewer(transcript, [message]));
@@ -118,9 +118,9 @@ export function receiveMessage(message: Message): void {
 }
 
 export async function loadEarlier(id: string): Promise<void> {
-  const before = held(id)?.messages[0]?.id;
+  const before = cached(id)?.messages[0]?.id;
   const { messages, hasEarlier, version } = await fetchPage(id, undefined, before);
-  const transcript = held(id);
+  const transcript = cached(id);
   if (!transcript || transcript.messages[0]?.id !== before) return;
   const longer = { ...transcript, messages: [...messages, ...transcript.messages], hasEarlier };
   queryClient.setQueryData(chatKeys.transcript(id), longer);

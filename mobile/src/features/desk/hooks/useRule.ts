@@ -1,9 +1,9 @@
-import type { ListingRule } from "@meetup/contract";
+import type { HoldRule } from "@meetup/contract";
 import { useAction } from "@/hooks/useAction";
 import { ask } from "@/services/questions";
 import { saveRule } from "@/features/desk/services/desk.service";
 
-type NamedRule = ListingRule & { name: string };
+type NamedRule = HoldRule & { name: string };
 type RuleControl = { disabled: boolean; choose: (rule: NamedRule, listed: boolean | null) => void };
 
 const CONSEQUENCE = {

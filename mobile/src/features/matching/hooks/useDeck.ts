@@ -11,14 +11,17 @@ import { onSwipeRefused, swipeOutbox } from "@/features/matching/services/swipeO
 const PHOTOS_AHEAD = 5;
 
 export type OpenDeck = Deck &
-  DeckState & { canUndo: boolean; /** How many choices wait for the network, once a try has failed. */ heldUp: number };
+  DeckState & {
+    canUndo: boolean;
+    /** How many choices wait for the network, once a try has failed. */ unsentCount: number;
+  };
 
 /** A deck of the calling component's own: give that a new key to start again. */
 export function useDeck(eventId: string): OpenDeck {
   const [deck] = useState(() => createDeck(eventId));
   const state = useStore(deck.store);
   const canUndo = useLastPass(({ pass }) => undoableIn(eventId, pass) !== undefined);
-  const heldUp = swipeOutbox.useStore(({ entries }) => (entries[0]?.delayed ? entries.length : 0));
+  const unsentCount = swipeOutbox.useStore(({ entries }) => (entries[0]?.delayed ? entries.length : 0));
   const online = useOnline();
   const focused = useIsFocused();
 
@@ -40,5 +43,5 @@ export function useDeck(eventId: string): OpenDeck {
     for (const { photos } of cards.slice(0, PHOTOS_AHEAD)) photos.slice(0, 1).forEach(prefetchPicture);
   }, [cards]);
 
-  return { ...deck, ...state, canUndo, heldUp };
+  return { ...deck, ...state, canUndo, unsentCount };
 }

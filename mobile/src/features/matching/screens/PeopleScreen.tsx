@@ -52,10 +52,10 @@ function PeopleGoing({ navigation, route }: MemberProps<"People">): ReactElement
       ) : (
         <View style={styles.content}>
           {intro.shown && <DeckIntro onDismiss={intro.dismiss} />}
-          {deck.heldUp > 0 && (
+          {deck.unsentCount > 0 && (
             <Notice
               icon="cloud-offline-outline"
-              text={`${deck.heldUp === 1 ? "1 choice is" : `${deck.heldUp} choices are`} not sent yet. The app keeps trying, also after a restart.`}
+              text={`${deck.unsentCount === 1 ? "1 choice is" : `${deck.unsentCount} choices are`} not sent yet. The app keeps trying, also after a restart.`}
             />
           )}
           <CardStack

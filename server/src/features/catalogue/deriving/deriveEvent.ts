@@ -5,10 +5,10 @@ import { blockingKey } from "../../likeness";
 import type { Correction, Corrections, Derived, Dossier } from "../dossier";
 import type { Listing } from "../listing";
 import { agreedPlace, agreedStatus, agreedTimes, type Times } from "./consensus";
-import { holdReasonOf, showKeyOf, type ListingRules } from "./holding";
+import { holdReasonOf, showKeyOf, type HoldRules } from "./holding";
 import { first, isLive, preferring, voicesOf, type VenueLookup } from "./voices";
 
-export type Surroundings = { venueOf: VenueLookup; rules: ListingRules; now: Date };
+export type Surroundings = { venueOf: VenueLookup; rules: HoldRules; now: Date };
 
 /** Where merged events were corrected in the same field, the later word holds. */
 export function latestWords(corrections: Correction[]): Corrections {

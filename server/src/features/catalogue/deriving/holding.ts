@@ -8,7 +8,7 @@ export const HOLD_SCOPES = ["show", "venue", "source"] as const;
 export type HoldScope = (typeof HOLD_SCOPES)[number];
 
 /** Staff's word on whether a whole show, venue or source is listed, by its key or id. */
-export type ListingRules = Record<HoldScope, Map<string, boolean>>;
+export type HoldRules = Record<HoldScope, Map<string, boolean>>;
 
 function digest(text: string): string {
   return hash("sha1", text, "base64url").slice(0, 11);
@@ -30,7 +30,7 @@ export function subjectsOf(scope: HoldScope, voices: Voice[]): string[] {
 /** Why an event is held, if it is. The narrowest word of staff decides, and without any, what we make of it. */
 export function holdReasonOf(
   listed: boolean | undefined,
-  rules: ListingRules,
+  rules: HoldRules,
   voices: Voice[],
   inferred: Hold | null,
 ): string | null {

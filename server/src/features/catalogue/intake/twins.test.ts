@@ -162,12 +162,12 @@ test("however sources overlap, repeat and race, each real event is stored once w
     title: `Act ${n}`,
     startsAt: new Date(Date.parse(FRIDAY) + n * 25 * HOUR).toISOString(),
   });
-  const holdings = fc.uniqueArray(fc.nat(59), { minLength: 1, maxLength: 60, size: "max" });
+  const programme = fc.uniqueArray(fc.nat(59), { minLength: 1, maxLength: 60, size: "max" });
   await fc.assert(
-    fc.asyncProperty(fc.array(holdings, { minLength: 2, maxLength: 5 }), fc.boolean(), async (sources, racing) => {
+    fc.asyncProperty(fc.array(programme, { minLength: 2, maxLength: 5 }), fc.boolean(), async (sources, racing) => {
       await server.db.run(sql`DELETE FROM events; DELETE FROM listings; DELETE FROM import_sources`);
-      const entries = sources.map((held, index) => {
-        const records = held.map((n) => record({ providerId: `${index}-${n}`, ...real(n) }));
+      const entries = sources.map((acts, index) => {
+        const records = acts.map((n) => record({ providerId: `${index}-${n}`, ...real(n) }));
         feeds.serve(`s${index}`, [...records, { ...records[0], providerId: "copy" }]);
         return feeds.entryOf(`s${index}`);
       });
@@ -175,7 +175,7 @@ test("however sources overlap, repeat and race, each real event is stored once w
 
       const stored = await server.db.many<{ title: string; source: string }>(sql`SELECT title, source FROM events`);
       const expected = [...new Set(sources.flat())].map(
-        (n) => `Act ${n}: ${sources.flatMap((held, index) => (held.includes(n) ? `s${index}` : []))}`,
+        (n) => `Act ${n}: ${sources.flatMap((acts, index) => (acts.includes(n) ? `s${index}` : []))}`,
       );
       expect(stored.map(({ title, source }) => `${title}: ${source.split(", ").sort()}`).sort()).toEqual(
         expected.sort(),

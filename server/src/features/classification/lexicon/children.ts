@@ -224,7 +224,7 @@ export const CHILDREN: Cue[] = [
       ear/hearing protection, bag policy`,
   },
   {
-    // These tell parents that they may bring a child, or are names and idioms. They only hide the cues inside them.
+    // These tell parents that they may bring a child, or are names and idioms. They only mask the cues inside them.
     name: "notAnAudience",
     phrases: `family/kid/child/kids friendly, whole/entire family, friends and/or family, family and/or friends,
       family owned/run/farm/band/foundation/business/style/tree/recipe/member/reunion/drama/secret,

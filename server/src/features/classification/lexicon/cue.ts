@@ -26,7 +26,7 @@ export type Points = readonly [title: number, tags: number, text: number, venue:
 /**
  * Phrases that mean the same to the classifier. Commas part them, `a/b` offers either word, and the last word may take an s.
  * An "and" may be written "&". `^` and `$` are the start and the end of a title.
- * A phrase hides the shorter ones inside it: "board game" is no board.
+ * A phrase masks the shorter ones inside it: "board game" is no board.
  */
 export type Cue = {
   name: string;

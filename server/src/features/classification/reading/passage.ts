@@ -31,7 +31,7 @@ export function readPassage(text: string): Passage {
   return passageOf(text, hashedWords(text), false);
 }
 
-/** "Garlicfest" is read as "Garlic fest", and "$4 Pints" as "dollar Pints". */
+/** "Garlicfest" is read as "Garlic fest", and "$3 Drafts" as "dollar Drafts". */
 export function readTitle(title: string): Passage {
   const words = hashedWords(
     title.replace(RESPELLED, (found) => (/\d/.test(found) ? " dollar " : ` ${found}`)),

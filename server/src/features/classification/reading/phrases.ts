@@ -44,7 +44,7 @@ function add(root: Branch, text: string, cue: Cue): void {
   }
   branch.phrase ??= {
     text: text.replace(/[$^]/g, "").trim(),
-    // The title's end is left out, so that "guided tour" hides "tour $".
+    // The title's end is left out, so that "guided tour" masks "tour $".
     length: words.length - Number(text.endsWith("$")),
     cues: [],
     concerns: 0,
@@ -84,7 +84,7 @@ export function phraseFinder(cues: Cue[]): (words: number[]) => Phrase[] {
         longest = branch?.phrase ?? longest;
       }
       if (!longest || start + longest.length <= covered) continue;
-      // "Mini golf" hides "^ mini", which began a word earlier only because of the title's edge.
+      // "Mini golf" masks "^ mini", which began a word earlier only because of the title's edge.
       if (start === 1 && words[0] === EDGE) found.length = 0;
       covered = start + longest.length;
       if (!found.includes(longest)) found.push(longest);

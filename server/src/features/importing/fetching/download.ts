@@ -67,7 +67,7 @@ async function request(url: URL, options: DownloadOptions, remainingMs: number):
 /** A GET within the limits. Resolves for any status; rejects with a `SourceFailure` that holds no address. */
 export async function download(address: string, options: DownloadOptions = {}): Promise<Download> {
   const { around = (_, send) => send() } = options;
-  // Time spent waiting for a host's turn does not count.
+  // Time spent waiting for a host's other requests does not count.
   let remainingMs = options.timeoutMs ?? TIMEOUT_MS;
   let next = URL.parse(address);
   for (let redirects = 0; redirects <= MAX_REDIRECTS; redirects++) {

@@ -14,7 +14,7 @@ test("moderators see failing sources first, with what each lists, holds and cann
   await sync("club", [
     record(),
     record({ providerId: "f", title: "Folk Evening", startsAt: LATER, venueName: "", lat: undefined, lng: undefined }),
-    record({ providerId: "t", title: "Toddler Story Time", startsAt: "2030-06-09T08:00Z", category: undefined }),
+    record({ providerId: "t", title: "Toddler Rhyme Time", startsAt: "2030-06-09T08:00Z", category: undefined }),
   ]);
   await sync("quiet", []);
   await importNow(server, feeds.entryOf("vanished"));

@@ -3,7 +3,7 @@ import type { Skipped } from "../sources/eventSource";
 
 export type ChangeCounts = Partial<Record<ChangeKind, number>>;
 
-/** What a source held when it was last read. */
+/** What a source gave when it was last read. */
 export type Tally = { events: number; skipped: number; warnings: string[] };
 
 /** How one run of a source ended, as `sources` shows it and the log records it. */

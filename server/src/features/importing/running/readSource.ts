@@ -4,7 +4,7 @@ import { cleanRecords, type Cleaned } from "../translate";
 
 export type ReadRequest = FetchRequest & { entry: SourceEntry; settings: SourceSettings };
 
-/** `cleaned` is null when the source holds what it held last time. */
+/** `cleaned` is null when the source gives what it gave last time. */
 export type Reading = { cleaned: Cleaned | null; warnings: string[]; state: SourceState };
 
 /** All of an import that needs no database. */

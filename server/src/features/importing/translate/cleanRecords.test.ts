@@ -144,7 +144,7 @@ describe("text", () => {
     expect(one({ genres: ["Undefined", "Stand-up"] }, { defaultCategory: "film" })?.category).toBe("comedy");
     expect(one({}, { defaultCategory: "film" })?.category).toBe("film");
     expect(one({ weakGenre: "Visual Arts" })?.category).toBe("concert");
-    expect(one({ title: "Pecker" })?.category).toBe("other");
+    expect(one({ title: "Quillon" })?.category).toBe("other");
   });
 
   test("any text gives storable values or a reason", () => {
@@ -215,10 +215,10 @@ describe("titles", () => {
     [{ location: "online - https://example.org" }, "online"],
     [{ location: "https://us02web.zoom.us/j/1" }, "online"],
     [{ venueName: "Zoom Meeting" }, "online"],
-    [{ location: "Zoom Video Conference" }, "online"],
-    [{ location: "Town Library, Virtual" }, "online"],
+    [{ location: "Zoom Video Call" }, "online"],
+    [{ location: "Mill Library, Virtual" }, "online"],
     [{ title: "Zoom: Tax Chat" }, "online"],
-    [{ title: "Poetry Group (online)", location: "Town Library, 3 Oak St" }, "online"],
+    [{ title: "Poetry Group (online)", location: "Mill Library, 3 Oak St" }, "online"],
     [{ title: "Virtual Book Club" }, "online"],
     [{ description: "We meet on Zoom." }, "online"],
     [{ title: "Virtual Sunrise: World Tour", location: "Blue Hall" }, undefined],

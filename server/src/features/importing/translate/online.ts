@@ -16,7 +16,7 @@ export const ONLINE_PLACE = new RegExp(
 const ANY_MEDIUM = /online|virtual|zoom|webinar|stream|webex|google meet|t teams|en l[ií][gn]/i;
 const IN_PERSON =
   /hybrid|in[- ]person|\b(?:also|or|and) (?:available |streamed |join )?(?:online|virtually|(?:on|via) zoom)/i;
-// The word stands apart from the name: "Zoom: Finance Chat", "Book Group (online)".
+// The word stands apart from the name: "Zoom: Tax Chat", "Poetry Group (online)".
 const MARKED = new RegExp(
   `^\\W*${ONLY_MEDIUM} ?(?:[:|\\])*]|[-–—] )|[([]${ONLY_MEDIUM}[)\\]]|(?:[:|]| [-–—]) ?${ONLY_MEDIUM}\\W*$|\\b(?:on|via|over) zoom\\b|\\bwebinar\\b`,
   "i",
