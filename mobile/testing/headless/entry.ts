@@ -5,7 +5,7 @@ import { chatKeys } from "@/features/chat/services/chatKeys";
 import { chatListQuery, listedChats } from "@/features/chat/services/chats.service";
 import { useDrafts } from "@/features/chat/services/drafts";
 import { watchChats } from "@/features/chat/services/liveChats";
-import { messageOutbox, sendMessage } from "@/features/chat/services/messageOutbox";
+import { messageOutbox, queueMessage } from "@/features/chat/services/messageOutbox";
 import { transcriptQuery, type Transcript } from "@/features/chat/services/transcript";
 import { createDeck } from "@/features/matching/services/deck";
 import { undoableIn, useLastPass } from "@/features/matching/services/lastPass";
@@ -32,7 +32,7 @@ export async function launch(ownId: string): Promise<HeadlessApp> {
 
   return {
     write(conversationId, text) {
-      sendMessage(conversationId, text);
+      queueMessage(conversationId, text);
       return unsent().at(-1)!.id;
     },
     openChat: (id) => new QueryObserver(queryClient, transcriptQuery(id)).subscribe(() => undefined),

@@ -2,7 +2,7 @@ import { messageText } from "@meetup/contract";
 import { useState } from "react";
 import { useOnline } from "@/hooks/useOnline";
 import { saveDraft, useDrafts } from "@/features/chat/services/drafts";
-import { sendMessage } from "@/features/chat/services/messageOutbox";
+import { queueMessage } from "@/features/chat/services/messageOutbox";
 
 export type Composer = {
   draft: string;
@@ -30,7 +30,7 @@ export function useComposer(conversationId: string): Composer {
       if (!online || !typed) return;
       const checked = messageText.safeParse(typed);
       setError(checked.error?.issues[0]?.message);
-      if (checked.success) sendMessage(conversationId, checked.data);
+      if (checked.success) queueMessage(conversationId, checked.data);
     },
   };
 }

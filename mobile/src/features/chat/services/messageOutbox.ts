@@ -57,7 +57,7 @@ export const messageOutbox = createOutbox<Written>("messages", {
   },
 });
 
-export function sendMessage(conversationId: string, text: string): void {
+export function queueMessage(conversationId: string, text: string): void {
   messageOutbox.add({ conversationId, text });
   saveDraft(conversationId, "");
 }

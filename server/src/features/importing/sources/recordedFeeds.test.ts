@@ -41,7 +41,7 @@ const FEEDS: Record<string, Expected> = {
   "ical/cinema-beacon.ics": { cityId: "seattle", now: "2026-03-24", events: 37,
     among: [at("2026-03-25T23:30", { title: textWithDigest("bb6d72a8c3"), venueName: textWithDigest("ba666d566d") })] },
   "ical/civicplus-roanoke.ics": { cityId: "roanoke", now: "2022-05-01", events: 7,
-    among: [at("2022-07-04T01:30", { venueName: textWithDigest("cf07036581"), officialUrl: "https://www.roanokeva.gov/calendar.aspx?EID=6627" })] },
+    among: [at("2022-07-04T01:30", { venueName: textWithDigest("cf07036581"), officialUrl: textWithDigest("a5d9c923dd") })] },
   "ical/events-calendar-grandview.ics": { cityId: "lancaster-pa", now: "2026-03-10", events: 9,
     among: [at("2026-03-14T22:00", somewhereIn("lancaster-pa"))] },
   "ical/events-calendar-nasher.ics": { cityId: "durham", now: "2026-03-09", events: 25, skipped: { online: 5 },
