@@ -14,7 +14,7 @@ import { suggestEvents } from "./suggestions";
 
 export { describeEvent, eventColumns, joinMark, lastSyncedAt, type SummaryRow } from "./eventRows";
 export { bandToMeet } from "./peopleToMeet";
-export { anchorOfMember, readEvent, readPublicEvent } from "./readEvents";
+export { readEvent, readPublicEvent } from "./readEvents";
 export { allAnswers, answers, IN_THE_EVENING, LOCAL_START, searchFor, type Search } from "./search";
 export { lastVisit, recordVisit } from "./visits";
 
@@ -26,15 +26,15 @@ async function forgetMovesOfPastEvents({ db, clock }: Services): Promise<void> {
 
 export const eventsFeature: Feature = {
   endpoints: [
-    endpoint(routes.listEvents, (services, { viewer, query }) => listEvents(services, viewer.id, query)),
+    endpoint(routes.listEvents, (services, { viewer, query }) => listEvents(services, viewer, query)),
     endpoint(routes.suggestEvents, async ({ db, clock }, { viewer, query }) =>
-      suggestEvents(db, await searchFor(db, viewer.id, query, clock())),
+      suggestEvents(db, await searchFor(db, viewer, query, clock())),
     ),
-    endpoint(routes.readEvent, (services, { viewer, params }) => readEvent(services, viewer.id, params.id)),
+    endpoint(routes.readEvent, (services, { viewer, params }) => readEvent(services, viewer, params.id)),
     endpoint(routes.listEventDates, (services, { viewer, params, query }) =>
-      listOtherDates(services, viewer.id, params.id, query),
+      listOtherDates(services, viewer, params.id, query),
     ),
-    endpoint(routes.listOwnEvents, (services, { viewer, query }) => listOwnEvents(services, viewer.id, query.cursor)),
+    endpoint(routes.listOwnEvents, (services, { viewer, query }) => listOwnEvents(services, viewer, query.cursor)),
     endpoint(routes.readEventCalendar, (services, { params, query }) => calendarFile(services, params.id, query.key)),
   ],
   jobs: [

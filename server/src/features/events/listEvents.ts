@@ -1,6 +1,7 @@
 import { bounds, type EventFilters, type EventSummary, type Paged } from "@meetup/contract";
 import { openCursor, sealCursor } from "../../infrastructure/cursors";
 import { sql, type Sql } from "../../infrastructure/database";
+import type { Viewer } from "../../infrastructure/http/endpoint";
 import type { Services } from "../../infrastructure/services";
 import { describeEvent, eventColumns, joinMark, type SummaryRow } from "./eventRows";
 import { answers, firstAnswers, searchFor, type Search } from "./search";
@@ -59,11 +60,11 @@ export async function readPage(
 
 export async function listEvents(
   services: Services,
-  viewerId: string,
+  viewer: Viewer,
   { cursor, brief, ...filters }: EventFilters & { cursor?: string; brief?: boolean },
 ): Promise<Paged<EventSummary>> {
   const after = openCursor<ListCursor>(services.keyedHash, "events", cursor);
-  const search = await searchFor(services.db, viewerId, filters, services.clock());
+  const search = await searchFor(services.db, viewer, filters, services.clock());
   const chosen = after ? answersAfter(search, after) : firstAnswers(search, FETCHED);
-  return readPage(services, viewerId, search, chosen, { after, brief });
+  return readPage(services, viewer.id, search, chosen, { after, brief });
 }

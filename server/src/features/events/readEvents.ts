@@ -8,12 +8,13 @@ import {
   type Paged,
 } from "@meetup/contract";
 import { openCursor, sealCursor } from "../../infrastructure/cursors";
-import { empty, sql, type Queries, type Sql } from "../../infrastructure/database";
+import { empty, sql, type Sql } from "../../infrastructure/database";
 import type { Point } from "../../infrastructure/geo";
+import type { Viewer } from "../../infrastructure/http/endpoint";
 import type { Services } from "../../infrastructure/services";
 import { eventMeantBy, hasMoved, isOpen, noSuchEvent, pastCutoff, type Plan } from "../eventRules";
 import { keepsHiding, marksOf } from "../interests";
-import { anchorOf, readLocation, type Anchor } from "../location";
+import { anchorOf } from "../location";
 import { calendarUrl } from "./calendar";
 import { describeEvent, EVENT_COLUMNS, joinMark, type EventRow } from "./eventRows";
 import { bandToMeet, newPeople } from "./peopleToMeet";
@@ -44,18 +45,16 @@ function describeInFull<Row extends FullRow>(
   };
 }
 
-export async function anchorOfMember(db: Queries, userId: string): Promise<Anchor | null> {
-  return anchorOf(await readLocation(db, userId));
-}
-
-export async function readEvent(services: Services, viewerId: string, eventId: string): Promise<FullEvent> {
+export async function readEvent(
+  services: Services,
+  { id: viewerId, location }: Viewer,
+  eventId: string,
+): Promise<FullEvent> {
   const { db, clock } = services;
-  const [row, anchor] = await Promise.all([
-    db.maybe<FullRow>(sql`
-      SELECT ${fullColumns(viewerId, clock())} FROM events e ${joinMark(viewerId)}
-      WHERE e.id = ${eventMeantBy(eventId)} AND (NOT e.withdrawn OR mark.kind IS NOT NULL)`),
-    anchorOfMember(db, viewerId),
-  ]);
+  const row = await db.maybe<FullRow>(sql`
+    SELECT ${fullColumns(viewerId, clock())} FROM events e ${joinMark(viewerId)}
+    WHERE e.id = ${eventMeantBy(eventId)} AND (NOT e.withdrawn OR mark.kind IS NOT NULL)`);
+  const anchor = anchorOf(location);
   if (!row) throw noSuchEvent();
   return describeInFull(services, row, anchor);
 }
@@ -70,21 +69,23 @@ export async function readPublicEvent({ db, clock }: Services, eventId: string):
 type OwnCursor = { cutoff: string; rank: string; id: string };
 
 /** Everything that the member marked: what is still to come or under way, soonest first, then the past, latest first. */
-export async function listOwnEvents(services: Services, viewerId: string, cursor?: string): Promise<Paged<OwnEvent>> {
+export async function listOwnEvents(
+  services: Services,
+  { id: viewerId, location }: Viewer,
+  cursor?: string,
+): Promise<Paged<OwnEvent>> {
   const { db, keyedHash, clock } = services;
   const now = clock();
   const after = openCursor<OwnCursor>(keyedHash, "own events", cursor);
   const cutoff = after?.cutoff ?? pastCutoff(now).toISOString();
-  const [rows, anchor] = await Promise.all([
-    db.many<FullRow & { rank: string; newPeople: number }>(sql`
-      SELECT ${fullColumns(viewerId, now)}, rank, (SELECT count(*) FROM ${newPeople(viewerId, now)} fresh) AS "newPeople"
-      FROM ${marksOf(viewerId)} mark JOIN events e ON e.id = mark.event_id,
-        LATERAL extract(epoch FROM e.starts_at) seconds,
-        LATERAL (SELECT CASE WHEN e.starts_at > ${cutoff} THEN seconds ELSE 1e12 - seconds END AS rank) ranked
-      ${after ? sql`WHERE (rank, e.id) > (${after.rank}, ${after.id})` : empty}
-      ORDER BY rank, e.id LIMIT ${bounds.eventsPerPage + 1}`),
-    anchorOfMember(db, viewerId),
-  ]);
+  const rows = await db.many<FullRow & { rank: string; newPeople: number }>(sql`
+    SELECT ${fullColumns(viewerId, now)}, rank, (SELECT count(*) FROM ${newPeople(viewerId, now)} fresh) AS "newPeople"
+    FROM ${marksOf(viewerId)} mark JOIN events e ON e.id = mark.event_id,
+      LATERAL extract(epoch FROM e.starts_at) seconds,
+      LATERAL (SELECT CASE WHEN e.starts_at > ${cutoff} THEN seconds ELSE 1e12 - seconds END AS rank) ranked
+    ${after ? sql`WHERE (rank, e.id) > (${after.rank}, ${after.id})` : empty}
+    ORDER BY rank, e.id LIMIT ${bounds.eventsPerPage + 1}`);
+  const anchor = anchorOf(location);
   const page = rows.slice(0, bounds.eventsPerPage);
   const last = rows.length > page.length ? page.at(-1) : undefined;
   return {

@@ -1,8 +1,9 @@
 import { bounds, type EventFilters } from "@meetup/contract";
 import { empty, raw, sql, type Queries, type Sql } from "../../infrastructure/database";
 import { boxAround, cellOf, cellsWithin, EARTH_RADIUS_KM, type Point } from "../../infrastructure/geo";
+import type { Viewer } from "../../infrastructure/http/endpoint";
 import { Refusal } from "../../infrastructure/refusal";
-import { anchorOf, readLocation, type Anchor } from "../location";
+import { anchorOf, type Anchor } from "../location";
 import { periodOf } from "./period";
 import { eventsWithWords, hasWords, wordsAreCommon } from "./textSearch";
 
@@ -26,8 +27,12 @@ function cellsOf({ anchor, filters }: Search): number[] {
 }
 
 /** The filters, around wherever the member's location setting points. */
-export async function searchFor(db: Queries, userId: string, filters: EventFilters, now: Date): Promise<Search> {
-  const setting = await readLocation(db, userId);
+export async function searchFor(
+  db: Queries,
+  { location: setting }: Viewer,
+  filters: EventFilters,
+  now: Date,
+): Promise<Search> {
   const anchor = anchorOf(setting);
   if (!setting || !anchor) throw new Refusal("city_required", "Choose a city to see events.");
   const search = { anchor, now, filters: { ...filters, radiusKm: filters.radiusKm ?? setting.radiusKm } };

@@ -3,7 +3,7 @@ import type { Feature } from "../../infrastructure/feature";
 import { endpoint } from "../../infrastructure/http/endpoint";
 import { saveLocation } from "./locationSetting";
 
-export { readLocation } from "./locationSetting";
+export { locationJson, readLocation, withCity, type StoredLocation } from "./locationSetting";
 export { anchorOf, type Anchor } from "./anchor";
 
 export const locationFeature: Feature = {

@@ -6,17 +6,15 @@ import {
   type RouteRequest,
   type routes,
 } from "@meetup/contract";
-import { sql, type Database, type Queries } from "../../infrastructure/database";
+import { sql, type Database, type Queries, type Sql } from "../../infrastructure/database";
 import { refuseField } from "../../infrastructure/refusal";
 import { cityById } from "../cities";
-import { announceAccountChange, lockMembers } from "../members";
+import { announceAccountChange, lockMembers, type Who } from "../members";
 
-type Stored = Omit<LocationSetting, "city">;
+export type StoredLocation = Omit<LocationSetting, "city">;
 type LocationChange = RouteRequest<typeof routes.saveLocation>["body"];
 
-const STORED = sql`mode, lat, lng, city_id AS "cityId", radius_km AS "radiusKm"`;
-
-const BEFORE_ANY_CHOICE: Stored = {
+const BEFORE_ANY_CHOICE: StoredLocation = {
   mode: "city",
   lat: null,
   lng: null,
@@ -24,14 +22,20 @@ const BEFORE_ANY_CHOICE: Stored = {
   radiusKm: bounds.radiusKm.initial,
 };
 
-function withCity(stored: Stored): LocationSetting {
+export function withCity(stored: StoredLocation): LocationSetting {
   return { ...stored, city: cityById(stored.cityId ?? "") ?? null };
 }
 
-/** Null until the member has answered the location step. */
+/** A `StoredLocation` as one JSON value. Null until the member has answered the location step. */
+export function locationJson(member: Who): Sql {
+  return sql`(
+    SELECT json_build_object('mode', mode, 'lat', lat, 'lng', lng, 'cityId', city_id, 'radiusKm', radius_km)
+    FROM location_settings WHERE user_id = ${member})`;
+}
+
 export async function readLocation(db: Queries, userId: string): Promise<LocationSetting | null> {
-  const stored = await db.maybe<Stored>(sql`SELECT ${STORED} FROM location_settings WHERE user_id = ${userId}`);
-  return stored ? withCity(stored) : null;
+  const { stored } = await db.one<{ stored: StoredLocation | null }>(sql`SELECT ${locationJson(userId)} AS stored`);
+  return stored && withCity(stored);
 }
 
 /** Picking a city turns `device` into `city`, and leaves `off` as it is. Nothing but `mode` turns `device` on. */
@@ -39,7 +43,7 @@ function modeAfter(saved: LocationMode, { mode, cityId }: LocationChange): Locat
   return mode ?? (saved === "device" && cityId ? "city" : saved);
 }
 
-function applyChange(saved: Stored, change: LocationChange): Stored {
+function applyChange(saved: StoredLocation, change: LocationChange): StoredLocation {
   const { lat = saved.lat, lng = saved.lng, cityId = saved.cityId, radiusKm = saved.radiusKm } = change;
   const mode = modeAfter(saved.mode, change);
   const storable = (degrees: number | null): number | null =>

@@ -9,11 +9,11 @@ export { cityPicks } from "./picks";
 export const picksFeature: Feature = {
   endpoints: [
     endpoint(routes.listPicks, async ({ db, clock }, { viewer, query: { brief, ...filters } }) => {
-      const search = await searchFor(db, viewer.id, filters, clock());
+      const search = await searchFor(db, viewer, filters, clock());
       return { items: await picksFor(db, viewer.id, search, { brief }), nextCursor: null };
     }),
     endpoint(routes.listSameDayEvents, async (services, { viewer, params, query }) => ({
-      items: await sameDayPicks(services, viewer.id, params.id, query),
+      items: await sameDayPicks(services, viewer, params.id, query),
       nextCursor: null,
     })),
   ],

@@ -1,11 +1,13 @@
 import { bounds, peopleBand, type PickedEvent } from "@meetup/contract";
 import { sql, type Database, type Queries } from "../../infrastructure/database";
 import { distanceKm } from "../../infrastructure/geo";
+import type { Viewer } from "../../infrastructure/http/endpoint";
 import type { Services } from "../../infrastructure/services";
 import { utcDate } from "../../infrastructure/time";
 import { toWallClock } from "../../infrastructure/zones";
 import type { BundledCity } from "../cities";
-import { anchorOfMember, bandToMeet, describeEvent, eventColumns, joinMark, readEvent } from "../events";
+import { bandToMeet, describeEvent, eventColumns, joinMark, readEvent } from "../events";
+import { anchorOf } from "../location";
 import type { Search, SummaryRow } from "../events";
 import { marksOf, traitsOf } from "../interests";
 import { candidatesFor } from "./candidates";
@@ -62,15 +64,16 @@ export async function picksFor(
 /** Around the event and not the member, who may have come by a link from another city. */
 export async function sameDayPicks(
   services: Services,
-  viewerId: string,
+  viewer: Viewer,
   eventId: string,
   options: Options,
 ): Promise<PickedEvent[]> {
   const { db, clock } = services;
-  const event = await readEvent(services, viewerId, eventId);
+  const event = await readEvent(services, viewer, eventId);
   const day = utcDate(new Date(toWallClock(event.timeZone, Date.parse(event.startsAt))));
   const search = { anchor: event, now: clock(), filters: { day, withPeople: true, radiusKm: bounds.radiusKm.initial } };
-  const [picks, anchor] = await Promise.all([picksFor(db, viewerId, search, options), anchorOfMember(db, viewerId)]);
+  const picks = await picksFor(db, viewer.id, search, options);
+  const anchor = anchorOf(viewer.location);
   return picks
     .filter(({ id }) => id !== event.id)
     .map((pick) => ({ ...pick, distanceKm: anchor && distanceKm(anchor, pick) }));

@@ -1,10 +1,11 @@
-import type { Access, Role, Route, RouteReply, RouteRequest } from "@meetup/contract";
+import type { Access, LocationSetting, Role, Route, RouteReply, RouteRequest } from "@meetup/contract";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import * as z from "zod";
 import { parseInput } from "../refusal";
 import type { Services } from "../services";
 
-export type Viewer = { id: string; role: Role; sessionId: string };
+/** `location` is read with the session, which spares every list of events a round trip. */
+export type Viewer = { id: string; role: Role; sessionId: string; location: LocationSetting | null };
 
 export type Call<R extends Route> = RouteRequest<R> & {
   viewer: R extends { access: "public" } ? undefined : Viewer;
