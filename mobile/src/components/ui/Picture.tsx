@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from "expo-image";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { palette } from "@/constants/tokens";
 import { usePictureSource } from "@/services/device/pictures";
@@ -10,7 +10,7 @@ type Props = Omit<ImageProps, "source"> & {
 };
 
 /** A picture from our server, which serves them only to members. */
-export function Picture({ path, style, accessibilityLabel = "", ...rest }: Props): ReactElement {
+export const Picture = memo(function Picture({ path, style, accessibilityLabel = "", ...rest }: Props): ReactElement {
   return (
     <Image
       source={usePictureSource(path)}
@@ -21,6 +21,6 @@ export function Picture({ path, style, accessibilityLabel = "", ...rest }: Props
       {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ waiting: { backgroundColor: palette.quiet } });

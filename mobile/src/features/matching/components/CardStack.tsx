@@ -1,9 +1,10 @@
 import type { Card, Decision } from "@meetup/contract";
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { Button } from "@/components/ui/Button";
-import { IconButton } from "@/components/ui/IconButton";
-import { outline, radius, size, space } from "@/constants/tokens";
+import { useSettled } from "@/hooks/useSettled";
+import { DeckButtons } from "./DeckButtons";
 import { PersonCard } from "./PersonCard";
 
 type Props = {
@@ -15,7 +16,7 @@ type Props = {
   children: ReactNode;
 };
 
-type Placed = { card: Card; verdict?: Decision };
+type Placed = { card: Card; verdict?: Decision; blank?: boolean };
 
 /** The top card over the next one, and buttons that do what a drag does. */
 export function CardStack({ cards, disabled, onDecide, onUndo, children }: Props): ReactElement {
@@ -32,22 +33,25 @@ export function CardStack({ cards, disabled, onDecide, onUndo, children }: Props
   );
 
   const [height, setHeight] = useState(0);
-  const [top] = cards;
+  const [top, , third] = cards;
   const topName = top && `${top.displayName}, ${top.age}`;
   useEffect(() => {
     if (topName) AccessibilityInfo.announceForAccessibility(topName);
   }, [topName]);
 
+  // A card's frame costs more than its face, so the third one's is mounted between two decisions.
+  const prepared = useSettled(third) === third ? third : undefined;
   const placed: Placed[] = [
     ...flying.filter(({ card }) => !cards.some(({ id }) => id === card.id)),
     ...cards.slice(0, 2).map((card) => ({ card })),
+    ...(prepared ? [{ card: prepared, blank: true }] : []),
   ];
-  const choice = (decision: Decision) => () => top && decide(top, decision);
+  const decideOnTop = useLatestCallback((decision: Decision) => top && decide(top, decision));
   return (
     <>
       <View style={styles.table} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
         {!top && children}
-        {placed.reverse().map(({ card, verdict }) => (
+        {placed.reverse().map(({ card, verdict, blank }) => (
           <PersonCard
             key={card.id}
             card={card}
@@ -55,30 +59,14 @@ export function CardStack({ cards, disabled, onDecide, onUndo, children }: Props
             onTop={card === top}
             canDecide={!disabled}
             verdict={verdict}
+            blank={blank}
             onDecide={decide}
             onGone={land}
           />
         ))}
       </View>
       {top ? (
-        <View style={styles.buttons}>
-          <IconButton
-            icon="arrow-undo-outline"
-            label="Undo last pass"
-            disabled={disabled || !onUndo}
-            style={styles.undo}
-            onPress={onUndo}
-          />
-          <Button
-            kind="outline"
-            icon="close"
-            label="Pass"
-            disabled={disabled}
-            style={styles.choice}
-            onPress={choice("pass")}
-          />
-          <Button icon="heart" label="Like" disabled={disabled} style={styles.choice} onPress={choice("like")} />
-        </View>
+        <DeckButtons disabled={disabled} onDecide={decideOnTop} onUndo={onUndo} />
       ) : (
         onUndo && (
           <Button
@@ -96,7 +84,4 @@ export function CardStack({ cards, disabled, onDecide, onUndo, children }: Props
 
 const styles = StyleSheet.create({
   table: { flex: 1, zIndex: 1 },
-  buttons: { flexDirection: "row", gap: space.gap },
-  undo: { ...outline, width: size.control, height: "auto", borderRadius: radius.control },
-  choice: { flex: 1 },
 });

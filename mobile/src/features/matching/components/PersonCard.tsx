@@ -1,5 +1,5 @@
 import type { Card, Decision } from "@meetup/contract";
-import { memo, useCallback, useDeferredValue, type ReactElement } from "react";
+import { memo, useCallback, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useReducedMotion, type SharedValue } from "react-native-reanimated";
@@ -20,6 +20,8 @@ type Props = {
   onTop: boolean;
   canDecide: boolean;
   verdict?: Decision;
+  /** Only the frame, ready for the person to be put in. */
+  blank?: boolean;
   onDecide: (card: Card, decision: Decision) => void;
   onGone: (card: Card) => void;
 };
@@ -46,6 +48,7 @@ export const PersonCard = memo(function PersonCard({
   onTop,
   canDecide,
   verdict,
+  blank,
   onDecide,
   onGone,
 }: Props): ReactElement {
@@ -55,8 +58,6 @@ export const PersonCard = memo(function PersonCard({
     onDecide: useCallback((decision: Decision) => onDecide(card, decision), [card, onDecide]),
     onGone: useCallback(() => onGone(card), [card, onGone]),
   });
-  // Only a card that can move needs its stamps, and not in the frame that brings it to the top.
-  const stamped = useDeferredValue(onTop || verdict !== undefined);
   const tilts = !useReducedMotion();
   const follow = useAnimatedStyle(() => ({
     transform: [{ translateX: x.get() }, { rotate: `${tilts ? x.get() / POINTS_PER_DEGREE : 0}deg` }],
@@ -71,18 +72,22 @@ export const PersonCard = memo(function PersonCard({
       <ScrollView tabIndex={onTop ? 0 : -1} bounces={false} contentContainerStyle={styles.fill}>
         <GestureDetector gesture={pan} touchAction="pan-y">
           <View collapsable={false} style={styles.fill}>
-            <PhotoPager
-              person={card}
-              style={[styles.fill, { minHeight: height * LEAST_PHOTO_SHARE }]}
-              still={!onTop}
-              isDragged={() => Math.abs(x.get()) > 1}
-            />
-            <PersonFacts person={card} kind={card.kind} />
+            {!blank && (
+              <>
+                <PhotoPager
+                  person={card}
+                  style={[styles.fill, { minHeight: height * LEAST_PHOTO_SHARE }]}
+                  still={!onTop}
+                  isDragged={() => Math.abs(x.get()) > 1}
+                />
+                <PersonFacts person={card} kind={card.kind} />
+              </>
+            )}
           </View>
         </GestureDetector>
       </ScrollView>
-      {stamped && <Stamp decision="like" x={x} />}
-      {stamped && <Stamp decision="pass" x={x} />}
+      <Stamp decision="like" x={x} />
+      <Stamp decision="pass" x={x} />
     </Animated.View>
   );
 });

@@ -5,6 +5,8 @@ import { Picture } from "@/components/ui/Picture";
 import { opacity, palette, radius, space } from "@/constants/tokens";
 import { prefetchPicture } from "@/services/device/pictures";
 
+const FACE_POSITION = { top: "30%", left: "50%" } as const;
+
 type Props = {
   person: Person;
   style: StyleProp<ViewStyle>;
@@ -30,7 +32,7 @@ export function PhotoPager({ person: { displayName, photos }, style, still, isDr
         path={photos[shown] ?? ""}
         accessibilityLabel={`${displayName}, photo ${shown + 1} of ${photos.length}`}
         accessible
-        contentPosition={{ top: "30%", left: "50%" }}
+        contentPosition={FACE_POSITION}
         style={StyleSheet.absoluteFill}
       />
       {photos.length > 1 && (

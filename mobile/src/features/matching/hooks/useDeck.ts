@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useDeferredValue, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useOnline } from "@/hooks/useOnline";
 import { useServerEvent } from "@/hooks/useServerEvent";
+import { useSettled } from "@/hooks/useSettled";
 import { prefetchPicture } from "@/services/device/pictures";
 import { createDeck, openDecks, type Deck, type DeckState } from "@/features/matching/services/deck";
 import { undoableIn, useLastPass } from "@/features/matching/services/lastPass";
@@ -37,8 +38,8 @@ export function useDeck(eventId: string): OpenDeck {
   useServerEvent("event:changed", (changed) => changed.eventId === eventId && deck.recheck());
   useEffect(() => onSwipeRefused((swipe) => swipe.eventId === eventId && deck.recheck()), [deck, eventId]);
 
-  // Deferred, so that the requests start after the next card is shown.
-  const cards = useDeferredValue(state.cards);
+  // The requests start between two decisions, and not in the frame that shows the next card.
+  const cards = useSettled(state.cards);
   useEffect(() => {
     for (const { photos } of cards.slice(0, PHOTOS_AHEAD)) photos.slice(0, 1).forEach(prefetchPicture);
   }, [cards]);

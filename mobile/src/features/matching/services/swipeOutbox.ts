@@ -15,6 +15,9 @@ export type Swipe = {
   passId?: string;
 };
 
+// A swipe is stored at once. Its request waits this long, so that the next card is painted first.
+const SENT_AFTER_MS = 150;
+
 const refusalListeners = new Set<(swipe: Swipe) => void>();
 
 /** Returns the function that stops listening. */
@@ -26,7 +29,8 @@ export function onSwipeRefused(listener: (swipe: Swipe) => void): () => void {
 export const swipeOutbox = createOutbox<Swipe>("swipes", {
   // One queue for all decks: the server can undo only the last pass that it heard of.
   queueOf: () => "swipes",
-  async deliver({ id, item: { eventId, person, decision, correction, passId } }, signal) {
+  async deliver({ id, askedAt, item: { eventId, person, decision, correction, passId } }, signal) {
+    if (Date.now() - askedAt < SENT_AFTER_MS) await new Promise((resolve) => setTimeout(resolve, SENT_AFTER_MS));
     if (decision === "undo")
       return api(routes.undoPass, { params: { id: person.id }, query: { clientId: passId }, signal });
     const body = { toUserId: person.id, decision, correction, clientId: id };
