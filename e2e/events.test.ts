@@ -77,7 +77,7 @@ test("an empty list leads to another city, a wider radius and more dates", async
   await expect(tile(page, "Lakeside Stage")).toBeVisible();
 });
 
-test("scrolling loads page after page to the last event", async () => {
+test("scrolling loads page after page to the last event, and the list waits unchanged behind it", async () => {
   const server = await testServer({ now: NOW });
   for (let n = 1; n <= 110; n++) await server.addEvent({ title: `Set ${n}.`, starts_at: after(n * 3 * HOUR) });
   const page = await openPhone(server, { as: await addBerliner(server), ...atNoon });
@@ -86,6 +86,12 @@ test("scrolling loads page after page to the last event", async () => {
     await page.mouse.wheel(0, 2500);
     await expect(tile(page, "Set 110.")).toBeInViewport({ timeout: 300 });
   }).toPass({ timeout: 60_000 });
+
+  await tile(page, "Set 110.").click();
+  await expect(page.getByText("A late quartet set")).toBeVisible();
+  expect(await page.getByTestId("event-tile").count()).toBeLessThan(25);
+  await button(page, "Back").click();
+  await expect(tile(page, "Set 110.")).toBeInViewport();
 });
 
 test("People going opens only after a mark, and the first mark says who will see it", async () => {

@@ -5,6 +5,7 @@ import { NotLoaded } from "@/components/feedback/Loaded";
 import { useAction, type Action } from "@/hooks/useAction";
 import { useOnline } from "@/hooks/useOnline";
 import type { EventsTabProps } from "@/navigation/types";
+import { WhileFocused } from "@/navigation/WhileFocused";
 import { chooseCity } from "@/features/location/services/location.service";
 import { Agenda } from "@/features/events/components/Agenda";
 import { DatesSheet } from "@/features/events/components/DatesSheet";
@@ -82,21 +83,23 @@ export function EventResults({ navigation, location, refresh, onApply, onOpenFil
       <DayStrip today={today} chosen={when} disabled={!online} onChoose={chooseWhen} onOpenMonth={openMonth} />
       <FilterChips filters={filters} disabled={!online} onApply={onApply} onOpenSheet={onOpenFilters} />
       {rows ? (
-        <Agenda
-          // Another place or filter starts at the top.
-          key={JSON.stringify([location.mode, location.cityId, filters])}
-          events={rows.shown}
-          now={now}
-          renderEvent={renderEvent}
-          header={<PicksRow picks={picks} onOpen={openEvent} />}
-          empty={empty}
-          footer={
-            list.hasNextPage ? <MoreEvents online={online} loading={list.isFetching} onPress={loadMore} /> : undefined
-          }
-          refreshing={refresh.busy}
-          onRefresh={online ? () => refresh.run() : undefined}
-          onEndReached={list.hasNextPage ? loadMore : undefined}
-        />
+        <WhileFocused>
+          <Agenda
+            // Another place or filter starts at the top.
+            key={JSON.stringify([location.mode, location.cityId, filters])}
+            events={rows.shown}
+            now={now}
+            renderEvent={renderEvent}
+            header={<PicksRow picks={picks} onOpen={openEvent} />}
+            empty={empty}
+            footer={
+              list.hasNextPage ? <MoreEvents online={online} loading={list.isFetching} onPress={loadMore} /> : undefined
+            }
+            refreshing={refresh.busy}
+            onRefresh={online ? () => refresh.run() : undefined}
+            onEndReached={list.hasNextPage ? loadMore : undefined}
+          />
+        </WhileFocused>
       ) : (
         <NotLoaded query={list} />
       )}

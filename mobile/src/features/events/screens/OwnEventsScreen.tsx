@@ -6,6 +6,7 @@ import { Page } from "@/components/ui/Page";
 import { useAction } from "@/hooks/useAction";
 import { useOnline } from "@/hooks/useOnline";
 import type { EventsTabProps } from "@/navigation/types";
+import { WhileFocused } from "@/navigation/WhileFocused";
 import { Agenda } from "@/features/events/components/Agenda";
 import { EventTile } from "@/features/events/components/EventTile";
 import { RefreshButton } from "@/features/events/components/RefreshButton";
@@ -34,16 +35,22 @@ export function OwnEventsScreen({ navigation }: EventsTabProps<"OwnEvents">): Re
     >
       <Loaded query={own}>
         {(events) => (
-          <Agenda
-            events={events}
-            now={now}
-            renderEvent={(event) => (
-              <EventTile event={event} now={now} onPress={() => navigation.navigate("Event", { eventId: event.id })} />
-            )}
-            empty={empty}
-            refreshing={refresh.busy}
-            onRefresh={online ? () => refresh.run() : undefined}
-          />
+          <WhileFocused>
+            <Agenda
+              events={events}
+              now={now}
+              renderEvent={(event) => (
+                <EventTile
+                  event={event}
+                  now={now}
+                  onPress={() => navigation.navigate("Event", { eventId: event.id })}
+                />
+              )}
+              empty={empty}
+              refreshing={refresh.busy}
+              onRefresh={online ? () => refresh.run() : undefined}
+            />
+          </WhileFocused>
         )}
       </Loaded>
     </Page>
