@@ -105,6 +105,7 @@ export function createAppPhone(
     const listening = () => ({ remove() {} });
     const modules: Record<string, unknown> = {
       "@meetup/contract": contract,
+      "@meetup/contract/limits": contract,
       axios: { create, isAxiosError: axios.isAxiosError },
       "react-native": { AppState: { addEventListener: listening } },
       "expo-localization": { getLocales: () => [{ languageTag: "en-IE" }], getCalendars: () => [{}] },

@@ -4,6 +4,7 @@ import { palette } from "@/constants/tokens";
 import { useStage, type Stage } from "@/features/account/hooks/useStage";
 import { StartingScreen } from "@/features/account/screens/StartingScreen";
 import { finishSignOuts } from "@/features/auth/services/signOut.service";
+import { expectFirstScreen, noteScreenRendered } from "@/services/firstScreen";
 import { linking, navigationRef } from "./linking";
 import { MemberFlow } from "./MemberFlow";
 import { OnboardingFlow } from "./OnboardingFlow";
@@ -27,13 +28,14 @@ const Flow = memo(function Flow({ stage }: { stage: Stage }): ReactElement {
         linking={linking}
         theme={colours}
         documentTitle={documentTitle}
+        onReady={noteScreenRendered}
       >
         <MemberFlow />
       </NavigationContainer>
     );
   }
   return (
-    <NavigationContainer key={stage} theme={colours} documentTitle={documentTitle}>
+    <NavigationContainer key={stage} theme={colours} documentTitle={documentTitle} onReady={noteScreenRendered}>
       {stage === "signedOut" ? <SignInFlow /> : <OnboardingFlow step={stage} />}
     </NavigationContainer>
   );
@@ -41,6 +43,7 @@ const Flow = memo(function Flow({ stage }: { stage: Stage }): ReactElement {
 
 export function AppNavigator(): ReactElement {
   const stage = useStage();
+  useEffect(() => expectFirstScreen(), []);
   // At each stage, since signing in or out empties the cache and with it a try that is waiting for the network.
   useEffect(() => void finishSignOuts(), [stage]);
   // Memoised, or each change of the account would render every screen again.

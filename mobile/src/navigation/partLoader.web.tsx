@@ -1,4 +1,4 @@
-import { bounds } from "@meetup/contract";
+import { bounds } from "@meetup/contract/limits";
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
@@ -8,12 +8,11 @@ import { Button } from "@/components/ui/Button";
 import { palette } from "@/constants/tokens";
 import { useFirstLull } from "@/hooks/useFirstLull";
 import { useOnline } from "@/hooks/useOnline";
+import { afterPaint } from "@/services/firstScreen";
 import type * as Parts from "./laterParts";
 
 // There is one later download and not one a screen, since Expo loads whatever two of them share at the start.
 // Suspense is not used either: it holds a fallback for 300 ms, however soon the code is there.
-
-const PAINTED_WITHIN_MS = 100;
 
 const useDownload = create<{ parts?: typeof Parts; failed?: boolean }>(() => ({}));
 
@@ -54,8 +53,7 @@ export function WhileLoading(): ReactElement {
 export function Preloader(): null {
   const due = useFirstLull(bounds.requestTimeoutMs);
   useEffect(() => {
-    // A frame later, since on a slow phone the last reply may not be painted yet.
-    if (due) requestAnimationFrame(() => setTimeout(() => void download(), PAINTED_WITHIN_MS));
+    if (due) afterPaint(() => void download());
   }, [due]);
   return null;
 }

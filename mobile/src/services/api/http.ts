@@ -1,4 +1,4 @@
-import { bounds } from "@meetup/contract";
+import { bounds } from "@meetup/contract/limits";
 import axios from "axios";
 import { serverUrl } from "./serverUrl";
 

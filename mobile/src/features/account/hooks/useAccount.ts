@@ -1,13 +1,19 @@
 import type { Account } from "@meetup/contract";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
+import { showStoredFirst } from "@/services/firstScreen";
 import { keptOffline } from "@/services/queryCache";
 import { useSession } from "@/services/session";
 import { accountKey, fetchAccount } from "@/features/account/services/account.service";
 
 export function useAccountQuery(): UseQueryResult<Account> {
   const signedIn = useSession(({ tokens }) => Boolean(tokens));
-  return useQuery({ queryKey: accountKey, queryFn: fetchAccount, enabled: signedIn, ...keptOffline });
+  return useQuery({
+    queryKey: accountKey,
+    queryFn: () => showStoredFirst(accountKey, fetchAccount),
+    enabled: signedIn,
+    ...keptOffline,
+  });
 }
 
 /** For screens behind sign-in, which are shown only once the account is known. */

@@ -9,6 +9,7 @@ import {
 import { allPages } from "@/services/api/allPages";
 import { failedWith } from "@/services/api/apiError";
 import { api } from "@/services/api/client";
+import { showStoredFirst } from "@/services/firstScreen";
 import { keptOffline, queryClient } from "@/services/queryCache";
 import { chatKeys } from "./chatKeys";
 import { discardUnsent, messageOutbox } from "./messageOutbox";
@@ -23,7 +24,11 @@ async function fetchChats(): Promise<Conversation[]> {
   return chats;
 }
 
-export const chatListQuery = { queryKey: chatKeys.list, queryFn: fetchChats, ...keptOffline };
+export const chatListQuery = {
+  queryKey: chatKeys.list,
+  queryFn: () => showStoredFirst(chatKeys.list, fetchChats),
+  ...keptOffline,
+};
 
 export function listedChats(): Conversation[] {
   return queryClient.getQueryData<Conversation[]>(chatKeys.list) ?? [];

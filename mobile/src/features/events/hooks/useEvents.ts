@@ -5,6 +5,7 @@ import { useEffect } from "react";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 import { useServerEvent } from "@/hooks/useServerEvent";
 import { failedWith } from "@/services/api/apiError";
+import { showStoredFirst } from "@/services/firstScreen";
 import { keptOffline } from "@/services/queryCache";
 import { eventKeys } from "@/features/events/services/eventKeys";
 import {
@@ -25,7 +26,7 @@ import type { Filters } from "@/features/events/services/filters";
 export function useEventList(location: LocationSetting, filters: Filters): PagedQuery<EventSummary> {
   const list = useInfiniteQuery({
     queryKey: eventKeys.list(location, filters),
-    queryFn: ({ pageParam }) => fetchEventPage(filters, pageParam),
+    queryFn: ({ queryKey, pageParam }) => showStoredFirst(queryKey, () => fetchEventPage(filters, pageParam)),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: eventsIn,
@@ -40,8 +41,9 @@ export function useEventList(location: LocationSetting, filters: Filters): Paged
 
 /** Someone who searches knows what they want, and gets none. */
 export function usePicks(location: LocationSetting, filters: Filters): UseQueryResult<PickedEvent[]> {
-  const queryFn = filters.q ? skipToken : () => fetchPicks(filters);
-  return useQuery({ queryKey: eventKeys.picks(location, filters), queryFn, ...keptOffline });
+  const queryKey = eventKeys.picks(location, filters);
+  const queryFn = filters.q ? skipToken : () => showStoredFirst(queryKey, () => fetchPicks(filters));
+  return useQuery({ queryKey, queryFn, ...keptOffline });
 }
 
 export function useSuggestions(
@@ -57,7 +59,7 @@ export function useSuggestions(
 export function useOwnEvents({ fresh = false } = {}): UseQueryResult<OwnEvent[]> {
   return useQuery({
     queryKey: eventKeys.own,
-    queryFn: fetchOwnEvents,
+    queryFn: () => showStoredFirst(eventKeys.own, fetchOwnEvents),
     refetchOnMount: fresh ? "always" : true,
     ...keptOffline,
   });

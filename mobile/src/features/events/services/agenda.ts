@@ -1,4 +1,5 @@
-import { bounds, type EventSummary } from "@meetup/contract";
+import type { EventSummary } from "@meetup/contract";
+import { bounds } from "@meetup/contract/limits";
 import { atVenue, isOver, longDate, startOf } from "./eventTimes";
 
 /** A heading, or an event. */
