@@ -229,9 +229,11 @@ test("a failed Refresh says so, and a filter changed as the network drops leaves
   const page = await openPhone(server, { as: await addBerliner(server), ...atNoon });
   await storedOffline(page, "Jazz Night");
 
-  await page.route("**/events?*", (route) => route.fulfill({ status: 503 }), { times: 2 });
+  const isList = ({ pathname }: URL) => pathname === "/events";
+  await page.route(isList, (route) => route.fulfill({ status: 503 }));
   await button(page, "Refresh").click();
   await expect(button(page, "Retry")).toBeVisible();
+  await page.unroute(isList);
   await expect(tile(page, "Jazz Night")).toBeVisible();
 
   await page.route(

@@ -42,7 +42,8 @@ export async function launch(
   await prepareDataDir(env.DATA_DIR);
   // pg-boss does not await its note that a job has ended, so an outage at that moment would end the process.
   process.on("unhandledRejection", (err) => {
-    if (!isOutage(err) && !parts.db.pool.ending) throw err;
+    if (parts.db.pool.ending) return;
+    if (!isOutage(err)) throw err;
     parts.log.warn({ err }, "could not record the end of a job");
   });
   try {

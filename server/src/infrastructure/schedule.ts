@@ -47,7 +47,18 @@ async function registerJobs(boss: PgBoss, db: Database, jobs: Job[]): Promise<vo
  */
 export async function startSchedule(services: Services, jobs: Job[]): Promise<Schedule> {
   const { db, log, stopping } = services;
-  const warn = (err: unknown): void => log.warn({ err }, "the schedule could not reach the database");
+
+  function warn(err: unknown): void {
+    if (!stopping.aborted) log.warn({ err }, "the schedule could not reach the database");
+  }
+
+  // pg-boss may hand over a run that it was fetching as it stopped. Every job runs again at the next start.
+  async function perform({ name, run }: Job): Promise<void> {
+    if (stopping.aborted) return;
+    await run(services).catch((err: unknown) =>
+      stopping.aborted ? log.info({ job: name }, "job cut short") : log.error({ err, job: name }, "job failed"),
+    );
+  }
 
   async function tryToStart(): Promise<PgBoss | undefined> {
     const boss = bossOn(db).on("error", warn);
@@ -59,9 +70,7 @@ export async function startSchedule(services: Services, jobs: Job[]): Promise<Sc
       await boss.stop({ graceful: false });
       return undefined;
     }
-    for (const { name, run } of jobs) {
-      await boss.work(name, () => run(services).catch((err: unknown) => log.error({ err, job: name }, "job failed")));
-    }
+    for (const job of jobs) await boss.work(job.name, () => perform(job));
     return boss;
   }
 

@@ -1,6 +1,6 @@
 import { routes } from "@meetup/contract";
 import { expect, test } from "vitest";
-import { testServer } from "../../../testing";
+import { testServer, WAITING_AT_LOCKS } from "../../../testing";
 import { merge } from "../../../testing/catalogue";
 import { addCrowd } from "../../../testing/crowd";
 import { decide, mark, matchUp, wholeDeck } from "../../../testing/matching";
@@ -146,7 +146,8 @@ test("a match is unseen for each member, until one of their devices has shown it
 });
 
 test("matches come in pages, each once, even when all were made in the same instant", async () => {
-  const server = await testServer({ now: "2030-06-01T12:00:00Z" });
+  // All of them wait for one member's lock.
+  const server = await testServer({ ...WAITING_AT_LOCKS, now: "2030-06-01T12:00:00Z" });
   const eventId = await server.addEvent();
   const [ada, ...others] = await addCrowd(server, eventId, 56);
   await Promise.all(others.map((other) => matchUp(ada, other, eventId)));
