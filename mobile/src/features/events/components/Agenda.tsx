@@ -4,7 +4,11 @@ import { useCallback, useMemo, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SectionHeading } from "@/components/ui/Section";
 import { space } from "@/constants/tokens";
+import { useFirstLull } from "@/hooks/useFirstLull";
 import { underDayHeadings, type AgendaItem } from "@/features/events/services/agenda";
+
+// A phone's own default; a browser's is twice that. Rows out of sight wait until those in sight are there.
+const DRAW_DISTANCE = 250;
 
 type Props<Event> = {
   events: Event[];
@@ -32,6 +36,7 @@ export function Agenda<Event extends EventSummary>({
   onEndReached,
 }: Props<Event>): ReactElement {
   const items = useMemo(() => underDayHeadings(events, now), [events, now]);
+  const drawnBeyondView = useFirstLull() ? DRAW_DISTANCE : 0;
   const renderItem = useCallback(
     ({ item }: { item: AgendaItem<Event> }) =>
       typeof item === "string" ? (
@@ -57,8 +62,7 @@ export function Agenda<Event extends EventSummary>({
       keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
       getItemType={(item) => typeof item}
       renderItem={renderItem}
-      // A phone's own default. A browser's is twice that, all drawn before the first paint.
-      drawDistance={250}
+      drawDistance={drawnBeyondView}
       keyboardShouldPersistTaps="handled"
       refreshing={refreshing && onRefresh !== undefined}
       onRefresh={onRefresh}

@@ -1,3 +1,4 @@
+import type { Account } from "@meetup/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Blank } from "@/components/feedback/Blank";
@@ -13,6 +14,7 @@ import { NextEvents } from "@/features/events/components/NextEvents";
 import { useEvent } from "@/features/events/hooks/useEvents";
 import { useNextEvents } from "@/features/events/hooks/useNextEvents";
 import { useNow } from "@/features/events/hooks/useNow";
+import type { KnownEvent } from "@/features/events/services/events.service";
 import { shortDate } from "@/features/events/services/eventTimes";
 import { isFirstOn, sharerOf } from "@/features/events/services/sharing";
 import { useSafetyActions } from "@/features/safety/hooks/useSafetyActions";
@@ -22,10 +24,11 @@ import { NoCards } from "@/features/matching/components/NoCards";
 import { useDeck } from "@/features/matching/hooks/useDeck";
 import { useDeckIntro } from "@/features/matching/hooks/useDeckIntro";
 
-function PeopleGoing({ navigation, route }: MemberProps<"People">): ReactElement {
+type Props = MemberProps<"People"> & { profile: Account["profile"]; event: KnownEvent | undefined };
+
+function PeopleGoing({ navigation, route, profile, event }: Props): ReactElement {
   const { eventId } = route.params;
-  const [{ profile }, now] = [useAccount(), useNow()];
-  const event = useEvent(eventId).data;
+  const now = useNow();
   const deck = useDeck(eventId);
   const next = useNextEvents(event, Boolean(deck.emptyReason), (id) => navigation.setParams({ eventId: id }));
   const online = useOnline();
@@ -83,7 +86,11 @@ function PeopleGoing({ navigation, route }: MemberProps<"People">): ReactElement
 /** Who is dealt, and which tags are shared, follow from the member's own profile: a change starts the deck again. */
 export function PeopleScreen(props: MemberProps<"People">): ReactElement {
   const { profile, underReview } = useAccount();
-  return <PeopleGoing key={JSON.stringify([props.route.params.eventId, profile, underReview])} {...props} />;
+  const { eventId } = props.route.params;
+  const event = useEvent(eventId).data;
+  return (
+    <PeopleGoing key={JSON.stringify([eventId, profile, underReview])} {...props} profile={profile} event={event} />
+  );
 }
 
 const styles = StyleSheet.create({
