@@ -10,6 +10,8 @@ import { tagsOfEvent } from "./tastes";
 
 const MOST_CANDIDATES = 2000;
 const DAYS_AHEAD = 14;
+// Fewer are quick to read each time.
+const FEWEST_KEPT = 200;
 const BUSY_MARKS = 1000;
 const KEPT_MS = 5 * MINUTE;
 
@@ -70,25 +72,39 @@ function widened({ anchor, filters, now }: Search): Search {
   };
 }
 
-// Only where events or members are many: there the reading is dear, and one more mark changes little.
-const busyAreas = new LRUCache<string, Candidate[]>({ max: 200 });
+/** In a busy area one more mark changes little. Elsewhere each one steers the next member, so counts are read afresh. */
+type Area = { candidates: Candidate[]; isBusy: boolean };
+
+const keptAreas = new LRUCache<string, Area>({ maxSize: 100_000, sizeCalculation: (area) => area.candidates.length });
+
+async function withPresentCounts(db: Database, search: Search, candidates: Candidate[]): Promise<Candidate[]> {
+  const marked = await db.many<{ id: string; interested: number }>(
+    sql`SELECT e.id, e.interested_count AS interested FROM ${allAnswers(search)} AND e.has_people`,
+  );
+  const counts = new Map(marked.map(({ id, interested }) => [id, interested]));
+  const recounted = candidates.map((event) => {
+    const interested = counts.get(event.id) ?? 0;
+    return interested === event.interested ? event : { ...event, interested };
+  });
+  return recounted.sort((a, b) => b.interested - a.interested || b.appeal - a.appeal || (a.id < b.id ? -1 : 1));
+}
 
 async function sharedCandidates(db: Database, search: Search): Promise<Candidate[]> {
   const shared = widened(search);
   const key = JSON.stringify([db.url, shared.anchor, shared.filters, Math.floor(search.now.getTime() / KEPT_MS)]);
-  const kept = busyAreas.get(key);
-  if (kept) return kept;
-  const candidates = await readUnfeatured(db, shared);
-  const marks = candidates.reduce((sum, { interested }) => sum + interested, 0);
-  if (candidates.length < MOST_CANDIDATES && marks < BUSY_MARKS) return candidates;
-  const best = shortlist(candidates);
-  busyAreas.set(key, best);
-  return best;
+  const kept = keptAreas.get(key);
+  if (kept) return kept.isBusy ? kept.candidates : withPresentCounts(db, shared, kept.candidates);
+  const all = await readUnfeatured(db, shared);
+  const marks = all.reduce((sum, { interested }) => sum + interested, 0);
+  const isBusy = all.length >= MOST_CANDIDATES || marks >= BUSY_MARKS;
+  const candidates = isBusy ? shortlist(all) : all;
+  if (isBusy || all.length >= FEWEST_KEPT) keptAreas.set(key, { candidates, isBusy });
+  return candidates;
 }
 
 /**
  * The events that a search's picks are chosen from: featured ones, then those with the most people, then the best
- * outings. In a busy area all but the featured are some minutes old, so the caller must read its choice afresh.
+ * outings. Where events are many, all but the featured are some minutes old, so the caller must read its choice afresh.
  */
 export async function candidatesFor(db: Database, search: Search): Promise<Candidate[]> {
   const { anchor, filters, now } = search;

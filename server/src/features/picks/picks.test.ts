@@ -1,6 +1,7 @@
 import { allTags, routes, type EventFilters, type ProfileInput } from "@meetup/contract";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { testServer, type TestMember } from "../../../testing";
+import { prepareCity } from "../../../testing/city";
 import { addCrowd, numberedId, type Traits } from "../../../testing/crowd";
 import { decide, mark } from "../../../testing/matching";
 import type { MemberOptions } from "../../../testing/members";
@@ -179,4 +180,18 @@ test("a city whose members all take their first pick is spread over many events,
 test("every tag has its kind of event", () => {
   const without = allTags.filter((_, bit) => tastesOf(1n << BigInt(bit)).categories.size === 0);
   expect(without).toEqual([]);
+});
+
+test("in a city whose candidates are kept, the next member still follows the first mark at once", async () => {
+  const city = await prepareCity(2);
+  const server = await city.open();
+  onTestFinished(server.stop);
+  const [first, second] = [await server.addMember(), await server.addMember()];
+  for (const member of [first, second])
+    await member.call(routes.saveLocation, { body: { mode: "city", cityId: city.cityId } });
+  const pickIds = async () => (await second.call(routes.listPicks)).items.map(({ id }) => id);
+  const picked = await pickIds();
+  const { id } = (await first.call(routes.listEvents)).items.find((event) => !picked.includes(event.id))!;
+  await first.call(routes.markEvent, { params: { id }, body: { kind: "going" } });
+  expect((await pickIds())[0]).toBe(id);
 });
