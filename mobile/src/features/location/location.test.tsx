@@ -33,7 +33,8 @@ async function launchWith(setting?: object) {
 
 const stored = async ({ id }: Member) =>
   (await server.query(`SELECT mode, lat, lng FROM location_settings WHERE user_id = '${id}'`))[0];
-const sees = async (text: string) => expect(await screen.findByText(text)).toBeOnTheScreen();
+// In one step, since the list is mounted anew when the place changes.
+const sees = (text: string) => waitFor(() => expect(screen.getByText(text)).toBeOnTheScreen());
 const returnToApp = () => act(async () => [false, true].forEach((focused) => focusManager.setFocused(focused)));
 
 beforeAll(async () => {

@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { Page } from "@/components/ui/Page";
 import { SectionHeading } from "@/components/ui/Section";
 import { space } from "@/constants/tokens";
+import { useOnline } from "@/hooks/useOnline";
 import type { MatchesTabProps } from "@/navigation/types";
 import { useAccount } from "@/features/account/hooks/useAccount";
 import { useMatches } from "@/features/matching/hooks/useMatches";
@@ -24,6 +25,7 @@ const NO_ANCHOR = { disabled: true };
 
 export function InboxScreen({ navigation }: MatchesTabProps<"Inbox">): ReactElement {
   const ownId = useAccount().id;
+  const online = useOnline();
   const chats = useChats();
   const stuck = useStuckMessages();
   const matches = useMatches();
@@ -33,13 +35,14 @@ export function InboxScreen({ navigation }: MatchesTabProps<"Inbox">): ReactElem
     // The two usually fail together, so one "Try again" asks for both.
     const refetch = (): unknown => Promise.all([chats.refetch(), matches.refetch()]);
     if (!chats.data) return <NotLoaded query={{ ...chats, refetch }} />;
-    if (!matches.data) return <NotLoaded query={matches} />;
     const begun = chats.data.filter(({ id, type, lastMessage }) => type === "direct" && (lastMessage || stuck.has(id)));
     const groups = chats.data.filter(({ type }) => type === "group");
     const begunIds = new Set(begun.map(({ id }) => id));
-    const fresh = matches.data.filter(({ conversationId }) => !begunIds.has(conversationId));
+    const fresh = (matches.data ?? []).filter(({ conversationId }) => !begunIds.has(conversationId));
     const rows = [...under("Chats", begun), ...under("Event groups", groups)];
 
+    // Chats reach the phone before this tab is ever opened, and matches only then.
+    if (!matches.data && (online || rows.length === 0)) return <NotLoaded query={matches} />;
     if (rows.length === 0 && fresh.length === 0) {
       return (
         <Blank
