@@ -31,8 +31,8 @@ export async function buildApp(services: Services, features: Feature[]): Promise
     frameworkErrors: sendFailure,
   });
   addSecurityHeaders(app.server, settings.publicUrl);
+  shedLoad(app.server, services);
   drainOnClose(app);
-  shedLoad(app, services);
   app.decorate("serviceName", settings.serviceName);
   app.decorateRequest("viewer");
   app.setErrorHandler(sendFailure);
@@ -40,9 +40,8 @@ export async function buildApp(services: Services, features: Feature[]): Promise
     sendFailure(new Refusal("not_found", "There is no such route."), request, reply),
   );
   // The route's pattern and not its URL, which holds ids and searches.
-  app.addHook("onResponse", ({ method, routeOptions, shed }, { statusCode, elapsedTime }, done) => {
-    if (!shed)
-      log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, "request");
+  app.addHook("onResponse", ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, "request");
     done();
   });
 
