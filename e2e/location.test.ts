@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { test } from "vitest";
 import { sql } from "../server/src/infrastructure/database";
 import { button, expect, field, heading, inspect, openPhone, testServer, words, type TestServer } from "./testing";
-import { addBerliner, radio, tile } from "./testing/events";
+import { addBerliner, radio, storedOffline, tile } from "./testing/events";
 
 const LISBON = { latitude: 38.71667, longitude: -9.13333 };
 const BERLIN = { latitude: 52.516275, longitude: 13.377704 };
@@ -111,6 +111,7 @@ test("in city and off the app never reads the position, and Settings says what i
   await expect(words(page, "No position. Your chosen city, Berlin.")).toBeVisible();
   await radio(page, /^Off/).click();
   await expect(radio(page, /^Off/)).toBeChecked();
+  await storedOffline(page, '"mode":"off"');
 
   await page.goto(`${server.url}/app/`);
   await expect(tile(page, "Jazz Night")).toBeVisible();
